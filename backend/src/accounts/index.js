@@ -1,0 +1,10 @@
+import { forgetOldCodes } from './emailCodes.js';
+import { forgetOldSessions } from './sessions.js';
+
+export { routes } from './routes.js';
+
+export const tasks = {
+  tidy_accounts: ({ db }) => Promise.all([forgetOldCodes(db), forgetOldSessions(db)]),
+};
+
+export const schedule = ['17 * * * * tidy_accounts'];

@@ -1,0 +1,78 @@
+import { promisify } from 'node:util';
+import { LANGUAGES } from '@askaround/common/languages';
+import { LIMITS } from '@askaround/common/limits';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { perform } from './perform.js';
+import { explain, refusal } from './refusal.js';
+
+const parseJson = promisify(express.json({ limit: LIMITS.jsonBytes }));
+
+const readJson = (request, response) =>
+  parseJson(request, response).catch(({ status }) => {
+    const limit = LIMITS.jsonBytes / 2 ** 20;
+    throw status === 413 ? refusal('body_too_large', { limit }) : refusal('unreadable_call');
+  });
+
+const languageOf = (request) => request.acceptsLanguages(LANGUAGES) || LANGUAGES[0];
+const tokenOf = (request) => /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
+
+// A route may bring its own `read` and `send`, for bodies that are not JSON.
+const serve = (route, services) => async (request, response) => {
+  const identify = () => services.authenticate(services.db, tokenOf(request));
+  // Who is calling is settled first, so that strangers can't make us read large bodies.
+  const user = route.open ? undefined : await identify();
+  if (route.body) await (route.read ?? readJson)(request, response);
+
+  const reply = await perform(route, services, {
+    user,
+    identify,
+    language: languageOf(request),
+    ip: request.ip,
+    params: request.params,
+    query: request.query,
+    body: request.body,
+    file: request.file,
+    idempotencyKey: request.get('Idempotency-Key'),
+  });
+  if (route.send) return route.send(response, reply);
+  response.set('Cache-Control', 'no-store').json(reply ?? {});
+};
+
+// Only the route's pattern is logged: addresses hold positions, search words and signatures.
+const logCalls = (log) => (request, response, next) => {
+  const started = performance.now();
+  response.on('finish', () => {
+    const ms = Math.round(performance.now() - started);
+    const { method, route } = request;
+    log.info({ method, route: route?.path, status: response.statusCode, ms }, 'call');
+  });
+  next();
+};
+
+const answerFailure = (log) => (thrown, request, response, _next) => {
+  // The router throws URIError for a path that it can't decode.
+  const failure = thrown instanceof URIError ? refusal('unreadable_call') : thrown;
+  const { status, retryAfter, error } = explain(failure, languageOf(request), log);
+  if (response.headersSent) return response.destroy();
+  if (retryAfter) response.set('Retry-After', retryAfter);
+  response.status(status).type('json').set('Cache-Control', 'no-store').json({ error });
+};
+
+export function createHttpApp(services, routes) {
+  const { settings, log } = services;
+  const app = express();
+  app.set('trust proxy', settings.TRUSTED_PROXIES);
+  app.set('etag', false);
+  app.use(
+    logCalls(log),
+    // The web app shows our pictures from another origin.
+    helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }),
+    cors({ origin: settings.ALLOWED_ORIGINS, maxAge: 7200 }),
+  );
+  for (const route of routes) app[route.method](route.path, serve(route, services));
+  app.use((_request, _response, next) => next(refusal('not_found')));
+  app.use(answerFailure(log));
+  return app;
+}

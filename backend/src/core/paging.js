@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { refusal } from './refusal.js';
+
+export const writeCursor = (value) => Buffer.from(JSON.stringify(value)).toString('base64url');
+
+/** The value in a cursor, or null on page one. Most lists page by one whole number. */
+export function readCursor(cursor, schema = z.int()) {
+  if (!cursor) return null;
+  try {
+    return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url')));
+  } catch {
+    throw refusal('bad_cursor');
+  }
+}
+
+/** Makes a list reply from rows that were fetched with `LIMIT limit + 1`. */
+export function toPage(rows, limit, cursorOf, present = (row) => row) {
+  return {
+    items: rows.slice(0, limit).map((row) => present(row)),
+    nextCursor: rows.length > limit ? writeCursor(cursorOf(rows[limit - 1])) : null,
+  };
+}

@@ -1,0 +1,65 @@
+import { id } from '@askaround/common/schemas/fields';
+import { inLanguage } from '@askaround/common/schemas/problems';
+import { describeAttempt, recall, writeOnce } from './idempotency.js';
+import { refusal } from './refusal.js';
+import { digest } from './secrets.js';
+
+/** Checks a value, or refuses with a sentence for each field that is wrong. */
+export function validate(schema, value, language) {
+  const { data, error } = schema.safeParse(value, inLanguage(language));
+  if (!error) return data;
+  const fields = {};
+  for (const { path, message } of error.issues.slice(0, 20)) {
+    fields[path.join('.') || 'body'] ??= message;
+  }
+  const [[field, problem]] = Object.entries(fields);
+  throw refusal('invalid_input', { field, problem }, { fields });
+}
+
+function readIds(params = {}) {
+  const ids = Object.entries(params).map(([name, value]) => [name, id.safeParse(value).data]);
+  if (ids.some(([, value]) => !value)) throw refusal('not_found');
+  return Object.fromEntries(ids);
+}
+
+/**
+ * Runs one route or socket event. An action is plain data:
+ *
+ * - `method`, `path`: routes only. Every `:name` in a path is a UUID.
+ * - `open`: needs no sign-in.
+ * - `query`, `body`: zod schemas. The handler sees only what they let through.
+ * - `rate`: a limit from rateLimits.js, counted per person.
+ * - `prepare(ctx)`: slow outside work, done before any transaction; its result is `ctx.prepared`.
+ * - `handle(ctx)`: returns the reply. In a write, `ctx.db` is one transaction.
+ * - `secret`: the reply is never stored for retries.
+ * - `transaction: false`: a write that must keep its changes even when it refuses, or makes none.
+ */
+export async function perform(action, services, { idempotencyKey, ...call }) {
+  const { db } = services;
+  const ctx = {
+    ...services,
+    ...call,
+    params: readIds(call.params),
+    query: action.query && validate(action.query, call.query, call.language),
+    body: action.body && validate(action.body, call.body ?? {}, call.language),
+  };
+  const isWrite = action.transaction ?? action.method !== 'get';
+
+  let attempt;
+  if (isWrite && idempotencyKey && ctx.user && !action.secret) {
+    const file = call.file && digest(call.file.buffer);
+    const content = [action.method, action.path, ctx.params, ctx.body, file];
+    attempt = describeAttempt(ctx.user.id, idempotencyKey, content);
+    const earlier = await recall(db, attempt);
+    if (earlier) return earlier.reply;
+  }
+
+  if (action.rate) await services.rateLimits.spend(action.rate, ctx.user.id);
+  if (action.prepare) ctx.prepared = await action.prepare(ctx);
+  if (!isWrite) return action.handle(ctx);
+
+  return db.transaction((transaction) => {
+    const write = () => action.handle({ ...ctx, db: transaction });
+    return attempt ? writeOnce(transaction, attempt, write) : write();
+  });
+}

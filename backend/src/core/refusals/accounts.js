@@ -1,0 +1,27 @@
+export default {
+  wrong_code: {
+    status: 400,
+    en: 'That code is not right. Check the latest email.',
+    fr: 'Ce code est incorrect. Vérifiez le dernier e-mail.',
+  },
+  code_expired: {
+    status: 400,
+    en: 'That code no longer works. Ask for a new one.',
+    fr: 'Ce code n’est plus valable. Demandez-en un nouveau.',
+  },
+  mail_unavailable: {
+    status: 503,
+    en: 'We could not send the email just now. Try again in a moment.',
+    fr: 'Nous n’avons pas pu envoyer l’e-mail. Réessayez dans un instant.',
+  },
+  blocked: {
+    status: 403,
+    en: 'This is not possible while one of you has blocked the other.',
+    fr: 'C’est impossible tant que l’un de vous a bloqué l’autre.',
+  },
+  own_business: {
+    status: 403,
+    en: 'You cannot do this with your own business.',
+    fr: 'Vous ne pouvez pas faire cela avec votre propre commerce.',
+  },
+};

@@ -1,0 +1,76 @@
+import { promisify } from 'node:util';
+import { LIMITS } from '@askaround/common/limits';
+import { choice, numeric, text } from '@askaround/common/schemas/fields';
+import multer from 'multer';
+import { z } from 'zod';
+import { refusal } from '../core/refusal.js';
+import { isPublic, isSigned, requireReader, signedUrl } from './access.js';
+import { cleanContent } from './content.js';
+import { readBytes } from './folder.js';
+import { findUploads, storeUpload } from './uploads.js';
+
+const limits = { fileSize: LIMITS.fileBytes, files: 1, fields: 4, fieldSize: 100 };
+const parseForm = promisify(multer({ limits }).single('file'));
+
+async function readForm(request, response) {
+  await parseForm(request, response).catch(({ code }) => {
+    const limit = LIMITS.fileBytes / 2 ** 20;
+    throw code === 'LIMIT_FILE_SIZE'
+      ? refusal('file_too_large', { limit })
+      : refusal('file_missing');
+  });
+  if (!request.file) throw refusal('file_missing');
+}
+
+async function requireFile({ db, params }) {
+  const [file] = await findUploads(db, [`/media/${params.id}`]);
+  if (!file) throw refusal('not_found');
+  return file;
+}
+
+export const routes = [
+  // Stores one picture or document and returns its address, relative to the API.
+  {
+    method: 'post',
+    path: '/media',
+    read: readForm,
+    body: z.object({ purpose: choice(['listing', 'request', 'chat', 'document']) }),
+    rate: 'too_many_uploads',
+    prepare: ({ file, body }) => cleanContent(file.buffer, body.purpose),
+    handle: (ctx) => storeUpload(ctx, ctx.body.purpose, ctx.prepared),
+  },
+  // Listing pictures are public. The rest need a reader's token or a signed address.
+  {
+    method: 'get',
+    path: '/media/:id',
+    open: true,
+    query: z.object({
+      size: choice(['full', 'thumb']).default('full'),
+      until: numeric(z.int().optional()),
+      signature: text(1, 100).optional(),
+    }),
+    async handle(ctx) {
+      const { settings, query } = ctx;
+      const file = await requireFile(ctx);
+      if (!isPublic(file) && !isSigned(settings, file, query)) {
+        await requireReader({ ...ctx, user: await ctx.identify() }, file);
+      }
+      const size = file.contentType.startsWith('image/') ? query.size : 'full';
+      return { file, bytes: await readBytes(settings, file, size) };
+    },
+    send(response, { file, bytes }) {
+      const caching = isPublic(file) ? 'public, max-age=86400, immutable' : 'no-store';
+      response.type(file.contentType).set('Cache-Control', caching).send(bytes);
+    },
+  },
+  // A short-lived address, for opening a document outside the app.
+  {
+    method: 'get',
+    path: '/media/:id/link',
+    async handle(ctx) {
+      const file = await requireFile(ctx);
+      await requireReader(ctx, file);
+      return { url: signedUrl(ctx.settings, file) };
+    },
+  },
+];
