@@ -1,0 +1,98 @@
+import { findOrCreateUser } from '@askaround/backend/src/accounts/users.js';
+import { termsOf } from '@askaround/common/words';
+
+const BATCH_ROWS = 20_000;
+
+const INSERT_BUSINESSES = `
+  INSERT INTO businesses
+    (id, owner_id, name, description, categories, logo_url, verification, name_terms,
+     description_terms)
+  SELECT * FROM json_to_recordset($1) AS given
+    (id uuid, "ownerId" uuid, name text, description text, categories text[], "logoUrl" text,
+     verification text, "nameTerms" text[], "descriptionTerms" text[])`;
+
+const INSERT_BRANCHES = `
+  INSERT INTO branches (id, business_id, slot, lat, lng, name, address, hours)
+  SELECT * FROM json_to_recordset($1) AS given
+    (id uuid, "businessId" uuid, slot smallint, lat float8, lng float8, name text, address text,
+     hours text)`;
+
+const INSERT_PRODUCTS = `
+  INSERT INTO products
+    (id, business_id, price, stock, active, category, sold_at, terms, title, description, photos,
+     currency)
+  SELECT *, $2 FROM json_to_recordset($1) AS given
+    (id uuid, "businessId" uuid, price bigint, stock integer, active boolean, category text,
+     "soldAt" varbit, terms text[], title text, description text, photos text[])`;
+
+const INSERT_BOOSTS = `
+  INSERT INTO boosts (product_id, starts_at, ends_at)
+  SELECT id, least(now(), "boostedUntil") - interval '1 day', "boostedUntil"
+  FROM json_to_recordset($1) AS given (id uuid, "boostedUntil" timestamptz)`;
+
+const rowsIn = (business) => 1 + business.branches.length + business.products.length;
+
+async function* inBatches(businesses) {
+  let [batch, rows] = [[], 0];
+  for await (const business of businesses) {
+    batch.push(business);
+    rows += rowsIn(business);
+    if (rows < BATCH_ROWS) continue;
+    yield batch;
+    [batch, rows] = [[], 0];
+  }
+  if (batch.length > 0) yield batch;
+}
+
+function soldAtBits(branches, branchIds) {
+  if (!branchIds) return null;
+  const selling = new Set(branchIds);
+  return branches.map((branch) => Number(selling.has(branch.id))).join('');
+}
+
+async function insertBatch(db, batch, currency) {
+  const businesses = [];
+  for (const { branches: _branches, products: _products, ...business } of batch) {
+    businesses.push({
+      ...business,
+      ownerId: await findOrCreateUser(db, business.ownerEmail),
+      nameTerms: termsOf(business.name),
+      descriptionTerms: termsOf(business.description),
+    });
+  }
+  const branches = batch.flatMap((business) =>
+    business.branches.map((branch, slot) => ({ ...branch, slot, businessId: business.id })),
+  );
+  const products = batch.flatMap((business) =>
+    business.products.map(({ branchIds, ...product }) => ({
+      photos: [],
+      ...product,
+      businessId: business.id,
+      soldAt: soldAtBits(business.branches, branchIds),
+      terms: termsOf(`${product.title}\n${product.description}`),
+    })),
+  );
+  const boosts = products.filter((product) => product.boostedUntil);
+
+  await db.rows(INSERT_BUSINESSES, [JSON.stringify(businesses)]);
+  await db.rows(INSERT_BRANCHES, [JSON.stringify(branches)]);
+  await db.rows(INSERT_PRODUCTS, [JSON.stringify(products), currency]);
+  await db.rows(INSERT_BOOSTS, [JSON.stringify(boosts)]);
+  return { businesses: batch.length, branches: branches.length, products: products.length };
+}
+
+/**
+ * Stores catalogue lines, given as any iterable or stream, in one transaction. Owners are found or
+ * created by email. `onProgress` hears the counts so far, and the totals are returned.
+ */
+export const loadCatalogue = (database, businesses, { currency, onProgress }) =>
+  database.transaction(async (db) => {
+    await db.rows('SET LOCAL statement_timeout = 0');
+    const totals = { businesses: 0, branches: 0, products: 0 };
+    for await (const batch of inBatches(businesses)) {
+      const added = await insertBatch(db, batch, currency);
+      for (const kind of Object.keys(totals)) totals[kind] += added[kind];
+      onProgress?.(totals);
+    }
+    return totals;
+  });
