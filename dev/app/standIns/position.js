@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect, useState } from 'react';
+import { Button } from 'react-native-paper';
+import { devicePosition } from '@askaround/frontend/src/services/devicePosition';
+
+const KEY = 'dev.position';
+const DEMO_CITY = { lat: 6.6018, lng: 3.3515, approximate: false };
+
+const usesDevice = async () => (await AsyncStorage.getItem(KEY)) === 'device';
+
+function SourceSwitch({ onChange }) {
+  const [onDevice, setOnDevice] = useState(false);
+  useEffect(() => {
+    usesDevice().then(setOnDevice);
+  }, []);
+
+  async function toggle() {
+    await AsyncStorage.setItem(KEY, onDevice ? 'demo' : 'device');
+    setOnDevice(!onDevice);
+    onChange();
+  }
+
+  return (
+    <Button onPress={toggle} contentStyle={{ minHeight: 44 }}>
+      {onDevice ? 'Dev: return to the demo city' : 'Dev: use this device’s position'}
+    </Button>
+  );
+}
+
+/** Puts the buyer in the demo city until they switch to the device's own position. */
+export const positionStandIn = {
+  locate: async (options) =>
+    (await usesDevice()) ? devicePosition.locate(options) : { fix: DEMO_CITY },
+  lastKnown: async () => ((await usesDevice()) ? devicePosition.lastKnown() : DEMO_CITY),
+  watch(onFix) {
+    const started = usesDevice().then((device) => (device ? devicePosition.watch(onFix) : null));
+    return () => {
+      started.then((stop) => stop?.());
+    };
+  },
+  Control: SourceSwitch,
+};
