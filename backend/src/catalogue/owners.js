@@ -1,0 +1,16 @@
+import { refusal } from '../core/refusal.js';
+
+/**
+ * The caller's own business, `{id, ownerId, name, categories, verification}`, or a refusal.
+ * With `lock`, other changes to it wait for this transaction; orders and chats don't.
+ */
+export async function requireOwner({ db, user }, businessId, { lock = false } = {}) {
+  const business = await db.row(
+    `SELECT id, owner_id, name, categories, verification FROM businesses WHERE id = $1
+     ${lock ? 'FOR NO KEY UPDATE' : ''}`,
+    [businessId],
+  );
+  if (!business) throw refusal('not_found');
+  if (business.ownerId !== user.id) throw refusal('forbidden');
+  return business;
+}

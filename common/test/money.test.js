@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { LANGUAGES } from '../src/languages.js';
+import { LIMITS } from '../src/limits.js';
+import { amountToText, formatMoney, optionalTypedAmount, typedAmount } from '../src/money.js';
+import { inLanguage } from '../src/schemas/problems.js';
+
+/** The minor units, or the message shown at the field. */
+function read(typed, currency, language = 'en') {
+  const { data, error } = typedAmount(currency).safeParse(typed, inLanguage(language));
+  return error ? error.issues[0].message : data;
+}
+
+const SEEDED = { seed: 7, numRuns: 2000 };
+const amounts = fc.oneof(fc.nat(2_000_000), fc.integer({ min: 0, max: LIMITS.amount }));
+const currencies = fc.constantFrom(...Intl.supportedValuesOf('currency'));
+const languages = fc.constantFrom(...LANGUAGES);
+
+test('a price is read however people write it', () => {
+  const spellings = [
+    ['EUR', 1250, ['12,50', '12.50', '12,5', ' 12.5 ', '12,50 €', '€12.50', '12.50 eur']],
+    ['EUR', 150_000, ['1.500,00', '1 500,00', '1\u202f500', '1’500.00', '1500.000', '1500,']],
+    ['EUR', 50, ['.5', ',50', '0.500', '0,500', '€.50']],
+    ['NGN', 150_000, ['1,500', '1 500', '₦1,500.00', 'N1500', 'ngn 1,500', '1500 naira', '1500.']],
+    ['NGN', 150_000, ['１，５００', '١٬٥٠٠', '\u200e1500\n']],
+    ['NGN', 0, ['0', '0.00']],
+    ['INR', 15_000_000, ['1,50,000', 'Rs.150000', '₹1,50,000.00']],
+    ['JPY', 10_000, ['10000', '10,000', '¥10,000', '10000.00']],
+    ['XOF', 1_500_000, ['1.500.000', '1 500 000 FCFA', '1500000F']],
+    ['XOF', 10_000, ['10.000']],
+    ['KWD', 18_600, ['18.60', '18,6', '18.600', 'KD 18.600']],
+    ['KWD', 1_500_250, ['1,500.250', '1 500,250', '1500,250']],
+  ];
+  for (const [currency, minor, texts] of spellings) {
+    for (const typed of texts) assert.equal(read(typed, currency), minor, `${typed} ${currency}`);
+  }
+});
+
+test('a price that could mean two amounts gets a message that names both', () => {
+  assert.match(read('1,500', 'KWD'), /could mean 1500 or 1\.5\./);
+  assert.match(read('12.500', 'EUR'), /could mean 12500 or 12\.5\./);
+  assert.match(read('18,605', 'TND', 'fr'), /peut vouloir dire 18605 ou 18\.605\./);
+});
+
+test('what is not a price in this currency is refused with its cause', () => {
+  for (const typed of ['free', '-5', '1.5k', '$20', '12 50', '1,5,0', '1e3', '10-20', '1,500,0']) {
+    assert.match(read(typed, 'NGN'), /Enter an amount in NGN/, typed);
+  }
+  assert.equal(read('  ', 'NGN'), 'This is required.');
+  assert.equal(read('12.505', 'EUR'), 'Amounts in EUR have at most 2 decimals.');
+  assert.equal(read('10.5', 'JPY'), 'Amounts in JPY have no decimals.');
+  assert.equal(read('10000000000.01', 'NGN'), 'Enter ₦10,000,000,000 or less.');
+});
+
+test('an optional amount is null when blank', () => {
+  const schema = optionalTypedAmount('NGN');
+  const typed = [' ', undefined, '0', '20'];
+  assert.deepEqual(
+    typed.map((text) => schema.parse(text)),
+    [null, null, 0, 2000],
+  );
+});
+
+test('amounts show the narrow symbol, and decimals only when there are some', () => {
+  const shown = (...args) => formatMoney(...args).replaceAll('\u00a0', ' ');
+  assert.equal(shown(1_850_000, 'NGN', 'en'), '₦18,500');
+  assert.equal(shown(1_850_005, 'NGN', 'fr'), '18 500,05 ₦');
+  assert.equal(shown(1250, 'EUR', 'en'), '€12.50');
+  assert.equal(shown(0, 'USD', 'en'), '$0');
+  assert.equal(shown(10_000, 'JPY', 'en'), '¥10,000');
+  assert.equal(shown(18_600, 'KWD', 'en'), 'KWD 18.600');
+});
+
+test('a price that is reopened and saved again never changes', () => {
+  const unchanged = (minor, currency, language) =>
+    read(amountToText(minor, currency, language), currency) === minor;
+  fc.assert(fc.property(amounts, currencies, languages, unchanged), SEEDED);
+});
+
+test('a shown price that is pasted back is never read as another amount', () => {
+  const neverMisread = (minor, currency, language) => {
+    const result = read(formatMoney(minor, currency, language), currency);
+    return result === minor || /could mean/.test(result);
+  };
+  fc.assert(fc.property(amounts, currencies, languages, neverMisread), SEEDED);
+});
+
+test('any text gives a whole amount within the limit, or a message', () => {
+  const texts = fc.string({ unit: fc.constantFrom(..."0159 .,'-₦Ne") });
+  const safe = (typed) => {
+    const result = read(typed, 'NGN');
+    if (typeof result === 'string') return result.endsWith('.');
+    return Number.isInteger(result) && result >= 0 && result <= LIMITS.amount;
+  };
+  fc.assert(fc.property(texts, safe), SEEDED);
+});
