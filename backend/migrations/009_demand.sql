@@ -1,0 +1,80 @@
+CREATE TABLE requests (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  buyer_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  seq bigint GENERATED ALWAYS AS IDENTITY,
+  -- To three decimals, about 100 m.
+  lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
+  lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
+  radius_km integer NOT NULL CHECK (radius_km > 0),
+  category text NOT NULL,
+  -- "expired" is never stored: it follows from expires_at when the row is read.
+  status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'matched', 'closed', 'cancelled')),
+  created_at timestamptz NOT NULL DEFAULT now(),
+  expires_at timestamptz NOT NULL,
+  raised_until timestamptz,
+  -- Null until the matcher has stored its result.
+  scored_at timestamptz,
+  budget bigint CHECK (budget >= 0),
+  currency text NOT NULL,
+  text text NOT NULL,
+  photos text[] NOT NULL DEFAULT '{}',
+  extras jsonb NOT NULL DEFAULT '{}'
+);
+CREATE INDEX ON requests (buyer_id, seq);
+CREATE INDEX ON requests (category, seq) WHERE status = 'open';
+CREATE INDEX ON requests (raised_until) WHERE status = 'open' AND raised_until IS NOT NULL;
+CREATE INDEX ON requests (created_at) WHERE scored_at IS NULL;
+
+CREATE TABLE request_matches (
+  request_id uuid REFERENCES requests ON DELETE CASCADE,
+  business_id uuid REFERENCES businesses ON DELETE CASCADE,
+  score double precision NOT NULL CHECK (score BETWEEN 0 AND 1),
+  notified_at timestamptz,
+  unread boolean NOT NULL DEFAULT false,
+  PRIMARY KEY (request_id, business_id)
+);
+CREATE INDEX ON request_matches (business_id, score);
+
+CREATE TABLE offers (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  request_id uuid NOT NULL REFERENCES requests ON DELETE CASCADE,
+  business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
+  branch_id uuid NOT NULL REFERENCES branches ON DELETE CASCADE,
+  product_id uuid REFERENCES products ON DELETE SET NULL,
+  seq bigint GENERATED ALWAYS AS IDENTITY,
+  -- For a loan, the amount lent.
+  price bigint NOT NULL CHECK (price >= 0),
+  total_repayable bigint CHECK (total_repayable >= price),
+  term_months integer CHECK (term_months > 0),
+  currency text NOT NULL,
+  title text NOT NULL DEFAULT '',
+  note text NOT NULL DEFAULT '',
+  -- A sent offer also reads as expired once valid_until has passed.
+  status text NOT NULL DEFAULT 'sent'
+    CHECK (status IN ('sent', 'accepted', 'declined', 'withdrawn', 'expired')),
+  valid_until timestamptz NOT NULL,
+  created_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX ON offers (request_id, business_id, seq);
+CREATE UNIQUE INDEX ON offers (request_id, business_id) WHERE status = 'sent';
+CREATE UNIQUE INDEX ON offers (request_id) WHERE status = 'accepted';
+CREATE INDEX ON offers (business_id);
+CREATE INDEX ON offers (branch_id);
+CREATE INDEX ON offers (product_id) WHERE product_id IS NOT NULL;
+
+-- Keyed by the text's digest, so that an edited text or another model gets a new vector.
+CREATE TABLE embeddings (
+  model text,
+  text_digest text,
+  -- Little-endian 32-bit floats, scaled to length 1.
+  vector bytea NOT NULL,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (model, text_digest)
+);
+CREATE INDEX ON embeddings (created_at);
+
+-- When each owner was last emailed about new requests.
+CREATE TABLE demand_emails (
+  owner_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  sent_at timestamptz NOT NULL DEFAULT now()
+);

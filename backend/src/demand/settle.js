@@ -1,0 +1,33 @@
+import { refusal } from '../core/refusal.js';
+import { announce } from '../core/sockets.js';
+import { IS_LIVE, lockOwnOpenRequest } from './states.js';
+
+/** Gives a locked, open request its last status and declines the offers that still stand. */
+export async function endRequest(ctx, request, status) {
+  const { db } = ctx;
+  await db.rows('UPDATE requests SET status = $2 WHERE id = $1', [request.id, status]);
+  await db.rows(`UPDATE offers SET status = 'declined' WHERE request_id = $1 AND ${IS_LIVE}`, [
+    request.id,
+  ]);
+  announce(ctx, [request.buyerId], 'stale', { tags: ['Request'] });
+}
+
+/** Accepts an offer on the caller's request, and returns `{offer, request}` for an order to copy. */
+export async function acceptOffer(ctx, offerId) {
+  const { db } = ctx;
+  const found = await db.row('SELECT request_id FROM offers WHERE id = $1', [offerId]);
+  const request = await lockOwnOpenRequest(ctx, found?.requestId);
+  const offer = await db.row(
+    `UPDATE offers SET status = 'accepted' FROM businesses
+     WHERE offers.id = $1 AND businesses.id = business_id AND ${IS_LIVE}
+     RETURNING offers.id, business_id, owner_id, verification, branch_id, product_id, title, note,
+               price, currency, term_months, total_repayable`,
+    [offerId],
+  );
+  if (!offer) throw refusal('offer_not_live');
+  if (request.category === 'cash' && offer.verification !== 'verified') {
+    throw refusal('unverified_lender');
+  }
+  await endRequest(ctx, request, 'matched');
+  return { offer, request };
+}
