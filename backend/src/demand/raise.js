@@ -1,19 +1,14 @@
-import { RAISE_CREDITS, RAISE_HOURS } from '@askaround/common/credits';
+import { RAISE_HOURS } from '@askaround/common/credits';
 import { refusal } from '../core/refusal.js';
-import { announce } from '../core/sockets.js';
-import { spendCredits } from '../credits/ledger.js';
 import { lockOwnOpenRequest } from './states.js';
 
-/** Pins the caller's request first in feeds. Returns the ledger line, with `raisedUntil`. */
+/** Pins the caller's request first in feeds, and returns it. The caller of this takes payment. */
 export async function raiseRequest(ctx, requestId) {
   const request = await lockOwnOpenRequest(ctx, requestId);
   if (request.raised) throw refusal('already_raised');
-  const line = await spendCredits(ctx, 'raise', RAISE_CREDITS, requestId);
-  const { raisedUntil } = await ctx.db.row(
+  return ctx.db.row(
     `UPDATE requests SET raised_until = now() + make_interval(hours => $2)
-     WHERE id = $1 RETURNING raised_until`,
+     WHERE id = $1 RETURNING id, raised_until`,
     [requestId, RAISE_HOURS],
   );
-  announce(ctx, [request.buyerId], 'stale', { tags: ['Request'] });
-  return { ...line, requestId, raisedUntil };
 }
