@@ -1,0 +1,86 @@
+// What the street maps and the drawing share. A `scale` is in metres per pixel, and an `offset`
+// is `{east, north}` in metres from the buyer.
+import clamp from 'lodash/clamp';
+import range from 'lodash/range';
+import { BAND_M, EARTH_RADIUS_M, metresBetween, pointAt } from '@askaround/common/distance';
+import { toLngLat } from './coordinates';
+
+export const PIN_HEIGHT = 44;
+
+const RADIANS = Math.PI / 180;
+const SCALES = [0.5, 2000];
+const EDGE_PX = 60;
+const RING_GAP_PX = 28;
+const BANDS_PER_RING = [1, 2, 5, 10, 25, 50];
+const MAPBOX_TILE_PX = 512;
+
+/** Keeps the true distance and bearing, so a pin is always inside the ring of its band. */
+export function offsetOf(origin, point) {
+  const [from, to] = [origin.lat * RADIANS, point.lat * RADIANS];
+  const turn = (point.lng - origin.lng) * RADIANS;
+  const bearing = Math.atan2(
+    Math.sin(turn) * Math.cos(to),
+    Math.cos(from) * Math.sin(to) - Math.sin(from) * Math.cos(to) * Math.cos(turn),
+  );
+  const metres = metresBetween(origin, point);
+  return { east: metres * Math.sin(bearing), north: metres * Math.cos(bearing) };
+}
+
+export const clampScale = (scale) => clamp(scale, ...SCALES);
+
+/** The closest view around the buyer that holds every point and the first ring. */
+export function scaleToFit(origin, points, { width, height }) {
+  const [across, up] = [width, height].map((side) => Math.max(side / 2 - EDGE_PX, EDGE_PX));
+  const needs = points
+    .map((point) => offsetOf(origin, point))
+    .map(({ east, north }) => Math.max(Math.abs(east) / across, Math.abs(north) / up));
+  return clampScale(Math.max(BAND_M / (Math.min(across, up) + EDGE_PX / 2), ...needs));
+}
+
+/** Ring radii on band edges, out past `reachM`. Far out, some are skipped to stay readable. */
+export function ringsFor(reachM, scale) {
+  const gap = RING_GAP_PX * clampScale(scale);
+  const step = BAND_M * BANDS_PER_RING.find((bands) => bands * BAND_M >= gap);
+  return range(1, Math.floor(reachM / step) + 3).map((count) => count * step);
+}
+
+/** The rings as GeoJSON. Longitudes run on past 180, so a ring crosses the date line whole. */
+export function ringsShape(origin, rings) {
+  const outline = (metres) =>
+    range(0, 361, 4).map((bearing) => {
+      const { lat, lng } = pointAt({ lat: origin.lat, lng: 0 }, metres, bearing);
+      return toLngLat({ lat, lng: origin.lng + lng });
+    });
+  return { type: 'MultiLineString', coordinates: rings.map(outline) };
+}
+
+/**
+ * Groups rows into pins that don't overlap at this scale. A pin stands on the branch of its
+ * best-ranked row and keeps its rows in the list's order. `widthOf(rows)` is its width in pixels.
+ */
+export function groupPins(origin, rows, scale, widthOf) {
+  const offsets = rows.map((row) => offsetOf(origin, row.branch));
+  const pinOf = (ranks) => {
+    const members = ranks.sort((a, b) => a - b).map((rank) => rows[rank]);
+    return { ranks, rows: members, offset: offsets[ranks[0]], width: widthOf(members) };
+  };
+  const overlap = (a, b) =>
+    Math.abs(a.offset.east - b.offset.east) / scale < (a.width + b.width) / 2 &&
+    Math.abs(a.offset.north - b.offset.north) / scale < PIN_HEIGHT;
+
+  const pins = [];
+  // Merging changes a pin's label, and the wider pin may then touch another.
+  function place(pin) {
+    const index = pins.findIndex((other) => overlap(pin, other));
+    if (index < 0) pins.push(pin);
+    else place(pinOf([...pins.splice(index, 1)[0].ranks, ...pin.ranks]));
+  }
+  rows.forEach((_, rank) => place(pinOf([rank])));
+  return pins.sort((a, b) => a.ranks[0] - b.ranks[0]);
+}
+
+const scaleAtZoomZero = (lat) =>
+  (2 * Math.PI * EARTH_RADIUS_M * Math.cos(lat * RADIANS)) / MAPBOX_TILE_PX;
+
+export const zoomOf = (scale, lat) => Math.max(0, Math.log2(scaleAtZoomZero(lat) / scale));
+export const scaleOf = (zoom, lat) => scaleAtZoomZero(lat) / 2 ** zoom;
