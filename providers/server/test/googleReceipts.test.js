@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { startTestApi } from '@askaround/test/helpers/api.js';
+import { refused } from '@askaround/test/helpers/client.js';
+import { eventually } from '@askaround/test/helpers/eventually.js';
+import { createGoogleStore } from '../src/billing/google.js';
+import { startPlayServer } from './helpers/playServer.js';
+
+const play = await startPlayServer();
+const testAccounts = [];
+const store = await createGoogleStore({ ...play.options, testAccounts });
+const api = await startTestApi({ billing: new Map([['google', store]]) });
+after(api.close);
+after(play.close);
+
+const saleTo = (client, given, receipt) =>
+  play.sell({ obfuscatedExternalAccountId: client.user.id, ...given }, receipt);
+const topUp = (client, sale) => client.post('/credits/topup', sale);
+
+test('a purchase is credited, then consumed, and counts once', async () => {
+  const buyer = await api.signIn();
+  const sale = saleTo(buyer, {}, 'odd/token?with#signs');
+
+  const line = await topUp(buyer, sale);
+  assert.equal(line.balance, 50);
+  await eventually(() => assert.equal(sale.record.consumptionState, 1));
+  assert.deepEqual(await topUp(buyer, sale), line);
+});
+
+test('several packs in one purchase are all credited', async () => {
+  const buyer = await api.signIn();
+  assert.equal((await topUp(buyer, saleTo(buyer, { quantity: 3 }))).balance, 150);
+});
+
+test('a purchase waits, unconsumed, for the account that made it', async () => {
+  const [buyer, other] = await Promise.all([api.signIn(), api.signIn()]);
+  const sale = saleTo(buyer);
+
+  await refused(topUp(other, sale), 'bought_by_other_account');
+  assert.equal(sale.record.consumptionState, 0);
+  assert.equal((await topUp(buyer, sale)).balance, 50);
+});
+
+test('a pending purchase is credited once it is paid', async () => {
+  const buyer = await api.signIn();
+  const sale = saleTo(buyer, { purchaseState: 2 });
+
+  await refused(topUp(buyer, sale), 'payment_pending');
+  sale.record.purchaseState = 0;
+  assert.equal((await topUp(buyer, sale)).balance, 50);
+});
+
+test('cancelled, unknown and relabelled purchases are refused', async () => {
+  const buyer = await api.signIn();
+  for (const sale of [
+    saleTo(buyer, { purchaseState: 1 }),
+    saleTo(buyer, { productId: 'something_cheaper' }),
+    { ...saleTo(buyer), packId: 'credits_500' },
+    { ...saleTo(buyer), receipt: 'unknown' },
+    { ...saleTo(buyer), receipt: '..' },
+  ]) {
+    await refused(topUp(buyer, sale), 'bad_receipt');
+  }
+  assert.equal((await buyer.get('/credits')).balance, 0);
+});
+
+test('a test purchase counts only for a listed account', async () => {
+  const tester = await api.signIn();
+  const sale = saleTo(tester, { purchaseType: 0 });
+
+  await refused(topUp(tester, sale), 'bad_receipt');
+  testAccounts.push(tester.user.id);
+  assert.equal((await topUp(tester, sale)).balance, 50);
+});
+
+test('while Google is down the answer is 503, and the receipt stays good', async () => {
+  const buyer = await api.signIn();
+  const sale = saleTo(buyer);
+
+  play.outage = true;
+  assert.equal((await refused(topUp(buyer, sale), 'top_ups_unavailable')).status, 503);
+  play.outage = false;
+  assert.equal((await topUp(buyer, sale)).balance, 50);
+});
+
+test('finishing a purchase that the phone has consumed is no failure', async () => {
+  await assert.doesNotReject(store.finish(play.sell({ consumptionState: 1 })));
+});
+
+test('an access token is reused until Google refuses it', async (t) => {
+  const quiet = await startPlayServer();
+  t.after(quiet.close);
+  const { verify } = await createGoogleStore({ ...quiet.options, testAccounts });
+  const sale = quiet.sell();
+
+  await verify(sale);
+  await verify(sale);
+  assert.equal(quiet.tokens.size, 1);
+
+  quiet.tokens.clear();
+  await assert.rejects(verify(sale), /401/);
+  assert.equal((await verify(sale)).status, 'paid');
+});
