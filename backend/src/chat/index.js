@@ -1,1 +1,3 @@
-export const routes = [];
+export { events } from './events.js';
+export { erase, mayRead } from './parties.js';
+export { routes } from './routes.js';

@@ -1,12 +1,16 @@
 import { LANGUAGES } from '@askaround/common/languages';
 import { LIMITS } from '@askaround/common/limits';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { perform } from './perform.js';
+import { perform, validate } from './perform.js';
 import { explain, refusal } from './refusal.js';
+import { createRelay } from './relay.js';
+
+const WAITING_EVENTS = 1000;
 
 const languageOf = ({ handshake }) =>
   LANGUAGES.find((language) => language === handshake.auth.language) ?? LANGUAGES[0];
+
+const identify = ({ db, authenticate }, socket) => authenticate(db, socket.handshake.auth.token);
 
 /** Sends an event to every device of these people, once the transaction has committed. */
 export function announce({ db, io }, userIds, event, payload) {
@@ -19,32 +23,70 @@ export function announce({ db, io }, userIds, event, payload) {
 export const disconnect = ({ db, io }, userOrSessionId) =>
   db.afterCommit(() => io.in(userOrSessionId).disconnectSockets(true));
 
+function serve(services, events, socket) {
+  const language = languageOf(socket);
+  let previous = Promise.resolve();
+  let waiting = 0;
+
+  async function run(action, body) {
+    // Asked each time, because a session can end while its socket is open.
+    const user = await identify(services, socket);
+    return perform(action, services, { user, language, body });
+  }
+
+  // One event at a time, so that a device's messages are stored in the order it sent them.
+  async function enqueue(name, sent) {
+    const action = events.get(name);
+    if (!action) throw refusal('not_found');
+    if (waiting >= WAITING_EVENTS) {
+      throw refusal('too_many_events', { limit: WAITING_EVENTS }, { retryAfter: 1 });
+    }
+    // Checked before it waits, so that the queue holds only small bodies.
+    const body = validate(action.body, sent ?? {}, language);
+    const turn = () => run(action, body).finally(() => (waiting -= 1));
+    waiting += 1;
+    previous = previous.then(turn, turn);
+    return previous;
+  }
+
+  function refuse(thrown, acknowledge) {
+    const { status, retryAfter, error } = explain(thrown, language, services.log);
+    acknowledge?.({ error: { ...error, status, retryAfter } });
+    if (error.code === 'signed_out') socket.disconnect(true);
+  }
+
+  socket.onAny((name, ...args) => {
+    const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
+    enqueue(name, args[0]).then(
+      (reply) => acknowledge?.(reply ?? {}),
+      (thrown) => refuse(thrown, acknowledge),
+    );
+  });
+
+  socket.join([socket.data.user.id, socket.data.user.sessionId]);
+  // A sign-out during the handshake found no socket in those rooms to close.
+  identify(services, socket).catch(refuse);
+}
+
 export function createSocketServer(services, httpServer, pool) {
-  const { db, log, settings, domains, authenticate } = services;
+  const { log, settings, domains } = services;
   const events = new Map(domains.flatMap((domain) => Object.entries(domain.events ?? {})));
   const io = new Server(httpServer, {
     serveClient: false,
     cors: { origin: settings.ALLOWED_ORIGINS },
     maxHttpBufferSize: LIMITS.jsonBytes,
-    adapter: createAdapter(pool, { errorHandler: (err) => log.warn({ err }, 'socket relay') }),
+    adapter: createRelay(pool, log, restartConnections),
   });
 
-  async function answer(socket, name, body) {
-    const language = languageOf(socket);
-    try {
-      if (!events.has(name)) throw refusal('not_found');
-      // Asked each time, because a session can end while its socket is open.
-      const user = await authenticate(db, socket.handshake.auth.token);
-      return (await perform(events.get(name), services, { user, language, body })) ?? {};
-    } catch (thrown) {
-      const { status, retryAfter, error } = explain(thrown, language, log);
-      return { error: { ...error, status, retryAfter } };
-    }
+  // Events and sign-outs may have gone unheard. A device whose transport closes connects again
+  // by itself, shows its token again and fetches what it missed.
+  function restartConnections() {
+    for (const socket of io.of('/').sockets.values()) socket.conn.close();
   }
 
   io.use(async (socket, next) => {
     try {
-      socket.data.user = await authenticate(db, socket.handshake.auth.token);
+      socket.data.user = await identify(services, socket);
       next();
     } catch (thrown) {
       const { error } = explain(thrown, languageOf(socket), log);
@@ -52,14 +94,6 @@ export function createSocketServer(services, httpServer, pool) {
     }
   });
 
-  io.on('connection', (socket) => {
-    socket.join([socket.data.user.id, socket.data.user.sessionId]);
-    // One event at a time, so that a device's messages are stored in the order it sent them.
-    let queue = Promise.resolve();
-    socket.onAny((name, ...args) => {
-      const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
-      queue = queue.then(() => answer(socket, name, args[0])).then(acknowledge);
-    });
-  });
+  io.on('connection', (socket) => serve(services, events, socket));
   return io;
 }

@@ -1,0 +1,37 @@
+import { refusal } from '../core/refusal.js';
+import { readConversation } from './conversations.js';
+
+function findPair({ db, user }, { businessId, offerId, orderId }) {
+  if (businessId) return { businessId, buyerId: user.id };
+  if (orderId) return db.row('SELECT business_id, buyer_id FROM orders WHERE id = $1', [orderId]);
+  return db.row(
+    `SELECT offers.business_id, requests.buyer_id
+     FROM offers JOIN requests ON requests.id = request_id WHERE offers.id = $1`,
+    [offerId],
+  );
+}
+
+/** The one thread of a buyer and a business. A business can start it only from a deal of theirs. */
+export async function openConversation(ctx, subject) {
+  const { db, user } = ctx;
+  const { businessId, buyerId } = (await findPair(ctx, subject)) ?? {};
+  // Locked, so that neither is deleted before the thread refers to it.
+  const business = await db.row(
+    `SELECT owner_id FROM businesses, users
+     WHERE businesses.id = $1 AND users.id = $2 AND $3 IN (owner_id, users.id) FOR KEY SHARE`,
+    [businessId, buyerId, user.id],
+  );
+  if (!business) throw refusal('not_found');
+  if (business.ownerId === buyerId) throw refusal('own_business');
+
+  await db.rows(
+    `INSERT INTO conversations (business_id, buyer_id, owner_id) VALUES ($1, $2, $3)
+     ON CONFLICT DO NOTHING`,
+    [businessId, buyerId, business.ownerId],
+  );
+  const { id } = await db.row(
+    'SELECT id FROM conversations WHERE business_id = $1 AND buyer_id = $2',
+    [businessId, buyerId],
+  );
+  return readConversation(ctx, id);
+}

@@ -1,0 +1,25 @@
+import { refusal } from '../core/refusal.js';
+import { announce } from '../core/sockets.js';
+import { MESSAGE } from './history.js';
+import { lockThread } from './parties.js';
+
+/** Sets the caller's one reaction to a message, or removes it. */
+export async function react(ctx, { messageId, emoji: given }) {
+  const { db, user } = ctx;
+  const emoji = given || null;
+  const target = await db.row('SELECT conversation_id FROM messages WHERE id = $1', [messageId]);
+  const thread = await lockThread(ctx, target?.conversationId);
+  if (thread.blocked) throw refusal('blocked');
+
+  const message = await db.row(
+    `WITH thread AS (UPDATE conversations SET revision = $2 WHERE id = $1)
+     UPDATE messages
+     SET revision = $2,
+         reactions = jsonb_strip_nulls(reactions || jsonb_build_object($4::text, $5::text))
+     WHERE id = $3 RETURNING ${MESSAGE}`,
+    [thread.id, thread.revision + 1, messageId, user.id, emoji],
+  );
+  const reaction = { conversationId: thread.id, messageId, userId: user.id, emoji, message };
+  announce(ctx, thread.userIds, 'message:react', reaction);
+  return reaction;
+}
