@@ -1,1 +1,22 @@
-export const routes = [];
+import { RAISE_CREDITS } from '@askaround/common/credits';
+import { spendSchema } from '@askaround/common/schemas/credits';
+import { buyBoost } from '../boosts/periods.js';
+import { spendCredits } from '../credits/ledger.js';
+import { raiseRequest } from '../demand/raise.js';
+
+async function buyRaise(ctx, { requestId }) {
+  const { raisedUntil } = await raiseRequest(ctx, requestId);
+  return { ...(await spendCredits(ctx, 'raise', RAISE_CREDITS, requestId)), raisedUntil };
+}
+
+const EXTRAS = { boost: buyBoost, raise: buyRaise };
+
+export const routes = [
+  // Buys an extra. The ledger line, the balance and the effect stand or fall together.
+  {
+    method: 'post',
+    path: '/credits/spend',
+    body: spendSchema,
+    handle: (ctx) => EXTRAS[ctx.body.kind](ctx, ctx.body),
+  },
+];

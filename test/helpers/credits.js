@@ -1,0 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
+/** Buys a pack from the dev store: 50 credits, unless `given` names another. */
+export const topUp = (client, given, headers) =>
+  client.post(
+    '/credits/topup',
+    { packId: 'credits_50', store: 'dev', receipt: randomUUID(), ...given },
+    headers,
+  );
+
+export const boost = (client, productId, days = 1, headers) =>
+  client.post('/credits/spend', { kind: 'boost', productId, days }, headers);
+
+export const balanceOf = async (client) => (await client.get('/credits')).balance;
