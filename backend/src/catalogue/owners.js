@@ -14,3 +14,9 @@ export async function requireOwner({ db, user }, businessId, { lock = false } = 
   if (business.ownerId !== user.id) throw refusal('forbidden');
   return business;
 }
+
+/** Locks the business of a branch or product that the caller owns, ahead of changing it. */
+export async function lockBusinessOf(ctx, table, id) {
+  const row = await ctx.db.row(`SELECT business_id FROM ${table} WHERE id = $1`, [id]);
+  await requireOwner(ctx, row?.businessId, { lock: true });
+}

@@ -1,1 +1,2 @@
-export const routes = [];
+export { mayRead } from './reviews.js';
+export { routes } from './routes.js';

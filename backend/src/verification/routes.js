@@ -1,0 +1,42 @@
+import {
+  applicationSchema,
+  businessChangeSchema,
+  decisionSchema,
+} from '@askaround/common/schemas/catalogue';
+import { paging } from '@askaround/common/schemas/fields';
+import { z } from 'zod';
+import { apply, changeBusiness } from './applications.js';
+import { decide, listQueue, readForReview } from './reviews.js';
+
+export const routes = [
+  // Changes only the fields that are sent. A new name goes back to the reviewers.
+  {
+    method: 'patch',
+    path: '/businesses/:id',
+    body: businessChangeSchema,
+    handle: (ctx) => changeBusiness(ctx, ctx.params.id, ctx.body),
+  },
+  // Applies for the verified tag, in place of any application that is still waiting.
+  {
+    method: 'post',
+    path: '/businesses/:id/verification',
+    body: applicationSchema,
+    handle: (ctx) => apply(ctx, ctx.params.id, ctx.body.docUrls),
+  },
+  // The reviewers' queue.
+  {
+    method: 'get',
+    path: '/verifications',
+    query: z.object(paging),
+    handle: (ctx) => listQueue(ctx, ctx.query),
+  },
+  // One application with its documents, for a reviewer.
+  { method: 'get', path: '/verifications/:id', handle: (ctx) => readForReview(ctx, ctx.params.id) },
+  // Approves, or rejects with a reason that the owner sees.
+  {
+    method: 'post',
+    path: '/verifications/:id/decision',
+    body: decisionSchema,
+    handle: (ctx) => decide(ctx, ctx.params.id, ctx.body),
+  },
+];
