@@ -1,1 +1,6 @@
-export const routes = [];
+import { mailInvitation } from './invitationMail.js';
+
+export { erase } from './erase.js';
+export { routes } from './routes.js';
+
+export const tasks = { mail_invitation: mailInvitation };

@@ -1,0 +1,31 @@
+const MAIL = {
+  en: (business) => ({
+    subject: 'An invitation to deliver on Askaround',
+    text:
+      `“${business}” invites you to carry its orders as a courier.\n\n` +
+      'To accept or decline, sign in to the Askaround app with this address and open Orders. ' +
+      'If you do not know this business, ignore this email.',
+  }),
+  fr: (business) => ({
+    subject: 'Une invitation à livrer sur Askaround',
+    text:
+      `« ${business} » vous invite à transporter ses commandes comme coursier.\n\n` +
+      'Pour accepter ou refuser, connectez-vous à l’application Askaround avec cette adresse et ' +
+      'ouvrez Commandes. Si vous ne connaissez pas ce commerce, ignorez cet e-mail.',
+  }),
+};
+
+/** Writes in the reader's language if they have an account, and otherwise in the owner's. */
+export async function mailInvitation({ db, mail }, { memberId, language }) {
+  const invitation = await db.row(
+    `SELECT members.email, businesses.name, coalesce(users.language, $2) AS language
+     FROM members
+     JOIN businesses ON businesses.id = business_id
+     LEFT JOIN users ON users.email = members.email
+     WHERE members.id = $1`,
+    [memberId, language],
+  );
+  // It may have been withdrawn while the job waited.
+  if (!invitation) return;
+  await mail.send({ to: invitation.email, ...MAIL[invitation.language](invitation.name) });
+}
