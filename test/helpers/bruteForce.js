@@ -46,13 +46,15 @@ const rowAt = (shop, place, places) => ({
 });
 
 function itemRows(shop, places, items, search) {
+  const turnOf = new Map(places.map((place, turn) => [place.branchId, turn]));
   return items
     .filter((item) => matchesWords(shop, item, search))
     .flatMap((item) => {
       const selling = places.filter((place) => isSoldAt(item, place));
       if (selling.length === 0) return [];
       return { id: item.id, ...rowAt(shop, selling[0], selling), boosted: isBoosted(item, search) };
-    });
+    })
+    .sort((a, b) => turnOf.get(a.branchId) - turnOf.get(b.branchId));
 }
 
 function sellerRows(shop, places, items, search) {
@@ -70,7 +72,7 @@ function sellerRows(shop, places, items, search) {
   return { id: shop.id, ...rowAt(shop, withBoost ?? nearest[0], places), boosted: !!withBoost };
 }
 
-// The sort is stable, so one seller's ties stay in the order of its line.
+// The sort is stable, so one seller's ties stay in its line's order: by branch, then by product.
 const byRank = (a, b) =>
   a.band - b.band ||
   b.boosted - a.boosted ||

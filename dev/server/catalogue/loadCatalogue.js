@@ -83,9 +83,10 @@ async function insertBatch(db, batch, currency) {
 
 /**
  * Stores catalogue lines, given as any iterable or stream, in one transaction. Owners are found or
- * created by email. `onProgress` hears the counts so far, and the totals are returned.
+ * created by email. `onProgress` hears the counts so far. `onStored` is called before the commit,
+ * which builds the search's own tables and is the slow part. Returns the totals.
  */
-export const loadCatalogue = (database, businesses, { currency, onProgress }) =>
+export const loadCatalogue = (database, businesses, { currency, onProgress, onStored }) =>
   database.transaction(async (db) => {
     await db.rows('SET LOCAL statement_timeout = 0');
     const totals = { businesses: 0, branches: 0, products: 0 };
@@ -94,5 +95,6 @@ export const loadCatalogue = (database, businesses, { currency, onProgress }) =>
       for (const kind of Object.keys(totals)) totals[kind] += added[kind];
       onProgress?.(totals);
     }
+    onStored?.();
     return totals;
   });

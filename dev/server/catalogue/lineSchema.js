@@ -1,0 +1,24 @@
+import { LIMITS } from '@askaround/common/limits';
+import { branchSchema, businessSchema, productSchema } from '@askaround/common/schemas/catalogue';
+import { choice, email, id } from '@askaround/common/schemas/fields';
+import { z } from 'zod';
+
+const moment = z.iso.datetime({
+  offset: true,
+  error: 'Write a time with its zone, like 2030-01-31T18:00:00Z.',
+});
+
+const branch = branchSchema.omit({ wholeRange: true }).extend({ id });
+
+const product = productSchema
+  .omit({ photos: true })
+  .extend({ id, boostedUntil: moment.nullable().default(null) });
+
+/** One line of a catalogue file: a business with its branches and products, and no pictures. */
+export const lineSchema = businessSchema.omit({ logoUrl: true }).extend({
+  id,
+  verification: choice(['none', 'pending', 'verified', 'rejected']).default('none'),
+  ownerEmail: email,
+  branches: z.array(branch).max(LIMITS.branchesPerBusiness),
+  products: z.array(product).max(LIMITS.productsPerBusiness),
+});
