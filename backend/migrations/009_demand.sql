@@ -7,8 +7,9 @@ CREATE TABLE requests (
   lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
   radius_km integer NOT NULL CHECK (radius_km > 0),
   category text NOT NULL,
-  -- "expired" is never stored: it follows from expires_at when the row is read.
-  status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'matched', 'closed', 'cancelled')),
+  -- An open request also reads as expired once expires_at has passed.
+  status text NOT NULL DEFAULT 'open'
+    CHECK (status IN ('open', 'matched', 'closed', 'expired', 'cancelled')),
   created_at timestamptz NOT NULL DEFAULT now(),
   expires_at timestamptz NOT NULL,
   raised_until timestamptz,
@@ -21,19 +22,27 @@ CREATE TABLE requests (
   extras jsonb NOT NULL DEFAULT '{}'
 );
 CREATE INDEX ON requests (buyer_id, seq);
-CREATE INDEX ON requests (category, seq) WHERE status = 'open';
+CREATE INDEX ON requests (seq, lat) WHERE status = 'open';
 CREATE INDEX ON requests (raised_until) WHERE status = 'open' AND raised_until IS NOT NULL;
 CREATE INDEX ON requests (created_at) WHERE scored_at IS NULL;
 
+-- For finding a chain's nearest branch to each request in its feed.
+CREATE INDEX ON branches (business_id, lat) INCLUDE (lng);
+CREATE INDEX ON branches (lat) INCLUDE (lng, business_id);
+
+-- Kept while the request is open.
 CREATE TABLE request_matches (
   request_id uuid REFERENCES requests ON DELETE CASCADE,
   business_id uuid REFERENCES businesses ON DELETE CASCADE,
+  -- A copy of requests.seq, so that one index holds a feed's order.
+  request_seq bigint NOT NULL,
   score double precision NOT NULL CHECK (score BETWEEN 0 AND 1),
   notified_at timestamptz,
   unread boolean NOT NULL DEFAULT false,
   PRIMARY KEY (request_id, business_id)
 );
-CREATE INDEX ON request_matches (business_id, score);
+CREATE INDEX ON request_matches (business_id, score, request_seq);
+CREATE INDEX ON request_matches (business_id) WHERE unread;
 
 CREATE TABLE offers (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -68,10 +77,13 @@ CREATE TABLE embeddings (
   text_digest text,
   -- Little-endian 32-bit floats, scaled to length 1.
   vector bytea NOT NULL,
+  -- Set for a request's own text, whose vector goes when the request does.
+  request_id uuid REFERENCES requests ON DELETE CASCADE,
   created_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (model, text_digest)
 );
 CREATE INDEX ON embeddings (created_at);
+CREATE INDEX ON embeddings (request_id) WHERE request_id IS NOT NULL;
 
 -- When each owner was last emailed about new requests.
 CREATE TABLE demand_emails (

@@ -1,1 +1,16 @@
-export const routes = [];
+import { emailMatchedOwners } from './matching/emails.js';
+import { forgetOldVectors } from './matching/embeddings.js';
+import { matchRequest, requeueOverdueMatches } from './matching/jobs.js';
+import { retireExpiredRequests } from './settle.js';
+
+export { mayRead } from './businessView.js';
+export { routes } from './routes.js';
+
+export const tasks = {
+  match_request: matchRequest,
+  requeue_overdue_matches: requeueOverdueMatches,
+  email_matched_owners: emailMatchedOwners,
+  tidy_demand: ({ db }) => Promise.all([retireExpiredRequests(db), forgetOldVectors(db)]),
+};
+
+export const schedule = ['* * * * * requeue_overdue_matches', '*/5 * * * * tidy_demand'];

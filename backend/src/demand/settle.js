@@ -1,6 +1,6 @@
 import { refusal } from '../core/refusal.js';
-import { announce } from '../core/sockets.js';
-import { IS_LIVE, lockOwnOpenRequest } from './states.js';
+import { announceChange } from './reach.js';
+import { IS_LIVE, IS_OPEN, lockOwnOpenRequest } from './states.js';
 
 /** Gives a locked, open request its last status and declines the offers that still stand. */
 export async function endRequest(ctx, request, status) {
@@ -9,7 +9,8 @@ export async function endRequest(ctx, request, status) {
   await db.rows(`UPDATE offers SET status = 'declined' WHERE request_id = $1 AND ${IS_LIVE}`, [
     request.id,
   ]);
-  announce(ctx, [request.buyerId], 'stale', { tags: ['Request'] });
+  await db.rows('DELETE FROM request_matches WHERE request_id = $1', [request.id]);
+  await announceChange(ctx, request);
 }
 
 /** Accepts an offer on the caller's request, and returns `{offer, request}` for an order to copy. */
@@ -31,3 +32,15 @@ export async function acceptOffer(ctx, offerId) {
   await endRequest(ctx, request, 'matched');
   return { offer, request };
 }
+
+/** Reads already treat these as expired. Storing it takes them out of the indexes that feeds walk. */
+export const retireExpiredRequests = (db) =>
+  db.rows(
+    `WITH retired AS (
+       UPDATE requests SET status = 'expired' WHERE id IN (
+         SELECT id FROM requests WHERE status = 'open' AND NOT ${IS_OPEN}
+         LIMIT 1000 FOR NO KEY UPDATE SKIP LOCKED)
+       RETURNING id
+     )
+     DELETE FROM request_matches USING retired WHERE request_id = retired.id`,
+  );

@@ -7,8 +7,12 @@ export const IS_OPEN = `(requests.status = 'open' AND requests.expires_at > ${CL
 export const IS_RAISED = `(requests.raised_until IS NOT NULL AND requests.raised_until > ${CLOCK})`;
 export const IS_LIVE = `(offers.status = 'sent' AND offers.valid_until > ${CLOCK})`;
 
-export const REQUEST_STATUS = `CASE WHEN requests.status = 'open' AND NOT ${IS_OPEN}
-  THEN 'expired' ELSE requests.status END`;
+/** What both the buyer and businesses see of a request. */
+export const REQUEST_FIELDS = `requests.id, requests.category, requests.text, requests.photos,
+  requests.budget, requests.currency, requests.extras, requests.created_at, requests.expires_at,
+  requests.raised_until, ${IS_OPEN} AND ${IS_RAISED} AS raised,
+  CASE WHEN requests.status = 'open' AND NOT ${IS_OPEN}
+    THEN 'expired' ELSE requests.status END AS status`;
 
 export const OFFER_STATUS = `CASE WHEN offers.status = 'sent' AND NOT ${IS_LIVE}
   THEN 'expired' ELSE offers.status END`;

@@ -1,1 +1,21 @@
-export const aiStandIn = undefined;
+import { createHash } from 'node:crypto';
+import { termsOf } from '@askaround/common/words';
+
+const DIMENSIONS = 512;
+
+// Each keyword adds to one dimension, so the cosine of two texts grows with the words they share.
+function keywordVector(text) {
+  const keywords = termsOf(text);
+  const vector = Array(DIMENSIONS).fill(0);
+  for (const keyword of keywords.length > 0 ? keywords : [text]) {
+    vector[createHash('sha1').update(keyword).digest().readUInt32BE() % DIMENSIONS] += 1;
+  }
+  return vector;
+}
+
+/** Stands in for the AI: every photo shows shoes, and vectors are made from keywords. */
+export const aiStandIn = {
+  embeddingModel: 'keywords',
+  embed: async (texts) => texts.map(keywordVector),
+  describePhoto: async () => ({ text: 'White running shoes', category: 'stuffs' }),
+};

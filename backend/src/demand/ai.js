@@ -1,0 +1,56 @@
+/**
+ * The AI interface. `ctx.ai` is absent, or an object with either job or both:
+ *
+ * - `embed(texts, {signal})`: one vector of numbers for each text, made by `embeddingModel`
+ * - `describePhoto({bytes, contentType, language}, {signal})`: `{text, category}`
+ *
+ * Calls go through this file, which gives up on a slow answer and rejects a senseless one.
+ */
+import { once } from 'node:events';
+import { WAIT_MS } from '@askaround/common/limits';
+import { REQUEST_CHARS } from '@askaround/common/schemas/demand';
+import { category, text } from '@askaround/common/schemas/fields';
+import { z } from 'zod';
+import { refusal } from '../core/refusal.js';
+import { readBytes } from '../media/folder.js';
+import { requireOwnUploads } from '../media/uploads.js';
+
+const vectorSchema = z.array(z.number()).min(2).max(16_384);
+const descriptionSchema = z.object({ text: text(1, REQUEST_CHARS.max), category });
+
+// A race as well as a signal, since a plug-in may ignore the signal.
+async function inTime(ask) {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const timer = setTimeout(() => controller.abort(new Error('The AI took too long')), WAIT_MS.ai);
+  const timeOut = once(signal, 'abort').then(() => signal.throwIfAborted());
+  try {
+    return await Promise.race([ask({ signal }), timeOut]);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+function toUnitLength(numbers) {
+  const length = Math.hypot(...numbers);
+  if (length === 0) throw new Error('The AI gave a vector with no direction');
+  return numbers.map((number) => number / length);
+}
+
+/** A vector of length 1 for each text. */
+export async function embed(ai, texts) {
+  const answer = await inTime((options) => ai.embed(texts, options));
+  return z.array(vectorSchema).length(texts.length).parse(answer).map(toUnitLength);
+}
+
+export async function describePhoto(ctx, photoUrl) {
+  const { ai, settings, language } = ctx;
+  const [file] = await requireOwnUploads(ctx, [photoUrl], 'request', 'photoUrl');
+  if (!ai?.describePhoto) throw refusal('ai_unavailable');
+  const photo = { bytes: await readBytes(settings, file), contentType: file.contentType, language };
+  try {
+    return descriptionSchema.parse(await inTime((options) => ai.describePhoto(photo, options)));
+  } catch (cause) {
+    throw refusal('ai_unavailable', {}, { cause });
+  }
+}

@@ -1,0 +1,71 @@
+import { LIMITS } from '@askaround/common/limits';
+import { z } from 'zod';
+import { requireOwner } from '../catalogue/owners.js';
+import { prepared } from '../core/database.js';
+import { readCursor, toPage } from '../core/paging.js';
+import { fieldsFor, matchOf, presentToBusiness } from './businessView.js';
+import { degreesIn, mayDeal, nearestOf, RADIUS_M } from './reach.js';
+import { IS_OPEN, IS_RAISED } from './states.js';
+
+// Parameters: $1 the business, $2 its owner, $3 its categories, $4 and $5 the score and seq that
+// the page starts below, $6 how many rows.
+const nearBranchLatitudes = (metres) => `requests.lat
+  BETWEEN (SELECT min(lat) FROM branches WHERE business_id = $1) - ${degreesIn(metres)}
+      AND (SELECT max(lat) FROM branches WHERE business_id = $1) + ${degreesIn(metres)}`;
+
+// Cheap tests that spare measuring most requests. An index answers the one with a fixed radius.
+const MIGHT_REACH = `${IS_OPEN} AND category = ANY ($3)
+  AND ${nearBranchLatitudes(LIMITS.radiusKm * 1000)} AND ${nearBranchLatitudes(RADIUS_M)}`;
+
+// Candidates are put in order first, so that measuring stops as soon as the page is full.
+const part = (candidates, order) =>
+  prepared(`
+    SELECT ${fieldsFor('$1')}, request_seq
+    FROM (${candidates} ORDER BY ${order} OFFSET 0) requests, ${nearestOf('$1')}
+    WHERE distance_m IS NOT NULL AND ${mayDeal('$2', 'buyer_id')}
+    ORDER BY ${order} LIMIT $6`);
+
+const RAISED = part(
+  `SELECT *, seq AS request_seq
+   FROM requests, coalesce((SELECT score FROM ${matchOf('$1')}), 0) AS rank
+   WHERE ${MIGHT_REACH} AND ${IS_RAISED} AND (rank, seq) < ($4, $5)`,
+  'rank DESC, request_seq DESC',
+);
+
+const MATCHES = part(
+  `SELECT requests.*, score AS rank, request_seq
+   FROM request_matches JOIN requests ON requests.id = request_id
+   WHERE business_id = $1 AND ${MIGHT_REACH} AND NOT ${IS_RAISED}
+     AND (score, request_seq) < ($4, $5)`,
+  'rank DESC, request_seq DESC',
+);
+
+const THE_REST = part(
+  `SELECT *, $4::float8 AS rank, seq AS request_seq FROM requests
+   WHERE ${MIGHT_REACH} AND NOT ${IS_RAISED} AND seq < $5
+     AND (SELECT score FROM ${matchOf('$1')}) IS NULL`,
+  'request_seq DESC',
+);
+
+const PARTS = [RAISED, MATCHES, THE_REST];
+const TOP = [1, Number.MAX_SAFE_INTEGER];
+const cursorSchema = z.tuple([z.int().min(0), z.number(), z.int()]);
+
+/** Open requests that reach a business: raised, then matches by score, then the rest by newest. */
+export async function readFeed(ctx, { businessId, limit, cursor }) {
+  const { id, ownerId, categories } = await requireOwner(ctx, businessId);
+  const [firstPart, ...below] = readCursor(cursor, cursorSchema) ?? [0, ...TOP];
+  const rows = new Map();
+  for (let index = firstPart; index < PARTS.length && rows.size <= limit; index += 1) {
+    const start = index === firstPart ? below : TOP;
+    const found = await ctx.db.rows(PARTS[index], [id, ownerId, categories, ...start, limit + 1]);
+    // By id, since a raise that ends between two reads puts its request in both.
+    for (const row of found) rows.set(row.id, rows.get(row.id) ?? { ...row, index });
+  }
+  return toPage(
+    [...rows.values()],
+    limit,
+    ({ index, score, requestSeq }) => [index, score, requestSeq],
+    ({ index, requestSeq, ...row }) => presentToBusiness(row),
+  );
+}

@@ -1,0 +1,50 @@
+import { enqueue } from '../../core/jobs.js';
+import { announce } from '../../core/sockets.js';
+import { blurred } from '../reach.js';
+import { IS_OPEN } from '../states.js';
+
+const BUSINESSES_NOTIFIED = 50;
+
+/** Stores matches, given best first, and notifies the best. Only a request's first result counts. */
+export async function storeMatches(ctx, request, matches) {
+  const { db } = ctx;
+  const claimed = await db.row(
+    `UPDATE requests SET scored_at = now() WHERE id = $1 AND scored_at IS NULL
+     RETURNING seq, ${IS_OPEN} AS is_open`,
+    [request.id],
+  );
+  if (!claimed?.isOpen || matches.length === 0) return;
+
+  const column = (name) => matches.map((match) => match[name]);
+  const notified = await db.rows(
+    `WITH ranked AS (
+       SELECT business_id, score, place, place <= $5 AS is_notified, notifications
+       FROM unnest($3::uuid[], $4::float8[]) WITH ORDINALITY AS given (business_id, score, place)
+       JOIN businesses ON businesses.id = business_id JOIN users ON users.id = owner_id
+       FOR KEY SHARE OF businesses
+     ), stored AS (
+       INSERT INTO request_matches (request_id, request_seq, business_id, score, notified_at, unread)
+       SELECT $1, $2, business_id, score, CASE WHEN is_notified THEN now() END,
+              is_notified AND notifications @> '{"badge": true}'
+       FROM ranked
+     )
+     SELECT place, notifications FROM ranked WHERE is_notified`,
+    [request.id, claimed.seq, column('id'), column('score'), BUSINESSES_NOTIFIED],
+  );
+
+  announce(ctx, column('ownerId'), 'stale', { tags: ['Demand'] });
+  for (const { place, notifications } of notified) {
+    if (!notifications.badge && !notifications.phone) continue;
+    const { id, ownerId, score, distanceM } = matches[place - 1];
+    announce(ctx, [ownerId], 'request:match', {
+      requestId: request.id,
+      businessId: id,
+      category: request.category,
+      text: request.text,
+      score,
+      distanceM: blurred(distanceM),
+      alert: notifications.phone,
+    });
+  }
+  await enqueue(db, 'email_matched_owners', { requestId: request.id });
+}

@@ -1,0 +1,116 @@
+import { requireCanDeal } from '../accounts/blocks.js';
+import { nearestBranch } from '../catalogue/nearest.js';
+import { requireOwner } from '../catalogue/owners.js';
+import { IS_VISIBLE } from '../catalogue/visibility.js';
+import { refusal } from '../core/refusal.js';
+import { announce } from '../core/sockets.js';
+import { readOffer } from './offerRows.js';
+import { nearestOf } from './reach.js';
+import { IS_LIVE, IS_OPEN, lockRequest } from './states.js';
+
+async function lockAnswerableRequest({ db }, business, requestId) {
+  await lockRequest(db, requestId);
+  const request = await db.row(
+    `SELECT id, buyer_id, category, lat, lng, radius_km, ${IS_OPEN} AS is_open
+     FROM requests, ${nearestOf('$2')}
+     WHERE id = $1 AND category = ANY ($3) AND distance_m IS NOT NULL`,
+    [requestId, business.id, business.categories],
+  );
+  if (!request) throw refusal('not_found');
+  await requireCanDeal(db, business.ownerId, request.buyerId);
+  if (!request.isOpen) throw refusal('request_not_open');
+  return request;
+}
+
+function requireLoanTerms(business, { termMonths, totalRepayable }) {
+  if (business.verification !== 'verified') throw refusal('unverified_lender');
+  const terms = { termMonths, totalRepayable };
+  const missing = Object.keys(terms).filter((name) => terms[name] == null);
+  if (missing.length > 0) throw refusal('loan_terms_missing', { fields: missing.join(', ') });
+  return terms;
+}
+
+async function requireProduct(db, request, { businessId, productId }) {
+  const product = await db.row(
+    `SELECT title FROM products JOIN businesses ON businesses.id = business_id
+     WHERE products.id = $1 AND business_id = $2 AND category = $3 AND ${IS_VISIBLE}
+     FOR KEY SHARE OF products`,
+    [productId, businessId, request.category],
+  );
+  if (!product) throw refusal('product_not_offerable', {}, { field: 'productId' });
+  return product;
+}
+
+async function requireBranch(db, { lat, lng, radiusKm }, { businessId, productId, branchId }) {
+  const branch = await nearestBranch(db, { businessId, productId, branchId, lat, lng });
+  if (!branch || branch.distanceM > radiusKm * 1000 || (branchId && branch.id !== branchId)) {
+    throw refusal('branch_out_of_reach');
+  }
+  return branch;
+}
+
+async function requireFuture(db, validUntil) {
+  const { now } = await db.row('SELECT statement_timestamp() AS now');
+  if (validUntil <= now) throw refusal('date_passed', {}, { field: 'validUntil' });
+}
+
+function announceOffer(ctx, buyerId) {
+  announce(ctx, [buyerId], 'stale', { tags: ['Request'] });
+  announce(ctx, [ctx.user.id], 'stale', { tags: ['Demand'] });
+}
+
+export async function makeOffer(ctx, given) {
+  const { db, settings } = ctx;
+  // Locked, so that the branch and the verification can't go while the offer is made.
+  const business = await requireOwner(ctx, given.businessId, { lock: true });
+  const request = await lockAnswerableRequest(ctx, business, given.requestId);
+  const loan = request.category === 'cash' ? requireLoanTerms(business, given) : {};
+  const product = given.productId && (await requireProduct(db, request, given));
+  const branch = await requireBranch(db, request, given);
+  const validUntil = given.validUntil && new Date(given.validUntil);
+  if (validUntil) await requireFuture(db, validUntil);
+
+  // An earlier offer that has run out gives up its place as the business's one live offer.
+  await db.rows(
+    `UPDATE offers SET status = 'expired'
+     WHERE request_id = $1 AND business_id = $2 AND status = 'sent' AND NOT ${IS_LIVE}`,
+    [request.id, business.id],
+  );
+  const offer = await db.row(
+    `INSERT INTO offers (request_id, business_id, branch_id, product_id, title, note, price,
+                         currency, term_months, total_repayable, valid_until)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10,
+             least($11, (SELECT expires_at FROM requests WHERE id = $1)))
+     ON CONFLICT DO NOTHING RETURNING id`,
+    [
+      request.id,
+      business.id,
+      branch.id,
+      given.productId,
+      product?.title ?? given.title,
+      given.note,
+      given.price,
+      settings.CURRENCY,
+      loan.termMonths,
+      loan.totalRepayable,
+      validUntil,
+    ],
+  );
+  if (!offer) throw refusal('already_offered');
+  announceOffer(ctx, request.buyerId);
+  return readOffer(ctx, offer.id);
+}
+
+export async function withdrawOffer(ctx, offerId) {
+  const { requestId, businessId } = await readOffer(ctx, offerId);
+  await requireOwner(ctx, businessId);
+  await lockRequest(ctx.db, requestId);
+  const withdrawn = await ctx.db.row(
+    `UPDATE offers SET status = 'withdrawn' FROM requests
+     WHERE offers.id = $1 AND requests.id = request_id AND ${IS_LIVE} RETURNING buyer_id`,
+    [offerId],
+  );
+  if (!withdrawn) throw refusal('offer_not_live');
+  announceOffer(ctx, withdrawn.buyerId);
+  return readOffer(ctx, offerId);
+}

@@ -1,0 +1,66 @@
+import { EARTH_RADIUS_M } from '@askaround/common/distance';
+import { blockedSql } from '../accounts/blocks.js';
+import { metresToBranch } from '../catalogue/nearest.js';
+import { announce } from '../core/sockets.js';
+
+const BLUR_M = 500;
+
+/** All that a business learns of where a buyer is. */
+export const blurred = (metres) => Math.max(1, Math.ceil(metres / BLUR_M)) * BLUR_M;
+
+/** SQL for the latitude that some metres can span, with one to spare for rounding. */
+export const degreesIn = (metres) => `degrees((${metres} + 1) / ${EARTH_RADIUS_M}::float8)`;
+
+const withinLatitude = (lat, metres) =>
+  `branches.lat BETWEEN ${lat} - ${degreesIn(metres)} AND ${lat} + ${degreesIn(metres)}`;
+
+export const RADIUS_M = 'requests.radius_km * 1000';
+export const METRES_TO_BRANCH = metresToBranch('requests.lat', 'requests.lng');
+
+/** SQL that is true when an owner and a buyer, given as SQL, may deal with each other. */
+export const mayDeal = (ownerId, buyerId) =>
+  `(${ownerId} <> ${buyerId} AND NOT ${blockedSql(ownerId, buyerId)})`;
+
+/**
+ * A lateral join that gives each row of `requests` a `nearest.distance_m` to one business, or null
+ * when no branch is in its radius. A few branches at about the request's latitude set a distance
+ * to beat, which leaves only a thin strip of a large chain to measure.
+ */
+export const nearestOf = (businessId) => `LATERAL (
+  SELECT min(${METRES_TO_BRANCH}) AS distance_m
+  FROM (
+    SELECT least(min(${METRES_TO_BRANCH}), ${RADIUS_M}) AS metres
+    FROM (
+      SELECT lat, lng FROM branches
+      WHERE branches.business_id = ${businessId}
+        AND branches.lat BETWEEN requests.lat AND requests.lat + ${degreesIn(RADIUS_M)}
+      ORDER BY lat LIMIT 24
+    ) branches
+  ) to_beat, LATERAL (
+    SELECT lat, lng FROM branches
+    WHERE branches.business_id = ${businessId} AND ${withinLatitude('requests.lat', 'to_beat.metres')}
+    ORDER BY lat
+  ) branches
+  WHERE ${METRES_TO_BRANCH} <= to_beat.metres
+) nearest`;
+
+/** Every business whose feed holds this request, nearest first: `{id, ownerId, distanceM}`. */
+export const businessesInReach = (db, { lat, lng, radiusKm, category, buyerId }) =>
+  db.rows(
+    `SELECT id, owner_id, distance_m
+     FROM businesses JOIN (
+       SELECT business_id AS id, min(${metresToBranch('$1', '$2')}) AS distance_m
+       FROM branches WHERE ${withinLatitude('$1', '$3::integer')} GROUP BY business_id
+     ) nearest USING (id)
+     WHERE distance_m <= $3 AND $4 = ANY (categories) AND ${mayDeal('owner_id', '$5')}
+     ORDER BY distance_m, id`,
+    [lat, lng, radiusKm * 1000, category, buyerId],
+  );
+
+/** Tells the buyer's devices, and every feed that holds the request, to read it again. */
+export async function announceChange(ctx, request) {
+  const businesses = await businessesInReach(ctx.db, request);
+  const ownerIds = businesses.map(({ ownerId }) => ownerId);
+  announce(ctx, [request.buyerId], 'stale', { tags: ['Request'] });
+  announce(ctx, ownerIds, 'stale', { tags: ['Demand'] });
+}

@@ -1,0 +1,89 @@
+import { offerSchema, requestSchema } from '@askaround/common/schemas/demand';
+import { id, mediaUrl, paging } from '@askaround/common/schemas/fields';
+import { z } from 'zod';
+import { describePhoto } from './ai.js';
+import { readAsBusiness } from './businessView.js';
+import { readFeed } from './feed.js';
+import { readOffer } from './offerRows.js';
+import { makeOffer, withdrawOffer } from './offers.js';
+import { endOwnRequest, listOwnRequests, postRequest, readOwnRequest } from './requests.js';
+import { countUnread, markRead } from './unread.js';
+
+export const routes = [
+  // Words and a category for one of the caller's request photos.
+  {
+    method: 'post',
+    path: '/photo-description',
+    body: z.object({ photoUrl: mediaUrl }),
+    rate: 'too_many_descriptions',
+    prepare: (ctx) => describePhoto(ctx, ctx.body.photoUrl),
+    handle: (ctx) => ctx.prepared,
+  },
+  // Posts a request. It is in feeds at once, and is matched in the background.
+  {
+    method: 'post',
+    path: '/requests',
+    body: requestSchema,
+    rate: 'too_many_requests',
+    handle: (ctx) => postRequest(ctx, ctx.body),
+  },
+  // The caller's own requests.
+  {
+    method: 'get',
+    path: '/requests',
+    query: z.object(paging),
+    handle: (ctx) => listOwnRequests(ctx, ctx.query),
+  },
+  // A business's demand, for its owner.
+  {
+    method: 'get',
+    path: '/requests/feed',
+    query: z.object({ businessId: id, ...paging }),
+    handle: (ctx) => readFeed(ctx, ctx.query),
+  },
+  // How many matches have come since the owner last looked at the feed.
+  {
+    method: 'get',
+    path: '/requests/feed/unread',
+    query: z.object({ businessId: id }),
+    handle: (ctx) => countUnread(ctx, ctx.query.businessId),
+  },
+  // Clears that count.
+  {
+    method: 'post',
+    path: '/requests/feed/read',
+    body: z.object({ businessId: id }),
+    handle: (ctx) => markRead(ctx, ctx.body.businessId),
+  },
+  // The buyer gets every offer. A business gets its own, and a distance in place of the position.
+  {
+    method: 'get',
+    path: '/requests/:id',
+    query: z.object({ businessId: id.optional() }),
+    handle: async (ctx) =>
+      (await readOwnRequest(ctx, ctx.params.id)) ??
+      readAsBusiness(ctx, ctx.params.id, ctx.query.businessId),
+  },
+  // The buyer has what they needed.
+  {
+    method: 'post',
+    path: '/requests/:id/close',
+    handle: (ctx) => endOwnRequest(ctx, ctx.params.id, 'closed'),
+  },
+  // The buyer no longer needs it.
+  {
+    method: 'post',
+    path: '/requests/:id/cancel',
+    handle: (ctx) => endOwnRequest(ctx, ctx.params.id, 'cancelled'),
+  },
+  // Answers a request in the business's feed. Validity is cut to the request's own.
+  { method: 'post', path: '/offers', body: offerSchema, handle: (ctx) => makeOffer(ctx, ctx.body) },
+  // One offer, for its buyer or its business.
+  { method: 'get', path: '/offers/:id', handle: (ctx) => readOffer(ctx, ctx.params.id) },
+  // Takes back an offer that has not been accepted.
+  {
+    method: 'post',
+    path: '/offers/:id/withdraw',
+    handle: (ctx) => withdrawOffer(ctx, ctx.params.id),
+  },
+];

@@ -1,0 +1,145 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { startTestApi } from '@askaround/test/helpers/api.js';
+import { branch, inDays, product } from '@askaround/test/helpers/catalogue.js';
+import { refused } from '@askaround/test/helpers/client.js';
+import { expire, newTown } from '@askaround/test/helpers/demand.js';
+import { setBlocked } from '../../src/accounts/blocks.js';
+
+const api = await startTestApi();
+after(api.close);
+const buyer = await api.signIn();
+
+const accept = (offer, client = buyer) => client.post(`/offers/${offer.id}/accept`, {});
+const statusOf = async (offer) => (await buyer.get(`/offers/${offer.id}`)).status;
+const winnersOf = async (calls) =>
+  (await Promise.allSettled(calls)).filter(({ status, reason }) => {
+    assert.ok(status === 'fulfilled' || reason.status === 409, reason?.message);
+    return status === 'fulfilled';
+  }).length;
+
+async function market(given) {
+  const town = newTown(api);
+  const [seller, rival] = [await town.seller('Ember', given), await town.seller('Ladle', given)];
+  return { town, seller, rival, request: await town.ask(buyer) };
+}
+
+test('acceptance 6: accepting one offer declines the other and matches the request', async () => {
+  const { seller, rival, request } = await market();
+  const [first, second] = [await seller.offer(request), await rival.offer(request, { price: 10 })];
+  await refused(accept(first, seller), 'not_found');
+  await accept(first);
+
+  const { status, offers } = await buyer.get(`/requests/${request.id}`);
+  assert.equal(status, 'matched');
+  assert.deepEqual(
+    offers.map((offer) => `${offer.business.name} ${offer.status}`),
+    ['Ember accepted', 'Ladle declined'],
+  );
+  await refused(accept(second), 'request_not_open');
+  await refused(seller.post(`/offers/${first.id}/withdraw`), 'offer_not_live');
+});
+
+test('a business sees only its own offers', async () => {
+  const { seller, rival, request } = await market();
+  const offer = await seller.offer(request);
+  assert.deepEqual((await rival.get(`/requests/${request.id}`)).offers, []);
+  await refused(rival.get(`/offers/${offer.id}`), 'not_found');
+  await refused(rival.post(`/offers/${offer.id}/withdraw`), 'not_found');
+  await refused(buyer.post(`/offers/${offer.id}/withdraw`), 'forbidden');
+  await refused(rival.offer(request, { businessId: seller.business.id }), 'forbidden');
+});
+
+test('a business has one live offer on a request, and may replace one that has ended', async () => {
+  const { seller, request } = await market();
+  assert.equal(await winnersOf([seller.offer(request), seller.offer(request)]), 1);
+  const [{ offer: first }] = (await seller.feed()).items;
+  assert.equal((await seller.post(`/offers/${first.id}/withdraw`)).status, 'withdrawn');
+
+  const second = await seller.offer(request);
+  await refused(seller.offer(request), 'already_offered');
+  await api.db.rows('UPDATE offers SET valid_until = now() WHERE id = $1', [second.id]);
+  assert.equal(await statusOf(second), 'expired');
+  await refused(accept(second), 'offer_not_live');
+  assert.equal((await seller.offer(request)).status, 'sent');
+});
+
+test('an offer is valid no longer than its request', async () => {
+  const { seller, rival, request } = await market();
+  await refused(seller.offer(request, { validUntil: '0000-01-01T00:00:00Z' }), 'date_passed');
+  const tomorrow = inDays(1);
+  assert.equal((await seller.offer(request, { validUntil: tomorrow })).validUntil, tomorrow);
+  const offer = await rival.offer(request, { validUntil: inDays(90) });
+  assert.equal(offer.validUntil, request.expiresAt);
+
+  await expire(api, request);
+  await refused(accept(offer), 'request_not_open');
+  await refused(seller.offer(request), 'request_not_open');
+});
+
+test('an offer needs the category, a branch in reach, and a buyer who may be dealt with', async () => {
+  const { town, seller, request } = await market();
+  await refused((await town.seller('Far', { branches: [10_001] })).offer(request), 'not_found');
+  await refused((await town.seller('Inn', { categories: ['stay'] })).offer(request), 'not_found');
+  await refused(seller.offer(await town.ask(seller)), 'own_business');
+  await setBlocked(api.db, buyer.user.id, seller.user.id, true);
+  await refused(seller.offer(request), 'blocked');
+});
+
+test('a linked product comes from the nearest branch in reach that sells it', async () => {
+  const town = newTown(api);
+  const branches = [1000, 4000, 20_000].map((metres) => branch(metres, { from: town.centre }));
+  const products = [
+    product('Rice tray', { at: branches.slice(1) }),
+    product('Beans', { at: [branches[2]] }),
+    product('Sold out', { stock: 0 }),
+  ];
+  const [seller, rival] = [await town.seller('Ember', { branches, products }), await town.seller()];
+  const request = await town.ask(buyer);
+  const link = ({ id }, at) => seller.offer(request, { productId: id, branchId: at?.id });
+
+  await refused(link(products[1]), 'branch_out_of_reach');
+  await refused(link(products[0], branches[0]), 'branch_out_of_reach');
+  await refused(link(products[2]), 'product_not_offerable');
+  await refused(link(rival.business.products[0]), 'product_not_offerable');
+  const offer = await link(products[0]);
+  assert.deepEqual([offer.title, offer.branchId], ['Rice tray', branches[1].id]);
+});
+
+test('a loan comes from a verified business and states its terms', async () => {
+  const town = newTown(api);
+  const stranger = await town.seller('Quick', { categories: ['cash'] });
+  const lender = await town.seller('Union', { categories: ['cash'], verification: 'verified' });
+  const request = await town.ask(buyer, { category: 'cash' });
+  const terms = { price: 100_000, termMonths: 6, totalRepayable: 112_000 };
+
+  await refused(stranger.offer(request, terms), 'unverified_lender');
+  const { message } = await refused(lender.offer(request), 'loan_terms_missing');
+  assert.match(message, /termMonths, totalRepayable/);
+  await refused(lender.offer(request, { ...terms, totalRepayable: 99_999 }), 'invalid_input');
+
+  await lender.offer(request, terms);
+  const [offer] = (await buyer.get(`/requests/${request.id}`)).offers;
+  assert.deepEqual(offer, { ...offer, ...terms });
+  await lender.patch(`/businesses/${lender.business.id}`, { name: 'Another name' });
+  await refused(accept(offer), 'unverified_lender');
+});
+
+test('of an accept and another accept, a withdrawal or a cancellation, one wins', async () => {
+  const { town, seller, rival } = await market();
+  const rivals = [
+    ({ second }) => accept(second),
+    ({ first }) => accept(first),
+    ({ first }) => seller.post(`/offers/${first.id}/withdraw`),
+    ({ request }) => buyer.post(`/requests/${request.id}/cancel`),
+  ];
+  for (const against of [...rivals, ...rivals, ...rivals]) {
+    const request = await town.ask(buyer);
+    const [first, second] = [await seller.offer(request), await rival.offer(request)];
+    assert.equal(await winnersOf([accept(first), against({ request, first, second })]), 1);
+
+    const { status, offers } = await buyer.get(`/requests/${request.id}`);
+    const accepted = offers.filter((offer) => offer.status === 'accepted');
+    assert.equal(accepted.length, status === 'matched' ? 1 : 0);
+  }
+});

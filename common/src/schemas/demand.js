@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { amount, category, id, latitude, longitude, mediaUrl, numeric, text } from './fields.js';
+
+export const REQUEST_CHARS = { min: 10, max: 500 };
+export const DEFAULT_RADIUS_KM = 10;
+export const EXPIRY_DAYS = { usual: 7, max: 30 };
+
+const CHECK_OUT = {
+  en: 'Check-out must be after check-in.',
+  fr: 'Le départ doit être après l’arrivée.',
+};
+const REPAYABLE = {
+  en: 'The total repayable cannot be less than the amount lent.',
+  fr: 'Le total à rembourser ne peut pas être inférieur au montant prêté.',
+};
+
+const day = z.string().trim().pipe(z.iso.date());
+const termMonths = numeric(z.int().min(1).max(360));
+
+/** What each category asks for beyond the text. */
+export const EXTRAS = {
+  stay: z
+    .object({ checkIn: day, checkOut: day })
+    .refine(({ checkIn, checkOut }) => checkIn < checkOut, {
+      path: ['checkOut'],
+      params: CHECK_OUT,
+    }),
+  move: z.object({ pickup: text(1, 200), dropoff: text(1, 200) }),
+  cash: z.object({ amount: amount.min(1), termMonths }),
+  swap: z.object({ offering: text(1, 200) }),
+};
+
+export const requestSchema = z.object({
+  category,
+  text: text(REQUEST_CHARS.min, REQUEST_CHARS.max),
+  lat: latitude,
+  lng: longitude,
+  radiusKm: numeric(z.int().min(1).max(LIMITS.radiusKm).default(DEFAULT_RADIUS_KM)),
+  expiryDays: numeric(z.int().min(1).max(EXPIRY_DAYS.max).default(EXPIRY_DAYS.usual)),
+  budget: amount.nullish(),
+  photos: z.array(mediaUrl).max(LIMITS.photosPerRequest).default([]),
+  // Checked against EXTRAS once the category is known.
+  extras: z.looseObject({}).nullish(),
+});
+
+export const offerSchema = z
+  .object({
+    requestId: id,
+    businessId: id,
+    productId: id.nullish(),
+    branchId: id.nullish(),
+    title: text(0, 80).default(''),
+    // For a loan, the amount lent.
+    price: amount,
+    termMonths: termMonths.nullish(),
+    totalRepayable: amount.nullish(),
+    note: text(0, 500).default(''),
+    validUntil: z.iso.datetime({ offset: true }).nullish(),
+  })
+  .refine(({ price, totalRepayable }) => (totalRepayable ?? price) >= price, {
+    path: ['totalRepayable'],
+    params: REPAYABLE,
+  });
