@@ -4,7 +4,7 @@ import { refusal } from '../core/refusal.js';
 // No 0, O, 1, I or L, since people read these codes aloud and copy them by hand.
 const CODE_LETTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
-const newReferralCode = () =>
+export const newReferralCode = () =>
   Array.from({ length: 8 }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join('');
 
 /** The account as its own holder sees it. */

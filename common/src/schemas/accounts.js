@@ -17,6 +17,8 @@ const phone = compact
   .refine((value) => /^(\+?\d{6,15})?$/.test(value), { params: PHONE })
   .transform((value) => value || null);
 
+const name = text(1, 80);
+
 export const emailCodeSchema = z.object({ email });
 
 export const verifyCodeSchema = z.object({
@@ -26,9 +28,11 @@ export const verifyCodeSchema = z.object({
 
 export const referralSchema = z.object({ code: compact.min(1).toUpperCase() });
 
+export const welcomeSchema = z.object({ name, code: compact });
+
 export const profileSchema = z
   .object({
-    name: text(1, 80),
+    name,
     phone: phone.nullable(),
     language: choice(LANGUAGES),
     notifications: z

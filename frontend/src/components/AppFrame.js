@@ -1,0 +1,64 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
+import { useColorScheme, View } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+import { COLUMN_WIDTH, darkTheme, fonts, lightTheme } from '../constants/theme';
+import { makeStyles, ThemeContext } from '../hooks/useTheme';
+import { Prompts } from './Prompts';
+
+function toPaperTheme({ dark, colors }) {
+  const base = dark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    fonts: configureFonts({ config: { fontFamily: fonts.regular, letterSpacing: 0 } }),
+    colors: {
+      ...base.colors,
+      primary: colors.accent,
+      background: colors.page,
+      surface: colors.card,
+      onSurface: colors.text,
+      inverseSurface: colors.text,
+      inverseOnSurface: colors.card,
+      error: colors.danger,
+    },
+  };
+}
+
+function Column({ children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.window}>
+      <View style={styles.column}>{children}</View>
+    </View>
+  );
+}
+
+/** Applies the theme, and keeps the app at phone width in a wide browser. */
+export function AppFrame({ children }) {
+  const deviceScheme = useColorScheme();
+  const chosen = useSelector((state) => state.preferences.theme);
+  const theme = (chosen === 'system' ? deviceScheme : chosen) === 'dark' ? darkTheme : lightTheme;
+  const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
+  return (
+    <ThemeContext value={theme}>
+      <PaperProvider theme={paperTheme}>
+        <StatusBar style="light" />
+        <Column>
+          <Prompts>{children}</Prompts>
+        </Column>
+      </PaperProvider>
+    </ThemeContext>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.line },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    overflow: 'hidden',
+    backgroundColor: colors.page,
+  },
+}));

@@ -1,0 +1,69 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { radius } from '../constants/theme';
+import { PromptsContext } from '../hooks/usePrompts';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+const TOAST_MS = 5000;
+
+/** Draws what `useConfirm` and `useToast` ask for. */
+export function Prompts({ children }) {
+  const { t } = useTranslation();
+  const [question, setQuestion] = useState(null);
+  const [message, setMessage] = useState(null);
+  const prompts = useMemo(
+    () => ({
+      confirm: (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })),
+      toast: setMessage,
+    }),
+    [],
+  );
+
+  function answer(agreed) {
+    question.resolve(agreed);
+    setQuestion(null);
+  }
+
+  return (
+    <PromptsContext value={prompts}>
+      {children}
+      {question && (
+        <Sheet title={question.title} onClose={() => answer(false)}>
+          <Text tone="muted">{question.text}</Text>
+          <Button
+            label={question.action}
+            kind={question.danger ? 'danger' : 'primary'}
+            onPress={() => answer(true)}
+          />
+          <Button
+            label={question.dismiss ?? t('common.cancel')}
+            kind="secondary"
+            onPress={() => answer(false)}
+          />
+        </Sheet>
+      )}
+      {message && (
+        <Snackbar
+          key={message}
+          visible
+          duration={TOAST_MS}
+          onDismiss={() => setMessage(null)}
+          pointerEvents="none"
+          wrapperStyle={styles.aboveTabs}
+          style={styles.toast}
+        >
+          {message}
+        </Snackbar>
+      )}
+    </PromptsContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  aboveTabs: { bottom: 80 },
+  toast: { borderRadius: radius.md },
+});

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space } from '../constants/theme';
+import { useOnline } from '../hooks/useOnline';
+import { makeStyles } from '../hooks/useTheme';
+import { Header } from './Header';
+import { Icon } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+function OfflineBanner() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (useOnline()) return null;
+  return (
+    <Row role="status" style={styles.offline}>
+      <Icon name="cloud-offline-outline" size={16} />
+      <Text variant="small">{t('common.offline')}</Text>
+    </Row>
+  );
+}
+
+/**
+ * The frame of every screen: a header, content that scrolls, and a `footer` that stays above the
+ * keyboard. Lists scroll themselves, and pass `scroll={false}`.
+ */
+export function Screen({ header, footer, scroll = true, children, ...headerProps }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const isTab = useNavigation().getState().type === 'tab';
+  return (
+    <View style={[styles.screen, !isTab && { paddingBottom: bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header ?? <Header {...headerProps} />}
+        <OfflineBanner />
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && (
+          <Stack gap="sm" style={styles.footer}>
+            {footer}
+          </Stack>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, tints }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+  // Tucked under the header's curve.
+  offline: {
+    justifyContent: 'center',
+    marginTop: -radius.xl,
+    paddingTop: radius.xl + space.sm,
+    paddingBottom: space.sm,
+    paddingHorizontal: space.lg,
+    backgroundColor: tints.gold.ground,
+  },
+}));

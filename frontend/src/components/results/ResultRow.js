@@ -1,0 +1,9 @@
+import { memo } from 'react';
+import { isItem } from '../../utils/results';
+import { ItemRow } from './ItemRow';
+import { SellerRow } from './SellerRow';
+
+/** Either kind of search row. Memoised, since a list draws again with each page and keystroke. */
+export const ResultRow = memo(function ResultRow(props) {
+  return isItem(props.row) ? <ItemRow {...props} /> : <SellerRow {...props} />;
+});

@@ -1,0 +1,25 @@
+export default {
+  tagline: 'Find it close by, or ask for it.',
+  title: 'Sign in',
+  intro: 'We’ll email you a six-digit code. New here? This makes your account.',
+  email: 'Email',
+  sendCode: 'Email me a code',
+  codeTitle: 'Check your email',
+  codeIntro: 'We sent a code to {{email}}. It works for 10 minutes.',
+  code: 'Six-digit code',
+  verify: 'Sign in',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way.',
+  changeEmail: 'Change email',
+  google: 'Continue with Google',
+  googleFailed: 'Google could not sign you in. Try again, or use your email.',
+  welcome: {
+    title: 'Welcome to Askaround',
+    intro: 'Sellers see your name when you chat or order.',
+    name: 'Your name',
+    referral: 'Referral code',
+    referralHint:
+      'You and your friend each get {{credits}} credits at your first request or top-up.',
+    start: 'Get started',
+  },
+};

@@ -1,0 +1,13 @@
+export { default as account } from './account';
+export { default as browse } from './browse';
+export { default as business } from './business';
+export { default as chat } from './chat';
+export { default as common } from './common';
+export { default as credits } from './credits';
+export { default as demand } from './demand';
+export { default as flow } from './flow';
+export { default as orders } from './orders';
+export { default as places } from './places';
+export { default as requests } from './requests';
+export { default as signIn } from './signIn';
+export { default as verification } from './verification';

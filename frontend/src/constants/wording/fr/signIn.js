@@ -1,0 +1,25 @@
+export default {
+  tagline: 'Trouvez-le tout près, ou demandez-le.',
+  title: 'Connexion',
+  intro: 'Nous vous envoyons un code à six chiffres. Première visite ? Votre compte sera créé.',
+  email: 'E-mail',
+  sendCode: 'Recevoir un code',
+  codeTitle: 'Consultez vos e-mails',
+  codeIntro: 'Nous avons envoyé un code à {{email}}. Il est valable 10 minutes.',
+  code: 'Code à six chiffres',
+  verify: 'Se connecter',
+  resend: 'Renvoyer un code',
+  resent: 'Un nouveau code est en route.',
+  changeEmail: 'Changer d’e-mail',
+  google: 'Continuer avec Google',
+  googleFailed: 'Google n’a pas pu vous connecter. Réessayez ou utilisez votre e-mail.',
+  welcome: {
+    title: 'Bienvenue sur Askaround',
+    intro: 'Les vendeurs voient votre nom quand vous discutez ou commandez.',
+    name: 'Votre nom',
+    referral: 'Code de parrainage',
+    referralHint:
+      'Vous et votre parrain recevez chacun {{credits}} crédits à votre première demande ou recharge.',
+    start: 'Commencer',
+  },
+};

@@ -1,0 +1,69 @@
+import { createContext, useContext, useEffect, useEffectEvent, useMemo } from 'react';
+import { useDispatch } from 'react-redux';
+import { api, TAGS } from '../services/api';
+import { i18n } from '../services/i18n';
+import { signedOut } from '../store/sessionSlice';
+import { useServices } from './useServices';
+import { useToken } from './useSession';
+
+const RECONNECT_MS = 2000;
+
+// Results are left alone: they never reshuffle unless the buyer asks.
+const REFETCHED_ON_RECONNECT = TAGS.filter((tag) => tag !== 'Search');
+
+export const SocketContext = createContext(null);
+
+/** The signed-in person's socket. */
+export const useSocket = () => useContext(SocketContext);
+
+export function useSocketEvent(name, handler) {
+  const socket = useSocket();
+  const onEvent = useEffectEvent(handler);
+  useEffect(() => {
+    const listener = (payload) => onEvent(payload);
+    socket?.on(name, listener);
+    return () => void socket?.off(name, listener);
+  }, [socket, name]);
+}
+
+/** Keeps one socket open while someone is signed in, and their data fresh through it. */
+export function useLiveSocket() {
+  const { server } = useServices();
+  const token = useToken();
+  const dispatch = useDispatch();
+  const socket = useMemo(
+    () => token && server.connect((send) => send({ token, language: i18n.language })),
+    [server, token],
+  );
+
+  useEffect(() => {
+    if (!socket) return undefined;
+    let timer;
+    let missedEvents = false;
+
+    function onLost(cause) {
+      missedEvents = true;
+      if (cause?.data?.code === 'signed_out') dispatch(signedOut());
+      // Socket.IO gives up when it is the server that refused or closed the connection.
+      else if (!socket.active) timer = setTimeout(() => socket.connect(), RECONNECT_MS);
+    }
+
+    // The language of refusals is set in the handshake.
+    const reconnect = () => socket.disconnect().connect();
+    i18n.on('languageChanged', reconnect);
+
+    socket.on('disconnect', onLost).on('connect_error', onLost);
+    socket.on('stale', ({ tags }) => dispatch(api.util.invalidateTags(tags)));
+    socket.on('connect', () => {
+      if (missedEvents) dispatch(api.util.invalidateTags(REFETCHED_ON_RECONNECT));
+    });
+    socket.connect();
+    return () => {
+      i18n.off('languageChanged', reconnect);
+      clearTimeout(timer);
+      socket.off().disconnect();
+    };
+  }, [socket, dispatch]);
+
+  return socket;
+}

@@ -1,0 +1,70 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
+import pick from 'lodash/pick';
+import { useMe } from '../hooks/useSession';
+import { SocketContext, useLiveSocket } from '../hooks/useSocket';
+import { useTheme } from '../hooks/useTheme';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { WelcomeScreen } from '../screens/signIn/WelcomeScreen';
+import { forgetUnconfirmedWrites } from '../services/api';
+import { BackgroundWork } from './BackgroundWork';
+import { SCREENS } from './screens';
+import { TAB_NAMES, Tabs } from './Tabs';
+import { whileFocused } from './whileFocused';
+
+const STACKED = omit(SCREENS, TAB_NAMES);
+
+const linking = {
+  prefixes: ['askaround://'],
+  config: {
+    // A link straight to a screen still has the tabs to go back to.
+    initialRouteName: 'Tabs',
+    screens: {
+      SignIn: 'sign-in',
+      Welcome: 'welcome',
+      Tabs: { screens: mapValues(pick(SCREENS, TAB_NAMES), 'path') },
+      ...mapValues(STACKED, 'path'),
+    },
+  },
+};
+
+const screenOptions = { headerShown: false, cardStyle: { flex: 1 }, detachPreviousScreen: false };
+const documentTitle = { formatter: () => 'Askaround' };
+
+const Stack = createStackNavigator();
+
+function screensFor(me) {
+  if (!me.id) return <Stack.Screen name="SignIn" component={SignInScreen} />;
+  if (!me.name) return <Stack.Screen name="Welcome" component={WelcomeScreen} />;
+  return Object.entries({ Tabs: { component: Tabs }, ...STACKED }).map(([name, { component }]) => (
+    <Stack.Screen key={name} name={name} component={component} />
+  ));
+}
+
+export function AppNavigator() {
+  const me = useMe();
+  const socket = useLiveSocket();
+  const { dark, colors } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark,
+    colors: { ...DefaultTheme.colors, background: colors.page },
+  };
+  return (
+    <SocketContext value={socket}>
+      <NavigationContainer
+        linking={linking}
+        theme={theme}
+        documentTitle={documentTitle}
+        onStateChange={forgetUnconfirmedWrites}
+      >
+        {Boolean(me.name) && <BackgroundWork />}
+        <Stack.Navigator screenOptions={screenOptions} screenLayout={whileFocused}>
+          {screensFor(me)}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </SocketContext>
+  );
+}

@@ -1,0 +1,112 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { ChipGroup } from '../../components/Chip';
+import { Menu, MenuRow, SwitchRow } from '../../components/Menu';
+import { ErrorNotice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm, useToast } from '../../hooks/usePrompts';
+import { useMe } from '../../hooks/useSession';
+import { useDeleteAccountMutation, useUpdateProfileMutation } from '../../services/accountApi';
+import { preferred } from '../../store/preferencesSlice';
+import { signedOut } from '../../store/sessionSlice';
+
+// Each in its own language, so that anyone can find theirs.
+const LANGUAGE_NAMES = [
+  { value: 'en', label: 'English' },
+  { value: 'fr', label: 'Français' },
+];
+const THEMES = ['system', 'light', 'dark'];
+const CHANNELS = ['badge', 'phone', 'email'];
+
+function Preference({ name, ...choice }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const label = t(`account.${name}`);
+  return (
+    <Section title={label}>
+      <ChipGroup
+        label={label}
+        onChange={(value) => dispatch(preferred({ [name]: value }))}
+        {...choice}
+      />
+    </Section>
+  );
+}
+
+function Notifications() {
+  const { t } = useTranslation();
+  const { notifications } = useMe();
+  const [updateProfile] = useUpdateProfileMutation();
+  const change = useAction((changed) => updateProfile({ notifications: changed }).unwrap());
+  return (
+    <Section title={t('account.notifications')}>
+      <Menu>
+        {CHANNELS.map((channel) => (
+          <SwitchRow
+            key={channel}
+            title={t(`account.notify.${channel}.title`)}
+            detail={t(`account.notify.${channel}.detail`)}
+            value={notifications[channel]}
+            disabled={change.busy}
+            onChange={(isOn) => change.run({ [channel]: isOn })}
+          />
+        ))}
+      </Menu>
+      <ErrorNotice {...change} />
+    </Section>
+  );
+}
+
+function useAccountDeletion() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const { creditBalance } = useMe();
+  const [deleteAccount] = useDeleteAccountMutation();
+  return useAction(async () => {
+    const isSure = await confirm({
+      title: t('account.delete.title'),
+      text: t('account.delete.text', { credits: t('common.credits', { count: creditBalance }) }),
+      action: t('account.delete.confirm'),
+      danger: true,
+    });
+    if (!isSure) return;
+    await deleteAccount().unwrap();
+    dispatch(signedOut({ forGood: true }));
+    toast(t('account.delete.done'));
+  });
+}
+
+export function SettingsScreen({ navigation }) {
+  const { t, i18n } = useTranslation();
+  const theme = useSelector((state) => state.preferences.theme);
+  const deletion = useAccountDeletion();
+  return (
+    <Screen title={t('account.settings')} footer={deletion.error && <ErrorNotice {...deletion} />}>
+      <Preference name="language" value={i18n.language} options={LANGUAGE_NAMES} />
+      <Preference
+        name="theme"
+        value={theme}
+        options={THEMES.map((value) => ({ value, label: t(`account.themes.${value}`) }))}
+      />
+      <Notifications />
+      <Menu>
+        <MenuRow
+          icon="library-outline"
+          title={t('account.credits.title')}
+          onPress={() => navigation.navigate('DataCredits')}
+        />
+        <MenuRow
+          icon="trash-outline"
+          tone="danger"
+          title={t('account.delete.action')}
+          arrow={false}
+          onPress={deletion.run}
+        />
+      </Menu>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { profileLoaded, signedIn } from '../store/sessionSlice';
+import { api } from './api';
+
+/** Copies a reply into the session, which outlives a restart. Screens show the failures. */
+const keepWith =
+  (action) =>
+  (_argument, { dispatch, queryFulfilled }) =>
+    queryFulfilled.then(
+      ({ data }) => dispatch(action(data)),
+      () => {},
+    );
+
+export const {
+  useSendCodeMutation,
+  useVerifyCodeMutation,
+  useEndSessionMutation,
+  useProfileQuery,
+  useUpdateProfileMutation,
+  useEnterReferralMutation,
+  useDeleteAccountMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    sendCode: build.mutation({
+      query: (body) => ({ method: 'post', url: '/auth/email-code', body }),
+    }),
+    verifyCode: build.mutation({
+      query: (body) => ({ method: 'post', url: '/auth/verify', body }),
+      onQueryStarted: keepWith(signedIn),
+    }),
+    endSession: build.mutation({ query: () => ({ method: 'post', url: '/auth/sign-out' }) }),
+    deleteAccount: build.mutation({ query: () => ({ method: 'delete', url: '/me' }) }),
+    profile: build.query({
+      query: () => ({ url: '/me' }),
+      providesTags: ['Me', 'Credits'],
+      onQueryStarted: keepWith(profileLoaded),
+    }),
+    enterReferral: build.mutation({
+      query: (body) => ({ method: 'post', url: '/me/referral', body }),
+      onQueryStarted: keepWith(profileLoaded),
+      invalidatesTags: ['Credits'],
+    }),
+    updateProfile: build.mutation({
+      query: (body) => ({ method: 'patch', url: '/me', body }),
+      onQueryStarted: keepWith(profileLoaded),
+    }),
+  }),
+});

@@ -1,0 +1,24 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+import { LANGUAGES } from '@askaround/common/languages';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import * as en from '../constants/wording/en';
+import * as fr from '../constants/wording/fr';
+
+const deviceLanguage = getLocales()
+  .map(({ languageCode }) => languageCode)
+  .find((code) => LANGUAGES.includes(code));
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: deviceLanguage ?? LANGUAGES[0],
+  fallbackLng: LANGUAGES[0],
+  resources: { en: { translation: { ...en } }, fr: { translation: { ...fr } } },
+  // React already shows values as plain text.
+  interpolation: { escapeValue: false },
+  saveMissing: true,
+  missingKeyHandler: (_languages, _namespace, key) => console.error(`No wording for ${key}`),
+});

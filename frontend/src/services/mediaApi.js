@@ -1,0 +1,23 @@
+import { WAIT_MS } from '@askaround/common/limits';
+import { api } from './api';
+import { formPartOf } from './formPart';
+
+export const { useUploadMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    upload: build.mutation({
+      async queryFn({ purpose, uri, type = 'image/jpeg' }, _api, _options, send) {
+        const body = new FormData();
+        body.append('purpose', purpose);
+        body.append('file', await formPartOf(uri, type));
+        return send({
+          method: 'post',
+          url: '/media',
+          body,
+          subject: uri,
+          headers: { 'Content-Type': 'multipart/form-data' },
+          timeout: WAIT_MS.upload,
+        });
+      },
+    }),
+  }),
+});

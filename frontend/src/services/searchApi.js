@@ -1,0 +1,35 @@
+import { api, pagedQuery } from './api';
+
+// One big shop next door must not bury the second-closest seller.
+const ITEMS_PER_SELLER = 3;
+
+export const {
+  useSearchInfiniteQuery,
+  useProductNearQuery,
+  useBusinessNearQuery,
+  useBranchesNearInfiniteQuery,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    search: pagedQuery(build, {
+      query: (params) => ({
+        url: '/search',
+        params: { ...params, perSeller: params.businessId ? undefined : ITEMS_PER_SELLER },
+      }),
+      providesTags: ['Search'],
+      // Results that are kept would show first and then reshuffle.
+      keepUnusedDataFor: 0,
+    }),
+    productNear: build.query({
+      query: ({ productId, ...params }) => ({ url: `/products/${productId}`, params }),
+      providesTags: ['Product', 'Branch'],
+    }),
+    businessNear: build.query({
+      query: ({ businessId, ...params }) => ({ url: `/businesses/${businessId}`, params }),
+      providesTags: ['Business', 'Branch'],
+    }),
+    branchesNear: pagedQuery(build, {
+      query: ({ businessId, ...params }) => ({ url: `/businesses/${businessId}/branches`, params }),
+      providesTags: ['Branch'],
+    }),
+  }),
+});

@@ -1,0 +1,16 @@
+import { WAIT_MS } from '@askaround/common/limits';
+import { create } from 'axios';
+import { io } from 'socket.io-client';
+
+/** The app's two lines to the API at `address`: HTTP calls and a socket. */
+export function createServer(address) {
+  if (!address) throw new Error('Set EXPO_PUBLIC_API_URL to the API’s address, and build again.');
+  const url = address.replace(/\/+$/, '');
+  return {
+    url,
+    request: create({ baseURL: url, timeout: WAIT_MS.api }).request,
+    // WebSocket only, so that several API processes need no sticky sessions.
+    connect: (auth) =>
+      io(url, { auth, transports: ['websocket'], autoConnect: false, forceNew: true }),
+  };
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const positionSlice = createSlice({ name: 'position', initialState: {}, reducers: {} });
