@@ -24,9 +24,16 @@ export async function erase(ctx) {
   const [open] = await run(`SELECT FROM orders WHERE is_open AND id IN ${OWN_ORDERS} LIMIT 1`);
   if (open) throw refusal('open_orders');
 
-  await run(`UPDATE orders SET note = '', request_text = '', extras = NULL WHERE buyer_id = $1`);
+  // The links are cut here too. Left to ON DELETE, a row that this transaction has changed would
+  // have all its keys checked halfway through the cascade, and fail.
   await run(
-    `UPDATE orders SET branch = NULL, offer_note = '', photo = NULL
+    `UPDATE orders SET buyer_id = NULL, offer_id = NULL, note = '', request_text = '', extras = NULL
+     WHERE buyer_id = $1`,
+  );
+  await run(
+    `UPDATE orders
+     SET business_id = NULL, offer_id = NULL, product_id = NULL,
+         branch = NULL, offer_note = '', photo = NULL
      WHERE business_id IN ${OWN_BUSINESSES}`,
   );
 

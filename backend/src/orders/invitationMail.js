@@ -11,7 +11,7 @@ const MAIL = {
     text:
       `« ${business} » vous invite à transporter ses commandes comme coursier.\n\n` +
       'Pour accepter ou refuser, connectez-vous à l’application Askaround avec cette adresse et ' +
-      'ouvrez Commandes. Si vous ne connaissez pas ce commerce, ignorez cet e-mail.',
+      'ouvrez Suivi. Si vous ne connaissez pas ce commerce, ignorez cet e-mail.',
   }),
 };
 

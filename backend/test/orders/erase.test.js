@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import { startTestApi } from '@askaround/test/helpers/api.js';
+import { branch } from '@askaround/test/helpers/catalogue.js';
+import { refused } from '@askaround/test/helpers/client.js';
+import {
+  askFor,
+  handOver,
+  hire,
+  offerOn,
+  openShop,
+  routeThrough,
+} from '@askaround/test/helpers/orders.js';
+import { erase } from '../../src/orders/index.js';
+
+const api = await startTestApi();
+after(api.close);
+
+const deleteAccount = ({ user }) =>
+  api.db.transaction(async (db) => {
+    await erase({ ...api, db, user });
+    await db.rows('DELETE FROM users WHERE id = $1', [user.id]);
+  });
+
+/** Sends an Idempotency-Key with each write, as the app does, so that replies get stored. */
+async function named(client, name) {
+  await client.patch('/me', { name });
+  const keyed = (write) => (path, body) => write(path, body, { 'Idempotency-Key': randomUUID() });
+  return { ...client, name, post: keyed(client.post), put: keyed(client.put) };
+}
+
+/** An order in transit, in which everything that a person typed holds their unique name. */
+async function orderInTransit() {
+  const [ownerName, buyerName] = [randomUUID(), randomUUID()];
+  const branches = [branch(500, { name: ownerName, address: ownerName, hours: ownerName })];
+  const seller = await openShop(api, {}, { name: ownerName, categories: ['move'], branches });
+  seller.owner = await named(seller.owner, ownerName);
+  const buyer = await named(await api.signIn(), buyerName);
+  const courier = await hire(seller, await named(await api.signIn(), randomUUID()));
+
+  const extras = { pickup: buyerName, dropoff: `Not ${buyerName}` };
+  const request = await askFor(buyer, { category: 'move', text: buyerName, extras });
+  const offer = await offerOn(
+    request,
+    { ...seller, owner: await api.signIn(seller.owner.user.email) },
+    { note: ownerName },
+  );
+  const order = await buyer.post(`/offers/${offer.id}/accept`, { note: buyerName });
+  await routeThrough(seller, order, courier);
+  await handOver(order, seller.owner, courier);
+  return { order, people: { buyer, owner: seller.owner, courier } };
+}
+
+async function isMentioned({ name, user }) {
+  const rows = await api.db.rows(
+    `SELECT orders::text FROM orders UNION ALL SELECT members::text FROM members
+     UNION ALL SELECT reply::text FROM stored_replies`,
+  );
+  return [name, user.email].some((trace) => JSON.stringify(rows).includes(trace));
+}
+
+for (const role of ['buyer', 'owner', 'courier']) {
+  test(`the ${role} can leave once the order ends, and the others keep it anonymised`, async () => {
+    const { order, people } = await orderInTransit();
+    const { [role]: leaver, ...others } = people;
+    await refused(deleteAccount(leaver), 'open_orders');
+
+    await handOver(order, people.courier, people.buyer);
+    assert.equal(await isMentioned(leaver), true);
+    await deleteAccount(leaver);
+    assert.equal(await isMentioned(leaver), false);
+
+    for (const [otherRole, other] of Object.entries(others)) {
+      const [kept] = (await other.get('/orders', { role: otherRole })).items;
+      assert.deepEqual([kept.id, kept.status, kept.total], [order.id, 'delivered', 5000]);
+      assert.doesNotMatch(JSON.stringify(kept), new RegExp(`${leaver.name}|${leaver.user.id}`));
+    }
+  });
+}
+
+test('an invitation that was never answered goes with the account', async () => {
+  const seller = await openShop(api);
+  const owner = await named(seller.owner, 'Ngozi');
+  const invited = await named(await api.signIn(), randomUUID());
+  await owner.post(`/businesses/${seller.id}/members`, { email: invited.user.email });
+  await deleteAccount(invited);
+  assert.equal(await isMentioned(invited), false);
+});

@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { startTestApi } from '@askaround/test/helpers/api.js';
+import { newEmail, refused } from '@askaround/test/helpers/client.js';
+import { eventually } from '@askaround/test/helpers/eventually.js';
+import {
+  handOver,
+  hire,
+  openShop,
+  orderFrom,
+  routeThrough,
+} from '@askaround/test/helpers/orders.js';
+
+const api = await startTestApi();
+after(api.close);
+const seller = await openShop(api);
+const { owner } = seller;
+const members = `/businesses/${seller.id}/members`;
+
+const invitationMailTo = (to) =>
+  eventually(async () => {
+    const { items } = await api.stranger.get('/dev/mail', { to });
+    assert.match(items[0].subject, /invitation/);
+    return items[0];
+  });
+
+test('someone with no account gets a mail, signs in, sees the invitation and accepts', async () => {
+  const email = newEmail();
+  const invitation = await owner.post(members, { email: ` ${email.toUpperCase()} ` });
+  assert.deepEqual(await owner.post(members, { email }), invitation);
+  assert.match((await invitationMailTo(email)).text, /Ember Kitchen/);
+
+  const courier = await api.signIn(email);
+  assert.deepEqual((await courier.get('/me/memberships')).items, [invitation]);
+  const member = await courier.post(`${members}/accept`);
+  assert.deepEqual([member.status, member.userId], ['accepted', courier.user.id]);
+  assert.deepEqual((await owner.get(members, { status: 'accepted' })).items, [member]);
+});
+
+test('an invitation does not reveal whether the address has an account', async () => {
+  const known = await api.signIn();
+  await known.patch('/me', { name: 'Tunde', language: 'fr' });
+  const invite = async (email) => ({ ...(await owner.post(members, { email })), id: 0, email: 0 });
+  assert.deepEqual(await invite(known.user.email), await invite(newEmail()));
+  assert.match((await invitationMailTo(known.user.email)).text, /vous invite/);
+});
+
+test('only the owner invites and lists, and only the two sides end a membership', async () => {
+  const courier = await hire(seller, await api.signIn());
+  const colleague = await hire(seller, await api.signIn());
+  const rival = await openShop(api);
+  await refused(courier.post(members, { email: newEmail() }), 'forbidden');
+  await refused(courier.get(members), 'forbidden');
+  await refused(rival.owner.post(`${members}/accept`), 'not_found');
+  await refused(colleague.delete(courier.memberPath), 'not_found');
+  await refused(rival.owner.delete(courier.memberPath.replace(seller.id, rival.id)), 'not_found');
+  await refused(owner.post(members, { email: owner.user.email }), 'own_invitation');
+});
+
+test('a declined invitation cannot be accepted', async () => {
+  const person = await api.signIn();
+  const { id } = await owner.post(members, { email: person.user.email });
+  await person.delete(`${members}/${id}`);
+  assert.deepEqual((await person.get('/me/memberships')).items, []);
+  await refused(person.post(`${members}/accept`), 'not_found');
+});
+
+test('removing a courier takes them off legs to come, but waits while they hold an order', async () => {
+  const buyer = await api.signIn();
+  const first = await hire(seller, await api.signIn());
+  const second = await hire(seller, await api.signIn());
+  const order = await routeThrough(seller, await orderFrom(seller, buyer), first, second);
+  await handOver(order, owner, first);
+
+  await refused(owner.delete(first.memberPath), 'courier_holds_order');
+  await owner.delete(second.memberPath);
+  await refused(second.get(`/orders/${order.id}`), 'not_found');
+  await refused(routeThrough(seller, order, first, second), 'not_a_courier');
+  assert.equal((await handOver(order, first, buyer)).status, 'delivered');
+  await first.delete(first.memberPath);
+});
+
+test('a business has at most 200 members, even when invitations arrive together', async () => {
+  const full = await openShop(api);
+  await api.db.rows(
+    `INSERT INTO members (business_id, email)
+     SELECT $1, n || '@example.test' FROM generate_series(1, 199) n`,
+    [full.id],
+  );
+  const invite = () => full.owner.post(`/businesses/${full.id}/members`, { email: newEmail() });
+  const outcomes = await Promise.allSettled([invite(), invite(), invite()]);
+  assert.equal(outcomes.filter((outcome) => outcome.value).length, 1);
+  assert.match((await refused(invite(), 'too_many_members')).message, /200/);
+});
