@@ -1,3 +1,12 @@
+-- Degrees of longitude that are sure to cover a radius: all of them near a pole or the date line.
+CREATE FUNCTION longitude_reach(lat float8, lng float8, km integer) RETURNS float8
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE
+  WHEN abs(lat) > 88 THEN 360
+  WHEN abs(lng) + km / 111.0 / cosd(abs(lat) + 1) > 180 THEN 360
+  ELSE km / 111.0 / cosd(abs(lat) + 1)
+END;
+
 CREATE TABLE requests (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   buyer_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -5,7 +14,12 @@ CREATE TABLE requests (
   -- To three decimals, about 100 m.
   lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
   lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
-  radius_km integer NOT NULL CHECK (radius_km > 0),
+  radius_km integer NOT NULL CHECK (radius_km BETWEEN 1 AND 100),
+  -- A box a little larger than the radius, which indexes can test before anything is measured.
+  south float8 GENERATED ALWAYS AS (lat - radius_km / 111.0) STORED,
+  north float8 GENERATED ALWAYS AS (lat + radius_km / 111.0) STORED,
+  west float8 GENERATED ALWAYS AS (lng - longitude_reach(lat, lng, radius_km)) STORED,
+  east float8 GENERATED ALWAYS AS (lng + longitude_reach(lat, lng, radius_km)) STORED,
   category text NOT NULL,
   -- An open request also reads as expired once expires_at has passed.
   status text NOT NULL DEFAULT 'open'
@@ -22,12 +36,12 @@ CREATE TABLE requests (
   extras jsonb NOT NULL DEFAULT '{}'
 );
 CREATE INDEX ON requests (buyer_id, seq);
-CREATE INDEX ON requests (seq, lat) WHERE status = 'open';
+CREATE INDEX ON requests (seq, south, north, west, east) WHERE status = 'open';
 CREATE INDEX ON requests (raised_until) WHERE status = 'open' AND raised_until IS NOT NULL;
 CREATE INDEX ON requests (created_at) WHERE scored_at IS NULL;
 
 -- For finding a chain's nearest branch to each request in its feed.
-CREATE INDEX ON branches (business_id, lat) INCLUDE (lng);
+CREATE INDEX ON branches (business_id, lat, lng);
 CREATE INDEX ON branches (lat) INCLUDE (lng, business_id);
 
 -- Kept while the request is open.

@@ -1,21 +1,19 @@
-import { LIMITS } from '@askaround/common/limits';
 import { z } from 'zod';
 import { requireOwner } from '../catalogue/owners.js';
 import { prepared } from '../core/database.js';
 import { readCursor, toPage } from '../core/paging.js';
 import { fieldsFor, matchOf, presentToBusiness } from './businessView.js';
-import { degreesIn, mayDeal, nearestOf, RADIUS_M } from './reach.js';
+import { mayDeal, nearestOf } from './reach.js';
 import { IS_OPEN, IS_RAISED } from './states.js';
 
 // Parameters: $1 the business, $2 its owner, $3 its categories, $4 and $5 the score and seq that
-// the page starts below, $6 how many rows.
-const nearBranchLatitudes = (metres) => `requests.lat
-  BETWEEN (SELECT min(lat) FROM branches WHERE business_id = $1) - ${degreesIn(metres)}
-      AND (SELECT max(lat) FROM branches WHERE business_id = $1) + ${degreesIn(metres)}`;
-
-// Cheap tests that spare measuring most requests. An index answers the one with a fixed radius.
+// the page starts below, $6 how many rows, $7 to $10 the box around its branches.
 const MIGHT_REACH = `${IS_OPEN} AND category = ANY ($3)
-  AND ${nearBranchLatitudes(LIMITS.radiusKm * 1000)} AND ${nearBranchLatitudes(RADIUS_M)}`;
+  AND north >= $7 AND south <= $8 AND east >= $9 AND west <= $10`;
+
+const BOX = prepared(
+  'SELECT ARRAY[min(lat), max(lat), min(lng), max(lng)] AS box FROM branches WHERE business_id = $1',
+);
 
 // Candidates are put in order first, so that measuring stops as soon as the page is full.
 const part = (candidates, order) =>
@@ -55,10 +53,12 @@ const cursorSchema = z.tuple([z.int().min(0), z.number(), z.int()]);
 export async function readFeed(ctx, { businessId, limit, cursor }) {
   const { id, ownerId, categories } = await requireOwner(ctx, businessId);
   const [firstPart, ...below] = readCursor(cursor, cursorSchema) ?? [0, ...TOP];
+  const { box } = await ctx.db.row(BOX, [id]);
   const rows = new Map();
   for (let index = firstPart; index < PARTS.length && rows.size <= limit; index += 1) {
     const start = index === firstPart ? below : TOP;
-    const found = await ctx.db.rows(PARTS[index], [id, ownerId, categories, ...start, limit + 1]);
+    const values = [id, ownerId, categories, ...start, limit + 1, ...box];
+    const found = await ctx.db.rows(PARTS[index], values);
     // By id, since a raise that ends between two reads puts its request in both.
     for (const row of found) rows.set(row.id, rows.get(row.id) ?? { ...row, index });
   }

@@ -9,12 +9,11 @@ const BLUR_M = 500;
 export const blurred = (metres) => Math.max(1, Math.ceil(metres / BLUR_M)) * BLUR_M;
 
 /** SQL for the latitude that some metres can span, with one to spare for rounding. */
-export const degreesIn = (metres) => `degrees((${metres} + 1) / ${EARTH_RADIUS_M}::float8)`;
+const degreesIn = (metres) => `degrees((${metres} + 1) / ${EARTH_RADIUS_M}::float8)`;
 
 const withinLatitude = (lat, metres) =>
   `branches.lat BETWEEN ${lat} - ${degreesIn(metres)} AND ${lat} + ${degreesIn(metres)}`;
 
-export const RADIUS_M = 'requests.radius_km * 1000';
 export const METRES_TO_BRANCH = metresToBranch('requests.lat', 'requests.lng');
 
 /** SQL that is true when an owner and a buyer, given as SQL, may deal with each other. */
@@ -29,16 +28,17 @@ export const mayDeal = (ownerId, buyerId) =>
 export const nearestOf = (businessId) => `LATERAL (
   SELECT min(${METRES_TO_BRANCH}) AS distance_m
   FROM (
-    SELECT least(min(${METRES_TO_BRANCH}), ${RADIUS_M}) AS metres
+    SELECT least(min(${METRES_TO_BRANCH}), radius_km * 1000) AS metres
     FROM (
       SELECT lat, lng FROM branches
       WHERE branches.business_id = ${businessId}
-        AND branches.lat BETWEEN requests.lat AND requests.lat + ${degreesIn(RADIUS_M)}
+        AND branches.lat BETWEEN requests.lat AND north AND branches.lng BETWEEN west AND east
       ORDER BY lat LIMIT 24
     ) branches
   ) to_beat, LATERAL (
     SELECT lat, lng FROM branches
     WHERE branches.business_id = ${businessId} AND ${withinLatitude('requests.lat', 'to_beat.metres')}
+      AND branches.lng BETWEEN west AND east
     ORDER BY lat
   ) branches
   WHERE ${METRES_TO_BRANCH} <= to_beat.metres
