@@ -92,22 +92,29 @@ const PROBLEMS = {
   }),
 };
 
+const NOT_A_COUNT = {
+  en: 'Enter a whole number, like 12.',
+  fr: 'Saisissez un nombre entier, comme 12.',
+};
+
 function toAsciiDigit(digit) {
   const values = ZEROS.map((zero) => digit.codePointAt(0) - zero);
   return values.find((value) => value >= 0 && value <= 9) ?? digit;
 }
 
-/** The digits and marks in typed text, if all that surrounds them is this currency's sign. */
-function findNumber(typed, currency) {
-  const clean = typed
+const tidy = (typed) =>
+  typed
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/\p{Nd}/gu, toAsciiDigit)
     .replace(/\s+/g, ' ')
     .replace(/[’٬]/g, "'")
-    .replace(/٫/g, '.')
-    // The full stop of "Rs.50" ends an abbreviation, and is no decimal mark.
-    .replace(/^([a-z]+)\./i, '$1');
+    .replace(/٫/g, '.');
+
+/** The digits and marks in typed text, if all that surrounds them is this currency's sign. */
+function findNumber(typed, currency) {
+  // The full stop of "Rs.50" ends an abbreviation, and is no decimal mark.
+  const clean = tidy(typed).replace(/^([a-z]+)\./i, '$1');
   const [, before, number, after] = /^(\D*?)([.,]?\d(?:[\d ,.']*\d)?),?(\D*)$/.exec(clean) ?? [];
   const isOwnSign = (sign) => about(currency).signs.includes(plainSign(sign));
   return number && isOwnSign(before) && isOwnSign(after) ? number : undefined;
@@ -163,3 +170,9 @@ export const typedAmount = (currency) => typedText.min(1).transform(toMinorUnits
 /** The same, for a field that may be left blank, which gives null. */
 export const optionalTypedAmount = (currency) =>
   typedText.default('').transform(toMinorUnits(currency));
+
+/** A schema from a typed count, grouped like an amount, to a number. Blank gives null. */
+export const optionalTypedCount = typedText
+  .overwrite(tidy)
+  .refine((number) => WHOLE.test(number), { params: NOT_A_COUNT })
+  .transform((number) => (number === '' ? null : Number(asWhole(number).whole)));

@@ -3,7 +3,13 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { LANGUAGES } from '../src/languages.js';
 import { LIMITS } from '../src/limits.js';
-import { amountToText, formatMoney, optionalTypedAmount, typedAmount } from '../src/money.js';
+import {
+  amountToText,
+  formatMoney,
+  optionalTypedAmount,
+  optionalTypedCount,
+  typedAmount,
+} from '../src/money.js';
 import { inLanguage } from '../src/schemas/problems.js';
 
 /** The minor units, or the message shown at the field. */
@@ -60,6 +66,12 @@ test('an optional amount is null when blank', () => {
     typed.map((text) => schema.parse(text)),
     [null, null, 0, 2000],
   );
+});
+
+test('a count may be grouped or blank, but not negative or fractional', () => {
+  const count = (typed) => optionalTypedCount.safeParse(typed).data;
+  assert.deepEqual(['1,200', ' 1 200', '1.200', '0', ''].map(count), [1200, 1200, 1200, 0, null]);
+  for (const typed of ['-1', '1.5', '0.500', 'ten']) assert.equal(count(typed), undefined, typed);
 });
 
 test('amounts show the narrow symbol, and decimals only when there are some', () => {

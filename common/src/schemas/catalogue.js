@@ -1,10 +1,15 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
+import { optionalTypedCount, typedAmount } from '../money.js';
 import { amount, category, id, latitude, longitude, mediaUrl, text } from './fields.js';
 
 const MAX_DOCUMENTS = 6;
 const MAX_STOCK = 1_000_000_000;
 
+const NEEDS_PIN = {
+  en: 'Place the pin, so that buyers can find this branch.',
+  fr: 'Placez le repère, pour que les acheteurs trouvent ce point de vente.',
+};
 const NEEDS_REASON = {
   en: 'Say why, so that the owner can put it right.',
   fr: 'Indiquez le motif, pour que le propriétaire puisse y remédier.',
@@ -44,6 +49,11 @@ export const branchSchema = withDefaults(branch, { address: '', hours: '' }).ext
 });
 export const branchChangeSchema = branch.partial();
 
+/** A branch as its form holds it, with one field for the pin. */
+export const pinnedBranchSchema = branchSchema.omit({ lat: true, lng: true }).extend({
+  pin: branch.pick({ lat: true, lng: true }).nullable().refine(Boolean, { params: NEEDS_PIN }),
+});
+
 const product = z.object({
   title: text(1, 80),
   description: text(0, 2000),
@@ -65,6 +75,14 @@ export const productSchema = withDefaults(product, {
   active: true,
 });
 export const productChangeSchema = product.partial();
+
+/** A product as its form holds it, with the price and stock as typed. */
+export const typedProductSchema = (currency) =>
+  product.extend({
+    price: typedAmount(currency),
+    stock: optionalTypedCount.pipe(product.shape.stock),
+    branchIds: product.shape.branchIds.unwrap().min(1).nullable(),
+  });
 
 export const applicationSchema = z.object({
   docUrls: distinct(z.array(mediaUrl).min(1).max(MAX_DOCUMENTS)),
