@@ -1,3 +1,18 @@
+CREATE EXTENSION IF NOT EXISTS cube;
+
+-- A position as a point in space, in metres from the Earth's centre. Straight lines between such
+-- points rank as distances over the ground do, with no special case at the poles or the date line.
+CREATE FUNCTION point_at(lat double precision, lng double precision) RETURNS cube
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN cube(ARRAY[
+  6371008.8 * cosd(lat) * cosd(lng), 6371008.8 * cosd(lat) * sind(lng), 6371008.8 * sind(lat)
+]);
+
+-- The haversine distance in whole metres: half the chord is the sine of half the angle.
+CREATE FUNCTION metres_between(one cube, other cube) RETURNS integer
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN 2 * 6371008.8 * asin(least(1, cube_distance(one, other) / (2 * 6371008.8)));
+
 CREATE TABLE businesses (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -22,11 +37,14 @@ CREATE TABLE branches (
   slot smallint NOT NULL CHECK (slot >= 0),
   lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
   lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
+  point cube NOT NULL GENERATED ALWAYS AS (point_at(lat, lng)) STORED,
   name text NOT NULL,
   address text NOT NULL DEFAULT '',
   hours text NOT NULL DEFAULT '',
   UNIQUE (business_id, slot)
 );
+-- Finds the branches of a chain that are near a point without reading the rest.
+CREATE INDEX ON branches (business_id, lat) INCLUDE (slot, point);
 
 CREATE TABLE products (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -55,6 +73,15 @@ RETURN CASE
   WHEN sold_at IS NULL THEN true
   WHEN slot >= length(sold_at) THEN false
   ELSE get_bit(sold_at, slot) = 1
+END;
+
+-- Why buyers don't see a product, or null if they do.
+CREATE FUNCTION hidden_because(product products, business businesses) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE
+  WHEN NOT product.active THEN 'inactive'
+  WHEN product.stock = 0 THEN 'out_of_stock'
+  WHEN product.category = 'cash' AND business.verification <> 'verified' THEN 'unverified'
 END;
 
 CREATE TABLE boosts (

@@ -1,0 +1,261 @@
+-- What the search reads. All of it is derived from the catalogue, and brought up to date inside
+-- each transaction that changes the catalogue. See docs/ordering.md.
+CREATE EXTENSION IF NOT EXISTS btree_gist;
+
+-- Each visible product, and at seq 0 the business itself.
+CREATE TABLE listings (
+  business_id uuid NOT NULL,
+  seq bigint NOT NULL,
+  product_id uuid,
+  price bigint,
+  verified boolean NOT NULL,
+  category text,
+  sold_at varbit,
+  boosts tstzmultirange,
+  -- The box around all the business's branches.
+  area cube NOT NULL,
+  words tsvector NOT NULL,
+  -- Place and filters in a form that the text index can intersect (see src/search/tags.js).
+  tags tsvector NOT NULL,
+  PRIMARY KEY (business_id, seq)
+);
+CREATE INDEX listings_boosted ON listings (business_id, seq) WHERE boosts IS NOT NULL;
+CREATE INDEX listings_text ON listings USING gin (words, tags);
+CREATE INDEX listings_boosted_text ON listings USING gin (words, tags) WHERE boosts IS NOT NULL;
+
+-- Expecting one row per business, the planner reads them in index order and can stop early.
+-- Otherwise it fetches and sorts them all, which is slow for the one shop that has 10,000.
+ALTER TABLE listings ALTER business_id SET (n_distinct = -1);
+ALTER TABLE branches ALTER business_id SET (n_distinct = -1);
+
+-- Each branch, once for every shelf that its business is on: 'all', its categories, and with a
+-- '+' in front those in which it has a boost.
+CREATE TABLE spots (
+  business_id uuid NOT NULL,
+  slot smallint NOT NULL,
+  shelf text COLLATE "C" NOT NULL,
+  point cube NOT NULL,
+  PRIMARY KEY (business_id, slot, shelf)
+);
+CREATE INDEX spots_nearest ON spots USING gist (shelf, point) INCLUDE (business_id);
+
+-- What is left of a word's first seven letters with one or two taken out. Words that are a small
+-- typo apart have one of these in common.
+CREATE FUNCTION typo_keys(word text) RETURNS text[]
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN ARRAY(
+  SELECT DISTINCT key
+  FROM generate_series(1, 7) AS early, generate_series(early + 1, 8) AS late,
+    overlay(overlay(left(word, 7) PLACING '' FROM late FOR 1) PLACING '' FROM early FOR 1) AS key
+  WHERE word !~ '\d' AND (length(key) = 5 OR length(key) = 4 AND length(word) <= 5)
+);
+
+-- Every term in use, with the number of listings that have it.
+CREATE TABLE vocabulary (
+  term text COLLATE "C" PRIMARY KEY,
+  uses integer NOT NULL,
+  typo_keys text[] COLLATE "C" NOT NULL GENERATED ALWAYS AS (typo_keys(term)) STORED
+) WITH (fillfactor = 80);
+CREATE INDEX vocabulary_typos ON vocabulary USING gin (typo_keys);
+
+-- The cells of three grids that hold a business's branches. One that is spread over many cells is
+-- tagged as such, so that no listing grows with the number of its branches.
+CREATE FUNCTION place_tags(business uuid) RETURNS TABLE (tag text)
+LANGUAGE sql STABLE
+BEGIN ATOMIC
+  SELECT unnest(CASE WHEN count(*) > 12 THEN ARRAY['@' || km] ELSE array_agg(cell) END)
+  FROM (
+    SELECT DISTINCT km, concat_ws(':', '@' || km, floor((point -> 1) / km / 1000)::int,
+      floor((point -> 2) / km / 1000)::int, floor((point -> 3) / km / 1000)::int) AS cell
+    FROM branches, (VALUES (4), (16), (64)) AS grid (km)
+    WHERE business_id = business
+  ) AS cells
+  GROUP BY km;
+END;
+
+-- A price's number of digits, then that with its first digit, then with its first two.
+CREATE FUNCTION price_tags(price text) RETURNS text[]
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN ARRAY[
+  '$' || length(price)::text || ':',
+  '$' || length(price)::text || ':' || left(price, 1),
+  '$' || length(price)::text || ':' || left(price, 2)
+];
+
+-- A run of one business's listings that may be out of date.
+CREATE TYPE listing_run AS (business_id uuid, first_seq bigint, last_seq bigint);
+
+CREATE FUNCTION fresh_listings(runs listing_run[]) RETURNS SETOF listings
+LANGUAGE sql STABLE
+BEGIN ATOMIC
+  WITH seller AS MATERIALIZED (
+    SELECT run.*, business, area,
+      ARRAY(SELECT tag FROM place_tags(business.id) ORDER BY tag DESC)
+        || CASE WHEN business.verification = 'verified' THEN ARRAY['verified'] END AS tags
+    FROM unnest(runs) AS run
+    JOIN businesses AS business ON business.id = run.business_id,
+    LATERAL (
+      SELECT cube(ARRAY[min(point -> 1), min(point -> 2), min(point -> 3)],
+                  ARRAY[max(point -> 1), max(point -> 2), max(point -> 3)]) AS area
+      FROM branches WHERE business_id = business.id HAVING count(*) > 0
+    ) AS spread
+    -- Neighbours that are loaded together are then stored together.
+    ORDER BY tags
+  )
+  SELECT seller.business_id, seq, id, price, (business).verification = 'verified', category,
+    sold_at, boosts, area, array_to_tsvector(terms || (business).name_terms),
+    array_to_tsvector(seller.tags || listed.tags)
+  FROM seller, LATERAL (
+    SELECT seq, id, price, category, sold_at, terms, category || price_tags(price::text) AS tags,
+      -- A boost is kept for a day after it ends, for cursors whose clock is from before then.
+      (SELECT range_agg(tstzrange(starts_at, ends_at)) FROM boosts
+       WHERE product_id = products.id AND ends_at > now() - interval '24 hours') AS boosts
+    FROM products
+    WHERE business_id = seller.business_id AND seq BETWEEN first_seq AND last_seq
+      AND hidden_because(products, business) IS NULL
+    UNION ALL
+    SELECT 0, NULL, NULL, NULL, NULL, (business).description_terms,
+      (business).categories || 'seller'::text, NULL
+    WHERE first_seq = 0
+  ) AS listed;
+END;
+
+CREATE FUNCTION refresh_listings(runs listing_run[]) RETURNS TABLE (term text, change bigint)
+LANGUAGE sql
+BEGIN ATOMIC
+  WITH fresh AS (SELECT * FROM fresh_listings(runs)),
+  stored AS (
+    SELECT listings.business_id, seq, words
+    FROM unnest(runs) AS run
+    JOIN listings ON listings.business_id = run.business_id AND seq BETWEEN first_seq AND last_seq
+  ),
+  removed AS (
+    DELETE FROM listings WHERE (business_id, seq) IN (
+      SELECT business_id, seq FROM stored EXCEPT SELECT business_id, seq FROM fresh)
+  ),
+  written AS (
+    INSERT INTO listings SELECT * FROM fresh
+    ON CONFLICT (business_id, seq) DO UPDATE
+    SET price = excluded.price, verified = excluded.verified, category = excluded.category,
+      sold_at = excluded.sold_at, boosts = excluded.boosts, area = excluded.area,
+      words = excluded.words, tags = excluded.tags
+    WHERE listings IS DISTINCT FROM excluded
+  )
+  SELECT term, sum(change) FROM (
+    SELECT unnest(tsvector_to_array(words)) AS term, 1 AS change FROM fresh
+    UNION ALL
+    SELECT unnest(tsvector_to_array(words)), -1 FROM stored
+  ) AS changes
+  GROUP BY term HAVING sum(change) <> 0;
+END;
+
+CREATE FUNCTION refresh_spots(runs listing_run[]) RETURNS void
+LANGUAGE sql
+BEGIN ATOMIC
+  WITH shelved AS MATERIALIZED (
+    SELECT run.business_id, shelf
+    FROM unnest(runs) AS run, LATERAL (
+      SELECT unnest(categories || 'all'::text) FROM businesses WHERE id = run.business_id
+      UNION
+      SELECT category FROM listings WHERE business_id = run.business_id AND seq > 0
+      UNION
+      SELECT '+' || unnest(ARRAY[category, 'all']) FROM listings
+      WHERE business_id = run.business_id AND boosts IS NOT NULL
+    ) AS shelves (shelf)
+  ),
+  fresh AS (SELECT business_id, slot, shelf, point FROM shelved JOIN branches USING (business_id)),
+  stored AS (SELECT spots.* FROM unnest(runs) JOIN spots USING (business_id)),
+  removed AS (
+    DELETE FROM spots WHERE (business_id, slot, shelf) IN (
+      SELECT business_id, slot, shelf FROM stored EXCEPT SELECT business_id, slot, shelf FROM fresh)
+  )
+  INSERT INTO spots SELECT * FROM fresh EXCEPT SELECT * FROM stored
+  ON CONFLICT (business_id, slot, shelf) DO UPDATE SET point = excluded.point;
+END;
+
+-- What the open transaction has changed. It is emptied before the commit, so no other transaction
+-- ever sees a row. A null seq stands for the whole business.
+CREATE UNLOGGED TABLE search_changes (business_ids uuid[] NOT NULL, seqs bigint[]);
+
+-- Runs at commit, when the writer has every other lock that it needs, and takes its own in a fixed
+-- order, so it can't deadlock. Each statement after the lock sees all earlier writers' work.
+CREATE FUNCTION refresh_search() RETURNS trigger
+LANGUAGE plpgsql SET jit = off SET work_mem = '64MB' SET gin_pending_list_limit = '64MB' AS $$
+DECLARE
+  runs listing_run[];
+  unused text[];
+BEGIN
+  WITH taken AS (DELETE FROM search_changes RETURNING *)
+  SELECT array_agg(run) INTO runs FROM (
+    SELECT (business_id, min(coalesce(seq, 0)), max(coalesce(seq, 1e18)))::listing_run AS run
+    FROM taken, unnest(business_ids, seqs) AS change (business_id, seq)
+    GROUP BY business_id
+  ) AS changed;
+  IF runs IS NULL THEN RETURN NULL; END IF;
+
+  -- Businesses share 1,024 locks, because a bulk load can't hold one for each.
+  PERFORM pg_advisory_xact_lock('listings'::regclass::int, stripe)
+  FROM (SELECT DISTINCT uuid_hash(business_id) & 1023 AS stripe FROM unnest(runs) ORDER BY 1) AS s;
+
+  WITH counted AS (
+    INSERT INTO vocabulary SELECT * FROM refresh_listings(runs) ORDER BY term
+    ON CONFLICT (term) DO UPDATE SET uses = vocabulary.uses + excluded.uses
+    RETURNING term, uses
+  )
+  SELECT array_agg(term) INTO unused FROM counted WHERE uses = 0;
+  DELETE FROM vocabulary WHERE term = ANY (unused);
+  PERFORM refresh_spots(runs);
+
+  -- New entries wait in a list so as to go in together, but every search would read that list.
+  PERFORM gin_clean_pending_list(name)
+  FROM unnest('{listings_text, listings_boosted_text, vocabulary_typos}'::regclass[]) AS name;
+  RETURN NULL;
+END $$;
+
+CREATE CONSTRAINT TRIGGER refresh_search AFTER INSERT ON search_changes
+INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION refresh_search();
+
+-- Notes the rows that a statement changed. Its argument is a query for what the search uses of
+-- such rows, so that an update of anything else, such as most changes of stock, costs nothing more.
+CREATE FUNCTION note_search_changes() RETURNS trigger
+LANGUAGE plpgsql AS $$
+DECLARE
+  earlier text := format(TG_ARGV[0], 'old_rows');
+  later text := format(TG_ARGV[0], 'new_rows');
+BEGIN
+  EXECUTE format(
+    'INSERT INTO search_changes
+     SELECT array_agg(business_id), array_agg(seq) FROM (%s) AS changed HAVING count(*) > 0',
+    CASE TG_OP
+      WHEN 'INSERT' THEN later
+      WHEN 'DELETE' THEN earlier
+      ELSE format('(%1$s EXCEPT %2$s) UNION ALL (%2$s EXCEPT %1$s)', earlier, later)
+    END);
+  RETURN NULL;
+END $$;
+
+DO $$
+DECLARE
+  definition text;
+BEGIN
+  FOR definition IN
+    SELECT format(
+      'CREATE TRIGGER search_%1$s AFTER %1$s ON %2$s REFERENCING %3$s
+       EXECUTE FUNCTION note_search_changes(%4$L)', event, name, tables, used)
+    FROM (VALUES
+      ('businesses', 'SELECT id AS business_id, NULL::bigint AS seq, categories, verification,
+                      name_terms, description_terms FROM %s'),
+      ('branches', 'SELECT business_id, NULL::bigint AS seq, slot, lat, lng FROM %s'),
+      ('products', 'SELECT business_id, seq, price, stock = 0, active, category, sold_at, terms
+                    FROM %s'),
+      ('boosts', 'SELECT business_id, seq, starts_at, ends_at
+                  FROM %s JOIN products ON products.id = product_id')
+    ) AS watched (name, used), (VALUES
+      ('insert', 'NEW TABLE new_rows'),
+      ('update', 'OLD TABLE old_rows NEW TABLE new_rows'),
+      ('delete', 'OLD TABLE old_rows')
+    ) AS events (event, tables)
+  LOOP
+    EXECUTE definition;
+  END LOOP;
+END $$;

@@ -1,0 +1,13 @@
+import { searchSchema } from '@askaround/common/schemas/search';
+import { searchPage } from './page.js';
+
+export const routes = [
+  // Items or sellers, closest first. docs/ordering.md has the rules.
+  {
+    method: 'get',
+    path: '/search',
+    query: searchSchema,
+    rate: 'too_many_searches',
+    handle: ({ db, query, language }) => searchPage(db, { ...query, language }),
+  },
+];

@@ -1,0 +1,42 @@
+import { METRES_PER_DEGREE } from '../space.js';
+
+/** Metres from the buyer to a branch or spot. */
+export const METRES = 'metres_between(point, ask.origin)';
+
+/** `FROM …` a business's branches within some metres of the buyer. */
+export const branchesWithin = (businessId, metres) => `branches
+  WHERE branches.business_id = ${businessId} AND ${METRES} <= ${metres}
+    AND branches.lat BETWEEN ask.lat - (${metres} + 1) / ${METRES_PER_DEGREE}::float8
+                         AND ask.lat + (${metres} + 1) / ${METRES_PER_DEGREE}::float8`;
+
+// The rest are conditions on a row of `listings`.
+
+export const IS_SOLD_IN_RANGE = `EXISTS (
+  SELECT FROM ${branchesWithin('listings.business_id', 'ask.radiusM')}
+    AND is_sold_at(listings.sold_at, branches.slot) OFFSET 0)`;
+
+const HAS_WORDS = '(ask.wordQuery IS NULL OR listings.words @@ ask.wordQuery)';
+
+const PASSES_FILTERS = `listings.seq > 0
+  AND (ask.category IS NULL OR listings.category = ask.category)
+  AND (ask.minPrice IS NULL OR listings.price >= ask.minPrice)
+  AND (ask.maxPrice IS NULL OR listings.price <= ask.maxPrice)
+  AND (ask.verified IS NOT TRUE OR listings.verified)`;
+
+export const ITEM_PASSES = `${PASSES_FILTERS} AND ${HAS_WORDS}`;
+
+const SELLER_ITSELF_PASSES = `listings.seq = 0 AND ${HAS_WORDS}
+  AND (coalesce(ask.minPrice, ask.maxPrice) IS NULL OR EXISTS (
+    SELECT FROM (SELECT listings.business_id AS id) AS own, listings
+    WHERE listings.business_id = own.id AND ${PASSES_FILTERS} OFFSET 0))`;
+
+/** For each type of search, the listings that can bring a row into it. */
+export const MATCHES = {
+  items: `(${ITEM_PASSES})`,
+  businesses: `(${ITEM_PASSES} OR ${SELLER_ITSELF_PASSES})`,
+};
+
+export const IS_BOOSTED = '(listings.boosts IS NOT NULL AND listings.boosts @> ask.clock)';
+
+export const IS_ASSUMED_BOOSTED = `CASE WHEN listings.product_id = ask.assumedId
+  THEN ask.assumedBoosted ELSE ${IS_BOOSTED} END`;

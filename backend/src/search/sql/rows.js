@@ -1,0 +1,45 @@
+// The rows that one `seller` brings to a search. Its branches inside the horizon are in
+// `seller.slots` and `seller.metres`, nearest first, and a row is shown from the `nth` of them.
+import { ITEM_PASSES } from './conditions.js';
+
+export const OWN_LISTINGS = `listings
+  WHERE listings.business_id = seller.id AND seq BETWEEN seller.first_seq AND seller.last_seq`;
+
+// A set in the select list is made one value at a time, so this stops at the first branch found.
+const firstBranchSelling = (positions) => `(
+  SELECT nth FROM (SELECT ${positions} AS nth) AS branch
+  WHERE is_sold_at(listings.sold_at, seller.slots[nth]) LIMIT 1)`;
+
+function items(boosted, isBoosted) {
+  const passing = `${OWN_LISTINGS} AND ${ITEM_PASSES} AND ${boosted ? '' : 'NOT'} ${isBoosted}`;
+  // The second half is read only if the nearest branch doesn't sell enough.
+  return `
+    SELECT product_id AS id, seq, nth, ${boosted} AS boosted,
+      ${boosted ? 'false' : 'row_number() OVER (ROWS CURRENT ROW) = ask.perSeller'} AS ends_fold
+    FROM (
+      (SELECT product_id, seq, 1 AS nth FROM ${passing} AND is_sold_at(sold_at, seller.slots[1])
+       ORDER BY seq)
+      UNION ALL
+      (SELECT * FROM (
+         SELECT product_id, seq,
+           ${firstBranchSelling('generate_series(2, cardinality(seller.slots))')} AS nth
+         FROM ${passing} AND cardinality(seller.slots) > 1
+           AND NOT is_sold_at(sold_at, seller.slots[1])
+         ORDER BY nth, seq OFFSET 0
+       ) AS farther WHERE nth IS NOT NULL)
+      ${boosted ? '' : 'OFFSET ask.skipPerSeller LIMIT ask.perSeller'}
+    ) AS kept`;
+}
+
+const businesses = (boosted, isBoosted) => `
+  SELECT seller.id, 0 AS seq, coalesce(nth, 1) AS nth, ${boosted} AS boosted, false AS ends_fold
+  FROM (
+    SELECT min(${firstBranchSelling('unnest(array_positions(seller.metres, seller.metres[1]))')}) AS nth
+    FROM ${OWN_LISTINGS} AND ${ITEM_PASSES} AND ${isBoosted}
+  ) AS with_boost
+  WHERE nth IS ${boosted ? 'NOT NULL' : 'NULL'} AND EXISTS (
+    SELECT FROM businesses WHERE businesses.id = seller.id
+      AND (ask.category IS NULL OR ask.category = ANY (categories))
+      AND (ask.verified IS NOT TRUE OR verification = 'verified') OFFSET 0)`;
+
+export const ROWS = { items, businesses };

@@ -1,0 +1,38 @@
+// Asks for the tags that migrations/007_search.sql gives each listing. They only narrow down the
+// candidates: distance and price are then checked exactly.
+import { LIMITS } from '@askaround/common/limits';
+import { cellsAround } from './space.js';
+
+const GRIDS_KM = [4, 16, 64];
+const TAGGED_DIGITS = 2;
+
+function placeTags(origin, metres) {
+  const km = GRIDS_KM.find((size) => metres <= size * 1000) ?? GRIDS_KM.at(-1);
+  // One metre more takes in the distances that round down.
+  const cells = cellsAround(origin, metres + 1, km * 1000);
+  return [`@${km}`, ...cells.map((cell) => `@${km}:${cell.join(':')}`)];
+}
+
+/** The fewest tags that cover a range of prices. */
+function priceTags(min = 0, max = LIMITS.amount) {
+  function cover(length, start) {
+    const lowest = Number((start || (length > 1 ? '1' : '0')).padEnd(length, '0'));
+    const highest = Math.min(Number(start.padEnd(length, '9')), LIMITS.amount);
+    if (highest < min || lowest > max || (start === '0' && length > 1)) return [];
+    const isInside = min <= lowest && highest <= max;
+    if (isInside || start.length === TAGGED_DIGITS) return [`$${length}:${start}`];
+    return [...'0123456789'].flatMap((digit) => cover(length, start + digit));
+  }
+  return [...String(max)].flatMap((_, index) => cover(index + 1, ''));
+}
+
+/** A tsquery that is true of every listing that may pass a search's filters within `metres`. */
+export function tagQuery({ origin, type, category, verified, minPrice, maxPrice }, metres) {
+  const groups = [placeTags(origin, metres)];
+  if (category) groups.push([category]);
+  if (verified) groups.push(['verified']);
+  if (minPrice != null || maxPrice != null) {
+    groups.push([...priceTags(minPrice, maxPrice), ...(type === 'businesses' ? ['seller'] : [])]);
+  }
+  return groups.map((tags) => `('${tags.join(`'|'`)}')`).join('&');
+}

@@ -1,0 +1,57 @@
+import { tokensOf } from '@askaround/common/words';
+import { fewerWords, MAX_WORDS } from './dropping.js';
+import { toWord, wordsOf } from './question.js';
+import { withSpellings } from './typos.js';
+import { lookUp, queryFor } from './vocabulary.js';
+
+const literally = ({ text, prefix }) =>
+  tokensOf(text).map((token, index, all) => toWord(token, prefix && index === all.length - 1));
+
+const describe = (words) => ({
+  text: [...new Set(words.map((word) => word.text))].join(' '),
+  prefix: Boolean(words.at(-1)?.prefix),
+});
+
+/** The words that matter most, still in the order written. */
+function foremost(words, count) {
+  const kept = words.toSorted((a, b) => a.rank - b.rank).slice(0, count);
+  return words.filter((word) => kept.includes(word));
+}
+
+async function* amendments(db, search, typed, known) {
+  const spelled = await withSpellings(db, foremost(typed, 3 * MAX_WORDS), known);
+  const words = foremost(
+    spelled.filter((word) => word.spellings.length > 0),
+    MAX_WORDS,
+  );
+  if (words.length === 0) return;
+  yield words.map((word) => word.spellings[0]);
+  yield* fewerWords(db, search, words, known);
+}
+
+/**
+ * The ways to read a search's words, to be tried in turn until one finds something: as typed, with
+ * typos corrected, then with words dropped. Each is `{wordQuery, uses}`, and has `amended` if it is
+ * not what was typed. A later page has only the reading that page one settled on.
+ */
+export async function* readingsOf(db, search) {
+  const { q = '', language, amended, after } = search;
+  const meant = amended ? literally(amended) : wordsOf(q, { language, prefix: true });
+  // On its own, "so" is more likely the start of "sofa" than filler.
+  const isLoneFiller = !amended && meant.length === 0 && tokensOf(q).length === 1;
+  const typed = isLoneFiller ? literally({ text: q, prefix: true }) : meant;
+  if (typed.length === 0) return yield { amended };
+
+  const known = await lookUp(db, typed);
+  const asTyped = queryFor(typed, known);
+  if (asTyped) yield { ...asTyped, amended };
+  if (after) return;
+  if (isLoneFiller) return yield { amended: describe([]) };
+
+  const tried = new Set([asTyped?.wordQuery]);
+  for await (const words of amendments(db, search, typed, known)) {
+    const reading = queryFor(words, known);
+    if (!tried.has(reading.wordQuery)) yield { ...reading, amended: describe(words) };
+    tried.add(reading.wordQuery);
+  }
+}

@@ -1,0 +1,80 @@
+import { isUnspaced, wholeOf } from '@askaround/common/words';
+import { statement } from '../sql/statement.js';
+import { toWord } from './question.js';
+import { lookUp, queryFor } from './vocabulary.js';
+
+const MAX_GUESSES = 5;
+
+// Sellers make typos too: a term that so few use may be one, if a similar term is far more usual.
+const STRAY_USES = 2;
+const FAR_MORE = 20;
+
+const findSimilar = statement(`
+  SELECT typed, similar_term.* FROM unnest(ask.terms) AS typed, LATERAL (
+    SELECT term, uses FROM vocabulary
+    WHERE typo_keys && (SELECT typo_keys(typed)) AND abs(length(term) - length(typed)) <= 2
+    ORDER BY uses DESC, term LIMIT 300
+  ) AS similar_term`);
+
+/** Whether at most `edits` letters added, dropped, changed or swapped turn one word into the other. */
+function isWithin(edits, one, other) {
+  if (one === other) return true;
+  if (edits === 0) return false;
+  let same = 0;
+  while (one[same] === other[same]) same += 1;
+  const skipping = (mine, theirs) =>
+    isWithin(edits - 1, one.slice(same + mine), other.slice(same + theirs));
+  const isSwap = one[same] === other[same + 1] && one[same + 1] === other[same];
+  return skipping(1, 1) || skipping(1, 0) || skipping(0, 1) || (isSwap && skipping(2, 2));
+}
+
+function respellings(typed, uses, similar) {
+  const usual = similar.filter((row) => row.typed === typed && row.uses > uses * FAR_MORE);
+  const within = (edits) => usual.filter(({ term }) => isWithin(edits, typed, term));
+  const close = new Set([...within(1), ...(typed.length >= 8 ? within(2) : [])]);
+  return [...close].slice(0, MAX_GUESSES).map(({ term }) => toWord(term));
+}
+
+/** "barstool" as "bar stool", and every other way to cut it into words of three letters or more. */
+const splits = (typed) =>
+  Array.from({ length: typed.length - 5 }, (_, index) => {
+    const halves = [typed.slice(0, index + 3), typed.slice(index + 3)];
+    return { text: halves.join(' '), forms: [], parts: halves.map((half) => toWord(half)) };
+  });
+
+/** "night stand" as "nightstand". */
+const joined = (first, second) =>
+  first && second && !isUnspaced(first.text + second.text)
+    ? [toWord(wholeOf(first.text + second.text))]
+    : [];
+
+/**
+ * Gives each word its `spellings`: the words in use that the buyer may have meant, likeliest first.
+ * Adds their terms to `known`.
+ */
+export async function withSpellings(db, words, known) {
+  const usesOf = (word) => queryFor([word], known)?.uses ?? 0;
+  const suspects = words.filter(
+    (word) =>
+      usesOf(word) <= STRAY_USES &&
+      /^[\p{L}\p{M}]{5,}$/u.test(wholeOf(word.text)) &&
+      !isUnspaced(word.text),
+  );
+  const terms = suspects.map((word) => wholeOf(word.text));
+  const similar = terms.length > 0 ? await findSimilar(db, { terms }) : [];
+
+  const guesses = words.map((word, index) => {
+    const [typed, uses] = [wholeOf(word.text), usesOf(word)];
+    return [
+      ...joined(words[index - 1], word),
+      ...joined(word, words[index + 1]),
+      ...(suspects.includes(word) ? respellings(typed, uses, similar) : []),
+      ...(suspects.includes(word) && uses === 0 ? splits(typed) : []),
+    ];
+  });
+  for (const [term, uses] of await lookUp(db, guesses.flat())) known.set(term, uses);
+  return words.map((word, index) => ({
+    ...word,
+    spellings: [...guesses[index], word].filter((spelling) => usesOf(spelling) > 0),
+  }));
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import {
+  amount,
+  category,
+  choice,
+  id,
+  latitude,
+  longitude,
+  numeric,
+  paging,
+  text,
+} from './fields.js';
+
+export const SEARCH_DEFAULTS = { type: 'items', radiusKm: 25 };
+
+const PRICE_ORDER = {
+  en: 'The highest price can’t be below the lowest.',
+  fr: 'Le prix maximum ne peut pas être inférieur au prix minimum.',
+};
+
+// A filter that is left blank is not set.
+const unlessBlank = (schema) => z.preprocess((value) => (value === '' ? undefined : value), schema);
+
+export const searchSchema = z
+  .object({
+    lat: latitude,
+    lng: longitude,
+    q: text(0, LIMITS.searchChars).optional(),
+    type: unlessBlank(choice(['items', 'businesses']).default(SEARCH_DEFAULTS.type)),
+    category: unlessBlank(category.optional()),
+    radiusKm: numeric(z.number().min(1).max(LIMITS.radiusKm).default(SEARCH_DEFAULTS.radiusKm)),
+    verified: unlessBlank(z.stringbool().optional()),
+    minPrice: numeric(amount.optional()),
+    maxPrice: numeric(amount.optional()),
+    businessId: unlessBlank(id.optional()),
+    perSeller: numeric(z.int().min(1).max(LIMITS.pageRows).optional()),
+    ...paging,
+  })
+  .refine(({ minPrice = 0, maxPrice = Infinity }) => minPrice <= maxPrice, {
+    path: ['maxPrice'],
+    params: PRICE_ORDER,
+  });
