@@ -11,7 +11,7 @@ RETURN cube(ARRAY[
 -- The haversine distance in whole metres: half the chord is the sine of half the angle.
 CREATE FUNCTION metres_between(one cube, other cube) RETURNS integer
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN 2 * 6371008.8 * asin(least(1, cube_distance(one, other) / (2 * 6371008.8)));
+RETURN 2 * 6371008.8 * asin(float8smaller(1, cube_distance(one, other) / (2 * 6371008.8)));
 
 CREATE TABLE businesses (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
