@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { googleKeys } from './src/accounts/google.js';
 import { authenticate } from './src/accounts/sessions.js';
 import { openDatabase } from './src/core/database.js';
 import { createHttpApp } from './src/core/http.js';
@@ -22,7 +23,8 @@ export async function startApp({ extraRoutes = [], ...given }) {
   const db = openDatabase(settings.DATABASE_URL, { log, max: settings.DATABASE_POOL_SIZE });
   // The queue and the socket adapter each hold a connection open, so calls don't share theirs.
   const background = openDatabase(settings.DATABASE_URL, { log, max: 5 });
-  const services = { db, log, domains, authenticate, rateLimits: createRateLimits(db), ...given };
+  const rateLimits = createRateLimits(db);
+  const services = { db, log, domains, authenticate, googleKeys, rateLimits, ...given };
 
   const routes = [...domains.flatMap((domain) => domain.routes ?? []), ...extraRoutes];
   const server = createServer(createHttpApp(services, routes));

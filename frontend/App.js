@@ -7,7 +7,7 @@ import { ServicesContext } from './src/hooks/useServices';
 import { useStartup } from './src/hooks/useStartup';
 import { AppNavigator } from './src/navigation/AppNavigator';
 
-/** The entry point hands in `server`, `position`, `billing` and, optionally, `SignInExtras`. */
+/** The entry point hands in `server` and `position`, and may add `billing`, `google` and `SignInExtras`. */
 export default function App(services) {
   const store = useStartup(services);
   if (!store) return null;

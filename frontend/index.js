@@ -1,11 +1,21 @@
 import { storeBilling } from '@askaround/app-providers/storeBilling';
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 import App from './App';
 import { devicePosition } from './src/services/devicePosition';
 import { createServer } from './src/services/server';
 
-const server = createServer(process.env.EXPO_PUBLIC_API_URL);
+const clientId = Platform.select({
+  android: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
+  ios: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+  web: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
+});
 
-registerRootComponent(() => (
-  <App server={server} position={devicePosition} billing={storeBilling} />
-));
+const services = {
+  server: createServer(process.env.EXPO_PUBLIC_API_URL),
+  position: devicePosition,
+  billing: storeBilling,
+  google: clientId ? { clientId } : undefined,
+};
+
+registerRootComponent(() => <App {...services} />);

@@ -3,6 +3,8 @@ CREATE TABLE users (
   email text NOT NULL UNIQUE,
   -- The linked social identity, as "provider:subject".
   auth_id text UNIQUE,
+  -- False while only a social identity that doesn't run the mailbox has claimed the email.
+  email_is_proven boolean NOT NULL DEFAULT true,
   name text NOT NULL DEFAULT '',
   phone text,
   language text NOT NULL DEFAULT 'en',
@@ -28,6 +30,11 @@ CREATE TABLE sign_in_codes (
   code_digest text NOT NULL,
   tries integer NOT NULL DEFAULT 0,
   expires_at timestamptz NOT NULL
+);
+
+CREATE TABLE sign_in_nonces (
+  digest text PRIMARY KEY,
+  expires_at timestamptz NOT NULL DEFAULT now() + interval '15 minutes'
 );
 
 CREATE TABLE blocks (

@@ -1,11 +1,14 @@
 import {
   emailCodeSchema,
   profileSchema,
+  socialSchema,
   verifyCodeSchema,
 } from '@askaround/common/schemas/accounts';
 import { redeemCode, sendCode } from './emailCodes.js';
+import { readGoogleToken } from './google.js';
+import { accountOfEmail, accountOfIdentity, issueNonce } from './identities.js';
 import { endSession, startSession } from './sessions.js';
-import { findOrCreateUser, readProfile, updateProfile } from './users.js';
+import { readProfile, updateProfile } from './users.js';
 
 // No transaction, because a wrong guess must stay counted when the call is refused.
 const signInStep = {
@@ -34,7 +37,24 @@ export const routes = [
     async handle(ctx) {
       const { email, code } = ctx.body;
       await redeemCode(ctx, email, code);
-      return startSession(ctx, await findOrCreateUser(ctx.db, email, ctx.language));
+      return startSession(ctx, await accountOfEmail(ctx, email));
+    },
+  },
+  // Starts a social sign-in.
+  {
+    ...signInStep,
+    path: '/auth/nonce',
+    handle: async ({ db }) => ({ nonce: await issueNonce(db) }),
+  },
+  // Trades a provider's id token for a session.
+  {
+    ...signInStep,
+    path: '/auth/social',
+    body: socialSchema,
+    async handle(ctx) {
+      const identity = await readGoogleToken(ctx, ctx.body.idToken);
+      const userId = await ctx.db.transaction((db) => accountOfIdentity({ ...ctx, db }, identity));
+      return startSession(ctx, userId);
     },
   },
   // Ends this device's session and closes its sockets.

@@ -26,6 +26,8 @@ export const verifyCodeSchema = z.object({
   code: compact.refine((code) => /^\d{6}$/.test(code), { params: SIX_DIGITS }),
 });
 
+export const socialSchema = z.object({ provider: choice(['google']), idToken: text(1, 8000) });
+
 export const referralSchema = z.object({ code: compact.min(1).toUpperCase() });
 
 export const welcomeSchema = z.object({ name, code: compact });

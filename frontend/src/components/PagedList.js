@@ -13,9 +13,10 @@ const Gap = () => <View style={styles.gap} />;
 
 /**
  * A list over a paged query, with its loading, `empty`, error and next-page states. `header` stays
- * above the rows, `end` follows the last page, and `items` replaces the query's own rows.
+ * above the rows and `end` follows the last page. `waiting` replaces the skeleton, and `items` the
+ * query's own rows.
  */
-export function PagedList({ query, items, header, empty, end, ...list }) {
+export function PagedList({ query, items, header, waiting, empty, end, ...list }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isPulled, setPulled] = useState(false);
@@ -33,7 +34,7 @@ export function PagedList({ query, items, header, empty, end, ...list }) {
 
   function inPlaceOfRows() {
     if (error) return <FailedState error={error} retry={refetch} />;
-    return currentData ? empty : <Skeleton />;
+    return currentData ? empty : waiting || <Skeleton />;
   }
 
   function afterRows() {

@@ -3,9 +3,9 @@ import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
 /** A heading, with an optional `action` beside it, over its content. */
-export function Section({ title, action, children }) {
+export function Section({ title, action, children, ...rest }) {
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" {...rest}>
       <Row spread style={action ? styles.withAction : styles.alone}>
         <Text variant="heading" role="heading" aria-level={2}>
           {title}

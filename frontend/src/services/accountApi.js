@@ -13,6 +13,8 @@ const keepWith =
 export const {
   useSendCodeMutation,
   useVerifyCodeMutation,
+  useSocialNonceMutation,
+  useSocialSignInMutation,
   useEndSessionMutation,
   useProfileQuery,
   useUpdateProfileMutation,
@@ -25,6 +27,11 @@ export const {
     }),
     verifyCode: build.mutation({
       query: (body) => ({ method: 'post', url: '/auth/verify', body }),
+      onQueryStarted: keepWith(signedIn),
+    }),
+    socialNonce: build.mutation({ query: () => ({ method: 'post', url: '/auth/nonce' }) }),
+    socialSignIn: build.mutation({
+      query: (body) => ({ method: 'post', url: '/auth/social', body }),
       onQueryStarted: keepWith(signedIn),
     }),
     endSession: build.mutation({ query: () => ({ method: 'post', url: '/auth/sign-out' }) }),

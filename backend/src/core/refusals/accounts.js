@@ -14,6 +14,21 @@ export default {
     en: 'We could not send the email just now. Try again in a moment.',
     fr: 'Nous n’avons pas pu envoyer l’e-mail. Réessayez dans un instant.',
   },
+  bad_id_token: {
+    status: 400,
+    en: 'Google’s answer could not be confirmed. Try signing in again.',
+    fr: 'La réponse de Google n’a pas pu être confirmée. Reconnectez-vous.',
+  },
+  use_email_code: {
+    status: 409,
+    en: 'This email already has an account. Sign in to it with an emailed code.',
+    fr: 'Cet e-mail a déjà un compte. Connectez-vous avec un code reçu par e-mail.',
+  },
+  social_unavailable: {
+    status: 503,
+    en: 'Signing in with Google is unavailable. Use your email instead.',
+    fr: 'La connexion avec Google est indisponible. Utilisez votre e-mail.',
+  },
   blocked: {
     status: 403,
     en: 'This is not possible while one of you has blocked the other.',

@@ -12,10 +12,11 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useSendCodeMutation, useVerifyCodeMutation } from '../../services/accountApi';
 import { Entrance } from './Entrance';
+import { GoogleButton } from './GoogleButton';
 
 function EmailStep({ email, onSent }) {
   const { t } = useTranslation();
-  const { SignInExtras } = useServices();
+  const { google, SignInExtras } = useServices();
   const [sendCode] = useSendCodeMutation();
   const form = useSchemaForm({
     schema: emailCodeSchema,
@@ -38,6 +39,7 @@ function EmailStep({ email, onSent }) {
         onSubmitEditing={form.submit}
       />
       <SubmitButton form={form} label={t('signIn.sendCode')} />
+      {google && <GoogleButton google={google} />}
       {SignInExtras && <SignInExtras />}
     </Entrance>
   );
