@@ -4,7 +4,7 @@ import { Button } from 'react-native-paper';
 import { devicePosition } from '@askaround/frontend/src/services/devicePosition';
 
 const KEY = 'dev.position';
-const DEMO_CITY = { lat: 6.6018, lng: 3.3515, approximate: false };
+const DEMO_CITY = { lat: 6.6018, lng: 3.3515, accuracyM: 10 };
 
 const usesDevice = async () => (await AsyncStorage.getItem(KEY)) === 'device';
 

@@ -1,24 +1,26 @@
 import * as Location from 'expo-location';
 
-// Past this, a fix is too loose to say which distance band a seller is in.
-const PRECISE_WITHIN_M = 500;
-
-// Without `maximumAge`, browsers answer with a stale position.
-const OPTIONS = { accuracy: Location.Accuracy.Balanced, distanceInterval: 50, maximumAge: 0 };
+const OPTIONS = {
+  accuracy: Location.Accuracy.Balanced,
+  distanceInterval: 50,
+  mayShowUserSettingsDialog: false,
+  // Without this, browsers answer with a stale position.
+  maximumAge: 0,
+};
 
 const toFix = ({ coords }) => ({
   lat: coords.latitude,
   lng: coords.longitude,
-  approximate: coords.accuracy > PRECISE_WITHIN_M,
+  accuracyM: Math.round(coords.accuracy ?? 0),
 });
 
 /**
- * The `position` service. A fix is `{lat, lng, approximate}`. A service may also bring a
+ * The `position` service. A fix is `{lat, lng, accuracyM}`. A service may also bring a
  * `Control` component, which the position sheet renders with an `onChange` prop.
  */
 export const devicePosition = {
   /**
-   * Gives `{fix}` or `{problem}`, and may never settle. The system's permission prompt shows only
+   * Gives `{fix}` or `{problem}`, and may never settle. The system's prompts show only
    * with `ask`.
    */
   async locate({ ask }) {
@@ -31,7 +33,8 @@ export const devicePosition = {
       if (permission.status !== Location.PermissionStatus.GRANTED) {
         return { problem: permission.canAskAgain ? 'denied' : 'blocked' };
       }
-      return { fix: toFix(await Location.getCurrentPositionAsync(OPTIONS)) };
+      const options = { ...OPTIONS, mayShowUserSettingsDialog: ask };
+      return { fix: toFix(await Location.getCurrentPositionAsync(options)) };
     } catch {
       return { problem: 'unavailable' };
     }

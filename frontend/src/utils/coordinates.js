@@ -122,3 +122,6 @@ export const toLngLat = ({ lat, lng }) => [lng, lat];
 /** A map that was dragged past the date line reports longitudes beyond 180. */
 export const fromLngLat = ([lng, lat]) =>
   roundPoint({ lat, lng: lng - 360 * Math.round(lng / 360) });
+
+/** Whether a fix is too loose to say which distance band a seller is in. */
+export const isApproximate = ({ accuracyM }) => accuracyM > 500;

@@ -3,9 +3,8 @@
 import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import { BAND_M, EARTH_RADIUS_M, metresBetween, pointAt } from '@askaround/common/distance';
+import { TOUCH_SIZE } from '../constants/theme';
 import { toLngLat } from './coordinates';
-
-export const PIN_HEIGHT = 44;
 
 const RADIANS = Math.PI / 180;
 const SCALES = [0.5, 2000];
@@ -66,7 +65,7 @@ export function groupPins(origin, rows, scale, widthOf) {
   };
   const overlap = (a, b) =>
     Math.abs(a.offset.east - b.offset.east) / scale < (a.width + b.width) / 2 &&
-    Math.abs(a.offset.north - b.offset.north) / scale < PIN_HEIGHT;
+    Math.abs(a.offset.north - b.offset.north) / scale < TOUCH_SIZE;
 
   const pins = [];
   // Merging changes a pin's label, and the wider pin may then touch another.

@@ -16,7 +16,7 @@ function readTown(list, offset) {
   const line = readLine(list, offset);
   const [region, countryCode, terms] = list.regions[line.region].split('|');
   const country = list.countries[countryCode];
-  return { ...line, id: offset, region, country: country.names, areaTerms: terms + country.terms };
+  return { ...line, region, country: country.names, areaTerms: terms + country.terms };
 }
 
 /** The offsets of the towns whose line in `index` starts with `start`, largest town first. */

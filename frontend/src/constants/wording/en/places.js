@@ -1,1 +1,84 @@
-export default {};
+export default {
+  from: {
+    you: 'Near you',
+    approximate: 'Approximate',
+    last: 'Last position',
+    town: 'Near {{town}}',
+    locating: 'Finding you…',
+    needed: 'Where are you?',
+  },
+  change: '{{name}}. Change where distances are measured from',
+  measureFrom: 'Measure distances from',
+  useMine: 'Use my position',
+  private: 'Sellers never see where you are.',
+  chooseTown: 'Choose a town',
+  openSettings: 'Open settings',
+  approximate:
+    'Your device places you only to within {{distance}}, so distances are approximate. Precise location in its settings gives exact ones.',
+  moved: 'You have moved {{distance}}.',
+  sharper: 'A more precise position is ready.',
+  refresh: 'Refresh',
+  problems: {
+    denied: {
+      title: 'Askaround can’t see your position',
+      text: 'Choose a town instead, or allow location for Askaround.',
+    },
+    blocked: {
+      title: 'Location is blocked for Askaround',
+      text: 'Choose a town instead, or allow it in your device’s settings.',
+    },
+    off: {
+      title: 'Location is switched off',
+      text: 'Choose a town instead, or switch on your device’s location.',
+    },
+    slow: {
+      title: 'Finding you is taking a while',
+      text: 'Choose a town instead, or try again near a window.',
+    },
+    unavailable: {
+      title: 'Your device can’t tell where it is',
+      text: 'Choose a town instead, or check that its location is switched on.',
+    },
+  },
+  towns: {
+    search: 'Search for a town',
+    none: 'No town of that name. Check the spelling, or try a larger town nearby.',
+    failed: 'The town list didn’t load. Check your connection.',
+    credit: 'Towns from GeoNames, CC BY 4.0',
+  },
+  map: {
+    name: 'Map of the results',
+    origin: 'Distances are measured from here',
+    drawn: 'Street map unavailable. Positions are to scale.',
+    sellers_one: '{{count}} seller',
+    sellers_other: '{{count}} sellers',
+    items_one: '{{count}} item',
+    items_other: '{{count}} items',
+    step: '{{number}} of {{total}} on this pin',
+    previous: 'Previous on this pin',
+    next: 'Next on this pin',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    showAll: 'Show every pin',
+  },
+  pin: {
+    label: 'Map pin',
+    tap: 'Tap the map to move the pin.',
+    coordinates: 'Coordinates',
+    hint: 'Paste a map link, or latitude and longitude such as 6.6018, 3.3515.',
+    near: 'Nearest town: {{town}}, {{distance}} from the pin.',
+    centre: 'The pin is on the centre of {{town}}. The exact spot gives buyers truer distances.',
+    far: 'Check the pin. The nearest town is {{town}}, {{distance}} away.',
+    loose: 'Your device places you only to within {{distance}}. Check the pin.',
+    problems: {
+      unreadable: 'That is not a latitude and a longitude.',
+      commas: 'The commas could be read in two ways. Put a space between the two numbers.',
+      dash: 'The dash could be a minus sign. Put a comma between the two numbers.',
+      order:
+        'In square brackets either number could be the latitude. Remove them, and put the latitude first.',
+      swapped: 'The numbers look swapped. The latitude comes first, between −90 and 90.',
+      range: 'A latitude is between −90 and 90, and a longitude between −180 and 180.',
+      link: 'This link holds no coordinates. Open it, press and hold the place, and copy the numbers.',
+    },
+  },
+};

@@ -1,1 +1,85 @@
-export default {};
+export default {
+  from: {
+    you: 'Près de vous',
+    approximate: 'Approximatif',
+    last: 'Dernière position',
+    town: 'Vers {{town}}',
+    locating: 'Localisation…',
+    needed: 'Où êtes-vous\u00a0?',
+  },
+  change: '{{name}}. Changer le point de départ des distances',
+  measureFrom: 'Mesurer les distances depuis',
+  useMine: 'Utiliser ma position',
+  private: 'Les vendeurs ne voient jamais où vous êtes.',
+  chooseTown: 'Choisir une ville',
+  openSettings: 'Ouvrir les réglages',
+  approximate:
+    'Votre appareil ne vous situe qu’à {{distance}} près, les distances sont donc approximatives. Activez la position exacte dans ses réglages pour les affiner.',
+  moved: 'Vous avez bougé de {{distance}}.',
+  sharper: 'Une position plus précise est disponible.',
+  refresh: 'Actualiser',
+  problems: {
+    denied: {
+      title: 'Askaround n’a pas accès à votre position',
+      text: 'Choisissez une ville, ou autorisez la localisation pour Askaround.',
+    },
+    blocked: {
+      title: 'La localisation est bloquée pour Askaround',
+      text: 'Choisissez une ville, ou autorisez la localisation dans les réglages de l’appareil.',
+    },
+    off: {
+      title: 'La localisation est désactivée',
+      text: 'Choisissez une ville, ou activez la localisation de l’appareil.',
+    },
+    slow: {
+      title: 'La localisation prend du temps',
+      text: 'Choisissez une ville, ou réessayez près d’une fenêtre.',
+    },
+    unavailable: {
+      title: 'Votre appareil ne trouve pas sa position',
+      text: 'Choisissez une ville, ou vérifiez que la localisation est activée.',
+    },
+  },
+  towns: {
+    search: 'Rechercher une ville',
+    none: 'Aucune ville de ce nom. Vérifiez l’orthographe ou essayez une ville voisine plus grande.',
+    failed: 'La liste des villes n’a pas pu être chargée. Vérifiez votre connexion.',
+    credit: 'Villes issues de GeoNames, CC BY 4.0',
+  },
+  map: {
+    name: 'Carte des résultats',
+    origin: 'Les distances sont mesurées depuis ce point',
+    drawn: 'Plan indisponible. Points à l’échelle.',
+    sellers_one: '{{count}} vendeur',
+    sellers_other: '{{count}} vendeurs',
+    items_one: '{{count}} article',
+    items_other: '{{count}} articles',
+    step: '{{number}} sur {{total}} à ce repère',
+    previous: 'Précédent à ce repère',
+    next: 'Suivant à ce repère',
+    zoomIn: 'Zoomer',
+    zoomOut: 'Dézoomer',
+    showAll: 'Voir tous les repères',
+  },
+  pin: {
+    label: 'Repère sur la carte',
+    tap: 'Touchez la carte pour déplacer le repère.',
+    coordinates: 'Coordonnées',
+    hint: 'Collez un lien de carte, ou la latitude et la longitude, comme 6.6018, 3.3515.',
+    near: 'Ville la plus proche\u00a0: {{town}}, à {{distance}} du repère.',
+    centre:
+      'Le repère est au centre-ville\u00a0: {{town}}. L’endroit exact donne des distances plus justes.',
+    far: 'Vérifiez le repère. La ville la plus proche est {{town}}, à {{distance}}.',
+    loose: 'Votre appareil ne vous situe qu’à {{distance}} près. Vérifiez le repère.',
+    problems: {
+      unreadable: 'Ce ne sont pas une latitude et une longitude.',
+      commas: 'Les virgules se lisent de deux façons. Mettez une espace entre les deux nombres.',
+      dash: 'Le tiret pourrait être un signe moins. Mettez une virgule entre les deux nombres.',
+      order:
+        'Entre crochets, chaque nombre peut être la latitude. Retirez-les et commencez par la latitude.',
+      swapped: 'Les nombres semblent inversés. La latitude vient en premier, entre −90 et 90.',
+      range: 'Une latitude va de −90 à 90, et une longitude de −180 à 180.',
+      link: 'Ce lien ne contient pas de coordonnées. Ouvrez-le, appuyez longuement sur le lieu et copiez les nombres.',
+    },
+  },
+};

@@ -1,0 +1,79 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../../constants/theme';
+import { useTowns } from '../../hooks/useTowns';
+import { areaOf, searchTowns } from '../../utils/towns';
+import { Input } from '../form/TextField';
+import { Menu, MenuRow } from '../Menu';
+import { ErrorNotice, Notice } from '../Notice';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+
+const MAX_CHARS = 100;
+
+/** A sheet that searches the bundled towns. Its children show until something is typed. */
+export function TownPicker({ title, autoFocus, onPick, onClose, children }) {
+  const { t, i18n } = useTranslation();
+  const { towns, failed, retry } = useTowns();
+  const [text, setText] = useState('');
+  const matches = useMemo(() => (towns ? searchTowns(towns, text) : []), [towns, text]);
+  const isSearching = text.trim() !== '';
+
+  function pick(town) {
+    onClose();
+    onPick(town);
+  }
+
+  return (
+    <Sheet tall title={title} onClose={onClose}>
+      <Input
+        label={t('places.towns.search')}
+        placeholder={t('places.towns.search')}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={() => matches.length === 1 && pick(matches[0])}
+        maxLength={MAX_CHARS}
+        autoFocus={autoFocus}
+        autoCorrect={false}
+        autoComplete="off"
+        enterKeyHint="search"
+      />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {failed && (
+          <ErrorNotice
+            error={{ message: t('places.towns.failed'), canRetry: true }}
+            retry={retry}
+          />
+        )}
+        {!isSearching && children}
+        {isSearching && !failed && matches.length === 0 && (
+          <Notice
+            role="status"
+            tint="grey"
+            text={t(towns ? 'places.towns.none' : 'common.loading')}
+          />
+        )}
+        {matches.length > 0 && (
+          <Menu>
+            {matches.map((town, rank) => (
+              // Keyed by rank, so that a keystroke rewrites the rows instead of remounting them.
+              <MenuRow
+                key={rank}
+                title={town.name}
+                detail={areaOf(town, i18n.language)}
+                arrow={false}
+                onPress={() => pick(town)}
+              />
+            ))}
+          </Menu>
+        )}
+        <Text variant="small" tone="muted" center>
+          {t('places.towns.credit')}
+        </Text>
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: space.md } });
