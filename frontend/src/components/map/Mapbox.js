@@ -1,0 +1,64 @@
+import {
+  Camera,
+  LineLayer,
+  MapView,
+  MarkerView,
+  setAccessToken,
+  setTelemetryEnabled,
+  ShapeSource,
+} from '@rnmapbox/maps';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { toLngLat } from '../../utils/coordinates';
+
+const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
+
+export default function Mapbox({
+  token,
+  styleUrl,
+  camera,
+  lines,
+  lineColor,
+  markers,
+  onZoom,
+  onPress,
+  onFail,
+}) {
+  const [hasToken, setHasToken] = useState(false);
+  useEffect(() => {
+    async function signIn() {
+      await setAccessToken(token);
+      setTelemetryEnabled(false);
+      setHasToken(true);
+    }
+    signIn();
+  }, [token]);
+  if (!hasToken) return null;
+
+  const stop = { centerCoordinate: camera.center, zoomLevel: camera.zoom };
+  return (
+    <MapView
+      style={StyleSheet.absoluteFill}
+      styleURL={styleUrl}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      requestDisallowInterceptTouchEvent
+      onMapIdle={({ properties }) => onZoom(properties.zoom)}
+      onPress={({ geometry }) => onPress(geometry.coordinates)}
+      onMapLoadingError={onFail}
+    >
+      <Camera defaultSettings={stop} {...stop} animationMode="none" />
+      {lines && (
+        <ShapeSource id="lines" shape={lines}>
+          <LineLayer id="lines" style={{ lineColor, lineDasharray: [4, 4] }} />
+        </ShapeSource>
+      )}
+      {markers.map(({ key, point, anchor, element }) => (
+        <MarkerView key={key} coordinate={toLngLat(point)} anchor={ANCHORS[anchor]} allowOverlap>
+          {element}
+        </MarkerView>
+      ))}
+    </MapView>
+  );
+}

@@ -1,0 +1,82 @@
+import mapboxgl from 'mapbox-gl';
+import 'mapbox-gl/dist/mapbox-gl.css';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { StyleSheet, View } from 'react-native';
+
+const FILL = { position: 'absolute', inset: 0 };
+const NO_LINES = { type: 'MultiLineString', coordinates: [] };
+
+function Marker({ map, point: { lat, lng }, anchor, element }) {
+  const [node] = useState(() => document.createElement('div'));
+  useEffect(() => {
+    const marker = new mapboxgl.Marker({ element: node, anchor })
+      .setLngLat({ lat, lng })
+      .addTo(map);
+    // Mapbox calls every marker "Map marker", while what it holds has a name of its own.
+    node.removeAttribute('aria-label');
+    return () => {
+      marker.remove();
+    };
+  }, [map, node, anchor, lat, lng]);
+  return createPortal(element, node);
+}
+
+function StyledMap({ token, styleUrl, camera, lines = NO_LINES, lineColor, markers, ...handlers }) {
+  const container = useRef(null);
+  const [map, setMap] = useState(null);
+  const call = useEffectEvent((name, value) => handlers[name](value));
+
+  const open = useEffectEvent(() => {
+    const opened = new mapboxgl.Map({
+      container: container.current,
+      accessToken: token,
+      style: styleUrl,
+      projection: 'mercator',
+      dragRotate: false,
+      touchPitch: false,
+      performanceMetricsCollection: false,
+      ...camera,
+    });
+    opened.touchZoomRotate.disableRotation();
+    opened.on('error', () => call('onFail'));
+    opened.on('zoomend', () => call('onZoom', opened.getZoom()));
+    opened.on('click', ({ lngLat }) => call('onPress', lngLat.toArray()));
+    opened.once('style.load', () => {
+      opened.addLayer({
+        id: 'lines',
+        type: 'line',
+        source: { type: 'geojson', data: NO_LINES },
+        paint: { 'line-color': lineColor, 'line-dasharray': [4, 4] },
+      });
+      setMap(opened);
+    });
+    return opened;
+  });
+
+  useEffect(() => {
+    if (!mapboxgl.supported()) return void call('onFail');
+    const opened = open();
+    return () => opened.remove();
+  }, []);
+
+  useEffect(() => {
+    map?.jumpTo(camera);
+  }, [map, camera]);
+
+  useEffect(() => {
+    map?.getSource('lines').setData(lines);
+  }, [map, lines]);
+
+  return (
+    <View style={StyleSheet.absoluteFill} onLayout={() => map?.resize()}>
+      <div ref={container} style={FILL} />
+      {map && markers.map(({ key, ...marker }) => <Marker key={key} map={map} {...marker} />)}
+    </View>
+  );
+}
+
+/** A change of style would drop the lines, so each style gets a map of its own. */
+export default function Mapbox(props) {
+  return <StyledMap key={props.styleUrl} {...props} />;
+}

@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+import { radius, space, TOUCH_SIZE } from '../../constants/theme';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { Icon } from '../Icon';
+import { Tap } from '../Tap';
+import { Text } from '../Text';
+
+const LETTER_PX = 7.5;
+const BOLT_PX = 12;
+const PADDING_PX = 10;
+const MAX_LETTERS = 16;
+const MAX_FONT_SCALE = 1.3;
+
+/** A pin's width is set rather than measured, so that grouping knows it before anything is drawn. */
+export const pinWidth = ({ text, boosted }, fontScale) =>
+  Math.max(
+    TOUCH_SIZE,
+    (Math.min(text.length, MAX_LETTERS) + 1) * LETTER_PX * Math.min(fontScale, MAX_FONT_SCALE) +
+      (boosted ? BOLT_PX : 0) +
+      2 * PADDING_PX,
+  );
+
+/** Its tip marks the place. */
+export function Pin({ text, label, boosted, selected, width, onPress }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const face = colors[(boosted && 'boost') || (selected && 'brand') || 'card'];
+  const edge = selected ? colors.text : face;
+  const tone = boosted || selected ? 'onBrand' : 'text';
+  return (
+    <Tap label={label} aria-expanded={selected} onPress={onPress} style={[styles.pin, { width }]}>
+      <View style={[styles.pill, { backgroundColor: face, borderColor: edge }]}>
+        {boosted && <Icon name="flash" size={BOLT_PX} tone={tone} />}
+        <Text variant="tag" tone={tone} lines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {text}
+        </Text>
+      </View>
+      <View style={[styles.tip, { borderTopColor: edge }]} />
+    </Tap>
+  );
+}
+
+export function OriginDot({ label }) {
+  return <View accessible role="img" aria-label={label} style={useStyles().dot} />;
+}
+
+export function RingLabel({ text }) {
+  return (
+    <Text aria-hidden variant="tag" tone="accent">
+      {text}
+    </Text>
+  );
+}
+
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  pin: { height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'flex-end' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    maxWidth: '100%',
+    paddingHorizontal: PADDING_PX - 2,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    boxShadow: shadows.raised,
+  },
+  tip: { marginTop: -1, borderWidth: 6, borderBottomWidth: 0, borderColor: 'transparent' },
+  dot: {
+    width: 20,
+    height: 20,
+    borderRadius: radius.pill,
+    borderWidth: 3,
+    borderColor: colors.paper,
+    backgroundColor: colors.you,
+  },
+}));
