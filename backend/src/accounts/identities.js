@@ -28,7 +28,11 @@ export async function accountOfIdentity(ctx, { authId, email, nonce, provesEmail
   const linked = await db.row('SELECT id FROM users WHERE auth_id = $1', [authId]);
   if (linked) return linked.id;
 
-  const { id, isNew } = await findOrCreateUser(db, email, language);
+  const id = await findOrCreateUser(db, email, language);
+  // now() is when this transaction began, so it matches only an account made just above.
+  const { isNew } = await db.row('SELECT created_at = now() AS is_new FROM users WHERE id = $1', [
+    id,
+  ]);
   if (!isNew && !provesEmail) throw refusal('use_email_code');
   await dropUnprovenIdentity(ctx, id);
   await db.rows('UPDATE users SET auth_id = $2, email_is_proven = $3 WHERE id = $1', [

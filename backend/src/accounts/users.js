@@ -19,16 +19,14 @@ export async function readProfile({ db, settings }, userId) {
   return { ...user, currency: settings.CURRENCY };
 }
 
-/** `{id, isNew}` of the account with this email. */
-export async function findOrCreateUser(db, email, language) {
-  const created = await db.row(
-    `INSERT INTO users (email, language, referral_code) VALUES ($1, $2, $3)
-     ON CONFLICT DO NOTHING RETURNING id, true AS is_new`,
+export async function findOrCreateUser(db, email, language = 'en') {
+  await db.rows(
+    `INSERT INTO users (email, language, referral_code) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING`,
     [email, language, newReferralCode()],
   );
-  const user = created ?? (await db.row('SELECT id FROM users WHERE email = $1', [email]));
+  const user = await db.row('SELECT id FROM users WHERE email = $1', [email]);
   // No row means that the conflict was the referral code's.
-  return user ?? findOrCreateUser(db, email, language);
+  return user?.id ?? findOrCreateUser(db, email, language);
 }
 
 export const updateProfile = (db, userId, { name, phone, language, notifications = {} }) =>
