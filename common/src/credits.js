@@ -13,3 +13,6 @@ export const PACKS = [
 ];
 
 export const boostCost = (days) => days * BOOST_CREDITS_PER_DAY;
+
+/** The boost preview looks this far down a search, and calls any lower rank "100+". */
+export const PREVIEW_RANKS = 100;

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { ErrorNotice, Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { Skeleton } from '../../components/Skeleton';
+import { useCheckout } from '../../hooks/usePurchases';
+import { usePacksOnSaleQuery } from '../../services/creditsApi';
+import { Option, Options } from './Options';
+
+function Shelf({ packs }) {
+  const { t } = useTranslation();
+  const { paying, crediting } = useCheckout();
+  const isOwed = Boolean(crediting.error?.canRetry);
+  const uncredited = isOwed ? { canRetry: true, message: t('credits.owed') } : crediting.error;
+  return (
+    <>
+      <Options>
+        {packs.map(({ id, credits, price }) => (
+          <Option
+            key={id}
+            title={t('common.credits', { count: credits })}
+            price={price}
+            label={t('credits.buy', { credits, price })}
+            disabled={paying.busy || crediting.busy || isOwed}
+            onPress={() => paying.run(id)}
+          />
+        ))}
+      </Options>
+      <ErrorNotice error={paying.error ?? uncredited} retry={crediting.retry} />
+    </>
+  );
+}
+
+export function Packs() {
+  const { t } = useTranslation();
+  const { data: packs, error, isFetching, refetch } = usePacksOnSaleQuery();
+
+  function content() {
+    if (packs?.length > 0) return <Shelf packs={packs} />;
+    if (packs) return <Notice tint="grey" text={t('credits.unavailable')} />;
+    return error && !isFetching ? (
+      <ErrorNotice error={error} retry={refetch} />
+    ) : (
+      <Skeleton rows={1} />
+    );
+  }
+
+  return <Section title={t('credits.topUp')}>{content()}</Section>;
+}
