@@ -1,1 +1,7 @@
-export const screens = {};
+import { ChatScreen } from './ChatScreen';
+import { ChatsScreen } from './ChatsScreen';
+
+export const screens = {
+  Chats: { component: ChatsScreen, path: 'chats' },
+  Chat: { component: ChatScreen, path: 'chat/:conversationId?' },
+};

@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Row } from '../../components/Layout';
+import { Picture } from '../../components/Pictures';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { radius, space } from '../../constants/theme';
+import { useMe } from '../../hooks/useSession';
+import { makeStyles } from '../../hooks/useTheme';
+import { StatusTick } from './StatusTick';
+import { useChatWording } from './useChatWording';
+
+function Reactions({ reactions, otherName: name }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const me = useMe();
+  const given = Object.entries(reactions ?? {});
+  if (given.length === 0) return null;
+  return (
+    <Row gap="xs" style={styles.reactions}>
+      {given.map(([userId, emoji]) => (
+        <Text
+          key={userId}
+          role="img"
+          aria-label={t(userId === me.id ? 'chat.myReaction' : 'chat.theirReaction', {
+            name,
+            emoji,
+          })}
+        >
+          {emoji}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+/** One message. The last of a run from one person gets the pointed corner. */
+export function Bubble({ message, otherName, endsRun, onHold, onOpenPhoto }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { time } = useChatWording();
+  const { _id, body, photoUrl, sentAt, status, reactions } = message;
+  const side = status ? 'mine' : 'theirs';
+  const isTeal = status && status !== 'refused';
+  const quietTone = isTeal ? 'onBrand' : 'muted';
+  const hold = () => onHold(_id);
+
+  return (
+    <View style={[styles[side], endsRun && styles.endOfRun]}>
+      <Tap
+        // A plain press works too, for keyboards and for anyone who can't hold.
+        onPress={photoUrl ? () => onOpenPhoto(photoUrl) : hold}
+        onLongPress={hold}
+        accessibilityActions={[{ name: 'longpress', label: t('chat.messageActions') }]}
+        onAccessibilityAction={hold}
+        style={[styles.bubble, isTeal && styles.teal, endsRun && styles[`${side}Corner`]]}
+      >
+        {Boolean(photoUrl) && (
+          <Picture isPrivate url={photoUrl} label={t('chat.photo')} style={styles.photo} />
+        )}
+        {Boolean(body) && (
+          <Text tone={isTeal ? 'onBrand' : 'text'} style={styles.body}>
+            {body}
+          </Text>
+        )}
+        <Row gap="xs" style={styles.stamp}>
+          <Text variant="small" tone={quietTone}>
+            {time(sentAt)}
+          </Text>
+          {status && <StatusTick status={status} tone={quietTone} />}
+        </Row>
+      </Tap>
+      <Reactions reactions={reactions} otherName={otherName} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, tints, shadows }) => ({
+  mine: { alignItems: 'flex-end', marginBottom: space.xs },
+  theirs: { alignItems: 'flex-start', marginBottom: space.xs },
+  endOfRun: { marginBottom: space.md },
+  bubble: {
+    maxWidth: '82%',
+    padding: space.xs,
+    borderRadius: radius.md + space.xs,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  teal: { backgroundColor: colors.brand },
+  mineCorner: { borderBottomRightRadius: 6 },
+  theirsCorner: { borderBottomLeftRadius: 6 },
+  photo: {
+    width: 280,
+    maxWidth: '100%',
+    height: 200,
+    borderRadius: radius.md,
+    backgroundColor: tints.grey.ground,
+  },
+  body: { paddingTop: space.xs, paddingHorizontal: 10 },
+  stamp: { alignSelf: 'flex-end', paddingHorizontal: 10, paddingVertical: 2 },
+  reactions: {
+    marginTop: -6,
+    marginHorizontal: space.md,
+    paddingHorizontal: 6,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+}));

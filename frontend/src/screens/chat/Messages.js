@@ -1,0 +1,149 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { GiftedChat } from 'react-native-gifted-chat';
+import { TextButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorNotice } from '../../components/Notice';
+import { Picture } from '../../components/Pictures';
+import { Sheet } from '../../components/Sheet';
+import { Tag } from '../../components/Tag';
+import { space, TOUCH_SIZE } from '../../constants/theme';
+import { useMe } from '../../hooks/useSession';
+import { useTheme } from '../../hooks/useTheme';
+import { Bubble } from './Bubble';
+import { MessageBox } from './MessageBox';
+import { MessageSheet } from './MessageSheet';
+import { Refusal } from './Refusal';
+import { BlockedNotice } from './ThreadMenu';
+import { ThreadSkeleton } from './ThreadSkeleton';
+import { useChatWording } from './useChatWording';
+
+function Earlier({ busy, error, run }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (error) return <ErrorNotice error={error} retry={run} />;
+  if (!busy) return <TextButton label={t('chat.earlier')} onPress={run} />;
+  return (
+    <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={styles.busy} />
+  );
+}
+
+function Unstarted({ thread: { conversation, isLoaded, error }, name }) {
+  const { t } = useTranslation();
+  if (!isLoaded) return error ? null : <ThreadSkeleton />;
+  const text = t(`chat.start.${conversation.side}`, { name });
+  return <EmptyState icon="chatbubbles" title={t('chat.start.title')} text={text} />;
+}
+
+/** The bubbles of a thread with `name`, over the box to write in. */
+export function Messages({ thread, name }) {
+  const { t } = useTranslation();
+  const { dark } = useTheme();
+  const { day } = useChatWording();
+  const me = useMe();
+  const [heldId, setHeldId] = useState(null);
+  const [photoUrl, setPhotoUrl] = useState(null);
+  const { conversation, bubbles, earlier, error, isGone, send, discard, retry } = thread;
+  const held = bubbles.find(({ _id }) => _id === heldId);
+
+  function renderInputToolbar({ onSend }) {
+    if (isGone) return null;
+    return (
+      <View style={styles.foot}>
+        {conversation.blocked ? (
+          <BlockedNotice conversation={conversation} name={name} />
+        ) : (
+          <MessageBox conversationId={conversation.id} onSend={onSend} />
+        )}
+      </View>
+    );
+  }
+
+  const renderMessage = ({ currentMessage: message, nextMessage }) => (
+    <>
+      <Bubble
+        message={message}
+        otherName={name}
+        endsRun={nextMessage.senderId !== message.senderId}
+        onHold={setHeldId}
+        onOpenPhoto={setPhotoUrl}
+      />
+      {Boolean(message.refusal) && <Refusal message={message} onSend={send} onDiscard={discard} />}
+    </>
+  );
+
+  // Laid over the list, which would draw its own empty state upside down.
+  const renderChatFooter = () =>
+    bubbles.length === 0 && (
+      <ScrollView style={StyleSheet.absoluteFill} contentContainerStyle={styles.unstarted}>
+        <Unstarted thread={thread} name={name} />
+      </ScrollView>
+    );
+
+  return (
+    <>
+      {error && (
+        <View style={styles.error}>
+          <ErrorNotice error={error} retry={retry} />
+        </View>
+      )}
+      <GiftedChat
+        messages={bubbles}
+        user={{ _id: me.id }}
+        onSend={([message]) => send(message)}
+        colorScheme={dark ? 'dark' : 'light'}
+        // The screen around it already keeps clear of the keyboard.
+        disableKeyboardProvider
+        keyboardAvoidingViewProps={{ enabled: false }}
+        isDayAnimationEnabled={false}
+        listProps={{ contentContainerStyle: styles.list, onEndReachedThreshold: 1 }}
+        loadEarlierMessagesProps={
+          earlier && {
+            isAvailable: true,
+            isLoading: earlier.busy,
+            isInfiniteScrollEnabled: !earlier.error,
+            onPress: earlier.run,
+          }
+        }
+        renderLoadEarlier={() => <Earlier {...earlier} />}
+        renderDay={({ createdAt }) => (
+          <View style={styles.day}>
+            <Tag tint="grey" label={day(createdAt)} />
+          </View>
+        )}
+        renderMessage={renderMessage}
+        renderChatFooter={renderChatFooter}
+        renderInputToolbar={renderInputToolbar}
+      />
+      {held && (
+        <MessageSheet
+          message={held}
+          canReact={Boolean(held.id) && !conversation.blocked}
+          onClose={() => setHeldId(null)}
+        />
+      )}
+      {photoUrl && (
+        <Sheet tall title={t('chat.photo')} onClose={() => setPhotoUrl(null)}>
+          <Picture
+            isPrivate
+            url={photoUrl}
+            label={t('chat.photo')}
+            contentFit="contain"
+            style={styles.photo}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  unstarted: { flexGrow: 1 },
+  day: { alignItems: 'center', paddingTop: space.xs, paddingBottom: space.md },
+  busy: { height: TOUCH_SIZE },
+  error: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  foot: { gap: space.sm, padding: space.md, paddingTop: space.xs },
+  photo: { flex: 1 },
+});

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TextButton } from '../../components/Button';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+
+/** Under a message that the server refused: why, and what can be done about it. */
+export function Refusal({ message, onSend, onDiscard }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.refusal}>
+      <Text role="alert" variant="small" tone="danger" style={styles.reason}>
+        {message.refusal}
+      </Text>
+      <Row gap="lg">
+        <TextButton tone="muted" label={t('chat.discard')} onPress={() => onDiscard(message)} />
+        <TextButton icon="refresh" label={t('chat.sendAgain')} onPress={() => onSend(message)} />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  refusal: { alignItems: 'flex-end' },
+  reason: { maxWidth: '82%', textAlign: 'right' },
+});
