@@ -45,7 +45,7 @@ export async function accountOfIdentity(ctx, { authId, email, nonce, provesEmail
 
 /** The account of someone who has just shown that they read this mailbox. */
 export async function accountOfEmail(ctx, email) {
-  const { id } = await findOrCreateUser(ctx.db, email, ctx.language);
+  const id = await findOrCreateUser(ctx.db, email, ctx.language);
   await dropUnprovenIdentity(ctx, id);
   return id;
 }
