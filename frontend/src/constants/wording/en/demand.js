@@ -1,1 +1,50 @@
-export default {};
+export default {
+  match: '{{percent}}% match',
+  noMatch: 'In your area',
+  budget: 'Budget {{amount}}',
+  none: {
+    title: 'No open requests nearby',
+    text: 'Requests in your categories appear here as soon as buyers near a branch post them.',
+  },
+  noBranch: {
+    title: 'Add a branch to see demand',
+    text: 'A request reaches you when one of your branches is within its radius.',
+    action: 'Add a branch',
+  },
+  offerStatus: {
+    sent: 'Offer sent',
+    accepted: 'Offer accepted',
+    declined: 'Offer declined',
+    withdrawn: 'Offer withdrawn',
+    expired: 'Offer expired',
+  },
+  request: 'Request',
+  yourOffer: 'Your offer',
+  ended: 'This request is no longer open.',
+  verifyFirst: 'Only a verified business can offer a loan.',
+  verify: 'Get verified',
+  form: {
+    title: 'Make an offer',
+    link: 'Link one of your products',
+    linked: 'Linked product',
+    unlink: 'Unlink the product',
+    what: 'What you offer',
+    price: 'Price',
+    repayableHint: 'The amount lent with all interest and fees.',
+    note: 'Note',
+    validHint: 'An offer ends with its request at the latest.',
+    submit: 'Send offer',
+  },
+  products: {
+    title: 'Your products',
+    search: 'Search your products',
+    none: 'No product on sale in {{category}}',
+    noneText: 'Try other words, or close this and describe what you offer.',
+  },
+  withdraw: {
+    action: 'Withdraw offer',
+    title: 'Withdraw this offer?',
+    text: 'The buyer can no longer accept it. You can then make another.',
+  },
+  alert: { channel: 'Matching requests', title: 'New request within {{distance}}' },
+};

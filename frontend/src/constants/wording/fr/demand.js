@@ -1,1 +1,50 @@
-export default {};
+export default {
+  match: 'Pertinence {{percent}} %',
+  noMatch: 'Dans votre zone',
+  budget: 'Budget {{amount}}',
+  none: {
+    title: 'Aucune demande à proximité',
+    text: 'Les demandes de vos catégories s’affichent ici dès qu’un acheteur proche les publie.',
+  },
+  noBranch: {
+    title: 'Ajoutez une adresse pour voir les demandes',
+    text: 'Une demande vous parvient quand l’une de vos adresses est dans son rayon.',
+    action: 'Ajouter une adresse',
+  },
+  offerStatus: {
+    sent: 'Offre envoyée',
+    accepted: 'Offre acceptée',
+    declined: 'Offre refusée',
+    withdrawn: 'Offre retirée',
+    expired: 'Offre expirée',
+  },
+  request: 'Demande',
+  yourOffer: 'Votre offre',
+  ended: 'Cette demande n’est plus ouverte.',
+  verifyFirst: 'Seul un commerce vérifié peut proposer un prêt.',
+  verify: 'Se faire vérifier',
+  form: {
+    title: 'Faire une offre',
+    link: 'Associer un de vos produits',
+    linked: 'Produit associé',
+    unlink: 'Dissocier le produit',
+    what: 'Ce que vous proposez',
+    price: 'Prix',
+    repayableHint: 'Le montant prêté, intérêts et frais compris.',
+    note: 'Message',
+    validHint: 'Une offre prend fin au plus tard avec la demande.',
+    submit: 'Envoyer l’offre',
+  },
+  products: {
+    title: 'Vos produits',
+    search: 'Chercher dans vos produits',
+    none: 'Aucun produit en vente dans {{category}}',
+    noneText: 'Essayez d’autres mots, ou fermez et décrivez ce que vous proposez.',
+  },
+  withdraw: {
+    action: 'Retirer l’offre',
+    title: 'Retirer cette offre ?',
+    text: 'L’acheteur ne pourra plus l’accepter. Vous pourrez ensuite en faire une autre.',
+  },
+  alert: { channel: 'Demandes pertinentes', title: 'Nouvelle demande à {{distance}} au plus' },
+};

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { Card } from '../Card';
+import { Divider, Row, Stack } from '../Layout';
+import { CategoryTile, Picture, Tile } from '../Pictures';
+import { Fact } from '../Section';
+import { Sheet } from '../Sheet';
+import { Tap } from '../Tap';
+import { Text } from '../Text';
+import { ExtrasFacts } from './Facts';
+import { RaisedTag, RequestTag } from './Tags';
+
+function Photo({ url, number }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const label = t('common.photos.photo', { number });
+  return (
+    <>
+      <Tap label={label} onPress={() => setOpen(true)}>
+        <Tile icon="image-outline" tint="grey" size={56} url={url} isPrivate />
+      </Tap>
+      {isOpen && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <Picture url={url} isPrivate label={label} contentFit="contain" style={styles.large} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** A whole request: with its radius for the buyer, and its distance for a business. */
+export function RequestCard({ request }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { category, status, photos, budget, currency, radiusKm, distanceM } = request;
+  const metres = radiusKm ? radiusKm * 1000 : distanceM;
+  return (
+    <Card gap="md">
+      <Row gap="md">
+        <CategoryTile category={category} size={48} />
+        <Stack gap="xs" grow>
+          <Text variant="small" tone="muted">
+            {t(`common.categories.${category}`)} · {format.ago(request.createdAt)}
+          </Text>
+          <Row wrap gap="xs">
+            <RequestTag request={{ status }} />
+            {request.raised && <RaisedTag />}
+          </Row>
+        </Stack>
+      </Row>
+      <Text variant="heading">{request.text}</Text>
+      {photos.length > 0 && (
+        <Row wrap>
+          {photos.map((url, index) => (
+            <Photo key={url} url={url} number={index + 1} />
+          ))}
+        </Row>
+      )}
+      <Divider />
+      <Stack gap="xs">
+        <ExtrasFacts extras={request.extras} currency={currency} />
+        {budget !== null && (
+          <Fact label={t('requests.budget')} value={format.money(budget, currency)} />
+        )}
+        {Boolean(metres) && (
+          <Fact
+            label={t('requests.distance')}
+            value={t('requests.within', { distance: format.distance(metres) })}
+          />
+        )}
+        {status === 'open' && (
+          <Fact label={t('requests.openUntil')} value={format.dateTime(request.expiresAt)} />
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ large: { width: '100%', aspectRatio: 1 } });

@@ -1,0 +1,23 @@
+// Safari on an iPhone has none.
+const { Notification } = globalThis;
+
+const listeners = new Set();
+
+export async function allowAlerts() {
+  if (Notification?.permission === 'default') await Notification.requestPermission();
+}
+
+export async function showAlert({ id, title, body, data }) {
+  if (Notification?.permission !== 'granted') return;
+  const notification = new Notification(title, { body, tag: id });
+  notification.addEventListener('click', () => {
+    globalThis.focus();
+    notification.close();
+    for (const open of listeners) open(data);
+  });
+}
+
+export function onAlertOpened(open) {
+  listeners.add(open);
+  return () => void listeners.delete(open);
+}

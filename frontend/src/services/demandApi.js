@@ -1,0 +1,37 @@
+import { api, pagedQuery } from './api';
+
+const change = (build, call) =>
+  build.mutation({
+    query: (given) => ({ method: 'post', ...call(given) }),
+    invalidatesTags: (_reply, error) => (error ? [] : ['Demand']),
+  });
+
+export const {
+  useDemandFeedInfiniteQuery,
+  useDemandRequestQuery,
+  useUnreadDemandQuery,
+  useMarkDemandReadMutation,
+  useMakeOfferMutation,
+  useWithdrawOfferMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    demandFeed: pagedQuery(build, {
+      query: (businessId) => ({ url: '/requests/feed', params: { businessId } }),
+      providesTags: ['Demand'],
+    }),
+    demandRequest: build.query({
+      query: ({ requestId, ...params }) => ({ url: `/requests/${requestId}`, params }),
+      providesTags: ['Demand'],
+    }),
+    unreadDemand: build.query({
+      query: (businessId) => ({ url: '/requests/feed/unread', params: { businessId } }),
+      providesTags: ['Demand'],
+    }),
+    markDemandRead: change(build, (businessId) => ({
+      url: '/requests/feed/read',
+      body: { businessId },
+    })),
+    makeOffer: change(build, (body) => ({ url: '/offers', body })),
+    withdrawOffer: change(build, (id) => ({ url: `/offers/${id}/withdraw` })),
+  }),
+});

@@ -1,0 +1,42 @@
+import { api, pagedQuery } from './api';
+
+export const {
+  useMyRequestsInfiniteQuery,
+  useMyRequestQuery,
+  useGetOfferQuery,
+  usePostRequestMutation,
+  useEndRequestMutation,
+  useRaiseRequestMutation,
+  useDescribePhotoMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    myRequests: pagedQuery(build, {
+      query: () => ({ url: '/requests' }),
+      providesTags: ['Request'],
+    }),
+    myRequest: build.query({
+      query: (id) => ({ url: `/requests/${id}` }),
+      providesTags: ['Request'],
+    }),
+    getOffer: build.query({ query: (id) => ({ url: `/offers/${id}` }), providesTags: ['Request'] }),
+    postRequest: build.mutation({
+      query: (body) => ({ method: 'post', url: '/requests', body }),
+      invalidatesTags: (_reply, error) => (error ? [] : ['Request']),
+    }),
+    endRequest: build.mutation({
+      query: ({ id, how }) => ({ method: 'post', url: `/requests/${id}/${how}` }),
+      invalidatesTags: (_reply, error) => (error ? [] : ['Request']),
+    }),
+    raiseRequest: build.mutation({
+      query: (requestId) => ({
+        method: 'post',
+        url: '/credits/spend',
+        body: { kind: 'raise', requestId },
+      }),
+      invalidatesTags: (_reply, error) => (error ? [] : ['Request', 'Me', 'Credits']),
+    }),
+    describePhoto: build.mutation({
+      query: (photoUrl) => ({ method: 'post', url: '/photo-description', body: { photoUrl } }),
+    }),
+  }),
+});
