@@ -52,7 +52,31 @@ const IMPORT_DIRECTION = [
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '.data/', '**/test-results/']),
   js.configs.recommended,
-  { files: APP_CODE, extends: [expo] },
+  {
+    files: APP_CODE,
+    extends: [expo],
+    // Browsers define these too, which would hide a missing import.
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'Text',
+        'Image',
+        'Screen',
+        'Keyboard',
+        'name',
+        'navigation',
+        'origin',
+        'status',
+        'close',
+        'open',
+        'confirm',
+        'top',
+        'screen',
+        'event',
+        'length',
+      ],
+    },
+  },
   {
     files: ['**/*.{js,mjs,cjs}'],
     ignores: APP_CODE,

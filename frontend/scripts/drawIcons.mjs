@@ -1,4 +1,4 @@
-// Redraws the icons and the splash mark from the logo: node frontend/scripts/drawIcons.mjs
+// Redraws the icons and the splash mark from the logo: npm run icons -w frontend
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';

@@ -27,5 +27,5 @@ export function useSearch(params, { pinned = false } = {}) {
     if (currentData) dispatch(resultsLoaded({ key, pinned, origin, at, pages: currentData.pages }));
   }, [dispatch, key, pinned, origin, at, currentData]);
 
-  return { ...query, saved, currentData: currentData ?? saved };
+  return { ...query, origin, saved, currentData: currentData ?? saved };
 }

@@ -1,7 +1,9 @@
-import { useProfileQuery } from '../services/accountApi';
+import { usePositionTracking } from '../hooks/usePositionTracking';
+import { useProfileSync } from '../hooks/useProfileSync';
 
 /** What goes on for as long as someone is signed in, whichever screen is open. */
 export function BackgroundWork() {
-  useProfileQuery();
+  useProfileSync();
+  usePositionTracking();
   return null;
 }

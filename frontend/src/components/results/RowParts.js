@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { usePosition } from '../../hooks/usePosition';
 import { useToast } from '../../hooks/usePrompts';
 import { countText, isItem } from '../../utils/results';
 import { Icon } from '../Icon';
@@ -9,6 +10,12 @@ import { Row } from '../Layout';
 import { VerifiedTag } from '../Tag';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
+
+/** A distance from the buyer, marked when their position is only approximate. */
+function useDistanceText(metres) {
+  const { approximate } = usePosition();
+  return `${approximate ? '≈\u00a0' : ''}${useFormat().distance(metres)}`;
+}
 
 /** A search row in words: its `branchLine`, and the one `sentence` that a screen reader hears. */
 export function useRowWording(row) {
@@ -26,7 +33,7 @@ export function useRowWording(row) {
   const sentence = [
     ...subject,
     business.verified && t('common.verified'),
-    t('browse.spoken.away', { distance: format.distance(row.distanceM), branch: branch.name }),
+    t('browse.spoken.away', { distance: useDistanceText(row.distanceM), branch: branch.name }),
     moreBranches,
     row.boosted && t('common.boosted'),
   ];
@@ -40,7 +47,7 @@ export function Distance({ metres }) {
   return (
     <Row gap="xs">
       <Icon name="navigate" size={12} tone="accent" />
-      <Text variant="label">{useFormat().distance(metres)}</Text>
+      <Text variant="label">{useDistanceText(metres)}</Text>
     </Row>
   );
 }

@@ -4,8 +4,6 @@ export default {
   phone: 'Phone',
   phoneHint: 'Only you can see it.',
   useAs: 'Use Askaround as',
-  buying: 'Buyer',
-  buyingDetail: 'Search, ask and order',
   addBusiness: 'Add a business',
   manageBusiness: 'Manage business',
   wallet: 'Wallet',

@@ -4,8 +4,6 @@ export default {
   phone: 'Téléphone',
   phoneHint: 'Visible uniquement par vous.',
   useAs: 'Utiliser Askaround en tant que',
-  buying: 'Acheteur',
-  buyingDetail: 'Chercher, demander et commander',
   addBusiness: 'Ajouter un commerce',
   manageBusiness: 'Gérer le commerce',
   wallet: 'Portefeuille',

@@ -1,0 +1,20 @@
+import { metresBetween } from '@askaround/common/distance';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { useFormat } from '../../hooks/useFormat';
+import { usePosition } from '../../hooks/usePosition';
+
+const SAME_PLACE_M = 250;
+
+/** Marks results that were kept on the device with their age. */
+export function SavedNotice({ saved }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { origin } = usePosition();
+  const moved = origin ? metresBetween(origin, saved.origin) : 0;
+  const text = t(moved > SAME_PLACE_M ? 'browse.savedElsewhere' : 'browse.saved', {
+    age: format.ago(saved.at),
+    distance: format.distance(moved),
+  });
+  return <Notice tint="grey" icon="time-outline" text={text} />;
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { TextButton } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { Row } from '../../../components/Layout';
+import { Section } from '../../../components/Section';
+import { recentCleared } from '../../../store/searchHistorySlice';
+
+export function RecentSearches({ onChoose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const recent = useSelector((state) => state.searchHistory.recent);
+  if (recent.length === 0) return null;
+  return (
+    <Section
+      title={t('browse.recent')}
+      action={
+        <TextButton label={t('browse.clearRecent')} onPress={() => dispatch(recentCleared())} />
+      }
+    >
+      <Row wrap style={styles.chips}>
+        {recent.map((words) => (
+          <Chip key={words} icon="time-outline" label={words} onPress={() => onChoose(words)} />
+        ))}
+      </Row>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

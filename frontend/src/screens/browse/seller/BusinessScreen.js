@@ -1,0 +1,104 @@
+import { LIMITS } from '@askaround/common/limits';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { Row, Stack } from '../../../components/Layout';
+import { Loaded } from '../../../components/Loaded';
+import { PagedList } from '../../../components/PagedList';
+import { Avatar } from '../../../components/Pictures';
+import { PositionNeeded } from '../../../components/position/PositionNeeded';
+import { ResultRow } from '../../../components/results/ResultRow';
+import { SellerName } from '../../../components/results/RowParts';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePosition } from '../../../hooks/usePosition';
+import { useSearch } from '../../../hooks/useSearch';
+import { useBusinessNearQuery } from '../../../services/searchApi';
+import { Branches } from './Branches';
+
+function Overview({ business }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const trades = business.categories.map((category) => t(`common.categories.${category}`));
+  return (
+    <Stack gap="lg">
+      <Row gap="md">
+        <Avatar name={business.name} url={business.logoUrl} size={64} />
+        <Stack gap="xs" grow>
+          <SellerName business={business} variant="title" />
+          <Text variant="small" tone="muted">
+            {trades.join(' · ')}
+          </Text>
+        </Stack>
+      </Row>
+      {Boolean(business.description) && <Text tone="muted">{business.description}</Text>}
+      <Branches
+        title={t('browse.business.branch')}
+        othersTitle={t('browse.business.otherBranches')}
+        subject={business}
+        of={{ businessId: business.id }}
+        onChoose={(branchId) => navigation.setParams({ branchId })}
+      />
+      <Section title={t('browse.business.items')} />
+    </Stack>
+  );
+}
+
+function Range({ business }) {
+  const { t } = useTranslation();
+  const { status } = usePosition();
+  const radius = useFormat().distance(LIMITS.radiusKm * 1000);
+  const items = useSearch({ businessId: business.id, radiusKm: LIMITS.radiusKm });
+  return (
+    <PagedList
+      query={items}
+      header={<Overview business={business} />}
+      renderItem={({ item }) => <ResultRow row={item} />}
+      waiting={status === 'needed' && <PositionNeeded />}
+      empty={
+        <EmptyState
+          icon="pricetags"
+          title={t('browse.business.nothing')}
+          text={t('browse.business.nothingText', { radius })}
+        />
+      }
+    />
+  );
+}
+
+export function BusinessScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { origin } = usePosition();
+  const { businessId, branchId } = route.params;
+  const query = useBusinessNearQuery({ businessId, branchId, ...origin });
+  const business = query.data;
+  const title = t('browse.business.title');
+  if (!business)
+    return (
+      <Screen title={title}>
+        <Loaded query={query} />
+      </Screen>
+    );
+
+  const [screen, icon, label] = business.isOwn
+    ? ['ManageBusiness', 'settings-outline', t('browse.business.manage')]
+    : ['Chat', 'chatbubble-outline', t('common.chat')];
+  return (
+    <Screen
+      title={title}
+      scroll={false}
+      footer={
+        <Button
+          icon={icon}
+          label={label}
+          onPress={() => navigation.navigate(screen, { businessId })}
+        />
+      }
+    >
+      <Range business={business} />
+    </Screen>
+  );
+}
