@@ -42,7 +42,6 @@ CREATE INDEX ON requests (created_at) WHERE scored_at IS NULL;
 
 -- For finding a chain's nearest branch to each request in its feed.
 CREATE INDEX ON branches (business_id, lat, lng);
-CREATE INDEX ON branches (lat) INCLUDE (lng, business_id);
 
 -- Kept while the request is open.
 CREATE TABLE request_matches (

@@ -2,23 +2,21 @@ import { EARTH_RADIUS_M } from '@askaround/common/distance';
 import { blockedSql } from '../accounts/blocks.js';
 import { metresToBranch } from '../catalogue/nearest.js';
 import { announce } from '../core/sockets.js';
+import { sellersWithin } from '../search/sellers.js';
 
 const BLUR_M = 500;
 
 /** All that a business learns of where a buyer is. */
 export const blurred = (metres) => Math.max(1, Math.ceil(metres / BLUR_M)) * BLUR_M;
 
-/** SQL for the latitude that some metres can span, with one to spare for rounding. */
-const degreesIn = (metres) => `degrees((${metres} + 1) / ${EARTH_RADIUS_M}::float8)`;
-
-const withinLatitude = (lat, metres) =>
-  `branches.lat BETWEEN ${lat} - ${degreesIn(metres)} AND ${lat} + ${degreesIn(metres)}`;
-
 export const METRES_TO_BRANCH = metresToBranch('requests.lat', 'requests.lng');
 
 /** SQL that is true when an owner and a buyer, given as SQL, may deal with each other. */
 export const mayDeal = (ownerId, buyerId) =>
   `(${ownerId} <> ${buyerId} AND NOT ${blockedSql(ownerId, buyerId)})`;
+
+// With a metre to spare, since distances are rounded.
+const STRIP = `degrees((to_beat.metres + 1) / ${EARTH_RADIUS_M}::float8)`;
 
 /**
  * A lateral join that gives each row of `requests` a `nearest.distance_m` to one business, or null
@@ -37,25 +35,25 @@ export const nearestOf = (businessId) => `LATERAL (
     ) branches
   ) to_beat, LATERAL (
     SELECT lat, lng FROM branches
-    WHERE branches.business_id = ${businessId} AND ${withinLatitude('requests.lat', 'to_beat.metres')}
-      AND branches.lng BETWEEN west AND east
+    WHERE branches.business_id = ${businessId} AND branches.lng BETWEEN west AND east
+      AND branches.lat BETWEEN requests.lat - ${STRIP} AND requests.lat + ${STRIP}
     ORDER BY lat
   ) branches
   WHERE ${METRES_TO_BRANCH} <= to_beat.metres
 ) nearest`;
 
 /** Every business whose feed holds this request, nearest first: `{id, ownerId, distanceM}`. */
-export const businessesInReach = (db, { lat, lng, radiusKm, category, buyerId }) =>
-  db.rows(
-    `SELECT id, owner_id, distance_m
-     FROM businesses JOIN (
-       SELECT business_id AS id, min(${metresToBranch('$1', '$2')}) AS distance_m
-       FROM branches WHERE ${withinLatitude('$1', '$3::integer')} GROUP BY business_id
-     ) nearest USING (id)
-     WHERE distance_m <= $3 AND $4 = ANY (categories) AND ${mayDeal('owner_id', '$5')}
-     ORDER BY distance_m, id`,
-    [lat, lng, radiusKm * 1000, category, buyerId],
+export async function businessesInReach(db, { lat, lng, radiusKm, category, buyerId }) {
+  const sellers = await sellersWithin(db, { lat, lng, radiusKm, category });
+  const owned = await db.rows(
+    `SELECT id, owner_id FROM businesses WHERE id = ANY ($1) AND ${mayDeal('owner_id', '$2')}`,
+    [sellers.map(({ businessId }) => businessId), buyerId],
   );
+  const ownerOf = new Map(owned.map(({ id, ownerId }) => [id, ownerId]));
+  return sellers
+    .map(({ businessId: id, metres }) => ({ id, ownerId: ownerOf.get(id), distanceM: metres }))
+    .filter(({ ownerId }) => ownerId);
+}
 
 /** Tells the buyer's devices, and every feed that holds the request, to read it again. */
 export async function announceChange(ctx, request) {

@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
-import { termsOf } from '@askaround/common/words';
+import { wordsOf } from '@askaround/backend/src/search/words/question.js';
 
 const DIMENSIONS = 512;
 
 // Each keyword adds to one dimension, so the cosine of two texts grows with the words they share.
 function keywordVector(text) {
-  const keywords = termsOf(text);
+  const keywords = wordsOf(text).map((word) => word.text.replace(/e?s?$/, ''));
   const vector = Array(DIMENSIONS).fill(0);
   for (const keyword of keywords.length > 0 ? keywords : [text]) {
     vector[createHash('sha1').update(keyword).digest().readUInt32BE() % DIMENSIONS] += 1;

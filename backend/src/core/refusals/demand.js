@@ -42,7 +42,7 @@ export default {
   branch_out_of_reach: {
     status: 409,
     en: 'The offer must come from a branch within the request’s radius that sells what you offer.',
-    fr: 'L’offre doit venir d’un point de vente situé dans le rayon de la demande et qui vend ce que vous proposez.',
+    fr: 'L’offre doit venir d’une adresse située dans le rayon de la demande et qui vend ce que vous proposez.',
   },
   ai_unavailable: {
     status: 503,

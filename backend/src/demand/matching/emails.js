@@ -6,14 +6,14 @@ const MAIL = {
     subject: 'A buyer nearby is asking for what you sell',
     text:
       `A new request matches ${business}. Open Demand in Askaround to make an offer.\n\n` +
-      'We send at most one of these an hour. You can turn them off in Account.',
+      'We send at most one of these an hour. You can turn them off in your settings.',
   }),
   fr: (business) => ({
     subject: 'Un acheteur proche cherche ce que vous vendez',
     text:
       `Une nouvelle demande correspond à ${business}. ` +
-      'Ouvrez Demandes dans Askaround pour faire une offre.\n\n' +
-      'Nous envoyons au plus un message de ce type par heure. Vous pouvez les désactiver dans Compte.',
+      'Ouvrez Besoins dans Askaround pour faire une offre.\n\n' +
+      'Nous envoyons au plus un message de ce type par heure. Vous pouvez les désactiver dans vos réglages.',
   }),
 };
 

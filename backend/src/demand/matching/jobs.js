@@ -1,4 +1,5 @@
 import { enqueue } from '../../core/jobs.js';
+import { wordsOf } from '../../search/words/question.js';
 import { businessesInReach } from '../reach.js';
 import { scoreByMeaning } from './meaning.js';
 import { storeMatches } from './notify.js';
@@ -47,14 +48,16 @@ async function score(services, request, businesses) {
 export async function matchRequest(services, { requestId }) {
   const { db, settings } = services;
   const request = await db.row(
-    `SELECT id, buyer_id, category, text, lat, lng, radius_km FROM requests
-     WHERE id = $1 AND scored_at IS NULL`,
+    `SELECT requests.id, buyer_id, category, text, lat, lng, radius_km, language
+     FROM requests JOIN users ON users.id = buyer_id
+     WHERE requests.id = $1 AND scored_at IS NULL`,
     [requestId],
   );
   if (!request) return;
 
+  const words = wordsOf(request.text, { language: request.language });
   const businesses = await businessesInReach(db, request);
-  const scores = await score(services, request, businesses);
+  const scores = await score(services, { ...request, words }, businesses);
   // The sort is stable, so the nearer of two equal scores stays first.
   const matches = businesses
     .map((business) => ({ ...business, score: scores.get(business.id) }))

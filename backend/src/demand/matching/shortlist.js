@@ -1,4 +1,3 @@
-import { termsOf } from '@askaround/common/words';
 import { IS_VISIBLE } from '../../catalogue/visibility.js';
 
 const BUSINESSES_READ = 5000;
@@ -8,6 +7,8 @@ const TEXTS_COMPARED = 2000;
 const TEXT_CHARS = 500;
 
 const BUSINESS_TERMS = '(name_terms || description_terms)';
+
+const termsFor = ({ forms, parts }) => [...forms, ...parts.flatMap(termsFor)];
 
 const sharedWith = (terms) => `CASE WHEN ${terms} && $3
   THEN (SELECT count(*) FROM unnest(${terms}) term WHERE term = ANY ($3)) ELSE 0 END`;
@@ -55,6 +56,6 @@ export const shortlist = (db, request, businesses) =>
     [
       businesses.slice(0, BUSINESSES_READ).map(({ id }) => id),
       request.category,
-      termsOf(request.text),
+      request.words.flatMap(termsFor),
     ],
   );
