@@ -1,1 +1,1 @@
-export const routes = [];
+export { routes } from './routes.js';

@@ -1,0 +1,57 @@
+import { metresToBranch } from '../catalogue/nearest.js';
+import { IS_VISIBLE } from '../catalogue/visibility.js';
+import { readCursor, toPage } from '../core/paging.js';
+import { refusal } from '../core/refusal.js';
+
+const IS_OWN = 'user_id = $1 AND product_id = $2';
+
+export async function saveProduct({ db, user }, productId) {
+  // The lock keeps the product from being deleted between these two statements.
+  const product = await db.row('SELECT id FROM products WHERE id = $1 FOR KEY SHARE', [productId]);
+  if (!product) throw refusal('not_found');
+  await db.rows(
+    'INSERT INTO saved_products (user_id, product_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+    [user.id, productId],
+  );
+  return { saved: true };
+}
+
+export async function unsaveProduct({ db, user }, productId) {
+  await db.rows(`DELETE FROM saved_products WHERE ${IS_OWN}`, [user.id, productId]);
+  return { saved: false };
+}
+
+export const readSaved = ({ db, user }, productId) =>
+  db.row(`SELECT EXISTS (SELECT FROM saved_products WHERE ${IS_OWN}) AS saved`, [
+    user.id,
+    productId,
+  ]);
+
+/** The caller's saved products, newest first. `distanceM` is null without a position. */
+export async function listSaved({ db, user }, { lat, lng, limit, cursor }) {
+  const rows = await db.rows(
+    `SELECT saved.seq, products.id, title, price, currency, category, photos[1] AS photo,
+            ${IS_VISIBLE} AND is_sold AS available, distance_m,
+            json_build_object(
+              'id', businesses.id, 'name', businesses.name, 'verified', verification = 'verified'
+            ) AS business
+     FROM (
+       SELECT seq, product_id FROM saved_products
+       WHERE user_id = $1 AND ($2::bigint IS NULL OR seq < $2) ORDER BY seq DESC LIMIT $3
+     ) AS saved
+     JOIN products ON products.id = product_id
+     JOIN businesses ON businesses.id = business_id,
+     LATERAL (
+       SELECT count(*) > 0 AS is_sold, min(${metresToBranch('$4', '$5')}) AS distance_m
+       FROM branches WHERE branches.business_id = businesses.id AND is_sold_at(sold_at, slot)
+     ) AS nearest
+     ORDER BY saved.seq DESC`,
+    [user.id, readCursor(cursor), limit + 1, lat, lng],
+  );
+  return toPage(
+    rows,
+    limit,
+    ({ seq }) => seq,
+    ({ seq, ...product }) => product,
+  );
+}

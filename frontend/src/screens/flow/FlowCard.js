@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { SaveButton } from '../../components/flow/SaveButton';
+import { Icon } from '../../components/Icon';
+import { Row, Stack } from '../../components/Layout';
+import { Picture } from '../../components/Pictures';
+import {
+  BoostExplainer,
+  Distance,
+  SellerName,
+  useRowWording,
+} from '../../components/results/RowParts';
+import { BoostedTag } from '../../components/Tag';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { CATEGORY_LOOK } from '../../constants/categories';
+import { radius, space } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { destinationOf } from '../../utils/results';
+
+function Photo({ row }) {
+  const styles = useStyles();
+  const { icon, tint } = CATEGORY_LOOK[row.category];
+  const { ground, ink } = useTheme().tints[tint];
+  return (
+    <View style={[styles.photo, { backgroundColor: ground }]}>
+      <Icon name={icon} size={96} color={ink} />
+      {row.photo && <Picture url={row.photo} style={StyleSheet.absoluteFill} />}
+      <View style={styles.tag}>{row.boosted && <BoostedTag />}</View>
+    </View>
+  );
+}
+
+/** One product, filling the pager. */
+export const FlowCard = memo(function FlowCard({ row }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const { navigate } = useNavigation();
+  const { branchLine, sentence } = useRowWording(row);
+  const { id: businessId, name: seller } = row.business;
+  return (
+    <Card gap="none" style={styles.card}>
+      <Tap label={sentence} onPress={() => navigate(...destinationOf(row))} style={styles.fill}>
+        <Photo row={row} />
+        <Stack gap="xs" style={styles.words}>
+          <Text variant="title" lines={2}>
+            {row.title}
+          </Text>
+          <Row spread wrap>
+            <Text variant="title" tone="accent">
+              {format.money(row.price, row.currency)}
+            </Text>
+            <Distance metres={row.distanceM} />
+          </Row>
+          <SellerName business={row.business} variant="strong" />
+          <Text variant="small" tone="muted" lines={2}>
+            {branchLine} · {t(`common.categories.${row.category}`)}
+          </Text>
+        </Stack>
+      </Tap>
+      {row.boosted && <BoostExplainer name={row.title} style={styles.explainer} />}
+      <Row style={styles.actions}>
+        <Button
+          grow
+          label={t('flow.viewBusiness')}
+          onPress={() => navigate('Business', { businessId, branchId: row.branch.id })}
+        />
+        <IconButton
+          icon="chatbubble-outline"
+          label={t('flow.chat', { seller })}
+          onPress={() => navigate('Chat', { businessId })}
+          style={styles.action}
+        />
+        <SaveButton productId={row.id} title={row.title} style={styles.action} />
+      </Row>
+    </Card>
+  );
+});
+
+export function FlowSkeleton() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Card accessible role="progressbar" aria-label={t('common.loading')} style={styles.card}>
+      <View style={styles.photo} />
+      <Stack gap="lg" style={styles.words}>
+        {['70%', '35%', '55%', '100%'].map((width) => (
+          <View key={width} style={[styles.blankLine, { width }]} />
+        ))}
+      </Stack>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ tints }) => ({
+  card: { flex: 1, margin: space.md, padding: 0, borderRadius: radius.xl },
+  fill: { flex: 1 },
+  photo: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: tints.grey.ground,
+    // Or a browser would drag the picture and not the page.
+    pointerEvents: 'none',
+  },
+  tag: { position: 'absolute', top: space.lg, left: space.lg },
+  explainer: { top: space.xs, left: space.md },
+  words: { padding: space.lg },
+  actions: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  action: { width: 52, height: 52, borderRadius: radius.md, backgroundColor: tints.teal.ground },
+  blankLine: { height: 20, borderRadius: radius.pill, backgroundColor: tints.grey.ground },
+}));
