@@ -1,21 +1,16 @@
 import { BOOST_CREDITS_PER_DAY, boostCost } from '@askaround/common/credits';
-import { requireOwner } from '../catalogue/owners.js';
-import { HIDDEN_BECAUSE } from '../catalogue/visibility.js';
+import { readProduct } from '../catalogue/productViews.js';
 import { refusal } from '../core/refusal.js';
 import { spendCredits } from '../credits/ledger.js';
 
 /** Charges the owner for a boost that starts now, or when the product's last one ends. */
 export async function buyBoost(ctx, { productId, days }) {
   const { db } = ctx;
-  const product = await db.row(
-    `SELECT business_id, ${HIDDEN_BECAUSE} AS hidden_because
-     FROM products JOIN businesses ON businesses.id = business_id
-     WHERE products.id = $1 FOR NO KEY UPDATE OF products`,
-    [productId],
-  );
-  if (!product) throw refusal('not_found');
-  await requireOwner(ctx, product.businessId);
-  if (product.hiddenBecause) throw refusal('hidden_product_boost');
+  // Edits, deletion and other boosts of this product wait their turn.
+  await db.rows('SELECT FROM products WHERE id = $1 FOR NO KEY UPDATE', [productId]);
+  const product = await readProduct(ctx, productId);
+  if (!product.isOwn) throw refusal('forbidden');
+  if (!product.available) throw refusal('hidden_product_boost');
 
   const line = await spendCredits(ctx, 'boost', boostCost(days), productId);
   // In hours, because a day by the calendar can have 23 or 25.
