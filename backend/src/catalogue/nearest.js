@@ -1,20 +1,18 @@
-import { EARTH_RADIUS_M } from '@askaround/common/distance';
 import { id, latitude, longitude, text } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
 import { readCursor, toPage } from '../core/paging.js';
 import { refusal } from '../core/refusal.js';
 import { holdsWords } from './sql.js';
 
-/** SQL for the whole metres from a point to a row of `branches`, as `metresBetween` gives them. */
-export const metresToBranch = (lat, lng) => `floor(0.5 + 2 * ${EARTH_RADIUS_M}::float8 * asin(sqrt(
-  float8smaller(1, sin(radians(branches.lat - ${lat}) / 2) ^ 2 + cos(radians(${lat}))
-    * cos(radians(branches.lat)) * sin(radians(branches.lng - ${lng}) / 2) ^ 2))))::integer`;
+/** SQL for the whole metres from a point to a row of `branches`. */
+export const metresToBranch = (lat, lng) =>
+  `metres_between(branches.point, point_at(${lat}, ${lng}))`;
 
 export const BRANCH = 'id, business_id, name, lat, lng, address, hours';
 
 // The branches of business $1 that sell product $2, measured from ($3, $4). All but $1 may be null.
 const MEASURED = `(
-  SELECT ${BRANCH}, ${metresToBranch('$3', '$4')} AS distance_m
+  SELECT ${BRANCH}, CASE WHEN $3::float8 IS NOT NULL THEN ${metresToBranch('$3', '$4')} END AS distance_m
   FROM branches
   WHERE business_id = $1 AND is_sold_at((SELECT sold_at FROM products WHERE id = $2), slot)
 ) AS measured`;

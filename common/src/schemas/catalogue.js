@@ -10,6 +10,7 @@ const NEEDS_PIN = {
   en: 'Place the pin, so that buyers can find this branch.',
   fr: 'Placez le repère, pour que les acheteurs trouvent ce point de vente.',
 };
+const NEEDS_FILE = { en: 'Add a photo or a PDF.', fr: 'Ajoutez une photo ou un PDF.' };
 const NEEDS_REASON = {
   en: 'Say why, so that the owner can put it right.',
   fr: 'Indiquez le motif, pour que le propriétaire puisse y remédier.',
@@ -87,6 +88,13 @@ export const typedProductSchema = (currency) =>
 export const applicationSchema = z.object({
   docUrls: distinct(z.array(mediaUrl).min(1).max(MAX_DOCUMENTS)),
 });
+
+const document = z
+  .object({ photos: z.array(mediaUrl), pdf: z.object({ uri: z.string() }).nullable() })
+  .refine(({ photos, pdf }) => pdf || photos.length > 0, { path: ['photos'], params: NEEDS_FILE });
+
+/** An application as its form holds it: each document is photos or a PDF. */
+export const documentsSchema = z.object({ registration: document, identity: document });
 
 export const decisionSchema = z
   .object({ approve: z.boolean(), reason: text(0, 500).nullish() })

@@ -1,0 +1,91 @@
+import { pinnedBranchSchema } from '@askaround/common/schemas/catalogue';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { OwnerGate } from '../../components/business/OwnerGate';
+import { SwitchField } from '../../components/form/ChoiceField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { PinPicker } from '../../components/map/PinPicker';
+import { Menu } from '../../components/Menu';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useBranchToEditQuery, useSaveBranchMutation } from '../../services/businessApi';
+import { useBusinessNearQuery } from '../../services/searchApi';
+
+const NEW_BRANCH = { name: '', address: '', hours: '' };
+
+function BranchForm({ title, business, branch = NEW_BRANCH }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [save] = useSaveBranchMutation();
+  const { id: businessId, limitedProductCount } = business;
+  const { id, name, lat, lng, address, hours } = branch;
+  const [isSettingUp] = useState(business.branchCount === 0 && business.productCount === 0);
+
+  const form = useSchemaForm({
+    schema: pinnedBranchSchema,
+    defaultValues: { name, address, hours, pin: id ? { lat, lng } : null, wholeRange: false },
+    async onSubmit({ pin, ...details }) {
+      await save({ id, businessId, ...details, ...pin }).unwrap();
+      if (isSettingUp) navigation.replace('ProductForm', { businessId });
+      else navigation.goBack();
+    },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'pin' });
+
+  return (
+    <FormScreen
+      form={form}
+      title={title}
+      subtitle={isSettingUp ? t('business.step', { step: 2 }) : business.name}
+    >
+      <TextField
+        form={form}
+        name="name"
+        label={t('business.branch.name')}
+        placeholder={t('business.branch.nameExample')}
+      />
+      <PinPicker value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+      <TextField
+        form={form}
+        name="address"
+        label={t('business.branch.address')}
+        optional
+        autoComplete="street-address"
+      />
+      <TextField
+        form={form}
+        name="hours"
+        label={t('business.branch.hours')}
+        optional
+        placeholder={t('business.branch.hoursExample')}
+      />
+      {!id && limitedProductCount > 0 && (
+        <Menu>
+          <SwitchField
+            form={form}
+            name="wholeRange"
+            title={t('business.branch.wholeRange')}
+            detail={t('business.branch.wholeRangeDetail', { count: limitedProductCount })}
+          />
+        </Menu>
+      )}
+    </FormScreen>
+  );
+}
+
+export function BranchFormScreen({ route }) {
+  const { t } = useTranslation();
+  const { businessId, branchId } = route.params;
+  const queries = [
+    useBusinessNearQuery({ businessId }),
+    useBranchToEditQuery(branchId, { skip: !branchId }),
+  ];
+  const title = t(branchId ? 'business.branch.edit' : 'business.branch.new');
+  return (
+    <OwnerGate title={title} queries={queries}>
+      {(business, branch) => <BranchForm title={title} business={business} branch={branch} />}
+    </OwnerGate>
+  );
+}

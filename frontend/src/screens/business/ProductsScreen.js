@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { useBusinessId } from '../../hooks/useSession';
+import { useOwnProductsInfiniteQuery } from '../../services/businessApi';
+import { useBusinessNearQuery } from '../../services/searchApi';
+import { BusinessCard } from './BusinessCard';
+import { FindBox } from './FindBox';
+import { ProductRow } from './ProductRow';
+
+const MINUTE_MS = 60_000;
+
+// A tab stays mounted for hours, while its boosts run down.
+function useMinuteClock() {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), MINUTE_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return now;
+}
+
+function Overview({ business, ...find }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const open = (screen) => () => navigation.navigate(screen, { businessId: business.id });
+  return (
+    <>
+      <BusinessCard
+        business={business}
+        label={t('business.manage.open', { name: business.name })}
+        onPress={open('ManageBusiness')}
+      />
+      {business.branchCount === 0 && (
+        <Notice
+          tint="gold"
+          icon="location-outline"
+          text={t('business.branches.needed')}
+          action={{ label: t('business.branches.add'), onPress: open('BranchForm') }}
+        />
+      )}
+      <FindBox label={t('business.products.find')} total={business.productCount} {...find} />
+    </>
+  );
+}
+
+function ProductList({ businessId, onAdd }) {
+  const { t } = useTranslation();
+  const [q, setQ] = useState('');
+  const now = useMinuteClock();
+  const { currentData: business, refetch: refetchBusiness } = useBusinessNearQuery({ businessId });
+  const products = useOwnProductsInfiniteQuery({ businessId, q });
+  const refetch = () => Promise.all([refetchBusiness(), products.refetch()]);
+  return (
+    <PagedList
+      query={{ ...products, refetch }}
+      header={business && <Overview business={business} words={q} onFind={setQ} />}
+      renderItem={({ item }) => <ProductRow product={item} now={now} />}
+      empty={
+        q ? (
+          <EmptyState icon="search" title={t('business.noMatch', { words: q })} />
+        ) : (
+          <EmptyState
+            icon="pricetags"
+            title={t('business.products.empty')}
+            text={t('business.products.emptyText')}
+          >
+            <Button icon="add" label={t('business.products.addFirst')} onPress={onAdd} />
+          </EmptyState>
+        )
+      }
+    />
+  );
+}
+
+export function ProductsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const businessId = useBusinessId();
+  const add = () => navigation.navigate('ProductForm', { businessId });
+  return (
+    <Screen
+      title={t('common.tabs.Products')}
+      scroll={false}
+      action={
+        <IconButton
+          icon="add-circle"
+          size={34}
+          tone="onBrand"
+          label={t('business.products.add')}
+          onPress={add}
+        />
+      }
+    >
+      <ProductList key={businessId} businessId={businessId} onAdd={add} />
+    </Screen>
+  );
+}
