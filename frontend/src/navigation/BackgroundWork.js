@@ -1,9 +1,15 @@
+import { useChatSync } from '../hooks/useChatSync';
+import { useMatchAlerts } from '../hooks/useMatchAlerts';
 import { usePositionTracking } from '../hooks/usePositionTracking';
 import { useProfileSync } from '../hooks/useProfileSync';
+import { useUnfinishedPurchases } from '../hooks/usePurchases';
 
 /** What goes on for as long as someone is signed in, whichever screen is open. */
 export function BackgroundWork() {
   useProfileSync();
   usePositionTracking();
+  useChatSync();
+  useMatchAlerts();
+  useUnfinishedPurchases();
   return null;
 }

@@ -5,6 +5,8 @@ import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
 import { radius, space } from '../constants/theme';
 import { makeStyles } from '../hooks/useTheme';
+import { useUnreadChats } from '../hooks/useUnreadChats';
+import { useUnreadDemand } from '../hooks/useUnreadDemand';
 
 const ICONS = {
   Home: 'home',
@@ -46,7 +48,7 @@ function TabButton({ name, isActive, unread, onPress }) {
 /** A floating pill. It takes its own room, so no content ever hides behind it. */
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
-  const unread = {};
+  const unread = { Chats: useUnreadChats(), Demand: useUnreadDemand() };
 
   function open({ key, name }) {
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });

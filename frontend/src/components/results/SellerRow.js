@@ -15,7 +15,7 @@ import { BoostExplainer, Distance, SellerName, useRowWording } from './RowParts'
 export function SellerRow({ row, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { branchLine, sentence } = useRowWording(row);
+  const { sentence } = useRowWording(row);
   const { name, logoUrl, categories } = row.business;
   const trades = categories.map((category) => t(`common.categories.${category}`)).join(', ');
   return (
@@ -33,7 +33,7 @@ export function SellerRow({ row, style }) {
           </Row>
           <Row spread style={styles.bottom}>
             <Text variant="small" tone="muted" lines={3}>
-              {branchLine} · {trades}
+              {row.branch.name} · {trades}
             </Text>
             {row.boosted && <BoostedTag />}
           </Row>

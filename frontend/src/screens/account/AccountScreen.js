@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useMe } from '../../hooks/useSession';
 import { useEndSessionMutation } from '../../services/accountApi';
 import { signedOut } from '../../store/sessionSlice';
+import { Roles } from './Roles';
 
 export function AccountScreen({ navigation }) {
   const { t } = useTranslation();
@@ -36,6 +37,7 @@ export function AccountScreen({ navigation }) {
           <Icon name="create-outline" tone="accent" />
         </Row>
       </Card>
+      <Roles />
       <Menu>
         <MenuRow
           icon="wallet-outline"

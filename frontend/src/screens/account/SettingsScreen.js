@@ -64,7 +64,7 @@ function useAccountDeletion() {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const toast = useToast();
-  const { creditBalance } = useMe();
+  const { id, creditBalance } = useMe();
   const [deleteAccount] = useDeleteAccountMutation();
   return useAction(async () => {
     const isSure = await confirm({
@@ -75,7 +75,7 @@ function useAccountDeletion() {
     });
     if (!isSure) return;
     await deleteAccount().unwrap();
-    dispatch(signedOut({ forGood: true }));
+    dispatch(signedOut({ forGood: true, userId: id }));
     toast(t('account.delete.done'));
   });
 }

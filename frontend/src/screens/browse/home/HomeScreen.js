@@ -6,6 +6,7 @@ import { Stack } from '../../../components/Layout';
 import { PagedList } from '../../../components/PagedList';
 import { MovedNotice } from '../../../components/position/MovedNotice';
 import { PositionNeeded } from '../../../components/position/PositionNeeded';
+import { RequestsStrip } from '../../../components/requests/RequestsStrip';
 import { ResultRow } from '../../../components/results/ResultRow';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
@@ -36,6 +37,7 @@ export function HomeScreen({ navigation }) {
         header={
           <Stack gap="lg">
             <CategoryGrid />
+            <RequestsStrip />
             <Section
               title={t('browse.sellersNear')}
               action={<TextButton label={t('common.seeAll')} onPress={seeAll} />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { BackButton, HeaderBand } from '../../../components/Header';
+import { HeaderToggle } from '../../../components/HeaderToggle';
 import { Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { MovedNotice } from '../../../components/position/MovedNotice';
@@ -21,7 +22,6 @@ import { ResultList } from './ResultList';
 import { ResultMapView } from './ResultMapView';
 import { SearchInput } from './SearchInput';
 import { NO_FILTERS, useResultParams } from './useResultParams';
-import { ViewToggle } from './ViewToggle';
 
 export function ResultsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -58,7 +58,12 @@ export function ResultsScreen({ navigation }) {
       </Row>
       <Row spread>
         <PositionBar />
-        <ViewToggle view={view} onChange={(chosen) => change({ view: chosen })} />
+        <HeaderToggle
+          label={t('browse.show')}
+          options={['list', 'map'].map((value) => ({ value, label: t(`browse.${value}`) }))}
+          value={view}
+          onChange={(chosen) => change({ view: chosen })}
+        />
       </Row>
     </HeaderBand>
   );

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { SaveButton } from '../../../components/flow/SaveButton';
 import { Icon } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Layout';
 import { Loaded } from '../../../components/Loaded';
@@ -86,7 +87,11 @@ export function ProductScreen({ navigation, route }) {
   const shown = query.data;
 
   return (
-    <Screen title={t('browse.product.title')} footer={shown && <Actions product={shown} />}>
+    <Screen
+      title={t('browse.product.title')}
+      action={shown && <SaveButton productId={productId} title={shown.title} tone="onBrand" />}
+      footer={shown && <Actions product={shown} />}
+    >
       <Loaded query={{ ...query, currentData: shown }}>
         {(product) => (
           <>

@@ -1,28 +1,27 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Row } from '../../../components/Layout';
-import { Tap } from '../../../components/Tap';
-import { Text } from '../../../components/Text';
-import { radius, space, TOUCH_SIZE } from '../../../constants/theme';
-import { makeStyles } from '../../../hooks/useTheme';
+import { Row } from './Layout';
+import { Tap } from './Tap';
+import { Text } from './Text';
+import { radius, space, TOUCH_SIZE } from '../constants/theme';
+import { makeStyles } from '../hooks/useTheme';
 
-export function ViewToggle({ view, onChange }) {
-  const { t } = useTranslation();
+/** A switch on the teal header, between `options` of `{value, label}`. */
+export function HeaderToggle({ label, options, value, onChange }) {
   const styles = useStyles();
   return (
-    <Row gap="none" role="radiogroup" aria-label={t('browse.show')} style={styles.toggle}>
+    <Row gap="none" role="radiogroup" aria-label={label} style={styles.toggle}>
       <View style={styles.track} />
-      {['list', 'map'].map((option) => (
+      {options.map(({ value: option, label: name }) => (
         <Tap
           key={option}
           role="radio"
-          aria-checked={option === view}
+          aria-checked={option === value}
           onPress={() => onChange(option)}
           style={styles.target}
         >
-          <View style={[styles.option, option === view && styles.chosen]}>
-            <Text variant="label" tone={option === view ? 'accent' : 'onBrand'}>
-              {t(`browse.${option}`)}
+          <View style={[styles.option, option === value && styles.chosen]}>
+            <Text variant="label" tone={option === value ? 'accent' : 'onBrand'}>
+              {name}
             </Text>
           </View>
         </Tap>
