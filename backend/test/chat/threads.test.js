@@ -7,7 +7,6 @@ import { joinThread, readAll, startThread } from '@askaround/test/helpers/chat.j
 import { refused } from '@askaround/test/helpers/client.js';
 import { eventually } from '@askaround/test/helpers/eventually.js';
 import { jpeg } from '@askaround/test/helpers/pictures.js';
-import { erase } from '../../src/chat/index.js';
 
 const api = await startTestApi();
 after(api.close);
@@ -126,12 +125,12 @@ test('a block stops both sides until the person who made it lifts it', async () 
   assert.equal((await buyer.say('After')).number, 2);
 });
 
-test('erasing a person removes their threads and tells the other side', async () => {
+test('deleting an account removes its threads and tells the other side', async () => {
   const { id, buyer, owner } = await newThread();
   await buyer.say('I am Ada');
   await owner.say('Hello Ada');
 
-  await api.db.transaction((db) => erase({ ...api, db, user: buyer.user }));
+  await buyer.delete('/me');
   assert.deepEqual(await api.db.rows('SELECT FROM messages WHERE conversation_id = $1', [id]), []);
   assert.deepEqual(await owner.get('/conversations/unread'), { unreadCount: 0 });
   await eventually(() => assert.deepEqual(owner.heard('stale'), [{ tags: ['Conversation'] }]));
