@@ -3,24 +3,14 @@ import { announceOrder } from './legs.js';
 
 // Buyer, owner and couriers are each at one end of a leg.
 const OWN_ORDERS = '(SELECT order_id FROM handoffs WHERE $1 IN (from_user_id, to_user_id))';
-const OWN_BUSINESSES = '(SELECT id FROM businesses WHERE owner_id = $1)';
 
 /** Leaves the other parties their finished orders, with nothing that tells who the caller was. */
 export async function erase(ctx) {
-  const { db, user } = ctx;
-  const run = (sql, ...values) => db.rows(sql, [user.id, ...values]);
+  const run = (sql) => ctx.db.rows(sql, [ctx.user.id]);
 
-  // These three wait for orders and legs that are being made, and keep out any more.
-  const [account] = await run('SELECT email FROM users WHERE id = $1 FOR UPDATE');
-  if (!account) throw refusal('signed_out');
+  // These two wait for sales and legs that are being made, and keep out any more.
   await run('SELECT FROM businesses WHERE owner_id = $1 FOR UPDATE');
-  const colleagues = await run(
-    `DELETE FROM members USING businesses
-     WHERE businesses.id = business_id AND (email = $2 OR business_id = ANY (ARRAY ${OWN_BUSINESSES}))
-     RETURNING members.id, CASE WHEN owner_id = $1 THEN user_id ELSE owner_id END AS user_id`,
-    account.email,
-  );
-
+  await run('DELETE FROM members WHERE email = (SELECT email FROM users WHERE id = $1)');
   const [open] = await run(`SELECT FROM orders WHERE is_open AND id IN ${OWN_ORDERS} LIMIT 1`);
   if (open) throw refusal('open_orders');
 
@@ -34,19 +24,12 @@ export async function erase(ctx) {
     `UPDATE orders
      SET business_id = NULL, offer_id = NULL, product_id = NULL,
          branch = NULL, offer_note = '', photo = NULL
-     WHERE business_id IN ${OWN_BUSINESSES}`,
+     WHERE business_id IN (SELECT id FROM businesses WHERE owner_id = $1)`,
   );
 
-  const parties = await run(
-    `SELECT DISTINCT order_id AS id, unnest(ARRAY[from_user_id, to_user_id]) AS user_id
-     FROM handoffs WHERE order_id IN ${OWN_ORDERS}`,
+  const [{ partyIds }] = await run(
+    `SELECT ARRAY (SELECT DISTINCT unnest(ARRAY[from_user_id, to_user_id])
+                   FROM handoffs WHERE order_id IN ${OWN_ORDERS}) AS party_ids`,
   );
-  const shared = [...colleagues, ...parties];
-  const userIds = [...new Set(shared.map((row) => row.userId))];
-  // Replies kept for the others' retries are copies of those orders and memberships.
-  await db.rows(`DELETE FROM stored_replies WHERE user_id = ANY ($1) AND reply->>'id' = ANY ($2)`, [
-    userIds,
-    shared.map((row) => row.id),
-  ]);
-  announceOrder(ctx, userIds, 'Member');
+  announceOrder(ctx, partyIds, 'Member');
 }

@@ -17,7 +17,7 @@ export async function makeCode(ctx, orderId) {
   const token = randomToken(TOKEN_BYTES);
   const code = await db.row(
     `UPDATE handoffs SET token_digest = $2, expires_at = now() + make_interval(hours => $3)
-     WHERE id = $1 RETURNING order_id, seq, expires_at`,
+     WHERE id = $1 RETURNING id AS handoff_id, order_id, expires_at`,
     [leg.id, digest(token), VALID_HOURS],
   );
   return { ...code, token };

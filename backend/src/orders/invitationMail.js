@@ -3,15 +3,15 @@ const MAIL = {
     subject: 'An invitation to deliver on Askaround',
     text:
       `“${business}” invites you to carry its orders as a courier.\n\n` +
-      'To accept or decline, sign in to the Askaround app with this address and open Orders. ' +
-      'If you do not know this business, ignore this email.',
+      'To accept or decline, sign in to the Askaround app with a code sent to this address, and ' +
+      'open Orders. If you do not know this business, ignore this email.',
   }),
   fr: (business) => ({
     subject: 'Une invitation à livrer sur Askaround',
     text:
       `« ${business} » vous invite à transporter ses commandes comme coursier.\n\n` +
-      'Pour accepter ou refuser, connectez-vous à l’application Askaround avec cette adresse et ' +
-      'ouvrez Suivi. Si vous ne connaissez pas ce commerce, ignorez cet e-mail.',
+      'Pour accepter ou refuser, connectez-vous à l’application Askaround avec un code envoyé ' +
+      'à cette adresse et ouvrez Suivi. Si vous ne connaissez pas ce commerce, ignorez cet e-mail.',
   }),
 };
 

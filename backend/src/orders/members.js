@@ -7,12 +7,14 @@ import { announce } from '../core/sockets.js';
 import { releaseCourier } from './couriers.js';
 
 const STATUS = `CASE WHEN user_id IS NULL THEN 'invited' ELSE 'accepted' END`;
-const CALLER_EMAIL = '(SELECT email FROM users WHERE id = $1)';
+
+// An invitation is for whoever reads that mailbox, not for someone who has only claimed it.
+const CALLER_EMAIL = '(SELECT email FROM users WHERE id = $1 AND email_is_proven)';
 
 // The name comes through user_id, so until someone accepts, nothing shows that they have an account.
 const MEMBERS = `
-  SELECT members.id, seq, business_id, businesses.name AS business_name, members.email, user_id,
-         users.name, ${STATUS} AS status
+  SELECT members.id, seq, business_id, businesses.name AS business_name, owner_id, members.email,
+         user_id, users.name, ${STATUS} AS status
   FROM members
   JOIN businesses ON businesses.id = business_id
   LEFT JOIN users ON users.id = user_id`;
@@ -39,7 +41,8 @@ export async function invite(ctx, businessId, email) {
   if (earlier) return present(earlier);
 
   const { isOwn, count } = await db.row(
-    `SELECT ${CALLER_EMAIL} = $3 AS is_own, count(*) FROM members WHERE business_id = $2`,
+    `SELECT email = $3 AS is_own, (SELECT count(*) FROM members WHERE business_id = $2)
+     FROM users WHERE id = $1`,
     [user.id, businessId, email],
   );
   if (isOwn) throw refusal('own_invitation', {}, { field: 'email' });

@@ -12,16 +12,9 @@ import {
   openShop,
   routeThrough,
 } from '@askaround/test/helpers/orders.js';
-import { erase } from '../../src/orders/index.js';
 
 const api = await startTestApi();
 after(api.close);
-
-const deleteAccount = ({ user }) =>
-  api.db.transaction(async (db) => {
-    await erase({ ...api, db, user });
-    await db.rows('DELETE FROM users WHERE id = $1', [user.id]);
-  });
 
 /** Sends an Idempotency-Key with each write, as the app does, so that replies get stored. */
 async function named(client, name) {
@@ -41,11 +34,7 @@ async function orderInTransit() {
 
   const extras = { pickup: buyerName, dropoff: `Not ${buyerName}` };
   const request = await askFor(buyer, { category: 'move', text: buyerName, extras });
-  const offer = await offerOn(
-    request,
-    { ...seller, owner: await api.signIn(seller.owner.user.email) },
-    { note: ownerName },
-  );
+  const offer = await offerOn(request, seller, { note: ownerName });
   const order = await buyer.post(`/offers/${offer.id}/accept`, { note: buyerName });
   await routeThrough(seller, order, courier);
   await handOver(order, seller.owner, courier);
@@ -64,11 +53,11 @@ for (const role of ['buyer', 'owner', 'courier']) {
   test(`the ${role} can leave once the order ends, and the others keep it anonymised`, async () => {
     const { order, people } = await orderInTransit();
     const { [role]: leaver, ...others } = people;
-    await refused(deleteAccount(leaver), 'open_orders');
+    await refused(leaver.delete('/me'), 'open_orders');
 
     await handOver(order, people.courier, people.buyer);
     assert.equal(await isMentioned(leaver), true);
-    await deleteAccount(leaver);
+    await leaver.delete('/me');
     assert.equal(await isMentioned(leaver), false);
 
     for (const [otherRole, other] of Object.entries(others)) {
@@ -84,6 +73,6 @@ test('an invitation that was never answered goes with the account', async () => 
   const owner = await named(seller.owner, 'Ngozi');
   const invited = await named(await api.signIn(), randomUUID());
   await owner.post(`/businesses/${seller.id}/members`, { email: invited.user.email });
-  await deleteAccount(invited);
+  await invited.delete('/me');
   assert.equal(await isMentioned(invited), false);
 });

@@ -57,6 +57,14 @@ test('only the owner invites and lists, and only the two sides end a membership'
   await refused(owner.post(members, { email: owner.user.email }), 'own_invitation');
 });
 
+test('an account that has not proven its address does not get its invitations', async () => {
+  const person = await api.signIn();
+  await owner.post(members, { email: person.user.email });
+  await api.db.rows('UPDATE users SET email_is_proven = false WHERE id = $1', [person.user.id]);
+  assert.deepEqual((await person.get('/me/memberships')).items, []);
+  await refused(person.post(`${members}/accept`), 'not_found');
+});
+
 test('a declined invitation cannot be accepted', async () => {
   const person = await api.signIn();
   const { id } = await owner.post(members, { email: person.user.email });

@@ -166,3 +166,11 @@ test('a courier who scans while being removed keeps the order and the membership
   assert.deepEqual(await raceOver('orders', order, calls), ['ok', 'courier_holds_order']);
   assert.equal((await courier.get('/me/memberships')).items.length, 1);
 });
+
+test('neither side can delete their account from under an order that is being placed', async () => {
+  const [seller, customer] = [await openShop(api), await api.signIn()];
+  const leaving = [customer, seller.owner].map((person) => () => person.delete('/me'));
+  const calls = [() => orderFrom(seller, customer), ...leaving];
+  const outcomes = await raceOver('products', seller.product, calls);
+  assert.deepEqual(outcomes, ['ok', 'open_orders', 'open_orders']);
+});

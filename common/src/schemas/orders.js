@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { amount, choice, email, id, numeric, paging, text } from './fields.js';
+import { optionalTypedCount } from '../money.js';
+import { amount, choice, email, id, paging, text } from './fields.js';
 
 export const ORDER_STATUSES = ['placed', 'in_transit', 'delivered', 'cancelled'];
 
@@ -19,19 +20,23 @@ const REPEATED_COURIER = {
 // The most that a QR code holds, so that any stray code is refused as a wrong one.
 const QR_CHARS = 7089;
 
+const quantity = z.int().min(1).max(1_000_000);
+
 export const acceptOfferSchema = z.object({
   note: text(0, 500)
     .nullish()
     .transform((note) => note ?? ''),
 });
 
+/** The part of an order that the buyer types. */
 export const checkoutSchema = acceptOfferSchema.extend({
-  quantity: numeric(z.int().min(1).max(1_000_000)),
+  quantity: optionalTypedCount.pipe(quantity),
 });
 
-export const orderSchema = checkoutSchema.extend({
+export const orderSchema = acceptOfferSchema.extend({
   productId: id,
   branchId: id,
+  quantity,
   unitPrice: amount,
 });
 
