@@ -1,0 +1,98 @@
+import { COURIERS_PER_ORDER } from '@askaround/common/schemas/orders';
+import { useNavigation } from '@react-navigation/native';
+import union from 'lodash/union';
+import xor from 'lodash/xor';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorNotice } from '../../components/Notice';
+import { PagedList } from '../../components/PagedList';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { space } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
+import { useMembersInfiniteQuery, useSetCouriersMutation } from '../../services/ordersApi';
+import { stopsOf } from '../../utils/orders';
+import { itemsOf } from '../../utils/pages';
+import { Marker } from './Marker';
+import { MemberRow } from './MemberRow';
+
+const idsOf = (stops) => stops.map((stop) => stop.userId);
+
+/** The owner taps couriers in carrying order. Those who have had the order keep their place. */
+export function CourierPicker({ order, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { businessId } = order;
+  const query = useMembersInfiniteQuery({ businessId, status: 'accepted' });
+  const members = itemsOf(query.currentData).filter((member) => member.userId !== order.buyerId);
+
+  const planned = stopsOf(order).filter((stop) => stop.role === 'courier');
+  const settled = idsOf(planned.filter((stop) => stop.receivedAt));
+  const [tapped, setTapped] = useState(idsOf(planned));
+  const userIds = union(settled, tapped);
+
+  const [setCouriers] = useSetCouriersMutation();
+  const save = useAction(async () => {
+    await setCouriers({ orderId: order.id, userIds }).unwrap();
+    onClose();
+  });
+
+  function invite() {
+    onClose();
+    navigation.navigate('Couriers', { businessId });
+  }
+
+  function renderCourier({ item: { userId, name, email } }) {
+    const place = userIds.indexOf(userId) + 1;
+    const hasCarried = settled.includes(userId);
+    return (
+      <MemberRow
+        role="checkbox"
+        aria-checked={place > 0}
+        name={name || email}
+        detail={hasCarried ? t('orders.picker.hasCarried') : name && email}
+        end={<Marker filled={place > 0} number={place} />}
+        disabled={hasCarried || (place === 0 && userIds.length >= COURIERS_PER_ORDER)}
+        onPress={() => setTapped(xor(userIds, [userId]))}
+      />
+    );
+  }
+
+  const hasMembers = members.length > 0;
+  const footer = hasMembers && (
+    <>
+      <ErrorNotice {...save} />
+      <Button label={t('common.save')} busy={save.busy} onPress={save.run} />
+    </>
+  );
+  return (
+    <Sheet tall title={t('orders.picker.title')} onClose={onClose} footer={footer}>
+      <PagedList
+        query={query}
+        items={members}
+        renderItem={renderCourier}
+        style={styles.list}
+        header={
+          hasMembers && (
+            <Text tone="muted">{t('orders.picker.hint', { limit: COURIERS_PER_ORDER })}</Text>
+          )
+        }
+        empty={
+          <EmptyState
+            icon="bicycle"
+            title={t('orders.couriers.none')}
+            text={t('orders.picker.noneText')}
+          >
+            <Button label={t('orders.picker.invite')} onPress={invite} />
+          </EmptyState>
+        }
+      />
+    </Sheet>
+  );
+}
+
+// The list brings its own padding, which leaves room for its cards' shadows.
+const styles = StyleSheet.create({ list: { margin: -space.lg, marginTop: -space.xs } });

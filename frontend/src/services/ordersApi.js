@@ -1,0 +1,82 @@
+import { LIMITS } from '@askaround/common/limits';
+import { api, pagedQuery } from './api';
+
+const membersOf = (businessId) => `/businesses/${businessId}/members`;
+
+export const {
+  useOrdersInfiniteQuery,
+  useOrderQuery,
+  usePlaceOrderMutation,
+  useAcceptOfferMutation,
+  useCancelOrderMutation,
+  useSetCouriersMutation,
+  useMakeHandoffCodeMutation,
+  useScanHandoffCodeMutation,
+  useMembersInfiniteQuery,
+  useMembershipsInfiniteQuery,
+  useInviteCourierMutation,
+  useAcceptInvitationMutation,
+  useRemoveMemberMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    orders: pagedQuery(build, {
+      query: (params) => ({ url: '/orders', params }),
+      providesTags: ['Order'],
+    }),
+    order: build.query({
+      query: ({ orderId, offerId }) => ({
+        url: offerId ? `/offers/${offerId}/order` : `/orders/${orderId}`,
+      }),
+      providesTags: ['Order'],
+    }),
+    placeOrder: build.mutation({
+      query: (body) => ({ method: 'post', url: '/orders', body }),
+      // A refusal reloads these too, which is how Checkout comes to show a changed price.
+      invalidatesTags: ['Order', 'Product'],
+    }),
+    acceptOffer: build.mutation({
+      query: ({ offerId, ...body }) => ({ method: 'post', url: `/offers/${offerId}/accept`, body }),
+      invalidatesTags: ['Order', 'Request'],
+    }),
+    cancelOrder: build.mutation({
+      query: (orderId) => ({ method: 'post', url: `/orders/${orderId}/cancel` }),
+      invalidatesTags: ['Order'],
+    }),
+    setCouriers: build.mutation({
+      query: ({ orderId, ...body }) => ({
+        method: 'put',
+        url: `/orders/${orderId}/couriers`,
+        body,
+      }),
+      invalidatesTags: ['Order'],
+    }),
+    makeHandoffCode: build.mutation({
+      query: (orderId) => ({ method: 'post', url: `/orders/${orderId}/code` }),
+      invalidatesTags: ['Order'],
+    }),
+    scanHandoffCode: build.mutation({
+      query: (body) => ({ method: 'post', url: '/handoffs/scan', body }),
+      invalidatesTags: ['Order'],
+    }),
+    members: pagedQuery(build, {
+      query: ({ businessId, ...params }) => ({ url: membersOf(businessId), params }),
+      providesTags: ['Member'],
+    }),
+    memberships: pagedQuery(build, {
+      query: () => ({ url: '/me/memberships', params: { limit: LIMITS.pageRows } }),
+      providesTags: ['Member'],
+    }),
+    inviteCourier: build.mutation({
+      query: ({ businessId, ...body }) => ({ method: 'post', url: membersOf(businessId), body }),
+      invalidatesTags: ['Member'],
+    }),
+    acceptInvitation: build.mutation({
+      query: ({ businessId }) => ({ method: 'post', url: `${membersOf(businessId)}/accept` }),
+      invalidatesTags: ['Member'],
+    }),
+    removeMember: build.mutation({
+      query: ({ businessId, id }) => ({ method: 'delete', url: `${membersOf(businessId)}/${id}` }),
+      invalidatesTags: ['Member', 'Order'],
+    }),
+  }),
+});

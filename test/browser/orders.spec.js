@@ -1,0 +1,116 @@
+import { askFor, offerOn, openShop, orderFrom, stockOf } from '../helpers/orders.js';
+import { test } from './helpers/camera.js';
+import { expect, expectAccessible } from './helpers/fixtures.js';
+
+const WITH_CAMERA = { permissions: ['camera'] };
+
+const press = ({ page }, name, role = 'button') => page.getByRole(role, { name }).click();
+const sees = ({ page }, text) =>
+  expect(page.getByText(text, { exact: true }).filter({ visible: true })).toBeVisible();
+
+async function photographCode(holder) {
+  await press(holder, 'Show handoff code');
+  return holder.page.getByRole('img', { name: 'QR code for this handoff' }).screenshot();
+}
+
+test('acceptance 8: a courier scans leg 1 and the buyer leg 2, and leg 1’s code is then refused', async ({
+  api,
+  person,
+  holdUp,
+}) => {
+  test.slow();
+  const seller = await openShop(api);
+  // A code shown in the dark theme must scan too.
+  const owner = await person({ client: seller.owner, businessId: seller.id, colorScheme: 'dark' });
+  const courier = await person({ name: 'Tunde Bello', ...WITH_CAMERA });
+  const buyer = await person({ name: 'Chioma Eze', ...WITH_CAMERA });
+  const order = await orderFrom(seller, buyer.client, { note: '4 Palm Close' });
+  for (const { page } of [owner, courier, buyer]) await page.goto('/orders');
+
+  await press(owner, 'Couriers');
+  await owner.page.getByRole('textbox', { name: 'Courier’s email' }).fill(courier.user.email);
+  await press(owner, 'Send invitation');
+  await press(courier, 'Accept');
+  await sees(owner, 'Tunde Bello');
+  await press(owner, 'Back');
+
+  await press(owner, 'Jollof tray');
+  await press(owner, 'Choose couriers');
+  await press(owner, 'Tunde Bello', 'checkbox');
+  await press(owner, 'Save');
+  await press(courier, 'Jollof tray');
+  await sees(courier, '4 Palm Close');
+
+  await holdUp(await photographCode(owner));
+  await press(courier, 'Scan to receive');
+  await sees(owner, 'Handed over to Tunde Bello');
+  await sees(courier, 'In transit');
+
+  await press(buyer, 'Jollof tray');
+  await press(buyer, 'Scan to receive');
+  await sees(buyer, 'This code is not for this order');
+  await expectAccessible(buyer.page);
+  await press(buyer, 'Back');
+
+  await holdUp(await photographCode(courier));
+  await expectAccessible(courier.page);
+  await press(buyer, 'Scan to receive');
+  await sees(buyer, 'Delivered');
+  await sees(courier, 'Handed over to Chioma Eze');
+  expect((await seller.owner.get(`/orders/${order.id}`)).status).toBe('delivered');
+});
+
+test('a buyer orders from a product, meets a changed price, and cancels', async ({
+  api,
+  person,
+}) => {
+  const seller = await openShop(api, { price: 150_000, stock: 5 });
+  const owner = await person({ client: seller.owner, businessId: seller.id });
+  await owner.page.goto('/orders');
+  await sees(owner, 'No orders yet');
+
+  const buyer = await person({ name: 'Chioma Eze' });
+  await buyer.page.goto(`/products/${seller.product.id}?branchId=${seller.branch.id}`);
+  await press(buyer, /^Order/);
+  await press(buyer, 'One more');
+  await buyer.page.getByRole('textbox', { name: 'Delivery address' }).fill('4 Palm Close');
+  await sees(buyer, '₦3,000');
+  await sees(buyer, /^Buyers pay sellers directly/);
+
+  await seller.owner.patch(`/products/${seller.product.id}`, { price: 175_000 });
+  await press(buyer, 'Place order');
+  await sees(buyer, /^The price has changed/);
+  await sees(buyer, '₦3,500');
+  await expectAccessible(buyer.page);
+  await press(buyer, 'Place order');
+  await sees(buyer, '2 × ₦1,750');
+  await sees(buyer, '4 Palm Close');
+  await sees(owner, 'For Chioma Eze');
+  expect(await stockOf(api, seller)).toBe(3);
+  await expectAccessible(buyer.page);
+  await expectAccessible(owner.page);
+
+  await press(buyer, 'Cancel order');
+  await press(buyer, 'Yes, cancel it');
+  await sees(buyer, 'Cancelled');
+  await expect(owner.page.getByRole('button', { name: 'Jollof tray' })).toContainText('Cancelled');
+  expect(await stockOf(api, seller)).toBe(5);
+});
+
+test('an accepted loan shows its terms, and a refused camera says how to allow it', async ({
+  api,
+  person,
+}) => {
+  const lender = await openShop(api, {}, { categories: ['cash'], verification: 'verified' });
+  const buyer = await person({ permissions: [] });
+  const extras = { amount: 5_000_000, termMonths: 6 };
+  const request = await askFor(buyer.client, { category: 'cash', extras });
+  const terms = { price: 5_000_000, termMonths: 6, totalRepayable: 5_600_000 };
+  const offer = await offerOn(request, lender, terms);
+
+  await buyer.page.goto(`/checkout?offerId=${offer.id}`);
+  await press(buyer, 'Accept and order');
+  for (const text of ['Placed', '6 months', '₦56,000']) await sees(buyer, text);
+  await press(buyer, 'Scan to receive');
+  await sees(buyer, /Open this site’s settings from the address bar, and allow the camera/);
+});
