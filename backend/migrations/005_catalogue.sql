@@ -43,8 +43,10 @@ CREATE TABLE branches (
   hours text NOT NULL DEFAULT '',
   UNIQUE (business_id, slot)
 );
--- Finds the branches of a chain that are near a point without reading the rest.
-CREATE INDEX ON branches (business_id, lat) INCLUDE (slot, point);
+-- Finds the branches of a chain that are near a point without reading the rest. The condition is
+-- always true; it keeps the planner from taking this index for a look-up by slot.
+CREATE INDEX branches_near ON branches (business_id, lat) INCLUDE (slot, point)
+WHERE lat IS NOT NULL;
 
 CREATE TABLE products (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

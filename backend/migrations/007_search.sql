@@ -15,6 +15,8 @@ CREATE TABLE listings (
   -- The box around all the business's branches.
   area cube NOT NULL,
   words tsvector NOT NULL,
+  -- Those of the words that come only from the business's name or description.
+  seller_words tsvector NOT NULL,
   -- Place and filters in a form that the text index can intersect (see src/search/tags.js).
   tags tsvector NOT NULL,
   PRIMARY KEY (business_id, seq)
@@ -26,7 +28,6 @@ CREATE INDEX listings_boosted_text ON listings USING gin (words, tags) WHERE boo
 -- Expecting one row per business, the planner reads them in index order and can stop early.
 -- Otherwise it fetches and sorts them all, which is slow for the one shop that has 10,000.
 ALTER TABLE listings ALTER business_id SET (n_distinct = -1);
-ALTER TABLE branches ALTER business_id SET (n_distinct = -1);
 
 -- Each branch, once for every shelf that its business is on: 'all', its categories, and with a
 -- '+' in front those in which it has a boost.
@@ -54,6 +55,8 @@ RETURN ARRAY(
 CREATE TABLE vocabulary (
   term text COLLATE "C" PRIMARY KEY,
   uses integer NOT NULL,
+  -- How many of them are products that have it in their own text.
+  item_uses integer NOT NULL,
   typo_keys text[] COLLATE "C" NOT NULL GENERATED ALWAYS AS (typo_keys(term)) STORED
 ) WITH (fillfactor = 80);
 CREATE INDEX vocabulary_typos ON vocabulary USING gin (typo_keys);
@@ -104,6 +107,8 @@ BEGIN ATOMIC
   )
   SELECT seller.business_id, seq, id, price, (business).verification = 'verified', category,
     sold_at, boosts, area, array_to_tsvector(terms || (business).name_terms),
+    CASE WHEN seq = 0 THEN array_to_tsvector(terms || (business).name_terms)
+      ELSE ts_delete(array_to_tsvector((business).name_terms), terms) END,
     array_to_tsvector(seller.tags || listed.tags)
   FROM seller, LATERAL (
     SELECT seq, id, price, category, sold_at, terms, category || price_tags(price::text) AS tags,
@@ -120,12 +125,14 @@ BEGIN ATOMIC
   ) AS listed;
 END;
 
-CREATE FUNCTION refresh_listings(runs listing_run[]) RETURNS TABLE (term text, change bigint)
+-- Rewrites the listings that differ, and returns what that changes in the vocabulary.
+CREATE FUNCTION refresh_listings(runs listing_run[])
+RETURNS TABLE (term text, uses bigint, item_uses bigint)
 LANGUAGE sql
 BEGIN ATOMIC
   WITH fresh AS (SELECT * FROM fresh_listings(runs)),
   stored AS (
-    SELECT listings.business_id, seq, words
+    SELECT listings.business_id, seq, words, seller_words
     FROM unnest(runs) AS run
     JOIN listings ON listings.business_id = run.business_id AND seq BETWEEN first_seq AND last_seq
   ),
@@ -138,15 +145,15 @@ BEGIN ATOMIC
     ON CONFLICT (business_id, seq) DO UPDATE
     SET price = excluded.price, verified = excluded.verified, category = excluded.category,
       sold_at = excluded.sold_at, boosts = excluded.boosts, area = excluded.area,
-      words = excluded.words, tags = excluded.tags
+      words = excluded.words, seller_words = excluded.seller_words, tags = excluded.tags
     WHERE listings IS DISTINCT FROM excluded
   )
-  SELECT term, sum(change) FROM (
-    SELECT unnest(tsvector_to_array(words)) AS term, 1 AS change FROM fresh
+  SELECT term, sum(change), sum(change * (term <> ALL (seller_terms))::int) FROM (
+    SELECT unnest(tsvector_to_array(words)), tsvector_to_array(seller_words), 1 FROM fresh
     UNION ALL
-    SELECT unnest(tsvector_to_array(words)), -1 FROM stored
-  ) AS changes
-  GROUP BY term HAVING sum(change) <> 0;
+    SELECT unnest(tsvector_to_array(words)), tsvector_to_array(seller_words), -1 FROM stored
+  ) AS changes (term, seller_terms, change)
+  GROUP BY term;
 END;
 
 CREATE FUNCTION refresh_spots(runs listing_run[]) RETURNS void
@@ -198,8 +205,10 @@ BEGIN
   FROM (SELECT DISTINCT uuid_hash(business_id) & 1023 AS stripe FROM unnest(runs) ORDER BY 1) AS s;
 
   WITH counted AS (
-    INSERT INTO vocabulary SELECT * FROM refresh_listings(runs) ORDER BY term
-    ON CONFLICT (term) DO UPDATE SET uses = vocabulary.uses + excluded.uses
+    INSERT INTO vocabulary
+    SELECT * FROM refresh_listings(runs) WHERE (uses, item_uses) <> (0, 0) ORDER BY term
+    ON CONFLICT (term) DO UPDATE
+    SET uses = vocabulary.uses + excluded.uses, item_uses = vocabulary.item_uses + excluded.item_uses
     RETURNING term, uses
   )
   SELECT array_agg(term) INTO unused FROM counted WHERE uses = 0;

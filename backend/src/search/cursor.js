@@ -1,14 +1,13 @@
 import { id, latitude, longitude, text } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
 import { readCursor, writeCursor } from '../core/paging.js';
-import { KINDS } from './ranking.js';
 
 const schema = z.object({
   lat: latitude,
   lng: longitude,
   clock: z.int().min(0),
   amended: z.object({ text: text(0, 4000), prefix: z.boolean() }).optional(),
-  sifting: z.array(z.enum(KINDS)),
+  isScarce: z.boolean(),
   after: z.object({
     boosted: z.boolean(),
     metres: z.int().min(0).max(1e6),
@@ -21,8 +20,8 @@ const schema = z.object({
 /** What page one fixed and where the last page ended, or null on page one. */
 export const readSearchCursor = (cursor) => readCursor(cursor, schema);
 
-export function writeSearchCursor({ lat, lng, clock, amended, sifting }, last) {
+export function writeSearchCursor({ lat, lng, clock, amended, isScarce }, last) {
   const { boosted, metres, businessId, slot, seq } = last;
   const after = { boosted, metres, businessId, slot, seq };
-  return writeCursor({ lat, lng, clock, amended, sifting: [...sifting], after });
+  return writeCursor({ lat, lng, clock, amended, isScarce, after });
 }

@@ -7,14 +7,15 @@ import { BAND_M, bandOf } from '@askaround/common/distance';
 export const byRank = (a, b) =>
   bandOf(a.metres) - bandOf(b.metres) || b.boosted - a.boosted || a.metres - b.metres;
 
-export const startOfBand = (metres) => bandOf(metres) * BAND_M;
-export const endOfBand = (metres) => startOfBand(metres) + BAND_M - 1;
+/** The last metre in range of the band that holds `metres`. */
+export const endOfBand = (metres, radiusM) => Math.min((bandOf(metres) + 1) * BAND_M - 1, radiusM);
 
-/** Where the boosted or the plain rows go on, after `last` in the order above. */
-export function resumeAt(kind, last) {
-  if (!last) return { fromM: 0 };
-  if (last.boosted === (kind === 'boosted')) return { fromM: last.metres, after: last };
-  return { fromM: last.boosted ? startOfBand(last.metres) : endOfBand(last.metres) + 1 };
+/** Where the boosted or the plain rows go on, once all up to the row `after` have been shown. */
+export function resumeAt(kind, { after, radiusM }) {
+  if (!after) return { fromM: 0 };
+  if (after.boosted === (kind === 'boosted')) return { fromM: after.metres, after };
+  if (after.boosted) return { fromM: bandOf(after.metres) * BAND_M };
+  return { fromM: endOfBand(after.metres, radiusM) + 1 };
 }
 
 export const closestOf = (rows) => rows.toSorted((a, b) => a.metres - b.metres)[0];

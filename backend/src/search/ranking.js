@@ -1,41 +1,42 @@
 import { LIMITS } from '@askaround/common/limits';
 import { SEARCH_DEFAULTS } from '@askaround/common/schemas/search';
-import { nearestRows } from './nearest.js';
+import { advance, fill, openStream } from './nearest.js';
 import { byRank, closestOf, endOfBand, resumeAt } from './order.js';
 import { toPoint } from './space.js';
 
-export const KINDS = ['boosted', 'plain'];
+const KINDS = ['plain', 'boosted'];
+const WIDEST_M = LIMITS.radiusKm * 1000;
 
 // Words that so few listings have are quicker to sift than to come upon by walking.
-const RARE_USES = 2000;
+const RARE_USES = 1500;
 
-/** What the steps of one search share. They fill in `clock` and `sifting` as they go. */
+/** What the steps of one search share. They update `clock`, `isScarce` and `streams` as they go. */
 export function startSearch(query, { wordQuery, uses } = {}) {
   const { type = SEARCH_DEFAULTS.type, radiusKm = SEARCH_DEFAULTS.radiusKm } = query;
+  const radiusM = Math.round(radiusKm * 1000);
+  const isRare = uses <= RARE_USES && !query.businessId;
   return {
     ...query,
     type,
     wordQuery,
     origin: toPoint(query),
-    radiusM: Math.round(radiusKm * 1000),
-    isNarrowed: Boolean(wordQuery || query.verified || query.minPrice || query.maxPrice),
-    sifting: new Set(uses <= RARE_USES ? KINDS : query.sifting),
+    radiusM,
+    isNarrowed: Boolean(wordQuery || query.verified) || (query.minPrice ?? query.maxPrice) != null,
+    isRare,
+    isScarce: isRare || Boolean(query.isScarce),
+    streams: KINDS.map((kind) => openStream(kind, resumeAt(kind, { after: query.after, radiusM }))),
   };
 }
 
-function nearestOfKind(db, search, kind, wanted, toM) {
-  if (search.only && search.only !== kind) return [];
-  return nearestRows(db, search, { kinds: [kind], wanted, toM, ...resumeAt(kind, search.after) });
-}
-
-// A boost that is only assumed is on no shelf, so its seller is asked apart from the others.
-async function withAssumedBoost(db, search, boosted, wanted, toM) {
+// A boost that is only assumed is in no index, so its seller is asked apart from the others.
+async function withAssumedBoost(db, search, rows, goal) {
   const { businessId } = search.assume;
-  const own = await nearestOfKind(db, { ...search, businessId }, 'boosted', wanted, toM);
+  const own = openStream('boosted', resumeAt('boosted', search));
+  await fill(db, { ...search, businessId }, [own], goal);
   return [
-    ...boosted.filter((row) => row.businessId < businessId),
-    ...own,
-    ...boosted.filter((row) => row.businessId > businessId),
+    ...rows.filter((row) => row.businessId < businessId),
+    ...own.rows,
+    ...rows.filter((row) => row.businessId > businessId),
   ];
 }
 
@@ -44,29 +45,39 @@ async function withAssumedBoost(db, search, boosted, wanted, toM) {
  * The first N rows are always among the N nearest plain ones and the N nearest boosted ones.
  */
 export async function leadingRows(db, search, wanted) {
-  const { radiusM, sifting, after, only, assume } = search;
-  if (sifting.has('plain') && !after && !only && !assume) {
-    const round = { kinds: KINDS, wanted, fromM: 0, toM: radiusM, batch: RARE_USES * 2 };
-    return (await nearestRows(db, search, round)).sort(byRank);
+  const { radiusM, streams, only, assume } = search;
+  const [plain, boosted] = streams;
+  if (search.isRare) {
+    // Such a search often ends on this page, so the one trip also looks beyond the radius.
+    await advance(db, search, streams, {
+      source: 'sift',
+      toM: WIDEST_M,
+      wanted,
+      batch: 2 * wanted,
+    });
   }
+  if (only !== 'boosted')
+    await fill(db, search, only ? [plain] : streams, { wanted, toM: radiusM });
 
-  const plain = await nearestOfKind(db, search, 'plain', wanted, radiusM);
-  // A boost in a later band than these can't come before any of them.
-  const toM = plain.length < wanted ? radiusM : Math.min(radiusM, endOfBand(plain.at(-1).metres));
-  let boosted = await nearestOfKind(db, search, 'boosted', wanted, toM);
-  if (assume?.boosted) boosted = await withAssumedBoost(db, search, boosted, wanted, toM);
-  return [...boosted, ...plain].sort(byRank);
+  // A boost in a later band than these plain rows can't come before any of them.
+  const lastM = plain.rows[wanted - 1]?.metres ?? radiusM;
+  const goal = { wanted, toM: endOfBand(lastM, radiusM) };
+  if (only !== 'plain') await fill(db, search, [boosted], goal);
+  if (assume?.boosted) boosted.rows = await withAssumedBoost(db, search, boosted.rows, goal);
+
+  return [...boosted.rows, ...plain.rows].filter((row) => row.metres <= radiusM).sort(byRank);
 }
 
-/** The nearest match beyond the radius, and a whole radius that reaches it. */
+/** After the last page: the nearest row beyond the radius, and a whole radius that reaches it. */
 export async function widerSearch(db, search) {
-  const rows = await nearestRows(db, search, {
-    kinds: KINDS,
-    wanted: 1,
-    fromM: search.radiusM + 1,
-    toM: LIMITS.radiusKm * 1000,
-  });
-  if (rows.length === 0) return null;
-  const { metres } = closestOf(rows);
-  return { distanceM: metres, radiusKm: Math.ceil(metres / 1000) };
+  const { radiusM, streams } = search;
+  const beyond = () => streams.flatMap(({ rows }) => rows.filter((row) => row.metres > radiusM));
+  for (const [index, { rows }] of streams.entries()) {
+    await fill(db, search, streams.slice(index), {
+      wanted: rows.filter((row) => row.metres <= radiusM).length + 1,
+      toM: (closestOf(beyond())?.metres ?? WIDEST_M + 1) - 1,
+    });
+  }
+  const distanceM = closestOf(beyond())?.metres;
+  return distanceM ? { distanceM, radiusKm: Math.ceil(distanceM / 1000) } : null;
 }

@@ -27,12 +27,15 @@ function priceTags(min = 0, max = LIMITS.amount) {
 }
 
 /** A tsquery that is true of every listing that may pass a search's filters within `metres`. */
-export function tagQuery({ origin, type, category, verified, minPrice, maxPrice }, metres) {
+export function tagQuery(search, metres) {
+  const { origin, type, wordQuery, category, verified, minPrice, maxPrice } = search;
   const groups = [placeTags(origin, metres)];
   if (category) groups.push([category]);
   if (verified) groups.push(['verified']);
   if (minPrice != null || maxPrice != null) {
-    groups.push([...priceTags(minPrice, maxPrice), ...(type === 'businesses' ? ['seller'] : [])]);
+    // A seller's own listing has no price, but may be the one that has the words.
+    const unpriced = type === 'businesses' && wordQuery ? ['seller'] : [];
+    groups.push([...priceTags(minPrice, maxPrice), ...unpriced]);
   }
   return groups.map((tags) => `('${tags.join(`'|'`)}')`).join('&');
 }

@@ -1,80 +1,92 @@
+import { tagQuery } from '../tags.js';
 import { branchesWithin, IS_ASSUMED_BOOSTED, IS_BOOSTED, MATCHES, METRES } from './conditions.js';
 import { OWN_LISTINGS, ROWS } from './rows.js';
 import { SOURCES } from './sources.js';
 import { statement } from './statement.js';
 
-const nearestOf = (rows) => `(
-  SELECT found.* FROM placed AS seller, LATERAL (
-    SELECT seller.metres[nth], seller.id AS business_id, seller.slots[nth] AS slot, seq,
-      own.id, boosted, ends_fold
-    FROM (${rows}) AS own
-    WHERE (seller.metres[nth], seller.id, seller.slots[nth], seq)
-        > (ask.fromM, ask.afterId, ask.afterSlot, ask.afterSeq)
-    LIMIT ask.wanted
-  ) AS found
-  ORDER BY found.metres, business_id, slot, seq LIMIT ask.wanted)`;
+const nearestOfKind = (kind, rows) => `(
+  SELECT coalesce(json_agg(nearest), '[]') FROM (
+    SELECT found.* FROM placed AS seller, LATERAL (
+      SELECT seller.metres[nth], seller.id AS "businessId", seller.slots[nth] AS slot, seq,
+        own.id, boosted, ends_fold AS "endsFold"
+      FROM (${rows}) AS own
+      WHERE (seller.metres[nth], seller.id, seller.slots[nth], seq)
+        > (ask.${kind}Metres, ask.${kind}Id, ask.${kind}Slot, ask.${kind}Seq)
+      LIMIT ask.wanted
+    ) AS found
+    ORDER BY found.metres, "businessId", slot, seq LIMIT ask.wanted
+  ) AS nearest) AS ${kind}`;
 
-function build({ source, type, kinds, isNarrowed, assumes }) {
+function build(shape) {
+  const { source, type, kinds, isNarrowed, assumes, foldsBoosts } = shape;
   const isBoosted = assumes ? IS_ASSUMED_BOOSTED : IS_BOOSTED;
-  // When most sellers on a walk have no match, it pays to ask that before measuring their branches.
-  const hasMatch = `EXISTS (
-    SELECT FROM ${OWN_LISTINGS} AND ${MATCHES[type]}
-      ${kinds.includes('plain') ? '' : `AND ${isBoosted}`} OFFSET 0)`;
+  const rowsOf = (kind) =>
+    ROWS[type]({ boosted: kind === 'boosted', folds: kind === 'plain' || foldsBoosts, isBoosted });
+  // Only a sift has checked that its sellers have a match.
+  const hasMatch =
+    isNarrowed && source !== 'sift'
+      ? `EXISTS (SELECT FROM ${OWN_LISTINGS} AND ${MATCHES[type]} OFFSET 0)`
+      : 'true';
 
   return statement(`
-    WITH ${SOURCES[source](type, kinds)},
+    WITH ${SOURCES[source](shape)},
     placed AS (
       SELECT seller.*, nearby.* FROM seller, LATERAL (
         SELECT array_agg(slot) AS slots, array_agg(metres) AS metres FROM (
-          SELECT slot, ${METRES} AS metres
-          FROM ${branchesWithin('seller.id', '(SELECT metres FROM horizon)')}
+          SELECT slot, ${METRES} AS metres FROM ${branchesWithin('seller.id', 'horizon_m')}
           ORDER BY metres, slot
         ) AS branch
         HAVING count(*) > 0
       ) AS nearby
-      ${source === 'walk' && isNarrowed ? `WHERE ${hasMatch}` : ''}
+      WHERE ${hasMatch}
     )
-    SELECT (SELECT metres FROM horizon) AS horizon_m,
-      (extract(epoch FROM ask.clock) * 1e6)::bigint AS clock,
-      coalesce(json_agg(json_build_array(metres, business_id, slot, seq, id, boosted, ends_fold)), '[]') AS rows
-    FROM (
-      ${kinds.map((kind) => nearestOf(ROWS[type](kind === 'boosted', isBoosted))).join('UNION ALL')}
-    ) AS found`);
+    SELECT (TABLE horizon), (extract(epoch FROM ask.clock) * 1e6)::bigint AS clock,
+      ${kinds.map((kind) => nearestOfKind(kind, rowsOf(kind))).join()}`);
+}
+
+const statements = new Map();
+
+function statementFor(shape) {
+  const key = Object.values(shape).join();
+  if (!statements.has(key)) statements.set(key, build(shape));
+  return statements.get(key);
 }
 
 const BEFORE_ALL = { businessId: '00000000-0000-0000-0000-000000000000', slot: -1, seq: -1 };
-const statements = new Map();
+
+const positionOf = ({ kind, fromM, after = BEFORE_ALL }) => ({
+  [`${kind}Metres`]: fromM,
+  [`${kind}Id`]: after.businessId,
+  [`${kind}Slot`]: after.slot,
+  [`${kind}Seq`]: after.seq,
+});
 
 /**
- * One trip to the database: the nearest `wanted` rows of each kind, among the next `batch`
- * candidates from a source. No row is missed between `fromM` and the `horizonM` that it returns.
+ * One trip to the database: each stream's next `wanted` rows, among the next `batch` candidates
+ * from a source. A stream that gets fewer has no more up to the `horizonM` that comes back.
  */
-export async function runRound(db, search, { source, kinds, after = BEFORE_ALL, ...round }) {
-  const { type, isNarrowed, assume } = search;
-  const shape = { source, type, kinds, isNarrowed, assumes: Boolean(assume) };
-  const key = Object.values(shape).join();
-  if (!statements.has(key)) statements.set(key, build(shape));
-
-  const [{ rows, ...outcome }] = await statements.get(key)(db, {
-    ...search,
-    ...round,
-    shelf: (kinds.includes('plain') ? '' : '+') + (search.category ?? 'all'),
-    afterId: after.businessId,
-    afterSlot: after.slot,
-    afterSeq: after.seq,
+export async function runRound(db, search, streams, { source, ...round }) {
+  const { type, isNarrowed, assume, category = 'all' } = search;
+  const [{ kind, fromM }] = streams;
+  const run = statementFor({
+    source,
+    type,
+    isNarrowed,
+    hasWords: source === 'sift' && Boolean(search.wordQuery),
+    assumes: Boolean(assume),
+    foldsBoosts: search.only === 'boosted',
+    kinds: streams.map((stream) => stream.kind),
+  });
+  const inputs = {
+    fromM,
+    shelf: kind === 'boosted' ? `+${category}` : category,
+    tagQuery: source === 'sift' && tagQuery(search, round.toM),
     assumedId: assume?.productId,
     assumedBoosted: assume?.boosted,
-  });
-  return {
-    ...outcome,
-    rows: rows.map(([metres, businessId, slot, seq, id, boosted, endsFold]) => ({
-      metres,
-      businessId,
-      slot,
-      seq,
-      id,
-      boosted,
-      endsFold,
-    })),
   };
+  const [{ horizonM, clock, ...rows }] = await run(
+    db,
+    Object.assign(inputs, search, round, ...streams.map(positionOf)),
+  );
+  return { horizonM, clock, rows };
 }

@@ -10,7 +10,7 @@ const firstBranchSelling = (positions) => `(
   SELECT nth FROM (SELECT ${positions} AS nth) AS branch
   WHERE is_sold_at(listings.sold_at, seller.slots[nth]) LIMIT 1)`;
 
-function items(boosted, isBoosted) {
+function items({ boosted, folds, isBoosted }) {
   const passing = `${OWN_LISTINGS} AND ${ITEM_PASSES} AND ${boosted ? '' : 'NOT'} ${isBoosted}`;
   // The second half is read only if the nearest branch doesn't sell enough.
   return `
@@ -27,11 +27,11 @@ function items(boosted, isBoosted) {
            AND NOT is_sold_at(sold_at, seller.slots[1])
          ORDER BY nth, seq OFFSET 0
        ) AS farther WHERE nth IS NOT NULL)
-      ${boosted ? '' : 'OFFSET ask.skipPerSeller LIMIT ask.perSeller'}
+      ${folds ? 'OFFSET ask.skipPerSeller LIMIT ask.perSeller' : ''}
     ) AS kept`;
 }
 
-const businesses = (boosted, isBoosted) => `
+const businesses = ({ boosted, isBoosted }) => `
   SELECT seller.id, 0 AS seq, coalesce(nth, 1) AS nth, ${boosted} AS boosted, false AS ends_fold
   FROM (
     SELECT min(${firstBranchSelling('unnest(array_positions(seller.metres, seller.metres[1]))')}) AS nth

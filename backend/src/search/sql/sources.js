@@ -1,7 +1,7 @@
 // The ways to find sellers that may have rows from `ask.fromM` on. Each defines two tables:
 //
-// - `horizon (metres)`: how far the list is complete, which is `ask.toM` or less
-// - `seller (id, first_seq, last_seq)`: each candidate once, and which of its listings to read
+// - `horizon (horizon_m)`: how far the list is complete, which is `ask.toM` or less
+// - `seller (id, first_seq, last_seq, horizon_m)`: each candidate once, and which listings to read
 import { IS_BOOSTED, MATCHES, METRES } from './conditions.js';
 
 const EVERY_LISTING = `0 AS first_seq, ${Number.MAX_SAFE_INTEGER} AS last_seq`;
@@ -9,7 +9,8 @@ const EVERY_LISTING = `0 AS first_seq, ${Number.MAX_SAFE_INTEGER} AS last_seq`;
 // Others may tie with the last of a full batch, so its metre is left for the next round.
 const horizonOf = (candidates) => `horizon AS MATERIALIZED (
   SELECT least(ask.toM, (
-    SELECT metres - 1 FROM ${candidates} ORDER BY metres OFFSET ask.batch - 1 LIMIT 1)) AS metres)`;
+    SELECT metres - 1 FROM ${candidates} ORDER BY metres OFFSET ask.batch - 1 LIMIT 1
+  )) AS horizon_m)`;
 
 /** The next branches in distance order. Quick when many sellers have a match. */
 const walk = () => `
@@ -20,32 +21,31 @@ const walk = () => `
   ),
   ${horizonOf('near')},
   seller AS (
-    SELECT business_id AS id, ${EVERY_LISTING} FROM near
-    WHERE metres <= (SELECT metres FROM horizon) GROUP BY business_id
+    SELECT business_id AS id, ${EVERY_LISTING}, (TABLE horizon) FROM near
+    WHERE metres <= (TABLE horizon) GROUP BY business_id OFFSET 0
   )`;
 
 /** Matches from the text index, by the least distance that each can have. Quick when few match. */
-const sift = (indexed) => (type, kinds) => `
+const sift = ({ type, kinds, hasWords }) => `
   hit AS MATERIALIZED (
     SELECT business_id, seq, metres_between(area, ask.origin) AS metres,
       cube_is_point(area) AS is_exact
     FROM listings
-    WHERE ${indexed} AND ${MATCHES[type]} ${kinds.includes('plain') ? '' : `AND ${IS_BOOSTED}`}
+    WHERE tags @@ ask.tagQuery AND ${MATCHES[type]}
+      ${hasWords ? 'AND words @@ ask.wordQuery' : ''}
+      ${kinds.includes('plain') ? '' : `AND ${IS_BOOSTED}`}
   ),
   ${horizonOf('hit WHERE metres > ask.fromM')},
   seller AS (
-    SELECT business_id AS id, min(seq) AS first_seq, max(seq) AS last_seq FROM hit
-    WHERE metres <= (SELECT metres FROM horizon) AND (metres >= ask.fromM OR NOT is_exact)
+    SELECT business_id AS id, min(seq) AS first_seq, max(seq) AS last_seq, (TABLE horizon)
+    FROM hit
+    WHERE metres <= (TABLE horizon)
+      AND (metres >= least(${kinds.map((kind) => `ask.${kind}Metres`)}) OR NOT is_exact)
     GROUP BY business_id
   )`;
 
 const oneSeller = () => `
-  horizon AS (SELECT ask.toM AS metres),
-  seller AS (SELECT ask.businessId AS id, ${EVERY_LISTING})`;
+  horizon AS (SELECT ask.toM AS horizon_m),
+  seller AS (SELECT ask.businessId AS id, ${EVERY_LISTING}, ask.toM AS horizon_m)`;
 
-export const SOURCES = {
-  walk,
-  siftByWords: sift('words @@ ask.wordQuery AND tags @@ ask.tagQuery'),
-  siftByTags: sift('tags @@ ask.tagQuery'),
-  oneSeller,
-};
+export const SOURCES = { walk, sift, oneSeller };

@@ -31,6 +31,7 @@ export const FILLER = phrases([
 /** These start a clause that only says more about the thing: "sofa with ottoman". */
 export const LINKS = new Set(
   list(`with without for in on at to by from that which who because but and or near around
+        between including under over above behind beside
         avec sans pour dans sur en a au aux chez qui que et ou`),
 );
 
@@ -39,7 +40,7 @@ export const STOP_WORDS = new Set([
   ...list(`an the of as if so is are am was were be been do does has have had would could should
     i i'm im i'd i've me my we we're our us you your it its it's this these those there their
     some any something anything someone somebody anyone anybody somewhere anywhere what what's where
-    where's when how very really just also please pls plz kindly hello hey thanks needed wanted
+    where's when how very really just also only please pls plz kindly hello hey thanks needed wanted
     nearby nearest closest here today tonight tomorrow now asap urgent urgently
     le la les un une des du de d'un d'une je j'ai il nous vous moi mon ma mes notre votre ce cet
     cette ces est sont suis c'est quelqu'un quelque chose tres bonjour bonsoir merci svp stp
@@ -61,6 +62,8 @@ export const MODIFIERS = new Set(
     new used old cheap affordable best good nice quality fast reliable fresh modern vintage antique
     rustic wood wooden metal steel plastic leather velvet cotton marble outdoor indoor
     set sets piece pieces pair pack unit units idea ideas style design item items stuff thing things
+    one two three four five six full half extra up down out off
+    room living bedroom bathroom kitchen patio office home
     shop shops store stores seller sellers place service services
     noir noire blanc blanche gris grise rouge bleu bleue vert verte jaune petit petite grand grande
     gros grosse neuf neuve nouveau nouvelle vieux vieille bon bonne beau belle joli jolie meilleur

@@ -78,6 +78,7 @@ export function wordsOf(question, { language, prefix = false } = {}) {
   );
   return kept.map((token) => ({
     ...toWord(token.text, prefix && token === kept.at(-1)),
+    isModifier: isModifier(token),
     rank: ranked.indexOf(token),
   }));
 }

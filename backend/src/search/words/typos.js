@@ -31,7 +31,7 @@ function isWithin(edits, one, other) {
 function respellings(typed, uses, similar) {
   const usual = similar.filter((row) => row.typed === typed && row.uses > uses * FAR_MORE);
   const within = (edits) => usual.filter(({ term }) => isWithin(edits, typed, term));
-  const close = new Set([...within(1), ...(typed.length >= 8 ? within(2) : [])]);
+  const close = new Set([...within(1), ...(typed.length >= 9 ? within(2) : [])]);
   return [...close].slice(0, MAX_GUESSES).map(({ term }) => toWord(term));
 }
 
@@ -45,7 +45,7 @@ const splits = (typed) =>
 /** "night stand" as "nightstand". */
 const joined = (first, second) =>
   first && second && !isUnspaced(first.text + second.text)
-    ? [toWord(wholeOf(first.text + second.text))]
+    ? [{ ...toWord(wholeOf(first.text + second.text)), parts: [] }]
     : [];
 
 /**
