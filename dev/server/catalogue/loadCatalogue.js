@@ -1,7 +1,11 @@
-import { findOrCreateUser } from '@askaround/backend/src/accounts/users.js';
+import { newReferralCode } from '@askaround/backend/src/accounts/users.js';
 import { termsOf } from '@askaround/common/words';
 
 const BATCH_ROWS = 20_000;
+
+const INSERT_OWNERS = `
+  INSERT INTO users (email, referral_code) SELECT * FROM unnest($1::text[], $2::text[])
+  ON CONFLICT DO NOTHING`;
 
 const INSERT_BUSINESSES = `
   INSERT INTO businesses
@@ -50,16 +54,22 @@ function soldAtBits(branches, branchIds) {
   return branches.map((branch) => Number(selling.has(branch.id))).join('');
 }
 
+async function ownerIdsOf(db, emails) {
+  await db.rows(INSERT_OWNERS, [emails, emails.map(newReferralCode)]);
+  const owners = await db.rows('SELECT email, id FROM users WHERE email = ANY ($1)', [emails]);
+  // Anyone still missing drew a referral code that was taken.
+  if (owners.length < emails.length) return ownerIdsOf(db, emails);
+  return new Map(owners.map(({ email, id }) => [email, id]));
+}
+
 async function insertBatch(db, batch, currency) {
-  const businesses = [];
-  for (const { branches: _branches, products: _products, ...business } of batch) {
-    businesses.push({
-      ...business,
-      ownerId: await findOrCreateUser(db, business.ownerEmail),
-      nameTerms: termsOf(business.name),
-      descriptionTerms: termsOf(business.description),
-    });
-  }
+  const ownerIds = await ownerIdsOf(db, [...new Set(batch.map((line) => line.ownerEmail))]);
+  const businesses = batch.map(({ branches: _branches, products: _products, ...business }) => ({
+    ...business,
+    ownerId: ownerIds.get(business.ownerEmail),
+    nameTerms: termsOf(business.name),
+    descriptionTerms: termsOf(business.description),
+  }));
   const branches = batch.flatMap((business) =>
     business.branches.map((branch, slot) => ({ ...branch, slot, businessId: business.id })),
   );
