@@ -30,8 +30,9 @@ const SEEN_BY_OWNER = `requests, businesses, ${nearestOf('businesses.id')}
 /** A request as this business sees it, or else the caller's nearest one that may. */
 export async function readAsBusiness(ctx, requestId, businessId) {
   const request = await ctx.db.row(
-    `SELECT ${fieldsFor('businesses.id')}, businesses.id AS business_id FROM ${SEEN_BY_OWNER}
-       AND requests.id = $2 AND ($3::uuid IS NULL OR businesses.id = $3)
+    `SELECT ${fieldsFor('businesses.id')}, businesses.id AS business_id,
+            verification = 'verified' AS business_verified
+     FROM ${SEEN_BY_OWNER} AND requests.id = $2 AND ($3::uuid IS NULL OR businesses.id = $3)
      ORDER BY distance_m LIMIT 1`,
     [ctx.user.id, requestId, businessId],
   );

@@ -1,9 +1,9 @@
 import { requireCanDeal } from '../accounts/blocks.js';
 import { nearestBranch } from '../catalogue/nearest.js';
 import { requireOwner } from '../catalogue/owners.js';
-import { IS_VISIBLE } from '../catalogue/visibility.js';
 import { refusal } from '../core/refusal.js';
 import { announce } from '../core/sockets.js';
+import { requireOfferable } from './offerable.js';
 import { readOffer } from './offerRows.js';
 import { nearestOf } from './reach.js';
 import { IS_LIVE, IS_OPEN, lockRequest } from './states.js';
@@ -30,17 +30,6 @@ function requireLoanTerms(business, { termMonths, totalRepayable }) {
   return terms;
 }
 
-async function requireProduct(db, request, { businessId, productId }) {
-  const product = await db.row(
-    `SELECT title FROM products JOIN businesses ON businesses.id = business_id
-     WHERE products.id = $1 AND business_id = $2 AND category = $3 AND ${IS_VISIBLE}
-     FOR KEY SHARE OF products`,
-    [productId, businessId, request.category],
-  );
-  if (!product) throw refusal('product_not_offerable', {}, { field: 'productId' });
-  return product;
-}
-
 async function requireBranch(db, { lat, lng, radiusKm }, { businessId, productId, branchId }) {
   const branch = await nearestBranch(db, { businessId, productId, branchId, lat, lng });
   if (!branch || branch.distanceM > radiusKm * 1000 || (branchId && branch.id !== branchId)) {
@@ -65,7 +54,7 @@ export async function makeOffer(ctx, given) {
   const business = await requireOwner(ctx, given.businessId, { lock: true });
   const request = await lockAnswerableRequest(ctx, business, given.requestId);
   const loan = request.category === 'cash' ? requireLoanTerms(business, given) : {};
-  const product = given.productId && (await requireProduct(db, request, given));
+  const product = given.productId && (await requireOfferable(db, given, request.category));
   const branch = await requireBranch(db, request, given);
   const validUntil = given.validUntil && new Date(given.validUntil);
   if (validUntil) await requireFuture(db, validUntil);

@@ -1,9 +1,10 @@
 import { offerSchema, requestSchema } from '@askaround/common/schemas/demand';
-import { id, mediaUrl, paging } from '@askaround/common/schemas/fields';
+import { category, id, mediaUrl, paging, text } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
 import { describePhoto } from './ai.js';
 import { readAsBusiness } from './businessView.js';
 import { readFeed } from './feed.js';
+import { listOfferable } from './offerable.js';
 import { readOffer } from './offerRows.js';
 import { makeOffer, withdrawOffer } from './offers.js';
 import { endOwnRequest, listOwnRequests, postRequest, readOwnRequest } from './requests.js';
@@ -78,6 +79,13 @@ export const routes = [
   },
   // Answers a request in the business's feed. Validity is cut to the request's own.
   { method: 'post', path: '/offers', body: offerSchema, handle: (ctx) => makeOffer(ctx, ctx.body) },
+  // The products that an owner can link to an offer.
+  {
+    method: 'get',
+    path: '/offers/products',
+    query: z.object({ businessId: id, category, q: text(0, 80).default(''), ...paging }),
+    handle: (ctx) => listOfferable(ctx, ctx.query),
+  },
   // One offer, for its buyer or its business.
   { method: 'get', path: '/offers/:id', handle: (ctx) => readOffer(ctx, ctx.params.id) },
   // Takes back an offer that has not been accepted.

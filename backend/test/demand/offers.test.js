@@ -98,6 +98,14 @@ test('a linked product comes from the nearest branch in reach that sells it', as
   const request = await town.ask(buyer);
   const link = ({ id }, at) => seller.offer(request, { productId: id, branchId: at?.id });
 
+  const choices = { businessId: seller.business.id, category: 'food' };
+  const { items } = await seller.get('/offers/products', choices);
+  assert.deepEqual(
+    items.map(({ title }) => title),
+    ['Beans', 'Rice tray'],
+  );
+  await refused(rival.get('/offers/products', choices), 'forbidden');
+
   await refused(link(products[1]), 'branch_out_of_reach');
   await refused(link(products[0], branches[0]), 'branch_out_of_reach');
   await refused(link(products[2]), 'product_not_offerable');

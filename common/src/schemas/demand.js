@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { CATEGORIES } from '../categories.js';
 import { LIMITS } from '../limits.js';
+import { optionalTypedAmount, typedAmount } from '../money.js';
 import { amount, category, id, latitude, longitude, mediaUrl, numeric, text } from './fields.js';
 
 export const REQUEST_CHARS = { min: 10, max: 500 };
@@ -10,12 +12,23 @@ const CHECK_OUT = {
   en: 'Check-out must be after check-in.',
   fr: 'Le départ doit être après l’arrivée.',
 };
+const OUT_OF_RANGE = {
+  en: 'Choose one of the days that the calendar offers.',
+  fr: 'Choisissez l’un des jours proposés par le calendrier.',
+};
+const NOT_ZERO = {
+  en: 'Enter an amount above zero.',
+  fr: 'Saisissez un montant supérieur à zéro.',
+};
 const REPAYABLE = {
   en: 'The total repayable cannot be less than the amount lent.',
   fr: 'Le total à rembourser ne peut pas être inférieur au montant prêté.',
 };
 
 const day = z.string().trim().pipe(z.iso.date());
+const dayWithin = ({ first, last }) =>
+  day.refine((value) => value >= first && value <= last, { params: OUT_OF_RANGE });
+const aboveZero = (schema) => schema.refine((minor) => minor > 0, { params: NOT_ZERO });
 const termMonths = numeric(z.int().min(1).max(360));
 
 /** What each category asks for beyond the text. */
@@ -27,7 +40,7 @@ export const EXTRAS = {
       params: CHECK_OUT,
     }),
   move: z.object({ pickup: text(1, 200), dropoff: text(1, 200) }),
-  cash: z.object({ amount: amount.min(1), termMonths }),
+  cash: z.object({ amount: aboveZero(amount), termMonths }),
   swap: z.object({ offering: text(1, 200) }),
 };
 
@@ -44,21 +57,45 @@ export const requestSchema = z.object({
   extras: z.looseObject({}).nullish(),
 });
 
-export const offerSchema = z
-  .object({
-    requestId: id,
-    businessId: id,
-    productId: id.nullish(),
-    branchId: id.nullish(),
-    title: text(0, 80).default(''),
-    // For a loan, the amount lent.
-    price: amount,
-    termMonths: termMonths.nullish(),
-    totalRepayable: amount.nullish(),
-    note: text(0, 500).default(''),
-    validUntil: z.iso.datetime({ offset: true }).nullish(),
-  })
-  .refine(({ price, totalRepayable }) => (totalRepayable ?? price) >= price, {
-    path: ['totalRepayable'],
-    params: REPAYABLE,
-  });
+/** A request as it is typed: amounts are text, and it ends on one of `days`, `{first, last}`. */
+export function requestFormSchema(currency, days) {
+  const cash = EXTRAS.cash.extend({ amount: aboveZero(typedAmount(currency)) });
+  const formFor = (name) =>
+    requestSchema.pick({ text: true, photos: true, radiusKm: true }).extend({
+      category: z.literal(name).refine(Boolean),
+      extras: { ...EXTRAS, cash }[name] ?? z.object({}),
+      budget: optionalTypedAmount(currency),
+      lastDay: dayWithin(days),
+    });
+  // A blank category is refused, but has a form of its own so that the other fields are checked.
+  return z.discriminatedUnion('category', ['', ...CATEGORIES].map(formFor));
+}
+
+const offer = z.object({
+  requestId: id,
+  businessId: id,
+  productId: id.nullish(),
+  branchId: id.nullish(),
+  title: text(0, 80).default(''),
+  // For a loan, the amount lent.
+  price: amount,
+  termMonths: termMonths.nullish(),
+  totalRepayable: amount.nullish(),
+  note: text(0, 500).default(''),
+  validUntil: z.iso.datetime({ offset: true }).nullish(),
+});
+
+const repaysTheLoan = z.refine(({ price, totalRepayable }) => (totalRepayable ?? price) >= price, {
+  path: ['totalRepayable'],
+  params: REPAYABLE,
+});
+
+export const offerSchema = offer.check(repaysTheLoan);
+
+/** An offer as it is typed. A loan must state its terms. */
+export const offerFormSchema = (currency, days, isLoan) =>
+  offer
+    .pick({ productId: true, title: true, note: true })
+    .extend({ price: typedAmount(currency), lastDay: dayWithin(days) })
+    .extend(isLoan ? { termMonths, totalRepayable: typedAmount(currency) } : {})
+    .check(repaysTheLoan);

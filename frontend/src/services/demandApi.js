@@ -11,6 +11,7 @@ export const {
   useDemandRequestQuery,
   useUnreadDemandQuery,
   useMarkDemandReadMutation,
+  useOfferableProductsInfiniteQuery,
   useMakeOfferMutation,
   useWithdrawOfferMutation,
 } = api.injectEndpoints({
@@ -31,6 +32,10 @@ export const {
       url: '/requests/feed/read',
       body: { businessId },
     })),
+    offerableProducts: pagedQuery(build, {
+      query: (params) => ({ url: '/offers/products', params }),
+      providesTags: ['Product'],
+    }),
     makeOffer: change(build, (body) => ({ url: '/offers', body })),
     withdrawOffer: change(build, (id) => ({ url: `/offers/${id}/withdraw` })),
   }),

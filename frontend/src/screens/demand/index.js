@@ -1,1 +1,7 @@
-export const screens = {};
+import { DemandScreen } from './DemandScreen';
+import { MakeOfferScreen } from './MakeOfferScreen';
+
+export const screens = {
+  Demand: { component: DemandScreen, path: 'demand' },
+  MakeOffer: { component: MakeOfferScreen, path: 'demand/:requestId' },
+};

@@ -1,0 +1,36 @@
+import { requireOwner } from '../catalogue/owners.js';
+import { holdsWords } from '../catalogue/sql.js';
+import { IS_VISIBLE } from '../catalogue/visibility.js';
+import { readCursor, toPage } from '../core/paging.js';
+import { refusal } from '../core/refusal.js';
+
+// The products that business $1 can link to an offer in category $2.
+const OFFERABLE = `
+  SELECT products.id, seq, category, title, price, currency, photos[1] AS photo
+  FROM products JOIN businesses ON businesses.id = business_id
+  WHERE business_id = $1 AND category = $2 AND ${IS_VISIBLE}`;
+
+export async function requireOfferable(db, { businessId, productId }, category) {
+  const product = await db.row(`${OFFERABLE} AND products.id = $3 FOR KEY SHARE OF products`, [
+    businessId,
+    category,
+    productId,
+  ]);
+  if (!product) throw refusal('product_not_offerable', {}, { field: 'productId' });
+  return product;
+}
+
+export async function listOfferable(ctx, { businessId, category, q, limit, cursor }) {
+  await requireOwner(ctx, businessId);
+  const rows = await ctx.db.rows(
+    `${OFFERABLE} AND ${holdsWords('title', '$3')} AND ($4::bigint IS NULL OR seq < $4)
+     ORDER BY seq DESC LIMIT $5`,
+    [businessId, category, q, readCursor(cursor), limit + 1],
+  );
+  return toPage(
+    rows,
+    limit,
+    ({ seq }) => seq,
+    ({ seq, ...product }) => product,
+  );
+}

@@ -1,0 +1,121 @@
+import { LIMITS } from '@askaround/common/limits';
+import {
+  DEFAULT_RADIUS_KM,
+  EXPIRY_DAYS,
+  requestFormSchema,
+} from '@askaround/common/schemas/demand';
+import { category } from '@askaround/common/schemas/fields';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AmountField, DayField } from '../../components/demand/Fields';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { PhotosField } from '../../components/form/PhotosField';
+import { TextField } from '../../components/form/TextField';
+import { BackButton, HeaderBand } from '../../components/Header';
+import { Row } from '../../components/Layout';
+import { PositionBar } from '../../components/position/PositionBar';
+import { PositionNeeded } from '../../components/position/PositionNeeded';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { usePosition } from '../../hooks/usePosition';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useMe } from '../../hooks/useSession';
+import { usePostRequestMutation } from '../../services/requestsApi';
+import { dayIn } from '../../utils/days';
+import { categoryOptions } from './categoryOptions';
+import { blankExtras, ExtrasFields } from './ExtrasFields';
+
+function TitleAndPosition() {
+  const { t } = useTranslation();
+  return (
+    <HeaderBand>
+      <Row gap="xs">
+        <BackButton />
+        <Text variant="heading" tone="onBrand" role="heading">
+          {t('requests.new')}
+        </Text>
+      </Row>
+      <PositionBar />
+    </HeaderBand>
+  );
+}
+
+export function NewRequestScreen({ navigation, route: { params = {} } }) {
+  const { t } = useTranslation();
+  const { currency } = useMe();
+  const { origin } = usePosition();
+  const [postRequest] = usePostRequestMutation();
+  const [days] = useState(() => ({ first: dayIn(1), last: dayIn(EXPIRY_DAYS.max) }));
+  const [schema] = useState(() => requestFormSchema(currency, days));
+
+  const form = useSchemaForm({
+    schema,
+    defaultValues: {
+      category: category.safeParse(params.category).data ?? '',
+      text: params.text ?? '',
+      extras: blankExtras(),
+      photos: params.photoUrl ? [params.photoUrl] : [],
+      budget: '',
+      radiusKm: String(DEFAULT_RADIUS_KM),
+      lastDay: dayIn(EXPIRY_DAYS.usual),
+    },
+    async onSubmit({ lastDay, ...request }) {
+      const expiryDays = differenceInCalendarDays(parseISO(lastDay), parseISO(days.first)) + 1;
+      const { id } = await postRequest({ ...request, ...origin, expiryDays }).unwrap();
+      navigation.replace('Request', { requestId: id });
+    },
+  });
+
+  if (!origin) {
+    return (
+      <Screen title={t('requests.new')}>
+        <PositionNeeded />
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen form={form} header={<TitleAndPosition />} submitLabel={t('requests.form.submit')}>
+      <ChoiceField
+        form={form}
+        name="category"
+        label={t('requests.category')}
+        options={categoryOptions(t)}
+      />
+      <TextField
+        form={form}
+        name="text"
+        multiline
+        label={t('requests.form.text')}
+        hint={t('requests.form.textHint')}
+      />
+      <ExtrasFields form={form} />
+      <PhotosField
+        form={form}
+        name="photos"
+        purpose="request"
+        max={LIMITS.photosPerRequest}
+        optional
+        label={t('requests.form.photos')}
+      />
+      <AmountField form={form} name="budget" optional label={t('requests.budget')} />
+      <TextField
+        form={form}
+        name="radiusKm"
+        inputMode="numeric"
+        label={t('requests.form.radius')}
+        hint={t('requests.form.radiusHint')}
+        placeholder={String(DEFAULT_RADIUS_KM)}
+      />
+      <DayField
+        form={form}
+        name="lastDay"
+        label={t('requests.openUntil')}
+        hint={t('requests.form.expiryHint', { days: EXPIRY_DAYS.max })}
+        {...days}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ChatButton, OrderButton } from '../../components/demand/OfferButtons';
+import { OfferCard } from '../../components/demand/OfferCard';
+import { Row, Stack } from '../../components/Layout';
+import { Loaded } from '../../components/Loaded';
+import { Avatar } from '../../components/Pictures';
+import { Distance, SellerName } from '../../components/results/RowParts';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useGetOfferQuery } from '../../services/requestsApi';
+
+function Seller({ offer: { business, branch, distanceM } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const open = () =>
+    navigation.navigate('Business', { businessId: business.id, branchId: branch.id });
+  return (
+    <Section title={t('requests.offer.seller')}>
+      <Card onPress={open}>
+        <Row gap="md">
+          <Avatar name={business.name} url={business.logoUrl} />
+          <Stack gap="none" grow>
+            <SellerName business={business} variant="strong" />
+            <Text variant="small" tone="muted">
+              {[branch.address || branch.name, branch.hours].filter(Boolean).join(' · ')}
+            </Text>
+          </Stack>
+          <Distance metres={distanceM} />
+        </Row>
+      </Card>
+    </Section>
+  );
+}
+
+function NextStep({ offer }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (offer.status === 'accepted') return <OrderButton offer={offer} />;
+  if (offer.status !== 'sent') return null;
+  return (
+    <>
+      <Text variant="small" tone="muted" center>
+        {t('requests.offer.acceptHint')}
+      </Text>
+      <Button
+        label={t('requests.offer.accept')}
+        onPress={() => navigation.navigate('Checkout', { offerId: offer.id })}
+      />
+    </>
+  );
+}
+
+export function OfferScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useGetOfferQuery(route.params.offerId);
+  return (
+    <Screen
+      title={t('requests.offer.title')}
+      subtitle={query.currentData?.requestText}
+      footer={query.currentData && <NextStep offer={query.currentData} />}
+    >
+      <Loaded query={query} rows={2}>
+        {(offer) => (
+          <>
+            <OfferCard offer={offer} />
+            <Seller offer={offer} />
+            <ChatButton offer={offer} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
