@@ -45,7 +45,7 @@ CREATE TABLE branches (
 );
 -- Finds the branches of a chain that are near a point without reading the rest. The condition is
 -- always true; it keeps the planner from taking this index for a look-up by slot.
-CREATE INDEX branches_near ON branches (business_id, lat) INCLUDE (slot, point)
+CREATE INDEX branches_near ON branches (business_id, lat) INCLUDE (lng, slot, point)
 WHERE lat IS NOT NULL;
 
 CREATE TABLE products (

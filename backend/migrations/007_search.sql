@@ -85,6 +85,11 @@ RETURN ARRAY[
   '$' || length(price)::text || ':' || left(price, 2)
 ];
 
+-- A boost is kept for a day after it ends, for cursors whose clock is from before its end.
+CREATE FUNCTION boosts_kept_since() RETURNS timestamptz
+LANGUAGE sql STABLE PARALLEL SAFE
+RETURN now() - interval '24 hours';
+
 -- A run of one business's listings that may be out of date.
 CREATE TYPE listing_run AS (business_id uuid, first_seq bigint, last_seq bigint);
 
@@ -112,9 +117,8 @@ BEGIN ATOMIC
     array_to_tsvector(seller.tags || listed.tags)
   FROM seller, LATERAL (
     SELECT seq, id, price, category, sold_at, terms, category || price_tags(price::text) AS tags,
-      -- A boost is kept for a day after it ends, for cursors whose clock is from before then.
       (SELECT range_agg(tstzrange(starts_at, ends_at)) FROM boosts
-       WHERE product_id = products.id AND ends_at > now() - interval '24 hours') AS boosts
+       WHERE product_id = products.id AND ends_at > boosts_kept_since()) AS boosts
     FROM products
     WHERE business_id = seller.business_id AND seq BETWEEN first_seq AND last_seq
       AND hidden_because(products, business) IS NULL

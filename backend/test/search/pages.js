@@ -1,4 +1,6 @@
-/** Every page of a search. `between(pageNumber)` runs after each, and may return changed parameters. */
+import { loadShops, shop } from '@askaround/test/helpers/catalogue.js';
+
+/** Every page of a search. `between(pageNumber)` runs after each, and may change parameters. */
 export async function readPages(readPage, query, between = () => {}) {
   const pages = [await readPage(query)];
   while (pages.at(-1).nextCursor) {
@@ -9,11 +11,22 @@ export async function readPages(readPage, query, between = () => {}) {
 }
 
 export const rowsOf = (pages) => pages.flatMap((page) => page.items);
+export const titlesOf = (page) => page.items.map((row) => row.title ?? row.business.name);
+export const times = (length, make) => Array.from({ length }, (_, index) => make(index));
 
-let placesUsed = 0;
+let townsUsed = 0;
 
-/** A position far from every other test's, so that tests can share a database. */
-export function newPlace() {
-  placesUsed += 1;
-  return { lat: 10 + 3 * (placesUsed % 12), lng: -170 + 5 * Math.floor(placesUsed / 12) };
+/**
+ * Loads shops, each given as the arguments of `shop`, far from every other test's, so that tests
+ * can share a database. Returns them with a `search` from the middle of them.
+ */
+export async function openTown(api, buyer, describe, position) {
+  townsUsed += 1;
+  const from = position ?? { lat: 20, lng: -170 + 3 * townsUsed };
+  const plans = typeof describe === 'function' ? describe(from) : describe;
+  const shops = await loadShops(
+    api,
+    plans.map(([name, given]) => shop(name, { from, ...given })),
+  );
+  return { from, shops, search: (query) => buyer.get('/search', { ...from, ...query }) };
 }

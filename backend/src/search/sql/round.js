@@ -1,3 +1,4 @@
+import { refusal } from '../../core/refusal.js';
 import { tagQuery } from '../tags.js';
 import { branchesWithin, IS_ASSUMED_BOOSTED, IS_BOOSTED, MATCHES, METRES } from './conditions.js';
 import { OWN_LISTINGS, ROWS } from './rows.js';
@@ -41,6 +42,7 @@ function build(shape) {
       WHERE ${hasMatch}
     )
     SELECT (TABLE horizon), (extract(epoch FROM ask.clock) * 1e6)::bigint AS clock,
+      ask.clock < boosts_kept_since() AS is_too_old,
       ${kinds.map((kind) => nearestOfKind(kind, rowsOf(kind))).join()}`);
 }
 
@@ -84,9 +86,10 @@ export async function runRound(db, search, streams, { source, ...round }) {
     assumedId: assume?.productId,
     assumedBoosted: assume?.boosted,
   };
-  const [{ horizonM, clock, ...rows }] = await run(
+  const [{ horizonM, clock, isTooOld, ...rows }] = await run(
     db,
     Object.assign(inputs, search, round, ...streams.map(positionOf)),
   );
+  if (isTooOld) throw refusal('bad_cursor');
   return { horizonM, clock, rows };
 }

@@ -99,4 +99,6 @@ export async function* fewerWords(db, search, words, known) {
   if (common) yield* common.spellings.map((spelling) => [spelling]);
   // Where not even a common word finds anything, there is little to read.
   if (rest.length > 0) yield* keep(await bestWith(db, search, rest, [rest]));
+  // Nothing is in range, but this may be a little beyond it.
+  if (rare.length > 0) yield rare[0].spellings.slice(0, 1);
 }

@@ -18,15 +18,20 @@ function foremost(words, count) {
   return words.filter((word) => kept.includes(word));
 }
 
+const isSpelled = (word) => word.spellings.length > 0;
+
+// Without all the other words to bear it out, "couch" for "touch" is too wild a guess.
+function withSafeSpellings({ spellings, ...word }) {
+  const isSafe = ({ text }) => text[0] === word.text[0] || text.endsWith(word.text);
+  return { ...word, spellings: word.text.length < 7 ? spellings.filter(isSafe) : spellings };
+}
+
 async function* amendments(db, search, typed, known) {
   const spelled = await withSpellings(db, foremost(typed, 3 * MAX_WORDS), known);
-  const words = foremost(
-    spelled.filter((word) => word.spellings.length > 0),
-    MAX_WORDS,
-  );
-  if (words.length === 0) return;
-  yield words.map((word) => word.spellings[0]);
-  yield* fewerWords(db, search, words, known);
+  if (spelled.every(isSpelled)) yield spelled.map((word) => word.spellings[0]);
+
+  const usable = spelled.map(withSafeSpellings).filter(isSpelled);
+  yield* fewerWords(db, search, foremost(usable, MAX_WORDS), known);
 }
 
 /**

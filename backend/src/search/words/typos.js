@@ -1,5 +1,6 @@
 import { isUnspaced, wholeOf } from '@askaround/common/words';
 import { statement } from '../sql/statement.js';
+import { formsOf } from './forms.js';
 import { toWord } from './question.js';
 import { lookUp, queryFor } from './vocabulary.js';
 
@@ -16,6 +17,8 @@ const findSimilar = statement(`
     ORDER BY uses DESC, term LIMIT 300
   ) AS similar_term`);
 
+const isAlphabetic = (text) => /^[\p{L}\p{M}]+$/u.test(text) && !isUnspaced(text);
+
 /** Whether at most `edits` letters added, dropped, changed or swapped turn one word into the other. */
 function isWithin(edits, one, other) {
   if (one === other) return true;
@@ -31,7 +34,10 @@ function isWithin(edits, one, other) {
 function respellings(typed, uses, similar) {
   const usual = similar.filter((row) => row.typed === typed && row.uses > uses * FAR_MORE);
   const within = (edits) => usual.filter(({ term }) => isWithin(edits, typed, term));
-  const close = new Set([...within(1), ...(typed.length >= 9 ? within(2) : [])]);
+  const inAnotherForm = usual.filter(({ term }) =>
+    formsOf(term).some((form) => isWithin(1, typed, form)),
+  );
+  const close = new Set([...within(1), ...inAnotherForm, ...(typed.length >= 9 ? within(2) : [])]);
   return [...close].slice(0, MAX_GUESSES).map(({ term }) => toWord(term));
 }
 
@@ -43,10 +49,10 @@ const splits = (typed) =>
   });
 
 /** "night stand" as "nightstand". */
-const joined = (first, second) =>
-  first && second && !isUnspaced(first.text + second.text)
-    ? [{ ...toWord(wholeOf(first.text + second.text)), parts: [] }]
-    : [];
+function joined(first, second) {
+  const text = first && second && wholeOf(first.text + second.text);
+  return text && isAlphabetic(text) ? [toWord(text)] : [];
+}
 
 /**
  * Gives each word its `spellings`: the words in use that the buyer may have meant, likeliest first.
@@ -54,12 +60,10 @@ const joined = (first, second) =>
  */
 export async function withSpellings(db, words, known) {
   const usesOf = (word) => queryFor([word], known)?.uses ?? 0;
-  const suspects = words.filter(
-    (word) =>
-      usesOf(word) <= STRAY_USES &&
-      /^[\p{L}\p{M}]{5,}$/u.test(wholeOf(word.text)) &&
-      !isUnspaced(word.text),
-  );
+  const suspects = words.filter((word) => {
+    const typed = wholeOf(word.text);
+    return typed.length >= 5 && isAlphabetic(typed) && usesOf(word) <= STRAY_USES;
+  });
   const terms = suspects.map((word) => wholeOf(word.text));
   const similar = terms.length > 0 ? await findSimilar(db, { terms }) : [];
 

@@ -1,0 +1,169 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { pointAt } from '@askaround/common/distance';
+import { startTestApi } from '@askaround/test/helpers/api.js';
+import { branch, inDays, product } from '@askaround/test/helpers/catalogue.js';
+import { openTown, readPages, rowsOf, times, titlesOf } from './pages.js';
+
+const api = await startTestApi();
+after(api.close);
+const buyer = await api.signIn();
+const town = (...given) => openTown(api, buyer, ...given);
+
+const stall = (title, metres, given) => [
+  title,
+  { branches: [metres], products: [product(title, given)] },
+];
+const boosted = { boosted: true };
+const countIds = (rows) => [rows.length, new Set(rows.map((row) => row.id)).size];
+
+for (const [name, from, places, distances] of [
+  [
+    'a degree of longitude is short in the north',
+    [60, 10],
+    [
+      [60.017, 10],
+      [60, 10.03],
+    ],
+    [1668, 1890],
+  ],
+  ['a shop across the date line is found', [-16.8, 179.995], [[-16.8, -179.995]], [1064]],
+  ['a shop across the pole is found', [89.99, 0], [[89.99, 180]], [2224]],
+  ['zero is a latitude', [0, 32.5], [[0, 32.51]], [1112]],
+  ['a buyer in the shop is 0 m away', [51.550249, -0.132918], [[51.550249, -0.132918]], [0]],
+]) {
+  test(name, async () => {
+    const shops = places.map(([lat, lng]) => ['Shop', { branches: [branch(0, { lat, lng })] }]);
+    const { search } = await town(shops, { lat: from[0], lng: from[1] });
+    for (const query of [{}, { q: 'item' }, { type: 'businesses' }]) {
+      assert.deepEqual(
+        (await search(query)).items.map((row) => row.distanceM),
+        distances,
+      );
+    }
+  });
+}
+
+test('a boost leads its own band and no other', async () => {
+  const { search } = await town([
+    stall('Next band', 2000, boosted),
+    stall('Plain', 100),
+    stall('Edge', 1999, boosted),
+  ]);
+  const page = await search();
+  assert.deepEqual(titlesOf(page), ['Edge', 'Plain', 'Next band']);
+  assert.deepEqual(
+    page.items.map((row) => row.band),
+    [0, 0, 1],
+  );
+  assert.deepEqual(page.closest, page.items[1]);
+});
+
+test('thirty boosts at 3 km stay behind a plain item at 500 m', async () => {
+  const { search } = await town([
+    ...times(30, () => stall('Far', 3000, boosted)),
+    stall('Near', 500),
+  ]);
+  assert.equal(titlesOf(await search())[0], 'Near');
+});
+
+test('a boost at 1,900 m passes 500 nearer plain items', async () => {
+  const { search } = await town([
+    ...times(500, (index) => stall('Plain', 10 + index)),
+    stall('Boost', 1900, boosted),
+  ]);
+  const page = await search({ limit: 1 });
+  assert.deepEqual([titlesOf(page), page.closest.distanceM], [['Boost'], 10]);
+});
+
+test('a boost counts only between its start and its end', async () => {
+  const { search, shops } = await town([
+    stall('Plain', 100),
+    stall('Ended', 200, { boostedUntil: inDays(-0.01) }),
+    stall('Later', 300, boosted),
+  ]);
+  await api.db.rows(`UPDATE boosts SET starts_at = $1 WHERE product_id = $2`, [
+    inDays(1),
+    shops[2].products[0].id,
+  ]);
+  assert.deepEqual(titlesOf(await search()), ['Plain', 'Ended', 'Later']);
+});
+
+test('the radius includes its last metre, and the end offers one that finds more', async () => {
+  const { search } = await town([
+    stall('Inside', 5000),
+    stall('Outside', 5001, boosted),
+    stall('Too far', 100_001),
+  ]);
+  const page = await search({ radiusKm: 5 });
+  assert.deepEqual([titlesOf(page), page.wider], [['Inside'], { distanceM: 5001, radiusKm: 6 }]);
+  assert.deepEqual((await search({ radiusKm: 1 })).wider, { distanceM: 5000, radiusKm: 5 });
+  assert.equal((await search({ radiusKm: 6 })).wider, null);
+});
+
+test('acceptance 5: a seller shows its 2 km branch, and an item the 9 km one that sells it', async () => {
+  const { search, shops } = await town((from) => {
+    const far = branch(9000, { from });
+    return [
+      ['Chain', { branches: [far, 2000], products: [product('Drum', { at: [far], ...boosted })] }],
+    ];
+  });
+  const [far, near] = shops[0].branches;
+  const summary = ({ items }) =>
+    items.map((row) => [row.branch.id, row.distanceM, row.otherBranches, row.boosted]);
+  assert.deepEqual(summary(await search({ type: 'businesses' })), [[near.id, 2000, 1, false]]);
+  assert.deepEqual(summary(await search()), [[far.id, 9000, 0, true]]);
+});
+
+test('of two equally near branches, a seller shows the one that sells its boosted item', async () => {
+  const { search } = await town((from) => {
+    const east = branch(700, { from, bearing: 90, name: 'East' });
+    return [
+      ['Twins', { branches: [700, east], products: [product('Drum', { at: [east], ...boosted })] }],
+    ];
+  });
+  const [row] = (await search({ type: 'businesses' })).items;
+  assert.deepEqual([row.branch.name, row.boosted], ['East', true]);
+});
+
+test('items and shops on one pin each come once', async () => {
+  const oneShop = await town([['Shop', { products: times(45, String) }]]);
+  assert.deepEqual(countIds(rowsOf(await readPages(oneShop.search))), [45, 45]);
+  const mall = await town(times(250, () => stall('Stall', 100)));
+  assert.deepEqual(countIds(rowsOf(await readPages(mall.search))), [250, 250]);
+});
+
+test('300 chains of four branches are 300 sellers', async () => {
+  const chain = (index) => ['Chain', { branches: times(4, (nth) => 10 * index + 1500 * nth) }];
+  const { search } = await town(times(300, chain));
+  assert.deepEqual(countIds(rowsOf(await readPages(search, { type: 'businesses' }))), [300, 300]);
+});
+
+test('a buyer who moves 300 m while a boost ends sees no repeat and no gap', async () => {
+  const plain = times(5, (index) => stall(`Plain ${index}`, 100 * index));
+  const { search, from, shops } = await town([stall('Boost', 1500, boosted), ...plain]);
+  const pages = await readPages(search, { limit: 3 }, async () => {
+    await api.db.rows('UPDATE boosts SET ends_at = now() WHERE product_id = $1', [
+      shops[0].products[0].id,
+    ]);
+    return pointAt(from, 300, 0);
+  });
+  assert.deepEqual(
+    pages.flatMap(titlesOf),
+    shops.map(({ name }) => name),
+  );
+  assert.equal(titlesOf(await search()).at(-1), 'Boost');
+});
+
+test('folding keeps three items and every boost, and counts the rest up to 100', async () => {
+  const { search, shops } = await town([
+    ['Big', { products: [...times(150, String), product('Boost', boosted)] }],
+    ['Small', { branches: [200], products: [...'ABCDE'] }],
+  ]);
+  const rows = rowsOf(await readPages(search, { perSeller: 3, limit: 2 }));
+  assert.equal(
+    rows.map((row) => `${row.title}+${row.moreFromSeller}`).join(' '),
+    'Boost+0 0+0 1+0 2+100 A+0 B+0 C+2',
+  );
+  assert.deepEqual(titlesOf(await search({ businessId: shops[1].id })), [...'ABCDE']);
+});
