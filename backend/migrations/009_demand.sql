@@ -40,9 +40,6 @@ CREATE INDEX ON requests (seq, south, north, west, east) WHERE status = 'open';
 CREATE INDEX ON requests (raised_until) WHERE status = 'open' AND raised_until IS NOT NULL;
 CREATE INDEX ON requests (created_at) WHERE scored_at IS NULL;
 
--- For finding a chain's nearest branch to each request in its feed.
-CREATE INDEX ON branches (business_id, lat, lng);
-
 -- Kept while the request is open.
 CREATE TABLE request_matches (
   request_id uuid REFERENCES requests ON DELETE CASCADE,
