@@ -3,10 +3,24 @@ import { branchSchema, businessSchema, productSchema } from '@askaround/common/s
 import { choice, email, id } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
 
-const moment = z.iso.datetime({
-  offset: true,
-  error: 'Write a time with its zone, like 2030-01-31T18:00:00Z.',
-});
+// Database exports put a space before the time, and shorten the offset to +0100 or +01.
+const toIso = (value) =>
+  value
+    .replace(' ', 'T')
+    .replace(/(T.+[+-]\d\d)(\d\d)?$/, (_, start, minutes = '00') => `${start}:${minutes}`);
+
+const moment = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .overwrite(toIso)
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error: 'Write a time with its zone, like 2030-01-31T18:00:00Z.',
+    }),
+  )
+  .refine((value) => value >= '1970', 'Write a time in 1970 or later.');
 
 const branch = branchSchema.omit({ wholeRange: true }).extend({ id });
 

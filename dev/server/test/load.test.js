@@ -87,6 +87,15 @@ test('a byte order mark, CRLF, blank lines and upper case change nothing', async
   }
 });
 
+test('a time means the same however its zone is spelled', async () => {
+  const spellings = ['2030-01-31T18:00:00Z', '2030-01-31 19:00:00+01', '2030-01-31t12:30:00-0530'];
+  const products = spellings.map((boostedUntil) => product('Item', { boostedUntil }));
+  await load(toText(shop('Times', { products })));
+  for (const { id } of products) {
+    assert.equal((await buyer.get(`/products/${id}`)).boostedUntil, '2030-01-31T18:00:00.000Z');
+  }
+});
+
 const withProduct = (given) => toText(shop('Bad', { products: [product('Item', given)] }));
 const twin = product();
 
