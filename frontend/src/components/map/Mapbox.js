@@ -7,11 +7,17 @@ import {
   setTelemetryEnabled,
   ShapeSource,
 } from '@rnmapbox/maps';
+import once from 'lodash/once';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { toLngLat } from '../../utils/coordinates';
 
 const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
+
+const setUp = once(async (token) => {
+  await setAccessToken(token);
+  setTelemetryEnabled(false);
+});
 
 export default function Mapbox({
   token,
@@ -26,12 +32,7 @@ export default function Mapbox({
 }) {
   const [hasToken, setHasToken] = useState(false);
   useEffect(() => {
-    async function signIn() {
-      await setAccessToken(token);
-      setTelemetryEnabled(false);
-      setHasToken(true);
-    }
-    signIn();
+    setUp(token).then(() => setHasToken(true));
   }, [token]);
   if (!hasToken) return null;
 

@@ -2,7 +2,6 @@ import mapboxgl from 'mapbox-gl';
 import 'mapbox-gl/dist/mapbox-gl.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
-import { StyleSheet, View } from 'react-native';
 
 const FILL = { position: 'absolute', inset: 0 };
 const NO_LINES = { type: 'MultiLineString', coordinates: [] };
@@ -57,7 +56,13 @@ function StyledMap({ token, styleUrl, camera, lines = NO_LINES, lineColor, marke
   useEffect(() => {
     if (!mapboxgl.supported()) return void call('onFail');
     const opened = open();
-    return () => opened.remove();
+    // Mapbox follows the size of the window, but not of its own container.
+    const observer = new ResizeObserver(() => opened.resize());
+    observer.observe(container.current);
+    return () => {
+      observer.disconnect();
+      opened.remove();
+    };
   }, []);
 
   useEffect(() => {
@@ -69,10 +74,10 @@ function StyledMap({ token, styleUrl, camera, lines = NO_LINES, lineColor, marke
   }, [map, lines]);
 
   return (
-    <View style={StyleSheet.absoluteFill} onLayout={() => map?.resize()}>
+    <>
       <div ref={container} style={FILL} />
       {map && markers.map(({ key, ...marker }) => <Marker key={key} map={map} {...marker} />)}
-    </View>
+    </>
   );
 }
 

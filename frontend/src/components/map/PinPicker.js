@@ -77,7 +77,7 @@ export function PinPicker({ value, onChange, error }) {
     place(point, SCALES.street);
     setTyped({ text, problem: text.trim() && problem });
     // A paste is judged at once, but half-typed numbers only when the field is left.
-    setTyping(text.length - shown.length <= 1);
+    setTyping(text.length <= 1 || Math.abs(text.length - shown.length) === 1);
   }
 
   const shown = typed?.text ?? (value ? formatCoordinates(value) : '');

@@ -1,0 +1,97 @@
+import fc from 'fast-check';
+import { BAND_M, metresBetween, pointAt } from '@askaround/common/distance';
+import { TOUCH_SIZE } from '../../src/constants/theme';
+import { fromLngLat } from '../../src/utils/coordinates';
+import {
+  groupPins,
+  offsetOf,
+  ringsFor,
+  ringsShape,
+  scaleOf,
+  scaleToFit,
+  zoomOf,
+} from '../../src/utils/mapGeometry';
+
+const check = (...parts) => fc.assert(fc.property(...parts), { seed: 1 });
+const whole = (min, max) => fc.integer({ min, max });
+
+const origins = fc.oneof(
+  fc.record({ lat: whole(-85, 85), lng: whole(-180, 180) }),
+  fc.constantFrom({ lat: -16.8, lng: 179.995 }, { lat: 89.99, lng: 0 }, { lat: 0, lng: 0 }),
+);
+const trips = fc.tuple(fc.oneof(whole(0, 3000), whole(0, 100_000)), whole(0, 359));
+const manyTrips = fc.array(trips, { maxLength: 60, size: 'max' });
+const scales = whole(1, 2000);
+
+test('a pin is drawn at its true distance and bearing', () => {
+  check(origins, trips, (origin, [metres, bearing]) => {
+    const { east, north } = offsetOf(origin, pointAt(origin, metres, bearing));
+    expect(east).toBeCloseTo(metres * Math.sin((bearing * Math.PI) / 180), 0);
+    expect(north).toBeCloseTo(metres * Math.cos((bearing * Math.PI) / 180), 0);
+  });
+});
+
+test('the first view holds every pin and the first ring', () => {
+  check(origins, manyTrips, whole(280, 500), whole(200, 700), (origin, list, width, height) => {
+    const points = list.map((trip) => pointAt(origin, ...trip));
+    const scale = scaleToFit(origin, points, { width, height });
+    expect(BAND_M / scale).toBeLessThan(Math.min(width, height) / 2);
+    return points
+      .map((point) => offsetOf(origin, point))
+      .every(
+        ({ east, north }) =>
+          Math.abs(east) / scale < width / 2 && Math.abs(north) / scale < height / 2,
+      );
+  });
+});
+
+test('each row is on exactly one pin, in list order, and no two pins overlap', () => {
+  const widthOf = (rows) => (rows.length > 1 ? 100 : 50 + (rows[0].rank % 4) * 25);
+  check(origins, manyTrips, scales, (origin, list, scale) => {
+    const rows = list.map((trip, rank) => ({ rank, branch: pointAt(origin, ...trip) }));
+    const pins = groupPins(origin, rows, scale, widthOf);
+
+    expect(pins.flatMap((pin) => pin.rows).sort((a, b) => a.rank - b.rank)).toEqual(rows);
+    const boxes = pins.map((pin) => {
+      expect(pin.rows).toEqual(rows.filter((row) => pin.rows.includes(row)));
+      const { east, north } = offsetOf(origin, pin.rows[0].branch);
+      return { x: east / scale, y: north / scale, half: widthOf(pin.rows) / 2 };
+    });
+    const apart = (a, b) =>
+      Math.abs(a.x - b.x) > a.half + b.half - 0.01 || Math.abs(a.y - b.y) > TOUCH_SIZE - 0.01;
+    return boxes.every((box, index) => boxes.slice(0, index).every((other) => apart(box, other)));
+  });
+});
+
+test('pins that overlap from afar part when zoomed in', () => {
+  const origin = { lat: 6.6, lng: 3.35 };
+  const rows = [1000, 1300].map((metres) => ({ branch: pointAt(origin, metres, 0) }));
+  expect(groupPins(origin, rows, 20, () => 80)).toHaveLength(1);
+  expect(groupPins(origin, rows, 5, () => 80)).toHaveLength(2);
+});
+
+test('rings lie on band edges and pass the farthest row', () => {
+  expect(ringsFor(3400, 24)).toEqual([2000, 4000, 6000]);
+  check(whole(0, 100_000), whole(1, 80_000), (reach, scale) => {
+    const rings = ringsFor(reach, scale);
+    return rings.every((metres) => metres % BAND_M === 0) && rings.at(-1) > reach;
+  });
+});
+
+test('a ring keeps its distance all the way round', () => {
+  check(origins, whole(1, 50), (origin, bands) => {
+    const [outline] = ringsShape(origin, [bands * BAND_M]).coordinates;
+    return outline.every((point) => metresBetween(origin, fromLngLat(point)) === bands * BAND_M);
+  });
+});
+
+test('a ring crosses the date line without a jump', () => {
+  const [outline] = ringsShape({ lat: -16.8, lng: 179.995 }, [2000]).coordinates;
+  const longitudes = outline.map(([lng]) => lng);
+  expect(Math.max(...longitudes) - Math.min(...longitudes)).toBeLessThan(0.04);
+});
+
+test('zoom levels follow the Web Mercator scale of 512 px tiles', () => {
+  expect(scaleOf(12, 0)).toBeCloseTo(19.1, 1);
+  expect(zoomOf(9.55, 60)).toBeCloseTo(12, 2);
+});
