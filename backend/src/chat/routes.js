@@ -5,13 +5,9 @@ import { blockOther, countUnread, listConversations, readConversation } from './
 import { listMessages } from './history.js';
 import { openConversation } from './opening.js';
 
-// These writes are safe to repeat, and a stored reply would keep a name after its account is gone.
-const unstored = { secret: true };
-
 export const routes = [
   // Finds or starts the thread with a business, or with the other party to an offer or order.
   {
-    ...unstored,
     method: 'post',
     path: '/conversations',
     body: conversationSchema,
@@ -36,14 +32,12 @@ export const routes = [
   },
   // Blocks the other person, here and everywhere else.
   {
-    ...unstored,
     method: 'put',
     path: '/conversations/:id/block',
     handle: (ctx) => blockOther(ctx, ctx.params.id, true),
   },
   // Lifts the caller's own block. One that the other person made stays.
   {
-    ...unstored,
     method: 'delete',
     path: '/conversations/:id/block',
     handle: (ctx) => blockOther(ctx, ctx.params.id, false),

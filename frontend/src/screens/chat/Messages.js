@@ -9,6 +9,7 @@ import { Picture } from '../../components/Pictures';
 import { Sheet } from '../../components/Sheet';
 import { Tag } from '../../components/Tag';
 import { space, TOUCH_SIZE } from '../../constants/theme';
+import { useOnline } from '../../hooks/useOnline';
 import { useMe } from '../../hooks/useSession';
 import { useTheme } from '../../hooks/useTheme';
 import { Bubble } from './Bubble';
@@ -45,6 +46,7 @@ export function Messages({ thread, name }) {
   const [heldId, setHeldId] = useState(null);
   const [photoUrl, setPhotoUrl] = useState(null);
   const { conversation, bubbles, earlier, error, isGone, send, discard, retry } = thread;
+  const isExplainedByBanner = !useOnline() && !isGone && bubbles.length > 0;
   const held = bubbles.find(({ _id }) => _id === heldId);
 
   function renderInputToolbar({ onSend }) {
@@ -83,7 +85,7 @@ export function Messages({ thread, name }) {
 
   return (
     <>
-      {error && (
+      {error && !isExplainedByBanner && (
         <View style={styles.error}>
           <ErrorNotice error={error} retry={retry} />
         </View>
