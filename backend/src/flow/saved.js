@@ -42,7 +42,9 @@ export async function listSaved({ db, user }, { lat, lng, limit, cursor }) {
      JOIN products ON products.id = product_id
      JOIN businesses ON businesses.id = business_id,
      LATERAL (
-       SELECT count(*) > 0 AS is_sold, min(${metresToBranch('$4', '$5')}) AS distance_m
+       SELECT count(*) > 0 AS is_sold, min(CASE
+         WHEN $4::float8 IS NOT NULL AND $5::float8 IS NOT NULL THEN ${metresToBranch('$4', '$5')}
+       END) AS distance_m
        FROM branches WHERE branches.business_id = businesses.id AND is_sold_at(sold_at, slot)
      ) AS nearest
      ORDER BY saved.seq DESC`,

@@ -28,7 +28,9 @@ test('saved products page newest first, each from the nearest branch that sells 
 
   const rows = [...first.items, ...second.items].map((row) => `${row.title} ${row.distanceM}`);
   assert.deepEqual(rows, ['Beans 9000', 'Rice 2000']);
-  assert.equal((await buyer.get('/saved')).items[0].distanceM, null);
+  for (const noPosition of [{}, { lat: 6 }]) {
+    assert.equal((await buyer.get('/saved', noPosition)).items[0].distanceM, null);
+  }
 });
 
 test('a list belongs to its own account', async () => {
