@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TextButton } from '../../components/Button';
 import { HeaderBand } from '../../components/Header';
+import { HeaderToggle } from '../../components/HeaderToggle';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { Toggle } from '../../components/Toggle';
 import { TOUCH_SIZE } from '../../constants/theme';
 import { useBusinessId } from '../../hooks/useSession';
 
@@ -37,7 +37,7 @@ export function OrdersHeader({ role, roles, onChange }) {
       </Row>
       {roles.length > 1 && (
         <Row>
-          <Toggle
+          <HeaderToggle
             label={t('orders.lists.label')}
             options={roles.map((value) => ({ value, label: t(`orders.lists.${value}`) }))}
             value={role}
