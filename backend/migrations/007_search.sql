@@ -29,6 +29,12 @@ CREATE INDEX listings_boosted_text ON listings USING gin (words, tags) WHERE boo
 -- Otherwise it fetches and sorts them all, which is slow for the one shop that has 10,000.
 ALTER TABLE listings ALTER business_id SET (n_distinct = -1);
 
+-- A position on a stereographic map of the world, in metres from the North Pole. Flat points make
+-- a much better nearest-neighbour index than cubes do (see src/search/sql/spots.js).
+CREATE FUNCTION map_point(lat double precision, lng double precision) RETURNS point
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN point(cosd(lng), sind(lng)) * point(2 * 6371008.8 * tan(radians(90 - lat) / 2), 0);
+
 -- Each branch, once for every shelf that its business is on: 'all', its categories, and with a
 -- '+' in front those in which it has a boost.
 CREATE TABLE spots (
@@ -36,9 +42,10 @@ CREATE TABLE spots (
   slot smallint NOT NULL,
   shelf text COLLATE "C" NOT NULL,
   point cube NOT NULL,
+  on_map point NOT NULL,
   PRIMARY KEY (business_id, slot, shelf)
 );
-CREATE INDEX spots_nearest ON spots USING gist (shelf, point) INCLUDE (business_id);
+CREATE INDEX spots_nearest ON spots USING gist (shelf, on_map) INCLUDE (business_id, slot, point);
 
 -- What is left of a word's first seven letters with one or two taken out. Words that are a small
 -- typo apart have one of these in common.
@@ -76,13 +83,14 @@ BEGIN ATOMIC
   GROUP BY km;
 END;
 
--- A price's number of digits, then that with its first digit, then with its first two.
+-- A price's number of digits: alone, and with its first one, two and three digits.
 CREATE FUNCTION price_tags(price text) RETURNS text[]
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN ARRAY[
   '$' || length(price)::text || ':',
   '$' || length(price)::text || ':' || left(price, 1),
-  '$' || length(price)::text || ':' || left(price, 2)
+  '$' || length(price)::text || ':' || left(price, 2),
+  '$' || length(price)::text || ':' || left(price, 3)
 ];
 
 -- A boost is kept for a day after it ends, for cursors whose clock is from before its end.
@@ -175,13 +183,18 @@ BEGIN ATOMIC
     ) AS shelves (shelf)
   ),
   fresh AS (SELECT business_id, slot, shelf, point FROM shelved JOIN branches USING (business_id)),
-  stored AS (SELECT spots.* FROM unnest(runs) JOIN spots USING (business_id)),
+  stored AS (
+    SELECT business_id, slot, shelf, point FROM unnest(runs) JOIN spots USING (business_id)
+  ),
   removed AS (
     DELETE FROM spots WHERE (business_id, slot, shelf) IN (
       SELECT business_id, slot, shelf FROM stored EXCEPT SELECT business_id, slot, shelf FROM fresh)
   )
-  INSERT INTO spots SELECT * FROM fresh EXCEPT SELECT * FROM stored
-  ON CONFLICT (business_id, slot, shelf) DO UPDATE SET point = excluded.point;
+  INSERT INTO spots
+  SELECT changed.*, map_point(lat, lng)
+  FROM (TABLE fresh EXCEPT TABLE stored) AS changed JOIN branches USING (business_id, slot)
+  ON CONFLICT (business_id, slot, shelf) DO UPDATE
+  SET point = excluded.point, on_map = excluded.on_map;
 END;
 
 -- What the open transaction has changed. It is emptied before the commit, so no other transaction

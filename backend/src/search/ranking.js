@@ -2,16 +2,13 @@ import { LIMITS } from '@askaround/common/limits';
 import { SEARCH_DEFAULTS } from '@askaround/common/schemas/search';
 import { advance, fill, openStream } from './nearest.js';
 import { byRank, closestOf, endOfBand, resumeAt } from './order.js';
-import { toPoint } from './space.js';
+import { RARE_USES } from './words/vocabulary.js';
 
 const KINDS = ['plain', 'boosted'];
 const WIDEST_M = LIMITS.radiusKm * 1000;
 
-// Words that so few listings have are quicker to sift than to come upon by walking.
-const RARE_USES = 1500;
-
 /** What the steps of one search share. They update `clock`, `isScarce` and `streams` as they go. */
-export function startSearch(query, { wordQuery, uses } = {}) {
+export function startSearch(query, { wordQuery, indexQuery, uses = Infinity } = {}) {
   const { type = SEARCH_DEFAULTS.type, radiusKm = SEARCH_DEFAULTS.radiusKm } = query;
   const radiusM = Math.round(radiusKm * 1000);
   const isRare = uses <= RARE_USES && !query.businessId;
@@ -19,7 +16,8 @@ export function startSearch(query, { wordQuery, uses } = {}) {
     ...query,
     type,
     wordQuery,
-    origin: toPoint(query),
+    indexQuery,
+    uses,
     radiusM,
     isNarrowed: Boolean(wordQuery || query.verified) || (query.minPrice ?? query.maxPrice) != null,
     isRare,

@@ -1,15 +1,15 @@
 // Asks for the tags that migrations/007_search.sql gives each listing. They only narrow down the
 // candidates: distance and price are then checked exactly.
 import { LIMITS } from '@askaround/common/limits';
-import { cellsAround } from './space.js';
+import { cellsAround } from './cells.js';
 
 const GRIDS_KM = [4, 16, 64];
-const TAGGED_DIGITS = 2;
+const TAGGED_DIGITS = 3;
 
-function placeTags(origin, metres) {
+function placeTags(position, metres) {
   const km = GRIDS_KM.find((size) => metres <= size * 1000) ?? GRIDS_KM.at(-1);
   // One metre more takes in the distances that round down.
-  const cells = cellsAround(origin, metres + 1, km * 1000);
+  const cells = cellsAround(position, metres + 1, km * 1000);
   return [`@${km}`, ...cells.map((cell) => `@${km}:${cell.join(':')}`)];
 }
 
@@ -26,16 +26,21 @@ function priceTags(min = 0, max = LIMITS.amount) {
   return [...String(max)].flatMap((_, index) => cover(index + 1, ''));
 }
 
-/** A tsquery that is true of every listing that may pass a search's filters within `metres`. */
-export function tagQuery(search, metres) {
-  const { origin, type, wordQuery, category, verified, minPrice, maxPrice } = search;
-  const groups = [placeTags(origin, metres)];
+const anyOf = (tags) => `'${tags.join(`'|'`)}'`;
+
+/**
+ * Tsqueries that are true of every listing that may pass a search's filters within `metres`. They
+ * are kept apart because the index then lets the narrowest lead, and skips along the others.
+ */
+export function tagQueriesFor(search, metres) {
+  const { type, wordQuery, category, verified, minPrice, maxPrice } = search;
+  const groups = [placeTags(search, metres)];
   if (category) groups.push([category]);
   if (verified) groups.push(['verified']);
   if (minPrice != null || maxPrice != null) {
     // A seller's own listing has no price, but may be the one that has the words.
     const unpriced = type === 'businesses' && wordQuery ? ['seller'] : [];
-    groups.push([...priceTags(minPrice, maxPrice), ...unpriced]);
+    groups.unshift([...priceTags(minPrice, maxPrice), ...unpriced]);
   }
-  return groups.map((tags) => `('${tags.join(`'|'`)}')`).join('&');
+  return groups.map(anyOf);
 }

@@ -1,4 +1,6 @@
-import { METRES_PER_DEGREE } from '../space.js';
+import { EARTH_RADIUS_M } from '@askaround/common/distance';
+
+const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 
 /** Metres from the buyer to a branch or spot. */
 export const METRES = 'metres_between(point, ask.origin)';
@@ -9,11 +11,26 @@ export const branchesWithin = (businessId, metres) => `branches
     AND branches.lat BETWEEN ask.lat - (${metres} + 1) / ${METRES_PER_DEGREE}::float8
                          AND ask.lat + (${metres} + 1) / ${METRES_PER_DEGREE}::float8`;
 
+/** Whether a business passes the filters of a search for sellers. */
+export const sellerPasses = (businessId) => `EXISTS (
+  SELECT FROM businesses WHERE businesses.id = ${businessId}
+    AND (ask.category IS NULL OR ask.category = ANY (categories))
+    AND (ask.verified IS NOT TRUE OR verification = 'verified') OFFSET 0)`;
+
 // The rest are conditions on a row of `listings`.
 
 export const IS_SOLD_IN_RANGE = `EXISTS (
   SELECT FROM ${branchesWithin('listings.business_id', 'ask.radiusM')}
     AND is_sold_at(listings.sold_at, branches.slot) OFFSET 0)`;
+
+const eachOf = (length, condition) => Array.from({ length }, (_, index) => condition(index + 1));
+
+/** What the text index is asked: so many of `ask.indexQueries`, and so many of `ask.tagQueries`. */
+export const isInIndex = ({ wordCount, tagCount }) =>
+  [
+    ...eachOf(wordCount, (nth) => `words @@ ask.indexQueries[${nth}]`),
+    ...eachOf(tagCount, (nth) => `tags @@ ask.tagQueries[${nth}]`),
+  ].join(' AND ');
 
 const HAS_WORDS = '(ask.wordQuery IS NULL OR listings.words @@ ask.wordQuery)';
 

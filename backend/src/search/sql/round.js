@@ -1,9 +1,9 @@
 import { refusal } from '../../core/refusal.js';
-import { tagQuery } from '../tags.js';
+import { tagQueriesFor } from '../tags.js';
 import { branchesWithin, IS_ASSUMED_BOOSTED, IS_BOOSTED, MATCHES, METRES } from './conditions.js';
 import { OWN_LISTINGS, ROWS } from './rows.js';
 import { SOURCES } from './sources.js';
-import { statement } from './statement.js';
+import { statementsBy } from './statement.js';
 
 const nearestOfKind = (kind, rows) => `(
   SELECT coalesce(json_agg(nearest), '[]') FROM (
@@ -18,18 +18,23 @@ const nearestOfKind = (kind, rows) => `(
     ORDER BY found.metres, "businessId", slot, seq LIMIT ask.wanted
   ) AS nearest) AS ${kind}`;
 
-function build(shape) {
+const statementFor = statementsBy((shape) => {
   const { source, type, kinds, isNarrowed, assumes, foldsBoosts } = shape;
   const isBoosted = assumes ? IS_ASSUMED_BOOSTED : IS_BOOSTED;
   const rowsOf = (kind) =>
     ROWS[type]({ boosted: kind === 'boosted', folds: kind === 'plain' || foldsBoosts, isBoosted });
-  // Only a sift has checked that its sellers have a match.
-  const hasMatch =
-    isNarrowed && source !== 'sift'
-      ? `EXISTS (SELECT FROM ${OWN_LISTINGS} AND ${MATCHES[type]} OFFSET 0)`
-      : 'true';
+  const worthPlacing = [
+    // A sift has already checked that its sellers have a match.
+    isNarrowed &&
+      source !== 'sift' &&
+      `EXISTS (SELECT FROM ${OWN_LISTINGS} AND ${MATCHES[type]} OFFSET 0)`,
+    // Every sift meets a chain again, but a seller's one row is at its nearest branch.
+    type === 'businesses' &&
+      source === 'sift' &&
+      `NOT EXISTS (SELECT FROM ${branchesWithin('seller.id', 'ask.nearestM - 1')} OFFSET 0)`,
+  ];
 
-  return statement(`
+  return `
     WITH ${SOURCES[source](shape)},
     placed AS (
       SELECT seller.*, nearby.* FROM seller, LATERAL (
@@ -39,20 +44,15 @@ function build(shape) {
         ) AS branch
         HAVING count(*) > 0
       ) AS nearby
-      WHERE ${hasMatch}
+      WHERE ${worthPlacing.filter(Boolean).join(' AND ') || 'true'}
     )
     SELECT (TABLE horizon), (extract(epoch FROM ask.clock) * 1e6)::bigint AS clock,
       ask.clock < boosts_kept_since() AS is_too_old,
-      ${kinds.map((kind) => nearestOfKind(kind, rowsOf(kind))).join()}`);
-}
+      ${kinds.map((kind) => nearestOfKind(kind, rowsOf(kind))).join()}`;
+});
 
-const statements = new Map();
-
-function statementFor(shape) {
-  const key = Object.values(shape).join();
-  if (!statements.has(key)) statements.set(key, build(shape));
-  return statements.get(key);
-}
+// So few listings, wherever they are, take less time to read than to rule out.
+const QUICKER_THAN_TAGS = 150;
 
 const BEFORE_ALL = { businessId: '00000000-0000-0000-0000-000000000000', slot: -1, seq: -1 };
 
@@ -70,19 +70,25 @@ const positionOf = ({ kind, fromM, after = BEFORE_ALL }) => ({
 export async function runRound(db, search, streams, { source, ...round }) {
   const { type, isNarrowed, assume, category = 'all' } = search;
   const [{ kind, fromM }] = streams;
+  const indexQueries = source === 'sift' && search.indexQuery ? [search.indexQuery] : [];
+  const needsTags = source === 'sift' && search.uses > QUICKER_THAN_TAGS;
+  const tagQueries = needsTags ? tagQueriesFor(search, round.toM) : [];
   const run = statementFor({
     source,
     type,
     isNarrowed,
-    hasWords: source === 'sift' && Boolean(search.wordQuery),
+    wordCount: indexQueries.length,
+    tagCount: tagQueries.length,
     assumes: Boolean(assume),
     foldsBoosts: search.only === 'boosted',
     kinds: streams.map((stream) => stream.kind),
   });
   const inputs = {
     fromM,
+    nearestM: Math.min(...streams.map((stream) => stream.fromM)),
     shelf: kind === 'boosted' ? `+${category}` : category,
-    tagQuery: source === 'sift' && tagQuery(search, round.toM),
+    indexQueries,
+    tagQueries,
     assumedId: assume?.productId,
     assumedBoosted: assume?.boosted,
   };

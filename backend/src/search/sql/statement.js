@@ -1,40 +1,43 @@
 import { prepared } from '../../core/database.js';
 
 const INPUTS = {
-  origin: 'cube($::float8[])',
-  lat: '$::float8',
-  clock: `coalesce(timestamptz 'epoch' + $::bigint * interval '1 microsecond', now())`,
-  type: '$::text',
-  radiusM: '$::int',
-  category: '$::text',
-  verified: '$::boolean',
-  minPrice: '$::bigint',
-  maxPrice: '$::bigint',
-  businessId: '$::uuid',
-  perSeller: '$::int',
-  skipPerSeller: 'coalesce($::int, 0)',
-  assumedId: '$::uuid',
-  assumedBoosted: '$::boolean',
-  wordQuery: '$::tsquery',
-  secondQuery: '$::tsquery',
-  wordQueries: '$::tsquery[]',
-  tagQuery: '$::tsquery',
-  shelf: '$::text',
-  fromM: '$::int',
-  toM: '$::int',
-  plainMetres: '$::int',
-  plainId: '$::uuid',
-  plainSlot: '$::int',
-  plainSeq: '$::bigint',
-  boostedMetres: '$::int',
-  boostedId: '$::uuid',
-  boostedSlot: '$::int',
-  boostedSeq: '$::bigint',
-  batch: '$::int',
-  wanted: '$::int',
-  shown: '$::json',
-  terms: '$::text[]',
-  prefixes: '$::text[]',
+  lat: '$lat::float8',
+  origin: 'point_at($lat, $lng)',
+  onMap: 'map_point($lat, $lng)',
+  clock: `coalesce(timestamptz 'epoch' + $clock::bigint * interval '1 microsecond', now())`,
+  type: '$type::text',
+  radiusM: '$radiusM::int',
+  category: '$category::text',
+  verified: '$verified::boolean',
+  minPrice: '$minPrice::bigint',
+  maxPrice: '$maxPrice::bigint',
+  businessId: '$businessId::uuid',
+  perSeller: '$perSeller::int',
+  skipPerSeller: 'coalesce($skipPerSeller::int, 0)',
+  businessIds: '$businessIds::uuid[]',
+  assumedId: '$assumedId::uuid',
+  assumedBoosted: '$assumedBoosted::boolean',
+  wordQuery: '$wordQuery::tsquery',
+  indexQueries: '$indexQueries::tsquery[]',
+  wordQueries: '$wordQueries::tsquery[]',
+  tagQueries: '$tagQueries::tsquery[]',
+  shelf: '$shelf::text',
+  fromM: '$fromM::int',
+  nearestM: '$nearestM::int',
+  toM: '$toM::int',
+  plainMetres: '$plainMetres::int',
+  plainId: '$plainId::uuid',
+  plainSlot: '$plainSlot::int',
+  plainSeq: '$plainSeq::bigint',
+  boostedMetres: '$boostedMetres::int',
+  boostedId: '$boostedId::uuid',
+  boostedSlot: '$boostedSlot::int',
+  boostedSeq: '$boostedSeq::bigint',
+  batch: '$batch::int',
+  wanted: '$wanted::int',
+  shown: '$shown::json',
+  terms: '$terms::text[]',
+  prefixes: '$prefixes::text[]',
 };
 
 /**
@@ -44,15 +47,23 @@ const INPUTS = {
  * which matters because planning these takes longer than running them.
  */
 export function statement(body) {
-  const names = [...new Set(body.match(/(?<=\bask\.)\w+/g))];
-  const inputs = names.map(
-    (name, at) => `${INPUTS[name].replace('$', () => `$${at + 1}`)} AS ${name}`,
+  const fields = [...new Set(body.match(/(?<=\bask\.)\w+/g))];
+  const ask = fields.map((field) => `${INPUTS[field]} AS ${field}`).join(', ');
+  const names = [...new Set(ask.match(/(?<=\$)\w+/g))];
+  const numbered = ask.replace(/(?<=\$)\w+/g, (name) => names.indexOf(name) + 1);
+  const sql = prepared(
+    `SELECT answer.* FROM (SELECT ${numbered} OFFSET 0) AS ask, LATERAL (${body}) AS answer`,
   );
-  const sql = prepared(`
-    SELECT answer.* FROM (SELECT ${inputs.join(', ')} OFFSET 0) AS ask, LATERAL (${body}) AS answer`);
-  return (db, given) =>
-    db.rows(
-      sql,
-      names.map((name) => given[name]),
-    );
+  const valuesOf = (given) => names.map((name) => given[name]);
+  return (db, given) => db.rows(sql, valuesOf(given));
+}
+
+/** A family of statements, each built when its `shape`, a few plain values, is first asked for. */
+export function statementsBy(build) {
+  const built = new Map();
+  return (shape) => {
+    const key = Object.values(shape).join();
+    if (!built.has(key)) built.set(key, statement(build(shape)));
+    return built.get(key);
+  };
 }

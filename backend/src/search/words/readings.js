@@ -1,5 +1,6 @@
 import { tokensOf } from '@askaround/common/words';
-import { fewerWords, MAX_WORDS } from './dropping.js';
+import { MAX_WORDS } from '../sql/bestListing.js';
+import { fewerWords } from './dropping.js';
 import { toWord, wordsOf } from './question.js';
 import { withSpellings } from './typos.js';
 import { lookUp, queryFor } from './vocabulary.js';

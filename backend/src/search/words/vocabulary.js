@@ -3,6 +3,9 @@ import { statement } from '../sql/statement.js';
 // The text index can skip along a few whole terms, but reads every entry under a prefix.
 const MAX_COMPLETIONS = 12;
 
+/** A word that so few listings have is quickest found by reading them all. */
+export const RARE_USES = 1500;
+
 const findTerms = statement(`
   SELECT term, uses, item_uses FROM vocabulary WHERE term = ANY (ask.terms)
   UNION ALL
@@ -44,19 +47,32 @@ function waysToMatch({ forms, prefix, parts }, known) {
   ].filter(Boolean);
 }
 
+/** Joins queries, in the form that `queryFor` gives, into one for listings that match any. */
+export const anyOf = (queries) => ({
+  wordQuery: `(${queries.map((query) => query.wordQuery).join('|')})`,
+  uses: queries.reduce((sum, query) => sum + query.uses, 0),
+  namesItems: queries.some((query) => query.namesItems),
+});
+
+const allOf = (queries) => queries.map((query) => query.wordQuery).join('&');
+
 /**
  * How to ask for listings that have all these words, or null if there is a word that none has:
  *
  * - `wordQuery`: the tsquery
+ * - `indexQuery`: the part of it that is worth asking the text index, which is its rarest words
  * - `uses`: the most listings that can match
  * - `namesItems`: false if a word is found only in sellers' names and descriptions
  */
 export function queryFor(words, known) {
-  const each = words.map((word) => waysToMatch(word, known));
-  if (each.some((ways) => ways.length === 0)) return null;
+  const each = words.map((word) => anyOf(waysToMatch(word, known))).sort((a, b) => a.uses - b.uses);
+  const [rarest, ...others] = each;
+  if (rarest.uses === 0) return null;
+  const helpers = rarest.uses > RARE_USES ? others.filter(({ uses }) => uses < Infinity) : [];
   return {
-    wordQuery: each.map((ways) => `(${ways.map((way) => way.wordQuery).join('|')})`).join('&'),
-    namesItems: each.every((ways) => ways.some((way) => way.namesItems)),
-    uses: Math.min(...each.map((ways) => ways.reduce((sum, way) => sum + way.uses, 0))),
+    wordQuery: allOf(each),
+    indexQuery: allOf([rarest, ...helpers.slice(0, 2)]),
+    uses: rarest.uses,
+    namesItems: each.every((query) => query.namesItems),
   };
 }

@@ -2,10 +2,8 @@ import { EARTH_RADIUS_M } from '@askaround/common/distance';
 
 const RADIANS = Math.PI / 180;
 
-export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
-
 /** A position as `[x, y, z]` in metres from the Earth's centre, as `point_at` gives it in SQL. */
-export function toPoint({ lat, lng }) {
+function toPoint({ lat, lng }) {
   const fromAxis = EARTH_RADIUS_M * Math.cos(lat * RADIANS);
   return [
     fromAxis * Math.cos(lng * RADIANS),
@@ -14,9 +12,9 @@ export function toPoint({ lat, lng }) {
   ];
 }
 
-/** The cells of a cubic grid, each as `[x, y, z]`, that may hold ground within `metres` of a point. */
-export function cellsAround(point, metres, size) {
-  const [xs, ys, zs] = point.map((at) => {
+/** The `[x, y, z]` cells of a cubic grid that may hold ground within `metres` of a position. */
+export function cellsAround(position, metres, size) {
+  const [xs, ys, zs] = toPoint(position).map((at) => {
     const slices = [];
     for (let index = Math.floor((at - metres) / size); index * size <= at + metres; index++) {
       const [low, high] = [index * size, (index + 1) * size];

@@ -1,0 +1,43 @@
+// Spots are indexed by their place on a stereographic map. It has no seam, and around any one point
+// it stretches almost equally in every direction, so map order is almost distance order. The
+// stretch is greatest due south, which gives exact bounds for turning one distance into the other.
+import { EARTH_RADIUS_M } from '@askaround/common/distance';
+import { METRES } from './conditions.js';
+import { statement } from './statement.js';
+
+const DIAMETER = `${2 * EARTH_RADIUS_M}::float8`;
+const HALF_ANGLE = 'radians(90 - ask.lat) / 2';
+
+const leastMetresFor = (onMap) =>
+  `floor(${DIAMETER} * (atan(tan(${HALF_ANGLE}) + (${onMap}) / ${DIAMETER}) - ${HALF_ANGLE}))::int`;
+
+const mostOnMapFor = (metres) => `${DIAMETER} * (
+  tan(least(${HALF_ANGLE} + (${metres} + 1) / ${DIAMETER}, pi() / 2)) - tan(${HALF_ANGLE}))`;
+
+/**
+ * The next `ask.batch` spots of a shelf, outwards from `ask.fromM`. No spot that comes after one
+ * is nearer than its `least_m`.
+ */
+export const NEXT_SPOTS = `
+  SELECT business_id, ${METRES} AS metres, ${leastMetresFor('on_map <-> ask.onMap')} AS least_m
+  FROM spots WHERE spots.shelf = ask.shelf AND ${METRES} >= ask.fromM
+  ORDER BY on_map <-> ask.onMap LIMIT ask.batch`;
+
+/** `FROM …` every spot of a shelf that is in range. */
+export const SPOTS_IN_RANGE = `spots
+  WHERE spots.shelf = ask.shelf AND ${METRES} <= ask.radiusM
+    AND on_map <@ circle(ask.onMap, ${mostOnMapFor('ask.radiusM')})`;
+
+const FEW_BRANCHES = 100;
+
+const findSome = statement(`
+  SELECT count(*) AS branches, coalesce(array_agg(DISTINCT business_id), '{}') AS ids
+  FROM (SELECT business_id FROM ${SPOTS_IN_RANGE} LIMIT ask.batch) AS some_spots`);
+
+/** The ids of all the sellers that a search can reach, or null if there are more than a few. */
+export async function fewSellersOf(db, search) {
+  const { businessId, category: shelf = 'all' } = search;
+  if (businessId) return [businessId];
+  const [{ branches, ids }] = await findSome(db, { ...search, shelf, batch: FEW_BRANCHES });
+  return branches < FEW_BRANCHES ? ids : null;
+}
