@@ -1,5 +1,6 @@
+import { metresToBranch } from '../catalogue/nearest.js';
 import { refusal } from '../core/refusal.js';
-import { blurred, METRES_TO_BRANCH } from './reach.js';
+import { blurred } from './reach.js';
 import { IS_LIVE, OFFER_STATUS } from './states.js';
 
 const OFFERS_SHOWN = 200;
@@ -8,7 +9,8 @@ const OFFERS_SHOWN = 200;
 const VISIBLE_OFFERS = `
   SELECT offers.id, request_id, offers.business_id, branch_id, product_id, offers.title, note,
          offers.price, offers.currency, term_months, total_repayable, valid_until,
-         offers.created_at, ${OFFER_STATUS} AS status, ${METRES_TO_BRANCH} AS distance_m,
+         offers.created_at, ${OFFER_STATUS} AS status,
+         ${metresToBranch('requests.lat', 'requests.lng')} AS distance_m,
          products.photos[1] AS photo, requests.category, requests.text AS request_text,
          buyer_id = $1 AS is_buyer,
          json_build_object('id', businesses.id, 'name', businesses.name, 'logoUrl', logo_url,
@@ -22,8 +24,9 @@ const VISIBLE_OFFERS = `
   LEFT JOIN products ON products.id = product_id
   WHERE $1 IN (buyer_id, owner_id)`;
 
-const present = ({ isBuyer, ...offer }) =>
-  isBuyer ? offer : { ...offer, distanceM: blurred(offer.distanceM) };
+// A business's reply is stored for retries, where the buyer's words could outlive their account.
+const present = ({ isBuyer, requestText, ...offer }) =>
+  isBuyer ? { ...offer, requestText } : { ...offer, distanceM: blurred(offer.distanceM) };
 
 export async function readOffer({ db, user }, offerId) {
   const offer = await db.row(`${VISIBLE_OFFERS} AND offers.id = $2`, [user.id, offerId]);

@@ -1,6 +1,5 @@
 import { EARTH_RADIUS_M } from '@askaround/common/distance';
 import { blockedSql } from '../accounts/blocks.js';
-import { metresToBranch } from '../catalogue/nearest.js';
 import { announce } from '../core/sockets.js';
 import { sellersWithin } from '../search/sellers.js';
 
@@ -9,8 +8,6 @@ const BLUR_M = 500;
 /** All that a business learns of where a buyer is. */
 export const blurred = (metres) => Math.max(1, Math.ceil(metres / BLUR_M)) * BLUR_M;
 
-export const METRES_TO_BRANCH = metresToBranch('requests.lat', 'requests.lng');
-
 /** SQL that is true when an owner and a buyer, given as SQL, may deal with each other. */
 export const mayDeal = (ownerId, buyerId) =>
   `(${ownerId} <> ${buyerId} AND NOT ${blockedSql(ownerId, buyerId)})`;
@@ -18,28 +15,26 @@ export const mayDeal = (ownerId, buyerId) =>
 // With a metre to spare, since distances are rounded.
 const STRIP = `degrees((to_beat.metres + 1) / ${EARTH_RADIUS_M}::float8)`;
 
+const branchesBetween = (businessId, lowest, highest) => `
+  SELECT point FROM branches
+  WHERE business_id = ${businessId} AND lat BETWEEN ${lowest} AND ${highest}
+    AND lng BETWEEN west AND east
+  ORDER BY lat`;
+
 /**
  * A lateral join that gives each row of `requests` a `nearest.distance_m` to one business, or null
  * when no branch is in its radius. A few branches at about the request's latitude set a distance
  * to beat, which leaves only a thin strip of a large chain to measure.
  */
 export const nearestOf = (businessId) => `LATERAL (
-  SELECT min(${METRES_TO_BRANCH}) AS distance_m
-  FROM (
-    SELECT least(min(${METRES_TO_BRANCH}), radius_km * 1000) AS metres
-    FROM (
-      SELECT lat, lng FROM branches
-      WHERE branches.business_id = ${businessId}
-        AND branches.lat BETWEEN requests.lat AND north AND branches.lng BETWEEN west AND east
-      ORDER BY lat LIMIT 24
-    ) branches
+  SELECT min(metres_between(point, origin)) AS distance_m
+  FROM point_at(requests.lat, requests.lng) AS origin, LATERAL (
+    SELECT least(min(metres_between(point, origin)), radius_km * 1000) AS metres
+    FROM (${branchesBetween(businessId, 'requests.lat', 'north')} LIMIT 24) sample
   ) to_beat, LATERAL (
-    SELECT lat, lng FROM branches
-    WHERE branches.business_id = ${businessId} AND branches.lng BETWEEN west AND east
-      AND branches.lat BETWEEN requests.lat - ${STRIP} AND requests.lat + ${STRIP}
-    ORDER BY lat
-  ) branches
-  WHERE ${METRES_TO_BRANCH} <= to_beat.metres
+    ${branchesBetween(businessId, `requests.lat - ${STRIP}`, `requests.lat + ${STRIP}`)}
+  ) strip
+  WHERE metres_between(point, origin) <= to_beat.metres
 ) nearest`;
 
 /** Every business whose feed holds this request, nearest first: `{id, ownerId, distanceM}`. */

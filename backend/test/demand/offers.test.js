@@ -3,8 +3,10 @@ import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { branch, inDays, product } from '@askaround/test/helpers/catalogue.js';
 import { refused } from '@askaround/test/helpers/client.js';
-import { expire, newTown } from '@askaround/test/helpers/demand.js';
+import { expire, newTown, untilScored } from '@askaround/test/helpers/demand.js';
+import { eventually } from '@askaround/test/helpers/eventually.js';
 import { setBlocked } from '../../src/accounts/blocks.js';
+import { lockRequest } from '../../src/demand/states.js';
 
 const api = await startTestApi();
 after(api.close);
@@ -150,4 +152,19 @@ test('of an accept and another accept, a withdrawal or a cancellation, one wins'
     const accepted = offers.filter((offer) => offer.status === 'accepted');
     assert.equal(accepted.length, status === 'matched' ? 1 : 0);
   }
+});
+
+test('an offer that expires while its accept waits for a lock is not accepted', async () => {
+  const { seller, request } = await market();
+  const offer = await seller.offer(await untilScored(api, request));
+  let refusal;
+  await api.db.transaction(async (db) => {
+    await lockRequest(db, request.id);
+    refusal = refused(accept(offer), 'offer_not_live');
+    const { pid } = await db.row('SELECT pg_backend_pid() AS pid');
+    const waiting = 'SELECT FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid))';
+    await eventually(async () => assert.ok(await api.db.row(waiting, [pid])));
+    await db.rows('UPDATE offers SET valid_until = clock_timestamp() WHERE id = $1', [offer.id]);
+  });
+  await refusal;
 });

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { inDays } from '@askaround/test/helpers/catalogue.js';
 import { refused } from '@askaround/test/helpers/client.js';
-import { expire, newTown } from '@askaround/test/helpers/demand.js';
+import { expire, newTown, untilScored } from '@askaround/test/helpers/demand.js';
 import { jpeg } from '@askaround/test/helpers/pictures.js';
 
 const api = await startTestApi();
@@ -140,4 +140,18 @@ test('a photo is for those who may see the request', async () => {
   await bidder.offer(request);
   await buyer.post(`/requests/${request.id}/close`);
   assert.deepEqual(await statuses(buyer, bidder, near), [200, 200, 404]);
+});
+
+test('deleting an account takes its requests, their vectors and the offers on them', async () => {
+  const town = newTown(api);
+  const [leaver, seller] = [await api.signIn(), await town.seller()];
+  const request = await untilScored(api, await town.ask(leaver, { text: 'A cake for Bisi' }));
+  const offer = await seller.offer(request);
+  assert.doesNotMatch(JSON.stringify(offer), /Bisi/);
+  const vectors = () => api.db.rows('SELECT FROM embeddings WHERE request_id = $1', [request.id]);
+  assert.equal((await vectors()).length, 1);
+
+  await leaver.delete('/me');
+  assert.deepEqual([(await seller.feed()).items, await vectors()], [[], []]);
+  await refused(seller.get(`/offers/${offer.id}`), 'not_found');
 });

@@ -32,10 +32,11 @@ export const shortlist = (db, request, businesses) =>
               ${sharedWith(BUSINESS_TERMS)} AS shared
        FROM sellers
        UNION ALL (
-         SELECT businesses.id, nearness, products.id, shared
-         FROM sellers businesses, LATERAL (
-           SELECT id, ${sharedWith('terms')} AS shared FROM products
-           WHERE business_id = businesses.id AND category = $2 AND ${IS_VISIBLE} OFFSET 0
+         SELECT sellers.id, nearness, products.id, shared
+         FROM sellers, LATERAL (
+           SELECT products.id, ${sharedWith('terms')} AS shared
+           FROM products JOIN businesses ON businesses.id = business_id
+           WHERE business_id = sellers.id AND category = $2 AND ${IS_VISIBLE} OFFSET 0
          ) products
          LIMIT ${PRODUCTS_READ}
        )
