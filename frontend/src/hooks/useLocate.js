@@ -3,7 +3,7 @@ import { findPosition } from '../services/findPosition';
 import { useServices } from './useServices';
 
 /** For a "use my position" button. Nothing is reported after `cancel` or unmounting. */
-export function useLocate(onReport) {
+export function useLocate(onReport, { precise = false } = {}) {
   const { position: service } = useServices();
   const [attempt, setAttempt] = useState(null);
   const [answered, setAnswered] = useState(null);
@@ -14,8 +14,8 @@ export function useLocate(onReport) {
   });
 
   useEffect(() => {
-    if (attempt) return findPosition(service, { ask: true }, (report) => receive(report));
-  }, [service, attempt]);
+    if (attempt) return findPosition(service, { ask: true, precise }, (report) => receive(report));
+  }, [service, attempt, precise]);
 
   return {
     busy: attempt !== null && attempt !== answered,

@@ -10,7 +10,7 @@ const within = (ms, promise) =>
  * limit. A report with both holds the last known fix. A slow answer is reported too when it comes,
  * unless the returned function has been called.
  */
-export function findPosition(service, { ask }, onReport) {
+export function findPosition(service, options, onReport) {
   let isWanted = true;
   const report = (outcome) => isWanted && onReport(outcome);
 
@@ -19,7 +19,7 @@ export function findPosition(service, { ask }, onReport) {
   }
 
   async function find() {
-    const answer = service.locate({ ask });
+    const answer = service.locate(options);
     if (!(await within(WAIT_MS.position, answer))) await fallBack('slow');
     const outcome = await answer;
     if (outcome.problem === 'unavailable') await fallBack(outcome.problem);

@@ -12,6 +12,7 @@ import { Row } from '../Layout';
 import { Text } from '../Text';
 
 const ON_ORIGIN = { east: 0, north: 0 };
+const TINTED_RINGS = 3;
 // Each marker is aligned inside a box that is larger than any of them.
 const BOX = { width: 240, height: 60 };
 
@@ -19,23 +20,24 @@ function Rings({ centre, radii, size }) {
   const { colors } = useTheme();
   const away = Math.hypot(centre.x - size.width / 2, centre.y - size.height / 2);
   const sight = Math.hypot(size.width, size.height) / 2;
+  // Dashing a huge circle is slow, even out of sight.
+  const inSight = radii.filter((r) => Math.abs(r - away) < sight);
   return (
     <Svg aria-hidden {...size}>
-      {radii.map(
-        (r, index) =>
-          // Dashing a huge circle that is out of sight is slow.
-          Math.abs(r - away) < sight && (
-            <Circle
-              key={index}
-              cx={centre.x}
-              cy={centre.y}
-              r={r}
-              fill={index < 3 ? colors.mapBand : 'none'}
-              stroke={colors.mapRing}
-              strokeDasharray="4 4"
-            />
-          ),
-      )}
+      {radii.slice(0, TINTED_RINGS).map((r, index) => (
+        <Circle key={index} cx={centre.x} cy={centre.y} r={r} fill={colors.mapBand} />
+      ))}
+      {inSight.map((r, index) => (
+        <Circle
+          key={index}
+          cx={centre.x}
+          cy={centre.y}
+          r={r}
+          fill="none"
+          stroke={colors.mapRing}
+          strokeDasharray="4 4"
+        />
+      ))}
     </Svg>
   );
 }

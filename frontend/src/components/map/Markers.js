@@ -40,8 +40,15 @@ export function Pin({ text, label, boosted, selected, width, onPress }) {
   );
 }
 
+/** Its halo still shows when the pin of a seller next door covers the dot. */
 export function OriginDot({ label }) {
-  return <View accessible role="img" aria-label={label} style={useStyles().dot} />;
+  const styles = useStyles();
+  return (
+    <View accessible role="img" aria-label={label} style={styles.origin}>
+      <View style={styles.halo} />
+      <View style={styles.dot} />
+    </View>
+  );
 }
 
 export function RingLabel({ text }) {
@@ -66,6 +73,14 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     boxShadow: shadows.raised,
   },
   tip: { marginTop: -1, borderWidth: 6, borderBottomWidth: 0, borderColor: 'transparent' },
+  origin: { padding: space.lg },
+  halo: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.pill,
+    backgroundColor: colors.you,
+    opacity: 0.2,
+  },
   dot: {
     width: 20,
     height: 20,

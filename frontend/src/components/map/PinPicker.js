@@ -58,11 +58,13 @@ export function PinPicker({ value, onChange, error }) {
   const [report, setReport] = useState({});
   const [isChoosingTown, setChoosingTown] = useState(false);
 
-  const locate = useLocate((answer) => {
+  const locate = useLocate(receive, { precise: true });
+
+  function receive(answer) {
     // The last known position may be anywhere the owner has been, so only a fresh fix will do.
     if (!answer.problem) place(roundPoint(answer.fix), SCALES.street);
     setReport(answer);
-  });
+  }
 
   function place(point, scale) {
     locate.cancel();
