@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { aiStandIn } from '@askaround/dev-server/standIns/ai.js';
 import { startTestApi } from '@askaround/test/helpers/api.js';
-import { product } from '@askaround/test/helpers/catalogue.js';
+import { loadShops, product, shop } from '@askaround/test/helpers/catalogue.js';
 import { refused } from '@askaround/test/helpers/client.js';
 import { newTown, untilScored } from '@askaround/test/helpers/demand.js';
 import { jpeg } from '@askaround/test/helpers/pictures.js';
@@ -82,6 +82,19 @@ test('large shops neither hide a small one nor make the work unbounded', async (
   const [giant, , stall] = await scoresFor(town, sellers, { text: 'Ofada stew' });
   assert.deepEqual([giant, stall], [1, 1]);
   assert.ok(embedded.length <= 2001, `${embedded.length} texts were embedded`);
+});
+
+test('word matches are found behind more sellers than the AI is asked about', async () => {
+  const town = newTown(api);
+  const crowd = () => shop('Kiosk', { from: town.centre, products: ['Chilled zobo'] });
+  await loadShops(api, Array.from({ length: 2001 }, crowd));
+  const products = ['Chilled zobo', 'Bottled kunu'];
+  const farthest = await town.seller('Stall', { branches: [9000], products });
+  const scoreFor = async (text) => (await scoresFor(town, [farthest], { text }))[0];
+
+  assert.deepEqual([await scoreFor('Bottled kunu'), await scoreFor('Chilled zobo')], [1, 0.55]);
+  ai.embed = undefined;
+  assert.deepEqual([await scoreFor('Bottled kunu'), await scoreFor('Chilled zobo')], [1, 1]);
 });
 
 const BROKEN = {

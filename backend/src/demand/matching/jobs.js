@@ -1,10 +1,9 @@
 import { enqueue } from '../../core/jobs.js';
-import { wordsOf } from '../../search/words/question.js';
 import { businessesInReach } from '../reach.js';
 import { scoreByMeaning } from './meaning.js';
 import { storeMatches } from './notify.js';
 import { shortlist } from './shortlist.js';
-import { scoreByWords } from './words.js';
+import { listingsWithWords, scoreByWords } from './words.js';
 
 // A little longer than the wait for the AI.
 const OVERDUE_MS = 15_000;
@@ -33,16 +32,21 @@ export async function requeueOverdueMatches({ db }) {
 }
 
 async function score(services, request, businesses) {
+  const { db, ai, log, settings } = services;
   if (businesses.length === 0) return new Map();
-  const candidates = await shortlist(services.db, request, businesses);
-  if (services.ai?.embed) {
-    try {
-      return await scoreByMeaning(services, request, candidates);
-    } catch (err) {
-      services.log.warn({ err }, 'matching by words instead');
-    }
+  const withWords = await listingsWithWords(db, request, businesses);
+  const byWords = scoreByWords(withWords, settings.MATCH_THRESHOLD);
+  if (!ai?.embed) return byWords;
+  try {
+    const texts = await shortlist(db, request.category, businesses, withWords);
+    const byMeaning = await scoreByMeaning(services, request, texts);
+    // A word match that the AI had no time to judge still counts, below those that it did.
+    const unjudged = [...byWords.keys()].map((id) => [id, settings.MATCH_THRESHOLD]);
+    return new Map([...unjudged, ...byMeaning]);
+  } catch (err) {
+    log.warn({ err }, 'matching by words instead');
+    return byWords;
   }
-  return scoreByWords(services, request, candidates);
 }
 
 export async function matchRequest(services, { requestId }) {
@@ -55,9 +59,8 @@ export async function matchRequest(services, { requestId }) {
   );
   if (!request) return;
 
-  const words = wordsOf(request.text, { language: request.language });
   const businesses = await businessesInReach(db, request);
-  const scores = await score(services, { ...request, words }, businesses);
+  const scores = await score(services, request, businesses);
   // The sort is stable, so the nearer of two equal scores stays first.
   const matches = businesses
     .map((business) => ({ ...business, score: scores.get(business.id) }))

@@ -1,62 +1,52 @@
-import { IS_VISIBLE } from '../../catalogue/visibility.js';
-
-const BUSINESSES_READ = 5000;
-const PRODUCTS_READ = 50_000;
 const TEXTS_COMPARED = 2000;
 // Small embedding models refuse more than a few hundred tokens.
 const TEXT_CHARS = 500;
 
-const BUSINESS_TERMS = '(name_terms || description_terms)';
-
-const termsFor = ({ forms, parts }) => [...forms, ...parts.flatMap(termsFor)];
-
-const sharedWith = (terms) => `CASE WHEN ${terms} && $3
-  THEN (SELECT count(*) FROM unnest(${terms}) term WHERE term = ANY ($3)) ELSE 0 END`;
-
 const textOf = (heading) =>
   `left(concat_ws('. ', ${heading}, nullif(description, '')), ${TEXT_CHARS})`;
 
-/**
- * The texts worth comparing with a request, most promising first: `{businessId, text, terms}`.
- * Businesses take turns, each starting with what shares the most words, so that a large one can't
- * fill the list.
- */
-export const shortlist = (db, request, businesses) =>
+// Each business is read a few times its fair share deep, to fill the places that small ones leave.
+const anyListings = (db, category, businesses) =>
   db.rows(
-    `WITH sellers AS (
-       SELECT businesses.*, nearness
-       FROM unnest($1::uuid[]) WITH ORDINALITY AS given (id, nearness) JOIN businesses USING (id)
-       ORDER BY nearness
-     ), candidates AS (
-       SELECT id AS business_id, nearness, NULL::uuid AS product_id,
-              ${sharedWith(BUSINESS_TERMS)} AS shared
-       FROM sellers
-       UNION ALL (
-         SELECT sellers.id, nearness, products.id, shared
-         FROM sellers, LATERAL (
-           SELECT products.id, ${sharedWith('terms')} AS shared
-           FROM products JOIN businesses ON businesses.id = business_id
-           WHERE business_id = sellers.id AND category = $2 AND ${IS_VISIBLE} OFFSET 0
-         ) products
-         LIMIT ${PRODUCTS_READ}
-       )
-     ), turns AS (
-       SELECT *, row_number() OVER (PARTITION BY nearness ORDER BY shared DESC, product_id) AS turn
-       FROM candidates
-     ), chosen AS (
-       SELECT *, shared > 0 AND turn <= 3 AS promising FROM turns
-       ORDER BY promising DESC, turn, shared DESC, nearness LIMIT ${TEXTS_COMPARED}
-     )
-     SELECT business_id, text, terms FROM chosen, LATERAL (
-       SELECT ${textOf('title')} AS text, terms FROM products WHERE id = product_id
-       UNION ALL
-       SELECT ${textOf('name')}, ${BUSINESS_TERMS} FROM businesses
-       WHERE id = chosen.business_id AND product_id IS NULL
-     ) texts
-     ORDER BY promising DESC, turn, shared DESC, nearness`,
-    [
-      businesses.slice(0, BUSINESSES_READ).map(({ id }) => id),
-      request.category,
-      request.words.flatMap(termsFor),
-    ],
+    `SELECT business_id, product_id
+     FROM unnest($1::uuid[]) WITH ORDINALITY AS given (id, nearness), LATERAL (
+       SELECT business_id, product_id, row_number() OVER (ORDER BY seq) AS turn
+       FROM listings WHERE business_id = given.id AND (product_id IS NULL OR category = $2)
+       ORDER BY seq LIMIT $3
+     ) AS own
+     ORDER BY turn, nearness LIMIT ${TEXTS_COMPARED}`,
+    [businesses.map(({ id }) => id), category, Math.ceil((4 * TEXTS_COMPARED) / businesses.length)],
   );
+
+/**
+ * The texts to compare with a request, most promising first: `{businessId, text}`. Listings that
+ * share its words lead, and any others fill what room is left. In both, businesses take turns,
+ * nearest first, so that a large one can't fill the list.
+ */
+export async function shortlist(db, category, businesses, withWords) {
+  const nearness = new Map(businesses.map(({ id }, index) => [id, index]));
+  const leading = withWords.toSorted(
+    (one, other) =>
+      other.namesIt - one.namesIt ||
+      one.turn - other.turn ||
+      other.share - one.share ||
+      nearness.get(one.businessId) - nearness.get(other.businessId),
+  );
+  const listings = [
+    ...leading,
+    ...(await anyListings(db, category, businesses.slice(0, TEXTS_COMPARED))),
+  ];
+  const distinct = new Map(listings.map((each) => [each.productId ?? each.businessId, each]));
+  const chosen = [...distinct.values()].slice(0, TEXTS_COMPARED);
+  return db.rows(
+    `SELECT business_id, text
+     FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS chosen (business_id, product_id, place),
+     LATERAL (
+       SELECT ${textOf('title')} AS text FROM products WHERE id = product_id
+       UNION ALL
+       SELECT ${textOf('name')} FROM businesses WHERE id = business_id AND product_id IS NULL
+     ) AS texts
+     ORDER BY place`,
+    [chosen.map(({ businessId }) => businessId), chosen.map(({ productId }) => productId)],
+  );
+}
