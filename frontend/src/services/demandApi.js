@@ -22,7 +22,7 @@ export const {
     }),
     demandRequest: build.query({
       query: ({ requestId, ...params }) => ({ url: `/requests/${requestId}`, params }),
-      providesTags: ['Demand'],
+      providesTags: ['Demand', 'Business'],
     }),
     unreadDemand: build.query({
       query: (businessId) => ({ url: '/requests/feed/unread', params: { businessId } }),

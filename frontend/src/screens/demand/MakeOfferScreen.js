@@ -18,17 +18,26 @@ function Withdraw({ offer }) {
   const confirm = useConfirm();
   const [withdrawOffer] = useWithdrawOfferMutation();
   const withdrawal = useAction(() => withdrawOffer(offer.id).unwrap());
-  const action = t('demand.withdraw.action');
 
   async function ask() {
-    const question = { title: t('demand.withdraw.title'), text: t('demand.withdraw.text') };
-    if (await confirm({ ...question, action, danger: true })) await withdrawal.run();
+    const isSure = await confirm({
+      title: t('demand.withdraw.title'),
+      text: t('demand.withdraw.text'),
+      action: t('demand.withdraw.confirm'),
+      danger: true,
+    });
+    if (isSure) await withdrawal.run();
   }
 
   return (
     <>
       <ErrorNotice {...withdrawal} />
-      <Button kind="danger" label={action} busy={withdrawal.busy} onPress={ask} />
+      <Button
+        kind="danger"
+        label={t('demand.withdraw.action')}
+        busy={withdrawal.busy}
+        onPress={ask}
+      />
     </>
   );
 }

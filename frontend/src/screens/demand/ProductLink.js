@@ -46,18 +46,19 @@ function ProductSheet({ request: { businessId, category }, onChoose, onClose }) 
         value={typed}
         onChangeText={setTyped}
       />
-      <PagedList
-        style={styles.list}
-        query={useOfferableProductsInfiniteQuery({ businessId, category, q })}
-        renderItem={({ item }) => <ProductCard product={item} onPress={() => onChoose(item)} />}
-        empty={
-          <EmptyState
-            icon="pricetags"
-            title={t('demand.products.none', { category: t(`common.categories.${category}`) })}
-            text={t('demand.products.noneText')}
-          />
-        }
-      />
+      <Stack grow style={styles.list}>
+        <PagedList
+          query={useOfferableProductsInfiniteQuery({ businessId, category, q })}
+          renderItem={({ item }) => <ProductCard product={item} onPress={() => onChoose(item)} />}
+          empty={
+            <EmptyState
+              icon="pricetags"
+              title={t('demand.products.none', { category: t(`common.categories.${category}`) })}
+              text={t('demand.products.noneText')}
+            />
+          }
+        />
+      </Stack>
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChatButton, OrderButton } from '../../components/demand/OfferButtons';
 import { OfferCard } from '../../components/demand/OfferCard';
+import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
 import { Avatar } from '../../components/Pictures';
@@ -16,6 +17,7 @@ import { useGetOfferQuery } from '../../services/requestsApi';
 function Seller({ offer: { business, branch, distanceM } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const whereAndWhen = [branch.address, branch.hours].filter(Boolean).join('\n');
   const open = () =>
     navigation.navigate('Business', { businessId: business.id, branchId: branch.id });
   return (
@@ -23,14 +25,17 @@ function Seller({ offer: { business, branch, distanceM } }) {
       <Card onPress={open}>
         <Row gap="md">
           <Avatar name={business.name} url={business.logoUrl} />
-          <Stack gap="none" grow>
+          <Stack gap="xs" grow>
             <SellerName business={business} variant="strong" />
-            <Text variant="small" tone="muted">
-              {[branch.address || branch.name, branch.hours].filter(Boolean).join(' · ')}
-            </Text>
+            <Distance metres={distanceM} />
           </Stack>
-          <Distance metres={distanceM} />
+          <Icon name="chevron-forward" size={16} tone="muted" />
         </Row>
+        {Boolean(whereAndWhen) && (
+          <Text variant="small" tone="muted">
+            {whereAndWhen}
+          </Text>
+        )}
       </Card>
     </Section>
   );

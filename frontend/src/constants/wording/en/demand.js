@@ -43,6 +43,7 @@ export default {
   },
   withdraw: {
     action: 'Withdraw offer',
+    confirm: 'Withdraw',
     title: 'Withdraw this offer?',
     text: 'The buyer can no longer accept it. You can then make another.',
   },

@@ -68,7 +68,7 @@ export default {
   nearby: 'On sale nearby',
   raise: {
     action: 'Raise for {{credits}}',
-    hint: 'Goes first in businesses’ feeds for {{hours}} hours. You have {{credits}}.',
+    hint: 'Shown first for {{hours}} hours. You have {{credits}}.',
     until: 'First in businesses’ feeds until {{time}}.',
     topUp: 'Top up',
   },

@@ -43,6 +43,7 @@ export default {
   },
   withdraw: {
     action: 'Retirer l’offre',
+    confirm: 'Retirer',
     title: 'Retirer cette offre ?',
     text: 'L’acheteur ne pourra plus l’accepter. Vous pourrez ensuite en faire une autre.',
   },
