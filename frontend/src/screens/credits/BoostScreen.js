@@ -1,4 +1,3 @@
-import { BOOST_DAYS, boostCost } from '@askaround/common/credits';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +10,13 @@ import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { CategoryTile } from '../../components/Pictures';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useBoostPreviewQuery } from '../../services/creditsApi';
 import { formatEnd } from './boostEnd';
+import { BoostLengths } from './BoostLengths';
 import { BoostPayment } from './BoostPayment';
 import { BoostRanks } from './BoostRanks';
-import { Option, Options } from './Options';
 
 const USUAL_DAYS = 3;
 
@@ -38,26 +36,6 @@ function ProductCard({ product: { title, category, photos, price, currency, bran
         </Stack>
       </Row>
     </Card>
-  );
-}
-
-function Lengths({ days, onChange }) {
-  const { t } = useTranslation();
-  return (
-    <Section title={t('credits.boost.howLong')}>
-      <Options role="radiogroup" aria-label={t('credits.boost.howLong')}>
-        {BOOST_DAYS.map((count) => (
-          <Option
-            key={count}
-            role="radio"
-            title={t('credits.boost.days', { count })}
-            price={t('common.credits', { count: boostCost(count) })}
-            selected={count === days}
-            onPress={() => onChange(count)}
-          />
-        ))}
-      </Options>
-    </Section>
   );
 }
 
@@ -106,7 +84,7 @@ export function BoostScreen({ route }) {
               <>
                 {product.boosted && <RunningBoost until={product.boostedUntil} />}
                 <BoostRanks product={product} branches={branches} />
-                <Lengths days={days} onChange={setDays} />
+                <BoostLengths value={days} onChange={setDays} />
               </>
             ) : (
               <HiddenProduct product={product} />

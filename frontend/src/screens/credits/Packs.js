@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { Menu, MenuRow } from '../../components/Menu';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
+import { Tag } from '../../components/Tag';
 import { useCheckout } from '../../hooks/usePurchases';
 import { usePacksOnSaleQuery } from '../../services/creditsApi';
-import { Option, Options } from './Options';
 
 function Shelf({ packs }) {
   const { t } = useTranslation();
@@ -13,18 +14,19 @@ function Shelf({ packs }) {
   const uncredited = isOwed ? { canRetry: true, message: t('credits.owed') } : crediting.error;
   return (
     <>
-      <Options>
+      <Menu>
         {packs.map(({ id, credits, price }) => (
-          <Option
+          <MenuRow
             key={id}
             title={t('common.credits', { count: credits })}
-            price={price}
+            icon="add-circle-outline"
+            end={<Tag label={price} />}
             label={t('credits.buy', { credits, price })}
             disabled={paying.busy || crediting.busy || isOwed}
             onPress={() => paying.run(id)}
           />
         ))}
-      </Options>
+      </Menu>
       <ErrorNotice error={paying.error ?? uncredited} retry={crediting.retry} />
     </>
   );

@@ -23,6 +23,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { destinationOf } from '../../utils/results';
 
+/** The whole photo over a blur of itself, since the frame's shape differs from phone to phone. */
 function Photo({ row }) {
   const styles = useStyles();
   const { icon, tint } = CATEGORY_LOOK[row.category];
@@ -30,7 +31,12 @@ function Photo({ row }) {
   return (
     <View style={[styles.photo, { backgroundColor: ground }]}>
       <Icon name={icon} size={96} color={ink} />
-      {row.photo && <Picture url={row.photo} style={StyleSheet.absoluteFill} />}
+      {row.photo && (
+        <>
+          <Picture thumb url={row.photo} blurRadius={24} style={StyleSheet.absoluteFill} />
+          <Picture url={row.photo} contentFit="contain" style={StyleSheet.absoluteFill} />
+        </>
+      )}
       <View style={styles.tag}>{row.boosted && <BoostedTag />}</View>
     </View>
   );

@@ -1,16 +1,13 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { IconButton } from '../../components/Button';
 import { radius, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
+import { useMouseAndKeys } from './useMouseAndKeys';
 
 const SLIDE = { type: 'timing', duration: 280 };
-const KEY_MOVES = { ArrowDown: 'next', PageDown: 'next', ArrowUp: 'prev', PageUp: 'prev' };
-// One turn of a wheel, or one flick on a trackpad, is a burst of events with no longer gap.
-const WHEEL_GAP_MS = 150;
 
 /** One page at a time, by swipe, wheel or arrow key. Its two buttons serve screen readers too. */
 export function Pager({ data, index, onIndexChange, renderPage }) {
@@ -18,22 +15,7 @@ export function Pager({ data, index, onIndexChange, renderPage }) {
   const styles = useStyles();
   const frame = useRef(null);
   const carousel = useRef(null);
-  const lastWheelAt = useRef(-Infinity);
-  useFocusEffect(useCallback(() => void frame.current.focus(), []));
-
-  function onWheel({ deltaY, timeStamp }) {
-    if (deltaY === 0) return;
-    const isNewTurn = timeStamp - lastWheelAt.current > WHEEL_GAP_MS;
-    lastWheelAt.current = timeStamp;
-    if (isNewTurn) carousel.current[deltaY > 0 ? 'next' : 'prev']();
-  }
-
-  function onKeyDown({ key }) {
-    if (!KEY_MOVES[key]) return;
-    // Focus would be lost along with the page that leaves.
-    frame.current.focus();
-    carousel.current[KEY_MOVES[key]]();
-  }
+  useMouseAndKeys(frame, carousel);
 
   return (
     <View
@@ -42,8 +24,6 @@ export function Pager({ data, index, onIndexChange, renderPage }) {
       aria-label={t('flow.cards')}
       aria-live="polite"
       tabIndex={-1}
-      onWheel={onWheel}
-      onKeyDown={onKeyDown}
       style={styles.frame}
     >
       <Carousel

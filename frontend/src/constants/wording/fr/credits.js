@@ -45,9 +45,9 @@ export default {
     folded: 'Replié',
     foldedMeans:
       'Les résultats montrent trois de vos articles non boostés et replient les autres ; un article boosté reste visible.',
-    otherBoosts_one: '{{number}} autre boost à moins de 2 km',
-    otherBoosts_other: '{{number}} autres boosts à moins de 2 km',
-    noOtherBoosts: 'Aucun autre boost à moins de 2 km',
+    otherBoosts_one: '{{number}} autre boost dans les 2 km',
+    otherBoosts_other: '{{number}} autres boosts dans les 2 km',
+    noOtherBoosts: 'Aucun autre boost dans les 2 km',
     alreadyFirst: 'Déjà premier : aucun gain ici',
     noGainHere: 'Des boosts plus proches mènent : aucun gain ici',
     noGain_one: 'Pour l’instant, un boost ne ferait rien gagner près de ce point de vente.',

@@ -1,0 +1,109 @@
+import { setReviewer } from '@askaround/backend/src/accounts/users.js';
+import { loadShops, shop } from '../helpers/catalogue.js';
+import { jpeg } from '../helpers/pictures.js';
+import { expect, expectAccessible, test } from './helpers/fixtures.js';
+
+const feedOf = (page) => page.getByRole('region', { name: 'Products near you' });
+
+/** Waits until the pager has come to rest on a card. */
+const expectCard = (page, label) =>
+  expect(
+    feedOf(page).getByRole('button', { name: / away/ }).and(page.locator(':not([inert] *)')),
+  ).toHaveAccessibleName(label);
+
+const twoShops = (api) =>
+  loadShops(
+    api,
+    shop('Ember', { branches: [300], products: ['Rice', 'Beans'] }),
+    shop('Lagoon', { branches: [1500], products: ['Fish'] }),
+  );
+
+test('Flow moves one card by swipe, wheel, key or button', async ({ api, person }) => {
+  await twoShops(api);
+  const { page } = await person();
+  await page.goto('/flow');
+  await expectCard(page, /^Rice/);
+  await expectAccessible(page);
+
+  await page.keyboard.press('ArrowDown');
+  await expectCard(page, /^Fish/);
+
+  await page.mouse.move(150, 500);
+  await page.mouse.down();
+  await page.mouse.move(150, 100, { steps: 12 });
+  await page.mouse.up();
+  await expectCard(page, /^Beans/);
+
+  await page.mouse.wheel(0, -120);
+  await expectCard(page, /^Fish/);
+  await page.getByRole('button', { name: 'Previous product' }).click();
+  await expectCard(page, /^Rice/);
+});
+
+test('Flow reads on past its first page, and says when it ends', async ({ api, person }) => {
+  const titles = Array.from({ length: 22 }, (_, index) => `Dish ${index + 1}`);
+  await loadShops(api, shop('Ember', { products: titles }));
+  const { page } = await person({ reducedMotion: 'reduce' });
+  await page.goto('/flow');
+  for (const title of titles) {
+    await expectCard(page, new RegExp(`^${title},`));
+    await page.keyboard.press('ArrowDown');
+  }
+  await page.getByRole('button', { name: 'Start again' }).click();
+  await expectCard(page, /^Dish 1,/);
+});
+
+test('a product saved in Flow is listed under Account until it is removed', async ({
+  api,
+  person,
+}) => {
+  await twoShops(api);
+  const { page } = await person();
+  await page.goto('/flow');
+  await page.getByRole('button', { name: 'Save Rice' }).click();
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await page.getByRole('button', { name: 'Saved products' }).click();
+  await expect(page.getByRole('button', { name: /^Rice Ember/ })).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Remove Rice from saved' }).click();
+  await page.getByRole('button', { name: 'Browse Flow' }).click();
+  await expect(page.getByRole('button', { name: 'Save Rice' })).toBeVisible();
+});
+
+test('acceptance 11: the verified tag shows in Flow once a reviewer approves', async ({
+  api,
+  person,
+}) => {
+  const [ember] = await twoShops(api);
+  const [owner, reviewer] = [await api.signIn(ember.ownerEmail), await api.signIn()];
+  await setReviewer(api.db, reviewer.user.email, true);
+  const { url } = await owner.upload('document', await jpeg());
+  const { id } = await owner.post(`/businesses/${ember.id}/verification`, { docUrls: [url] });
+
+  const { page } = await person();
+  const tag = feedOf(page).getByText('Verified');
+  await page.goto('/flow');
+  await expectCard(page, /^Rice/);
+  await expect(tag).toHaveCount(0);
+
+  await reviewer.post(`/verifications/${id}/decision`, { approve: true });
+  await page.getByRole('button', { name: 'Refresh Flow' }).click();
+  await expectCard(page, /^Rice.*Verified/);
+  await expect(tag.first()).toBeInViewport();
+});
+
+test('acceptance 12: a deleted product disappears from Flow', async ({ api, person }) => {
+  const [ember] = await twoShops(api);
+  const { page } = await person();
+  await page.goto('/flow');
+  await expectCard(page, /^Rice/);
+
+  await (await api.signIn(ember.ownerEmail)).delete(`/products/${ember.products[0].id}`);
+  await page.getByRole('button', { name: 'Refresh Flow' }).click();
+  for (const label of [/^Beans/, /^Fish/]) {
+    await expectCard(page, label);
+    await page.getByRole('button', { name: 'Next product' }).click();
+  }
+  await expect(page.getByText('You’ve seen everything nearby')).toBeInViewport();
+});
