@@ -1,0 +1,203 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { TEST_ID } from 'react-native-gifted-chat';
+import { press, settle, type } from '../helpers/gestures';
+import { createMemorySocket } from '../helpers/memorySocket';
+import { ME, page, refuse, renderApp } from '../helpers/renderApp';
+
+const CONVERSATION = {
+  id: 'c1',
+  side: 'buyer',
+  buyer: { id: ME.id, name: ME.name },
+  business: { id: 'b1', name: 'Ember Kitchen' },
+};
+const HISTORY = 'GET /conversations/c1/messages';
+
+const message = (number, body, more) => ({
+  id: `m${number}`,
+  conversationId: 'c1',
+  clientId: `client${number}`,
+  senderId: 'owner',
+  sentAt: '2026-03-01T10:00:00Z',
+  reactions: {},
+  number,
+  revision: number,
+  body,
+  ...more,
+});
+const history = (items, revision, more) => page(items, { revision, readByOther: 0, ...more });
+const stored = (number, { payload }) => message(number, '', { ...payload, senderId: ME.id });
+const payloads = (socket, event) => socket.emitted(event).map(({ payload }) => payload);
+const sentBodies = (socket) => payloads(socket, 'message:send').map(({ body }) => body);
+const lastSend = (socket) => socket.emitted('message:send').at(-1);
+const ticks = (name) => screen.queryAllByRole('img', { name });
+
+async function openThread({ replies, ...options } = {}) {
+  const app = await renderApp('/chat/c1', {
+    replies: { 'GET /conversations/c1': CONVERSATION, [HISTORY]: history([], 0), ...replies },
+    ...options,
+  });
+  const chat = await screen.findByTestId(TEST_ID.WRAPPER);
+  await settle(() => fireEvent(chat, 'layout', { nativeEvent: { layout: { height: 700 } } }));
+  return app;
+}
+
+async function send(text) {
+  await type('Message', text);
+  await press('Send');
+}
+
+function moveApp(state) {
+  AppState.currentState = state;
+  for (const [name, listener] of AppState.addEventListener.mock.calls) {
+    if (name === 'change') listener(state);
+  }
+}
+
+beforeEach(() => {
+  AppState.addEventListener.mockClear();
+  moveApp('active');
+});
+
+test('acceptance 9: messages wait offline, go in order, and are ticked once read', async () => {
+  const { socket } = await openThread();
+  await settle(socket.cut);
+  await send('First');
+  await send('Second');
+  expect(ticks('Pending')).toHaveLength(2);
+
+  await settle(socket.mend);
+  expect(sentBodies(socket)).toEqual(['First']);
+  for (const number of [1, 2]) {
+    await settle(() => lastSend(socket).acknowledge({ message: stored(number, lastSend(socket)) }));
+  }
+  expect(sentBodies(socket)).toEqual(['First', 'Second']);
+  expect(ticks('Sent')).toHaveLength(2);
+
+  const receipt = { conversationId: 'c1', number: 1, readerId: 'owner' };
+  await settle(() => socket.receive('message:read', receipt));
+  await settle(() => socket.receive('message:read', { ...receipt, number: 2, readerId: ME.id }));
+  expect([ticks('Read').length, ticks('Sent').length]).toEqual([1, 1]);
+});
+
+test('a message resent after its acknowledgement was lost is one bubble', async () => {
+  const { socket } = await openThread();
+  await send('Once');
+  const copy = stored(1, lastSend(socket));
+  await settle(() => socket.receive('message:new', copy), 20_000);
+  expect(screen.getAllByText('Once')).toHaveLength(1);
+
+  const [first, again] = payloads(socket, 'message:send');
+  expect(again).toEqual(first);
+  await settle(() => lastSend(socket).acknowledge({ message: copy }), 60_000);
+  expect(screen.getAllByText('Once')).toHaveLength(1);
+  expect(sentBodies(socket)).toHaveLength(2);
+});
+
+test('a refused message says why, keeps its text and holds nothing up', async () => {
+  const { socket } = await openThread();
+  await send('Refused');
+  await send('Next');
+  await settle(() => lastSend(socket).acknowledge({ error: { status: 403, message: 'No way.' } }));
+  expect(screen.getByText('No way.')).toBeVisible();
+  expect(screen.getByText('Refused')).toBeVisible();
+
+  await press('Send again');
+  await settle(() => lastSend(socket).acknowledge({ message: stored(1, lastSend(socket)) }));
+  expect(sentBodies(socket)).toEqual(['Refused', 'Next', 'Refused']);
+  expect(screen.queryByText('No way.')).toBeNull();
+});
+
+test('over the rate limit, the queue waits as long as it is told', async () => {
+  const { socket } = await openThread();
+  await send('Eager');
+  const error = { status: 429, retryAfter: 30 };
+  await settle(() => lastSend(socket).acknowledge({ error }), 29_000);
+  expect(sentBodies(socket)).toEqual(['Eager']);
+  await settle(undefined, 2000);
+  expect(sentBodies(socket)).toEqual(['Eager', 'Eager']);
+});
+
+test('an overlong message names the limit and stays in the box', async () => {
+  await openThread();
+  await type('Message', 'a'.repeat(2001));
+  expect(screen.getByText(/2,000 characters/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+describe('a message that was waiting when the session expired', () => {
+  let storage;
+  beforeEach(async () => {
+    const { socket } = await openThread();
+    await send('Private');
+    await settle(() => lastSend(socket).acknowledge({ error: { status: 401 } }));
+    await settle(() => socket.receive('connect_error', { data: { code: 'signed_out' } }));
+    await screen.findByRole('button', { name: 'Email me a code' });
+    storage = { outbox: JSON.parse(await AsyncStorage.getItem('outbox')) };
+    await screen.unmountAsync();
+  });
+
+  test('is neither shown nor sent for another account', async () => {
+    const replies = { 'GET /conversations': page([]) };
+    const { socket } = await renderApp('/chats', { storage, replies, me: { id: 'other' } });
+    expect(await screen.findByText('No chats yet')).toBeVisible();
+    expect(sentBodies(socket)).toEqual([]);
+  });
+
+  test('is listed offline and then sent for the same account', async () => {
+    const socket = createMemorySocket({ isCut: true });
+    await renderApp('/chats', { storage, socket });
+    expect(await screen.findByText('You: Private')).toBeVisible();
+    await settle(socket.mend);
+    expect(sentBodies(socket)).toEqual(['Private']);
+  });
+
+  test('can still be read when its thread is gone', async () => {
+    const gone = refuse(404, { code: 'not_found', message: 'Gone.' });
+    await openThread({ storage, replies: { 'GET /conversations/c1': gone, [HISTORY]: gone } });
+    expect(screen.getByText('Private')).toBeVisible();
+    expect(screen.queryByLabelText('Message')).toBeNull();
+  });
+});
+
+test('a reconnect fetches the messages, reactions and reads that were missed', async () => {
+  const mine = message(1, 'Price?', { senderId: ME.id });
+  const { socket, script, callsTo } = await openThread({
+    replies: { [HISTORY]: history([mine], 1) },
+  });
+  await settle(socket.cut);
+  const reacted = { ...mine, revision: 3, reactions: { owner: '👍' } };
+  script[HISTORY] = history([message(2, 'Ten'), reacted], 3, { readByOther: 1 });
+  const earlierCalls = callsTo(HISTORY).length;
+  await settle(socket.mend);
+
+  expect(callsTo(HISTORY)[earlierCalls].params.since).toBe(1);
+  expect(screen.getByText('Ten')).toBeVisible();
+  expect(screen.getByLabelText('Ember Kitchen reacted with 👍')).toBeVisible();
+  expect(ticks('Read')).toHaveLength(1);
+});
+
+test('a skipped event is fetched, and takes its own place in the order', async () => {
+  const { socket, script } = await openThread();
+  script[HISTORY] = history([message(1, 'Line 1'), message(2, 'Line 2')], 2);
+  await settle(() => socket.receive('message:new', message(2, 'Line 2')));
+  const fromTheBottom = screen.getAllByText(/^Line/).map(({ props }) => props.children);
+  expect(fromTheBottom).toEqual(['Line 2', 'Line 1']);
+});
+
+test('messages are read only while the thread is focused and the app is in front', async () => {
+  const { socket } = await openThread({ replies: { [HISTORY]: history([message(1, 'A')], 1) } });
+  const readIds = () => payloads(socket, 'message:read').map(({ messageId }) => messageId);
+
+  await settle(() => moveApp('background'));
+  await settle(() => socket.receive('message:new', message(2, 'B')));
+  expect(readIds()).toEqual(['m1']);
+  await settle(() => moveApp('active'));
+  expect(readIds()).toEqual(['m1', 'm2']);
+
+  await press('Chat options');
+  await press('View business');
+  await settle(() => socket.receive('message:new', message(3, 'C')));
+  expect(readIds()).toEqual(['m1', 'm2']);
+});
