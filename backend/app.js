@@ -36,6 +36,10 @@ export async function startApp({ extraRoutes = [], ...given }) {
   log.info({ port }, 'listening');
 
   async function close() {
+    // A kept-alive connection that stays busy would otherwise hold the server open.
+    server.prependListener('request', (_request, response) =>
+      response.setHeader('Connection', 'close'),
+    );
     await Promise.all([services.io.close(), worker.stop()]);
     await Promise.all([db.close(), background.close()]);
   }
