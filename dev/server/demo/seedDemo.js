@@ -6,18 +6,20 @@ import {
 import { cleanContent } from '@askaround/backend/src/media/content.js';
 import { storeUpload } from '@askaround/backend/src/media/uploads.js';
 import { loadCatalogue } from '../catalogue/loadCatalogue.js';
+import { addActivity } from './activity/index.js';
 import { draw } from './drawings/index.js';
 import { demoMarket } from './market/index.js';
 
-const TEST_LOGINS = {
+const PEOPLE = {
   'buyer@example.test': 'Amara Okafor',
   'owner@example.test': 'Tunde Afolabi',
   'courier@example.test': 'Sani Garba',
   'reviewer@example.test': 'Ngozi Eze',
+  'neighbour@example.test': 'Kemi Lawal',
 };
 
-async function addTestLogins(db) {
-  for (const [email, name] of Object.entries(TEST_LOGINS)) {
+async function addPeople(db) {
+  for (const [email, name] of Object.entries(PEOPLE)) {
     await updateProfile(db, await findOrCreateUser(db, email), { name });
   }
   await setReviewer(db, 'reviewer@example.test', true);
@@ -45,15 +47,17 @@ async function claimFirstRun(db) {
   return db.row('INSERT INTO demo_added VALUES (true) ON CONFLICT DO NOTHING RETURNING added');
 }
 
-/** Adds the demo market and test logins to a running API, once. Says whether it did. */
-export async function seedDemo({ db: database, settings }) {
+/** Adds the demo, once, to a running API: its services and its `url`. Says whether it did. */
+export async function seedDemo(api) {
+  const { settings } = api;
   const market = demoMarket();
-  const isFirstRun = await database.transaction(async (db) => {
+  const isFirstRun = await api.db.transaction(async (db) => {
     if (!(await claimFirstRun(db))) return false;
-    await addTestLogins(db);
+    await addPeople(db);
     await addPhotos(db, settings, market);
     await loadCatalogue(db, market, { currency: settings.CURRENCY });
     return true;
   });
+  if (isFirstRun) await addActivity(api, market);
   return isFirstRun;
 }

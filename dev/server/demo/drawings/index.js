@@ -1,11 +1,12 @@
 import sharp from 'sharp';
+import { documents } from './documents.js';
 import { goods } from './goods.js';
 import { meals } from './meals.js';
 import { trades } from './trades.js';
 
 // Each drawing fills a square of 100, stands on y = 82, and takes its colours from these classes.
-const DRAWINGS = { ...meals, ...goods, ...trades };
-const SIDE_PX = 800;
+const DRAWINGS = { ...meals, ...goods, ...trades, ...documents };
+const SIDE_PX = 720;
 
 const PALETTES = [
   { ground: '#FBDDD3', halo: '#F7CBBD', main: '#1B8A80', deep: '#0F5F58' },

@@ -2,6 +2,8 @@ import { pointAt } from '@askaround/common/distance';
 
 export const IKEJA = { lat: 6.6018, lng: 3.3515 };
 
+export const naira = (amount) => amount * 100;
+
 /** A branch that lies `metres` from the middle of Ikeja along a compass bearing. */
 export const at = (name, metres, bearing, address) => ({
   name,
@@ -10,12 +12,12 @@ export const at = (name, metres, bearing, address) => ({
 });
 
 /**
- * A product. `drawing` names its picture, or is null. `more` may hold `boosted`, `stock`,
- * `category` and `only`, the names of the branches that sell it.
+ * A product, priced in naira. `drawing` names its picture, or is null. `more` may hold
+ * `boosted`, `stock`, `category` and `only`, the names of the branches that sell it.
  */
-export const item = (title, naira, drawing, description, more) => ({
+export const item = (title, price, drawing, description, more) => ({
   title,
-  price: naira * 100,
+  price: naira(price),
   drawing,
   description,
   ...more,

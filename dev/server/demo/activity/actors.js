@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { startSession } from '@askaround/backend/src/accounts/sessions.js';
+import { findOrCreateUser } from '@askaround/backend/src/accounts/users.js';
+import { events } from '@askaround/backend/src/chat/index.js';
+import { perform } from '@askaround/backend/src/core/perform.js';
+
+/** Someone who uses the running API. No code is mailed, so their hourly allowance is untouched. */
+export async function actAs({ url, ...services }, email) {
+  const { token, user } = await startSession(services, await findOrCreateUser(services.db, email));
+
+  async function send(method, path, body) {
+    const headers = { Authorization: `Bearer ${token}` };
+    const response = await fetch(url + path, { method, headers, body });
+    if (response.ok) return response.json();
+    throw new Error(`The demo's ${method} ${path} was refused: ${await response.text()}`);
+  }
+  const json = (body = {}) => new Blob([JSON.stringify(body)], { type: 'application/json' });
+
+  return {
+    ...user,
+    post: (path, body) => send('POST', path, json(body)),
+    put: (path, body) => send('PUT', path, json(body)),
+    async upload(purpose, bytes) {
+      const form = new FormData();
+      form.set('purpose', purpose);
+      form.set('file', new Blob([bytes]));
+      return (await send('POST', '/media', form)).url;
+    },
+    say: (conversation, text) =>
+      perform(events['message:send'], services, {
+        user,
+        language: 'en',
+        body: { conversationId: conversation.id, clientId: randomUUID(), body: text },
+      }),
+  };
+}
+
+/** A demo business by name, with its `owner` to act as and a way to find an `item` by title. */
+export async function sellerNamed(api, market, name) {
+  const business = market.find((line) => line.name === name);
+  return {
+    ...business,
+    owner: await actAs(api, business.ownerEmail),
+    item: (title) => business.products.find((product) => product.title === title),
+  };
+}
