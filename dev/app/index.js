@@ -6,7 +6,7 @@ import { positionStandIn } from './standIns/position';
 import { TestLogins } from './TestLogins';
 
 // Browser tests serve one export against many APIs, so they name theirs before the page loads.
-const { apiUrl = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:4000', ...services } =
+const { apiUrl = process.env.EXPO_PUBLIC_API_URL, ...services } =
   globalThis.askaroundSettings ?? {};
 
 const server = createServer(apiUrl);

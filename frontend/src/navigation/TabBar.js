@@ -4,6 +4,7 @@ import { Icon } from '../components/Icon';
 import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
 import { radius, space } from '../constants/theme';
+import { useInvitationCount } from '../hooks/useMemberships';
 import { makeStyles } from '../hooks/useTheme';
 import { useUnreadChats } from '../hooks/useUnreadChats';
 import { useUnreadDemand } from '../hooks/useUnreadDemand';
@@ -48,7 +49,11 @@ function TabButton({ name, isActive, unread, onPress }) {
 /** A floating pill. It takes its own room, so no content ever hides behind it. */
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
-  const unread = { Chats: useUnreadChats(), Demand: useUnreadDemand() };
+  const unread = {
+    Chats: useUnreadChats(),
+    Demand: useUnreadDemand(),
+    Orders: useInvitationCount(),
+  };
 
   function open({ key, name }) {
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });

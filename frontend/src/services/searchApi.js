@@ -1,7 +1,5 @@
+import { ITEMS_PER_SELLER } from '@askaround/common/schemas/search';
 import { api, pagedQuery } from './api';
-
-// One big shop next door must not bury the second-closest seller.
-const ITEMS_PER_SELLER = 3;
 
 export const {
   useSearchInfiniteQuery,

@@ -3,8 +3,7 @@ import { create } from 'axios';
 import { io } from 'socket.io-client';
 
 /** The app's two lines to the API at `address`: HTTP calls and a socket. */
-export function createServer(address) {
-  if (!address) throw new Error('Set EXPO_PUBLIC_API_URL to the API’s address, and build again.');
+export function createServer(address = 'http://localhost:4000') {
   const url = address.replace(/\/+$/, '');
   return {
     url,

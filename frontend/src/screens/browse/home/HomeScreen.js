@@ -1,3 +1,4 @@
+import { SEARCH_DEFAULTS } from '@askaround/common/schemas/search';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,13 +13,12 @@ import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { usePosition } from '../../../hooks/usePosition';
 import { useSearch } from '../../../hooks/useSearch';
-import { DEFAULT_RADIUS_KM } from '../results/useResultParams';
 import { SavedNotice } from '../SavedNotice';
 import { WayOn } from '../WayOn';
 import { CategoryGrid } from './CategoryGrid';
 import { HomeHeader } from './HomeHeader';
 
-const NEAREST_SELLERS = { type: 'businesses', radiusKm: DEFAULT_RADIUS_KM, limit: 8 };
+const NEAREST_SELLERS = { ...SEARCH_DEFAULTS, type: 'businesses', limit: 8 };
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();

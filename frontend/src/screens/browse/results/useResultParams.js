@@ -1,8 +1,7 @@
 import { CATEGORIES } from '@askaround/common/categories';
+import { SEARCH_DEFAULTS } from '@askaround/common/schemas/search';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
-
-export const DEFAULT_RADIUS_KM = 25;
 
 export const NO_FILTERS = {
   category: undefined,
@@ -25,7 +24,7 @@ export function useResultParams() {
       q: q || undefined,
       category: CATEGORIES.find((known) => known === category),
       type: type === 'businesses' ? type : 'items',
-      radiusKm: toNumber(radiusKm) ?? DEFAULT_RADIUS_KM,
+      radiusKm: toNumber(radiusKm) ?? SEARCH_DEFAULTS.radiusKm,
       minPrice: toNumber(minPrice),
       maxPrice: toNumber(maxPrice),
       verified: String(verified) === 'true' || undefined,
