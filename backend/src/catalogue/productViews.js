@@ -5,12 +5,13 @@ import { branchesSelling, branchIdsOf } from './range.js';
 import { holdsWords } from './sql.js';
 import { HIDDEN_BECAUSE } from './visibility.js';
 
+const UNENDED_BOOSTS = 'FROM boosts WHERE product_id = products.id AND ends_at > now()';
+
 // Each boost starts as the one before it ends, so the last end is the end of them all.
 const PRODUCT = `
   products.id, products.business_id, products.category, products.title, products.description,
   products.price, products.currency, products.photos, products.stock, products.active,
-  (SELECT max(ends_at) FROM boosts WHERE product_id = products.id AND ends_at > now())
-    AS boosted_until,
+  (SELECT max(ends_at) ${UNENDED_BOOSTS}) AS boosted_until,
   ${HIDDEN_BECAUSE} AS hidden_because`;
 
 const WITH_BUSINESS = 'FROM products JOIN businesses ON businesses.id = products.business_id';
@@ -42,14 +43,15 @@ export async function readProduct({ db, user }, productId, from = {}) {
 }
 
 /** A page of everything that a business lists, hidden or not, newest first. */
-export async function listProducts(db, businessId, { q, limit, cursor }) {
+export async function listProducts(db, businessId, { q, show, limit, cursor }) {
   const rows = await db.rows(
     `SELECT ${PRODUCT}, products.seq, ${branchesSelling('$1')} AS branch_count
      ${WITH_BUSINESS}
      WHERE products.business_id = $1 AND ($2::bigint IS NULL OR products.seq < $2)
        AND ${holdsWords('products.title', '$3')}
+       AND ($5 = 'all' OR EXISTS (SELECT 1 ${UNENDED_BOOSTS}))
      ORDER BY products.seq DESC LIMIT $4`,
-    [businessId, readCursor(cursor), q, limit + 1],
+    [businessId, readCursor(cursor), q, limit + 1, show],
   );
   return toPage(rows, limit, (last) => last.seq, present);
 }

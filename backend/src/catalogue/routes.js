@@ -5,7 +5,7 @@ import {
   productChangeSchema,
   productSchema,
 } from '@askaround/common/schemas/catalogue';
-import { id, latitude, longitude, paging, text } from '@askaround/common/schemas/fields';
+import { choice, id, latitude, longitude, paging, text } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
 import { addBranch, readBranch, removeBranch, updateBranch } from './branches.js';
 import { createBusiness, listOwnBusinesses, readBusiness } from './businesses.js';
@@ -102,7 +102,7 @@ export const routes = [
   {
     method: 'get',
     path: '/businesses/:id/products',
-    query: z.object({ q, ...paging }),
+    query: z.object({ q, show: choice(['all', 'boosted']).default('all'), ...paging }),
     async handle(ctx) {
       const business = await requireOwner(ctx, ctx.params.id);
       return listProducts(ctx.db, business.id, ctx.query);

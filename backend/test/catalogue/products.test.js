@@ -68,6 +68,7 @@ test('the owner’s list is paged newest first, with hidden products and running
   assert.equal(first.items[1].hiddenBecause, 'inactive');
   const last = await list({ limit: 2, cursor: first.nextCursor });
   assert.deepEqual([last.items[0].boostedUntil, last.nextCursor], [boostedUntil, null]);
+  assert.deepEqual(titlesOf((await list({ show: 'boosted' })).items), ['Crêpe']);
   assert.deepEqual(titlesOf((await list({ q: 'CREP' })).items), ['Crêpe']);
 });
 

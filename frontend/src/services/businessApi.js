@@ -56,7 +56,7 @@ export const {
     removeBranch: change(build, (id) => ({ method: 'delete', url: `/branches/${id}` })),
 
     ownProducts: pagedQuery(build, {
-      query: ({ businessId, q }) => ({ url: `/businesses/${businessId}/products`, params: { q } }),
+      query: ({ businessId, ...params }) => ({ url: `/businesses/${businessId}/products`, params }),
       providesTags: ['Product'],
     }),
     productToEdit: build.query({ query: (id) => ({ url: `/products/${id}` }), ...FRESH }),

@@ -28,6 +28,7 @@ function BranchForm({ title, business, branch = NEW_BRANCH }) {
     defaultValues: { name, address, hours, pin: id ? { lat, lng } : null, wholeRange: false },
     async onSubmit({ pin, ...details }) {
       await save({ id, businessId, ...details, ...pin }).unwrap();
+      if (!navigation.isFocused()) return;
       if (isSettingUp) navigation.replace('ProductForm', { businessId });
       else navigation.goBack();
     },

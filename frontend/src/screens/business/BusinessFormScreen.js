@@ -40,6 +40,7 @@ function BusinessForm({ title, business = NEW_BUSINESS }) {
     defaultValues: { name, categories, description, logo: logoUrl ? [logoUrl] : [] },
     async onSubmit({ logo, ...details }) {
       const saved = await save({ id, ...details, logoUrl: logo[0] ?? null }).unwrap();
+      if (!navigation.isFocused()) return;
       if (id) navigation.goBack();
       else leadOnToFirstBranch(saved.id);
     },

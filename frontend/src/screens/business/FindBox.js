@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { Input } from '../../components/form/TextField';
 
 const PAUSE_MS = 250;
-const SHORT_LIST = 8;
+export const SHORT_LIST = 8;
 
 /** Narrows a list of `total` rows as the owner types. A short list gets no box. */
 export function FindBox({ label, total, words, onFind }) {

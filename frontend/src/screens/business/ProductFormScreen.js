@@ -48,7 +48,7 @@ function useDeletion(product) {
     const { refunded: count } = await deleteProduct(product.id).unwrap();
     toast(t(count > 0 ? 'business.deletion.refunded' : 'business.deletion.done', { count }));
     // The screen underneath may be this very product's.
-    navigation.popToTop();
+    if (navigation.isFocused()) navigation.popToTop();
   });
 }
 
@@ -76,6 +76,7 @@ function ProductForm({ title, business, product = {} }) {
   const deletion = useDeletion(product);
   const { id, currency = me.currency } = product;
   const [opened] = useState(product);
+  const isSettingUp = !id && business.branchCount === 1 && business.productCount === 0;
   const schema = useMemo(() => typedProductSchema(currency), [currency]);
 
   const form = useSchemaForm({
@@ -91,7 +92,7 @@ function ProductForm({ title, business, product = {} }) {
       // Orders may have lowered the stock since the form opened, so only changes are sent.
       const changes = omitBy(values, (value, name) => isEqual(value, opened[name]));
       await save({ id, businessId: business.id, ...changes }).unwrap();
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
   });
   const isCash = useWatch({ control: form.control, name: 'category' }) === 'cash';
@@ -101,7 +102,7 @@ function ProductForm({ title, business, product = {} }) {
       // Someone who has agreed to delete needn't also agree to lose their edits.
       form={{ ...form, isSaving: () => form.isSaving() || deletion.busy }}
       title={title}
-      subtitle={business.productCount === 0 ? t('business.step', { step: 3 }) : business.name}
+      subtitle={isSettingUp ? t('business.step', { step: 3 }) : business.name}
       footer={<ErrorNotice {...deletion} />}
     >
       <TextField form={form} name="title" label={t('business.product.title')} />

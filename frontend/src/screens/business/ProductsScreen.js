@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button';
+import { ChipGroup } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
@@ -10,7 +11,7 @@ import { useBusinessId } from '../../hooks/useSession';
 import { useOwnProductsInfiniteQuery } from '../../services/businessApi';
 import { useBusinessNearQuery } from '../../services/searchApi';
 import { BusinessCard } from './BusinessCard';
-import { FindBox } from './FindBox';
+import { FindBox, SHORT_LIST } from './FindBox';
 import { ProductRow } from './ProductRow';
 
 const MINUTE_MS = 60_000;
@@ -25,7 +26,7 @@ function useMinuteClock() {
   return now;
 }
 
-function Overview({ business, ...find }) {
+function Overview({ business, show, onShow, ...find }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const open = (screen) => () => navigation.navigate(screen, { businessId: business.id });
@@ -41,10 +42,21 @@ function Overview({ business, ...find }) {
           tint="gold"
           icon="location-outline"
           text={t('business.branches.needed')}
-          action={{ label: t('business.branches.add'), onPress: open('BranchForm') }}
+          action={{ label: t('business.branches.addFirst'), onPress: open('BranchForm') }}
         />
       )}
       <FindBox label={t('business.products.find')} total={business.productCount} {...find} />
+      {(business.productCount > SHORT_LIST || show !== 'all') && (
+        <ChipGroup
+          label={t('business.products.show')}
+          options={['all', 'boosted'].map((value) => ({
+            value,
+            label: t(`business.products.${value}`),
+          }))}
+          value={show}
+          onChange={onShow}
+        />
+      )}
     </>
   );
 }
@@ -52,18 +64,26 @@ function Overview({ business, ...find }) {
 function ProductList({ businessId, onAdd }) {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
+  const [show, setShow] = useState('all');
   const now = useMinuteClock();
   const { currentData: business, refetch: refetchBusiness } = useBusinessNearQuery({ businessId });
-  const products = useOwnProductsInfiniteQuery({ businessId, q });
+  const products = useOwnProductsInfiniteQuery({ businessId, q, show });
   const refetch = () => Promise.all([refetchBusiness(), products.refetch()]);
   return (
     <PagedList
       query={{ ...products, refetch }}
-      header={business && <Overview business={business} words={q} onFind={setQ} />}
+      header={
+        business && (
+          <Overview business={business} show={show} onShow={setShow} words={q} onFind={setQ} />
+        )
+      }
       renderItem={({ item }) => <ProductRow product={item} now={now} />}
       empty={
-        q ? (
-          <EmptyState icon="search" title={t('business.noMatch', { words: q })} />
+        q || show === 'boosted' ? (
+          <EmptyState
+            icon="search"
+            title={q ? t('business.noMatch', { words: q }) : t('business.products.noBoosts')}
+          />
         ) : (
           <EmptyState
             icon="pricetags"

@@ -61,6 +61,7 @@ export function RemoveBranchSheet({ branch, onClose }) {
         </>
       }
     >
+      <Text tone="muted">{t('business.removal.effect')}</Text>
       <Loaded query={preview} rows={1}>
         {() => <Stranded preview={preview} />}
       </Loaded>

@@ -29,7 +29,7 @@ function Decision({ application }) {
   async function decide(decision) {
     const { status } = await decideApplication({ id, ...decision }).unwrap();
     toast(t(`verification.review.outcome.${status}`, { name }));
-    navigation.popTo('Reviews');
+    if (navigation.isFocused()) navigation.popTo('Reviews');
   }
   const approval = useAction(() => decide({ approve: true }));
   const rejection = useSchemaForm({

@@ -5,8 +5,8 @@ export default {
   noMatch: 'Aucun résultat pour « {{words}} »',
   branchCount_one: '{{count, number}} point de vente',
   branchCount_other: '{{count, number}} points de vente',
-  productCount_one: '{{count, number}} produit',
-  productCount_other: '{{count, number}} produits',
+  productCount_one: '{{count, number}}\u00a0produit',
+  productCount_other: '{{count, number}}\u00a0produits',
   form: {
     new: 'Nouveau commerce',
     create: 'Créer le commerce',
@@ -30,6 +30,7 @@ export default {
   branches: {
     title: 'Points de vente',
     add: 'Ajouter un point de vente',
+    addFirst: 'Ajouter',
     find: 'Chercher un point de vente',
     rule: 'Chaque acheteur voit un produit depuis le point de vente le plus proche qui le propose.',
     empty: 'Aucun point de vente',
@@ -51,10 +52,11 @@ export default {
   },
   removal: {
     open: 'Supprimer {{name}}',
-    title: 'Supprimer {{name}} ?',
+    title: 'Supprimer {{name}}\u00a0?',
     confirm: 'Supprimer le point de vente',
-    harmless:
-      'Les acheteurs ne vous trouveront plus ici. Aucun produit n’est vendu uniquement dans ce point de vente.',
+    effect:
+      'Les acheteurs ne vous trouveront plus ici, et les offres faites d’ici seront retirées.',
+    harmless: 'Aucun produit n’est vendu uniquement dans ce point de vente.',
     strands_one:
       'Ce produit n’est vendu qu’ici. Il sera masqué tant qu’il n’aura pas d’autre point de vente.',
     strands_other:
@@ -67,6 +69,10 @@ export default {
     empty: 'Aucun produit',
     emptyText: 'Publiez ce que vous vendez : les acheteurs les plus proches le verront en premier.',
     inStock: '{{count, number}} en stock',
+    show: 'Afficher',
+    all: 'Tous',
+    boosted: 'Boosts en cours',
+    noBoosts: 'Aucun boost en cours',
     boost: 'Booster',
     extendBoost: 'Prolonger le boost',
   },
@@ -102,7 +108,7 @@ export default {
   },
   deletion: {
     open: 'Supprimer le produit',
-    title: 'Supprimer {{name}} ?',
+    title: 'Supprimer {{name}}\u00a0?',
     text: 'Il disparaît de la recherche et de Flow. Cette action est définitive.',
     boostedText:
       'Il disparaît de la recherche et de Flow, et les jours entiers de boost non utilisés sont remboursés. Cette action est définitive.',

@@ -9,10 +9,10 @@ export default {
   explained: {
     pending: 'Un vérificateur comparera vos documents au nom {{name}}. La réponse s’affichera ici.',
     verified:
-      'Les acheteurs voient le badge Vérifié à côté de {{name}}. Si vous changez de nom, il sera réexaminé.',
+      'Les acheteurs voient le badge Vérifié à côté du nom {{name}}. Si vous changez de nom, il sera réexaminé.',
   },
   intro:
-    'Une fois ces deux documents contrôlés, les acheteurs voient le badge Vérifié à côté de {{name}}.',
+    'Une fois ces deux documents contrôlés, les acheteurs voient le badge Vérifié à côté du nom {{name}}.',
   rejectedFor: 'Votre dernier dossier a été refusé : {{reason}}',
   privacy: 'Seuls vous et les vérificateurs d’Askaround pouvez voir ces fichiers.',
   documents: {
@@ -47,7 +47,7 @@ export default {
     open: 'Ouvrir {{name}}',
     approve: 'Approuver',
     reject: 'Refuser',
-    rejectTitle: 'Refuser {{name}} ?',
+    rejectTitle: 'Refuser {{name}}\u00a0?',
     reason: 'Motif',
     reasonHint: 'Le propriétaire le lira, et pourra renvoyer un dossier.',
     sendRejection: 'Envoyer le refus',
