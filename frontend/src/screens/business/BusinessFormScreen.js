@@ -12,7 +12,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSaveBusinessMutation } from '../../services/businessApi';
 import { useBusinessNearQuery } from '../../services/searchApi';
 import { switchedTo } from '../../store/sessionSlice';
-import { categoryOptions } from './categoryOptions';
+import { categoryOptions } from '../../utils/categories';
 
 const NEW_BUSINESS = { name: '', categories: [], description: '' };
 const schema = businessSchema.omit({ logoUrl: true }).extend({ logo: mediaUrl.array() });

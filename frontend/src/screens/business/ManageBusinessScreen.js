@@ -5,6 +5,7 @@ import { Menu, MenuRow } from '../../components/Menu';
 import { Screen } from '../../components/Screen';
 import { useBusinessNearQuery } from '../../services/searchApi';
 import { switchedTo } from '../../store/sessionSlice';
+import { categoryNames } from '../../utils/categories';
 import { BusinessCard } from './BusinessCard';
 
 export function ManageBusinessScreen({ navigation, route }) {
@@ -29,7 +30,7 @@ export function ManageBusinessScreen({ navigation, route }) {
             <MenuRow
               icon="create-outline"
               title={t('business.manage.details')}
-              detail={business.categories.map((each) => t(`common.categories.${each}`)).join(', ')}
+              detail={categoryNames(t, business.categories)}
               onPress={open('BusinessForm')}
             />
             <MenuRow

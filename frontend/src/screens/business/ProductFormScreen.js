@@ -26,7 +26,7 @@ import {
   useSaveOwnProductMutation,
 } from '../../services/businessApi';
 import { useBusinessNearQuery } from '../../services/searchApi';
-import { categoryOptions } from './categoryOptions';
+import { categoryOptions } from '../../utils/categories';
 import { SoldAtField } from './SoldAtField';
 
 const BLANK = { title: '', description: '', photos: [], branchIds: null, active: true };

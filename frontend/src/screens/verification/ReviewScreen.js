@@ -15,6 +15,7 @@ import { useAction } from '../../hooks/useAction';
 import { useToast } from '../../hooks/usePrompts';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useApplicationQuery, useDecideApplicationMutation } from '../../services/verificationApi';
+import { categoryNames } from '../../utils/categories';
 import { ApplicationCard } from './ApplicationCard';
 import { Documents } from './Documents';
 
@@ -94,10 +95,7 @@ function Application({ application }) {
           <Fact label={t('verification.review.previousName')} value={previousName} />
         )}
         {Boolean(ownerName) && <Fact label={t('verification.review.owner')} value={ownerName} />}
-        <Fact
-          label={t('business.form.categories')}
-          value={categories.map((each) => t(`common.categories.${each}`)).join(', ')}
-        />
+        <Fact label={t('business.form.categories')} value={categoryNames(t, categories)} />
       </ApplicationCard>
       <Documents documents={application.documents} />
     </>
