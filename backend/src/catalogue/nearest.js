@@ -12,7 +12,8 @@ export const BRANCH = 'id, business_id, name, lat, lng, address, hours';
 
 // The branches of business $1 that sell product $2, measured from ($3, $4). All but $1 may be null.
 const MEASURED = `(
-  SELECT ${BRANCH}, CASE WHEN $3::float8 IS NOT NULL THEN ${metresToBranch('$3', '$4')} END AS distance_m
+  SELECT ${BRANCH},
+         CASE WHEN $3::float8 IS NOT NULL THEN ${metresToBranch('$3', '$4')} END AS distance_m
   FROM branches
   WHERE business_id = $1 AND is_sold_at((SELECT sold_at FROM products WHERE id = $2), slot)
 ) AS measured`;
