@@ -35,6 +35,13 @@ test('signing out closes that session’s sockets on every process, and no other
   await eventually(() => assert.deepEqual(otherPhone.heard('message:new'), [message]));
 });
 
+test('a burst of events crosses over in order', async () => {
+  const { owner } = await threadAcrossProcesses();
+  const burst = Array.from({ length: 500 }, (_, index) => `"${index}" \\ 自転車`);
+  for (const text of burst) near.io.to(owner.user.id).emit('filler', text);
+  await eventually(() => assert.deepEqual(owner.heard('filler'), burst));
+});
+
 test('events of every size around NOTIFY’s limit cross over', async () => {
   const { owner } = await threadAcrossProcesses();
   const sizes = Array.from({ length: 150 }, (_, index) => 7720 + index);

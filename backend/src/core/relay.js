@@ -6,6 +6,9 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 const NOTIFY_BYTES = 7999;
 const RETRY_AFTER_MS = [50, 500, 2000];
 
+const NOTIFY_ONE = 'SELECT pg_notify($1, $2)';
+const NOTIFY_ALL = 'SELECT pg_notify(value ->> 0, value ->> 1) FROM json_array_elements($1)';
+
 /**
  * The Socket.IO adapter that carries events between API processes through PostgreSQL.
  * `onListening` runs each time that this process starts to hear the others. Whatever they sent
@@ -22,23 +25,28 @@ export function createRelay(pool, log, onListening) {
     return client;
   }
 
-  async function persist(statement, [wait, ...laterWaits]) {
+  // The adapter would drop an event at the first failure.
+  async function persist(text, values, [wait, ...laterWaits] = RETRY_AFTER_MS) {
     try {
-      return await pool.query(statement);
+      return await pool.query({ text, values, query_timeout: WAIT_MS.sql });
     } catch (error) {
       if (!wait || pool.ending) throw error;
       await sleep(wait);
-      return persist(statement, laterWaits);
+      return persist(text, values, laterWaits);
     }
   }
 
-  // Left alone, it publishes on several connections at once, where events overtake one another,
-  // and drops an event at the first failure.
-  let previous = Promise.resolve();
+  // It would publish on several connections at once, where events overtake one another. Here one
+  // statement runs at a time, and takes all that are waiting so that a busy process keeps up.
+  const waiting = [];
+  let latest = Promise.resolve();
+  const flush = () => persist(NOTIFY_ALL, [JSON.stringify(waiting.splice(0))]);
+
   function query(text, values) {
-    const run = () => persist({ text, values, query_timeout: WAIT_MS.sql }, RETRY_AFTER_MS);
-    previous = previous.then(run, run);
-    return previous;
+    if (text !== NOTIFY_ONE) return persist(text, values);
+    if (waiting.length === 0) latest = latest.then(flush, flush);
+    waiting.push(values);
+    return latest;
   }
 
   return createAdapter(
