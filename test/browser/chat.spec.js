@@ -57,7 +57,7 @@ test('a photo survives a failed upload, and gets a reaction by long press', asyn
   person,
 }) => {
   const { id, page, owner, cable } = await openThread(api, person);
-  const seller = await person({ client: owner, name: 'Tunde Bello' });
+  const seller = await person({ client: owner, name: 'Tunde Bello', hasTouch: true });
   await seller.page.goto(`/chat/${id}`);
 
   cable.cut();
@@ -71,11 +71,14 @@ test('a photo survives a failed upload, and gets a reaction by long press', asyn
 
   const received = bubble(seller.page, 'Like this');
   await expect(received.getByRole('img', { name: 'Photo' })).toHaveJSProperty('naturalWidth', 64);
-  await received.hover();
-  await seller.page.mouse.down();
+  const { x, y } = await received.boundingBox();
+  const screen = await seller.context.newCDPSession(seller.page);
+  const touch = (type, ...touchPoints) =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x: x + 40, y: y + 20 });
   const heart = seller.page.getByRole('checkbox', { name: 'Heart' });
   await heart.waitFor();
-  await seller.page.mouse.up();
+  await touch('touchEnd');
   await expectAccessible(seller.page);
   await heart.click();
   await expect(page.getByRole('img', { name: 'Ember Kitchen reacted with ❤️' })).toBeVisible();

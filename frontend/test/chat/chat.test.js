@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { TEST_ID } from 'react-native-gifted-chat';
+import { outboxSlice } from '../../src/store/outboxSlice';
+import { signedOut } from '../../src/store/sessionSlice';
 import { press, settle, type } from '../helpers/gestures';
 import { createMemorySocket } from '../helpers/memorySocket';
 import { ME, page, refuse, renderApp } from '../helpers/renderApp';
@@ -151,6 +153,13 @@ describe('a message that was waiting when the session expired', () => {
     expect(await screen.findByText('You: Private')).toBeVisible();
     await settle(socket.mend);
     expect(sentBodies(socket)).toEqual(['Private']);
+  });
+
+  test('is erased when its own account is deleted', () => {
+    const afterDeleting = (userId) =>
+      outboxSlice.reducer(storage.outbox, signedOut({ forGood: true, userId }));
+    expect(afterDeleting('other')[ME.id].queue).toHaveLength(1);
+    expect(afterDeleting(ME.id)).toEqual({});
   });
 
   test('can still be read when its thread is gone', async () => {

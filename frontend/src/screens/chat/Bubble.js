@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row } from '../../components/Layout';
@@ -34,6 +35,19 @@ function Reactions({ reactions, otherName: name }) {
   );
 }
 
+/** A browser clicks whatever lies under a lifted finger, which would close what the hold opened. */
+function useLongPress(onHold) {
+  const wasHeld = useRef(false);
+  return {
+    onTouchStart: () => (wasHeld.current = false),
+    onTouchEnd: (event) => wasHeld.current && event.cancelable && event.preventDefault(),
+    onLongPress() {
+      wasHeld.current = true;
+      onHold();
+    },
+  };
+}
+
 /** One message. The last of a run from one person gets the pointed corner. */
 export function Bubble({ message, otherName, endsRun, onHold, onOpenPhoto }) {
   const { t } = useTranslation();
@@ -44,13 +58,14 @@ export function Bubble({ message, otherName, endsRun, onHold, onOpenPhoto }) {
   const isTeal = status && status !== 'refused';
   const quietTone = isTeal ? 'onBrand' : 'muted';
   const hold = () => onHold(_id);
+  const longPress = useLongPress(hold);
 
   return (
     <View style={[styles[side], endsRun && styles.endOfRun]}>
       <Tap
         // A plain press works too, for keyboards and for anyone who can't hold.
         onPress={photoUrl ? () => onOpenPhoto(photoUrl) : hold}
-        onLongPress={hold}
+        {...longPress}
         accessibilityActions={[{ name: 'longpress', label: t('chat.messageActions') }]}
         onAccessibilityAction={hold}
         style={[styles.bubble, isTeal && styles.teal, endsRun && styles[`${side}Corner`]]}
