@@ -41,23 +41,24 @@ test('acceptance 8: a courier scans leg 1 and the buyer leg 2, and leg 1’s cod
   await press(courier, 'Jollof tray');
   await sees(courier, '4 Palm Close');
 
-  await holdUp(await photographCode(owner));
+  const firstCode = await photographCode(owner);
+  await holdUp(firstCode);
   await press(courier, 'Scan to receive');
   await sees(owner, 'Handed over to Tunde Bello');
   await sees(courier, 'In transit');
 
-  await press(buyer, 'Jollof tray');
-  await press(buyer, 'Scan to receive');
-  await sees(buyer, 'This code is not for this order');
-  await expectAccessible(buyer.page);
-  await press(buyer, 'Back');
-
   await holdUp(await photographCode(courier));
   await expectAccessible(courier.page);
+  await press(buyer, 'Jollof tray');
   await press(buyer, 'Scan to receive');
   await sees(buyer, 'Delivered');
   await sees(courier, 'Handed over to Chioma Eze');
   expect((await seller.owner.get(`/orders/${order.id}`)).status).toBe('delivered');
+
+  await holdUp(firstCode);
+  await courier.page.goto(`/order/${order.id}/scan`);
+  await sees(courier, 'This code is not for this order');
+  await expectAccessible(courier.page);
 });
 
 test('a buyer orders from a product, meets a changed price, and cancels', async ({

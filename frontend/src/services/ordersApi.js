@@ -3,6 +3,12 @@ import { api, pagedQuery } from './api';
 
 const membersOf = (businessId) => `/businesses/${businessId}/members`;
 
+// A refusal reloads too, since it often means that the screen is behind: a new price, say.
+const onceAnswered =
+  (...tags) =>
+  (_reply, error) =>
+    error?.canRetry ? [] : tags;
+
 export const {
   useOrdersInfiniteQuery,
   useOrderQuery,
@@ -31,16 +37,15 @@ export const {
     }),
     placeOrder: build.mutation({
       query: (body) => ({ method: 'post', url: '/orders', body }),
-      // A refusal reloads these too, which is how Checkout comes to show a changed price.
-      invalidatesTags: ['Order', 'Product'],
+      invalidatesTags: onceAnswered('Order', 'Product'),
     }),
     acceptOffer: build.mutation({
       query: ({ offerId, ...body }) => ({ method: 'post', url: `/offers/${offerId}/accept`, body }),
-      invalidatesTags: ['Order', 'Request'],
+      invalidatesTags: onceAnswered('Order', 'Request'),
     }),
     cancelOrder: build.mutation({
       query: (orderId) => ({ method: 'post', url: `/orders/${orderId}/cancel` }),
-      invalidatesTags: ['Order'],
+      invalidatesTags: onceAnswered('Order'),
     }),
     setCouriers: build.mutation({
       query: ({ orderId, ...body }) => ({
@@ -48,15 +53,15 @@ export const {
         url: `/orders/${orderId}/couriers`,
         body,
       }),
-      invalidatesTags: ['Order'],
+      invalidatesTags: onceAnswered('Order'),
     }),
     makeHandoffCode: build.mutation({
       query: (orderId) => ({ method: 'post', url: `/orders/${orderId}/code` }),
-      invalidatesTags: ['Order'],
+      invalidatesTags: onceAnswered('Order'),
     }),
     scanHandoffCode: build.mutation({
       query: (body) => ({ method: 'post', url: '/handoffs/scan', body }),
-      invalidatesTags: ['Order'],
+      invalidatesTags: onceAnswered('Order'),
     }),
     members: pagedQuery(build, {
       query: ({ businessId, ...params }) => ({ url: membersOf(businessId), params }),
@@ -68,15 +73,15 @@ export const {
     }),
     inviteCourier: build.mutation({
       query: ({ businessId, ...body }) => ({ method: 'post', url: membersOf(businessId), body }),
-      invalidatesTags: ['Member'],
+      invalidatesTags: onceAnswered('Member'),
     }),
     acceptInvitation: build.mutation({
       query: ({ businessId }) => ({ method: 'post', url: `${membersOf(businessId)}/accept` }),
-      invalidatesTags: ['Member'],
+      invalidatesTags: onceAnswered('Member'),
     }),
     removeMember: build.mutation({
       query: ({ businessId, id }) => ({ method: 'delete', url: `${membersOf(businessId)}/${id}` }),
-      invalidatesTags: ['Member', 'Order'],
+      invalidatesTags: onceAnswered('Member', 'Order'),
     }),
   }),
 });

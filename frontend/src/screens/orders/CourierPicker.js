@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Stack } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { Sheet } from '../../components/Sheet';
@@ -70,26 +71,27 @@ export function CourierPicker({ order, onClose }) {
   );
   return (
     <Sheet tall title={t('orders.picker.title')} onClose={onClose} footer={footer}>
-      <PagedList
-        query={query}
-        items={members}
-        renderItem={renderCourier}
-        style={styles.list}
-        header={
-          hasMembers && (
-            <Text tone="muted">{t('orders.picker.hint', { limit: COURIERS_PER_ORDER })}</Text>
-          )
-        }
-        empty={
-          <EmptyState
-            icon="bicycle"
-            title={t('orders.couriers.none')}
-            text={t('orders.picker.noneText')}
-          >
-            <Button label={t('orders.picker.invite')} onPress={invite} />
-          </EmptyState>
-        }
-      />
+      <Stack grow style={styles.list}>
+        <PagedList
+          query={query}
+          items={members}
+          renderItem={renderCourier}
+          header={
+            hasMembers && (
+              <Text tone="muted">{t('orders.picker.hint', { limit: COURIERS_PER_ORDER })}</Text>
+            )
+          }
+          empty={
+            <EmptyState
+              icon="bicycle"
+              title={t('orders.couriers.none')}
+              text={t('orders.picker.noneText')}
+            >
+              <Button label={t('orders.picker.invite')} onPress={invite} />
+            </EmptyState>
+          }
+        />
+      </Stack>
     </Sheet>
   );
 }

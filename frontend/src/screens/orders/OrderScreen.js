@@ -78,9 +78,9 @@ export function OrderScreen({ navigation, route }) {
         {(loaded) => (
           <>
             <OrderCard order={loaded} />
+            <Notice icon="wallet-outline" text={t('orders.payDirectly')} />
             <Route order={loaded} />
             <OrderDetails order={loaded} />
-            <Notice icon="wallet-outline" text={t('orders.payDirectly')} />
             <CancelButton order={loaded} />
           </>
         )}

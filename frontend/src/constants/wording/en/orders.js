@@ -38,7 +38,7 @@ export default {
   forBuyer: 'For {{name}}',
   you: '{{name}} (you)',
   handoffs: 'Handoffs',
-  hasIt: 'Here now',
+  hasIt: 'Has it now',
   received: '{{role}} · received {{time}}',
   details: 'Details',
   quantity: 'Quantity',
@@ -100,8 +100,7 @@ export default {
     fewer: 'One fewer',
     more: 'One more',
     inStock: '{{stock, number}} in stock',
-    noteHint:
-      'Seen, with your name, by the seller and by couriers who carry this order. Leave it empty to collect.',
+    noteHint: 'Seen, with your name, by the seller and by couriers who carry this order.',
     toPay: 'To pay the seller',
     place: 'Place order',
     accept: 'Accept and order',
@@ -132,7 +131,7 @@ export default {
   },
   invitation: {
     title: '{{name}} invites you to deliver',
-    text: 'You would see only the orders that you carry.',
+    text: 'You see only the orders you carry.',
     accept: 'Accept',
     decline: 'Decline',
   },

@@ -33,7 +33,7 @@ export default {
   forBuyer: 'Pour {{name}}',
   you: '{{name}} (vous)',
   handoffs: 'Remises',
-  hasIt: 'Ici',
+  hasIt: 'En main',
   received: '{{role}} · reçue le {{time}}',
   details: 'Détails',
   quantity: 'Quantité',
@@ -96,8 +96,7 @@ export default {
     fewer: 'Un de moins',
     more: 'Un de plus',
     inStock: '{{stock, number}} en stock',
-    noteHint:
-      'Visible, avec votre nom, par le vendeur et les coursiers de cette commande. Laissez vide pour un retrait.',
+    noteHint: 'Visible, avec votre nom, par le vendeur et les coursiers de cette commande.',
     toPay: 'À payer au vendeur',
     place: 'Commander',
     accept: 'Accepter et commander',
