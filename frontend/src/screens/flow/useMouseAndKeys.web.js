@@ -35,13 +35,13 @@ function listen(frame, move, signal) {
 }
 
 /** Moves the carousel by wheel and arrow keys, which it ignores by itself. */
-export function useMouseAndKeys(frame, carousel) {
+export function useMouseAndKeys(frameRef, carouselRef) {
   useFocusEffect(
     useCallback(() => {
       const listening = new AbortController();
-      listen(frame.current, (way) => carousel.current[way](), listening.signal);
-      frame.current.focus();
+      listen(frameRef.current, (way) => carouselRef.current[way](), listening.signal);
+      frameRef.current.focus();
       return () => listening.abort();
-    }, [frame, carousel]),
+    }, [frameRef, carouselRef]),
   );
 }
