@@ -41,11 +41,13 @@ CREATE TABLE spots (
   business_id uuid NOT NULL,
   slot smallint NOT NULL,
   shelf text COLLATE "C" NOT NULL,
+  has_items boolean NOT NULL,
   point cube NOT NULL,
   on_map point NOT NULL,
   PRIMARY KEY (business_id, slot, shelf)
 );
-CREATE INDEX spots_nearest ON spots USING gist (shelf, on_map) INCLUDE (business_id, slot, point);
+CREATE INDEX spots_nearest ON spots USING gist (shelf, on_map)
+INCLUDE (business_id, slot, has_items, point);
 
 -- What is left of a word's first seven letters with one or two taken out. Words that are a small
 -- typo apart have one of these in common.
@@ -77,7 +79,7 @@ BEGIN ATOMIC
   FROM (
     SELECT DISTINCT km, concat_ws(':', '@' || km, floor((point -> 1) / km / 1000)::int,
       floor((point -> 2) / km / 1000)::int, floor((point -> 3) / km / 1000)::int) AS cell
-    FROM branches, (VALUES (4), (16), (64)) AS grid (km)
+    FROM branches, (VALUES (2), (8), (64)) AS grid (km)
     WHERE business_id = business
   ) AS cells
   GROUP BY km;
@@ -172,19 +174,25 @@ CREATE FUNCTION refresh_spots(runs listing_run[]) RETURNS void
 LANGUAGE sql
 BEGIN ATOMIC
   WITH shelved AS MATERIALIZED (
-    SELECT run.business_id, shelf
+    SELECT run.business_id, shelf, bool_or(has_items) AS has_items
     FROM unnest(runs) AS run, LATERAL (
-      SELECT unnest(categories || 'all'::text) FROM businesses WHERE id = run.business_id
-      UNION
-      SELECT category FROM listings WHERE business_id = run.business_id AND seq > 0
-      UNION
-      SELECT '+' || unnest(ARRAY[category, 'all']) FROM listings
-      WHERE business_id = run.business_id AND boosts IS NOT NULL
-    ) AS shelves (shelf)
+      SELECT unnest(categories || 'all'::text), false FROM businesses WHERE id = run.business_id
+      UNION ALL
+      SELECT sign || unnest(ARRAY[category, 'all']), true
+      FROM (
+        SELECT '', category FROM listings WHERE business_id = run.business_id AND seq > 0
+        UNION
+        SELECT '+', category FROM listings WHERE business_id = run.business_id AND boosts IS NOT NULL
+      ) AS stocked (sign, category)
+    ) AS shelves (shelf, has_items)
+    GROUP BY run.business_id, shelf
   ),
-  fresh AS (SELECT business_id, slot, shelf, point FROM shelved JOIN branches USING (business_id)),
+  fresh AS (
+    SELECT business_id, slot, shelf, has_items, point FROM shelved JOIN branches USING (business_id)
+  ),
   stored AS (
-    SELECT business_id, slot, shelf, point FROM unnest(runs) JOIN spots USING (business_id)
+    SELECT business_id, slot, shelf, has_items, point
+    FROM unnest(runs) JOIN spots USING (business_id)
   ),
   removed AS (
     DELETE FROM spots WHERE (business_id, slot, shelf) IN (
@@ -194,7 +202,7 @@ BEGIN ATOMIC
   SELECT changed.*, map_point(lat, lng)
   FROM (TABLE fresh EXCEPT TABLE stored) AS changed JOIN branches USING (business_id, slot)
   ON CONFLICT (business_id, slot, shelf) DO UPDATE
-  SET point = excluded.point, on_map = excluded.on_map;
+  SET has_items = excluded.has_items, point = excluded.point, on_map = excluded.on_map;
 END;
 
 -- What the open transaction has changed. It is emptied before the commit, so no other transaction

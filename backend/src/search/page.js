@@ -1,40 +1,37 @@
 import { readSearchCursor, writeSearchCursor } from './cursor.js';
-import { readDetails } from './details.js';
-import { closestOf } from './order.js';
-import { leadingRows, startSearch, widerSearch } from './ranking.js';
+import { findRows, toSearch, widerSearch } from './ranking.js';
+import { DETAILS } from './sql/details.js';
+import { statementsBy } from './sql/statement.js';
 import { readingsOf } from './words/readings.js';
 
 const EMPTY = { items: [], nextCursor: null, closest: null, searchedFor: null, wider: null };
 
-const inOrder = (rows, details) => rows.flatMap((row) => details.get(row.id) ?? []);
-
-async function toPage(db, search, rows, limit) {
-  const shown = rows.slice(0, limit);
-  const closest = search.after ? undefined : closestOf(rows);
-  const isLast = rows.length <= limit;
-  const details = await readDetails(db, search, shown.concat(closest ?? []));
+async function toPage(db, search, found, limit) {
+  const { rows, details, clock, isScarce } = found;
+  const shown = Math.min(rows.length, limit);
+  const isLast = rows.length === shown;
   return {
-    items: inOrder(shown, details),
-    nextCursor: isLast ? null : writeSearchCursor(search, shown.at(-1)),
-    closest: details.get(closest?.id) ?? null,
+    items: details.slice(0, shown),
+    nextCursor: isLast ? null : writeSearchCursor({ ...search, clock, isScarce }, rows[shown - 1]),
+    closest: details[shown] ?? null,
     searchedFor: search.amended?.text || null,
-    wider: isLast ? await widerSearch(db, search) : null,
+    wider: isLast ? await widerSearch(db, search, found) : null,
   };
 }
 
 /** One page of results for the parameters of `GET /search`, and the buyer's `language`. */
-export async function searchPage(db, { cursor, limit = 20, ...given }) {
+export async function searchPage(db, { cursor, limit, ...given }) {
   const query = { ...given, ...readSearchCursor(cursor) };
   const fruitless = [];
-  for await (const { amended, ...words } of readingsOf(db, startSearch(query))) {
-    const search = startSearch({ ...query, amended }, words);
-    const rows = await leadingRows(db, search, limit + 1);
-    if (rows.length > 0 || search.after) return toPage(db, search, rows, limit);
-    fruitless.push(search);
+  for await (const { words, amended } of readingsOf(db, toSearch(query))) {
+    const search = toSearch({ ...query, amended }, words);
+    const found = await findRows(db, search, { wanted: limit + 1, hasDetails: true });
+    if (found.rows.length > 0 || search.after) return toPage(db, search, found, limit);
+    fruitless.push([search, found]);
   }
 
-  for (const search of fruitless) {
-    const wider = await widerSearch(db, search);
+  for (const [search, found] of fruitless) {
+    const wider = await widerSearch(db, search, found);
     if (wider) return { ...EMPTY, wider };
   }
   return EMPTY;
@@ -49,11 +46,24 @@ export async function searchPage(db, { cursor, limit = 20, ...given }) {
  * - `skipPerSeller`: how many of each seller's plain items to pass over before `perSeller` counts
  * - `assume`: `{productId, businessId, boosted}`, to see where a product would stand
  */
-export async function rankRows(db, query) {
-  const rows = await leadingRows(db, startSearch(query), query.limit);
-  return rows.slice(0, query.limit);
-}
+export const rankRows = async (db, query) =>
+  (await findRows(db, toSearch(query), { wanted: query.limit })).rows;
 
-/** Turns rows from `rankRows` into rows as `GET /search` shows them. */
-export const describeRows = async (db, query, rows) =>
-  inOrder(rows, await readDetails(db, startSearch(query), rows));
+const detailsFor = statementsBy(
+  ({ type }) => `
+  SELECT ${DETAILS[type]} AS details
+  FROM ROWS FROM (json_to_recordset(ask.shown) AS (
+    id uuid, metres int, boosted boolean, "businessId" uuid, slot int, "endsFold" boolean
+  )) AS shown (id, metres, boosted, business_id, slot, ends_fold)`,
+);
+
+/** Rows from `rankRows` as `GET /search` shows them, less any that have since been deleted. */
+export async function describeRows(db, query, rows) {
+  const search = toSearch(query);
+  const found = await detailsFor({ type: search.type })(
+    db,
+    { shown: JSON.stringify(rows) },
+    search,
+  );
+  return found.map(({ details }) => details).filter((row) => row?.branch);
+}

@@ -1,81 +1,109 @@
 import { LIMITS } from '@askaround/common/limits';
 import { SEARCH_DEFAULTS } from '@askaround/common/schemas/search';
-import { advance, fill, openStream } from './nearest.js';
-import { byRank, closestOf, endOfBand, resumeAt } from './order.js';
-import { RARE_USES } from './words/vocabulary.js';
+import { refusal } from '../core/refusal.js';
+import { firstEffort, greaterEffort } from './effort.js';
+import { attemptFor } from './sql/attempt.js';
+import { positionsAfter, startAt } from './sql/order.js';
+import { filterQueriesFor, placeQueriesFor } from './tags.js';
+import { askFor } from './words/tsquery.js';
+import { rarestOf } from './words/vocabulary.js';
 
-const KINDS = ['plain', 'boosted'];
 const WIDEST_M = LIMITS.radiusKm * 1000;
 
-/** What the steps of one search share. They update `clock`, `isScarce` and `streams` as they go. */
-export function startSearch(query, { wordQuery, indexQuery, uses = Infinity } = {}) {
+/** A query with its defaults, and its `words` as the statements take them. */
+export function toSearch(query, words = []) {
   const { type = SEARCH_DEFAULTS.type, radiusKm = SEARCH_DEFAULTS.radiusKm } = query;
-  const radiusM = Math.round(radiusKm * 1000);
-  const isRare = uses <= RARE_USES && !query.businessId;
-  return {
-    ...query,
-    type,
-    wordQuery,
-    indexQuery,
-    uses,
-    radiusM,
-    isNarrowed: Boolean(wordQuery || query.verified) || (query.minPrice ?? query.maxPrice) != null,
-    isRare,
-    isScarce: isRare || Boolean(query.isScarce),
-    streams: KINDS.map((kind) => openStream(kind, resumeAt(kind, { after: query.after, radiusM }))),
-  };
+  return { ...query, ...askFor(words), type, words, radiusM: Math.round(radiusKm * 1000) };
 }
 
-// A boost that is only assumed is in no index, so its seller is asked apart from the others.
-async function withAssumedBoost(db, search, rows, goal) {
-  const { businessId } = search.assume;
-  const own = openStream('boosted', resumeAt('boosted', search));
-  await fill(db, { ...search, businessId }, [own], goal);
-  return [
-    ...rows.filter((row) => row.businessId < businessId),
-    ...own.rows,
-    ...rows.filter((row) => row.businessId > businessId),
-  ];
+const toRow = ([id, metres, boosted, businessId, slot, seq, endsFold]) => ({
+  id,
+  metres,
+  boosted,
+  businessId,
+  slot,
+  seq,
+  endsFold,
+});
+
+function attempt(db, search, goal, effort) {
+  const { assume, radiusM, indexQueries = [] } = search;
+  const { plain, boosted } = goal.positions;
+  const siftM = Math.min(effort.siftM ?? radiusM, radiusM);
+  const tagQueries = filterQueriesFor(search);
+  const run = attemptFor({
+    type: search.type,
+    plainSource: effort.plainSource,
+    boostedSource: effort.boostedSource,
+    wordCount: indexQueries.length,
+    tagCount: tagQueries.length,
+    isResumed: plain.metres > 0 || boosted.metres > 0,
+    hasDetails: goal.hasDetails,
+    assumes: Boolean(assume),
+    foldsBoosts: search.only === 'boosted',
+  });
+  const inputs = {
+    widestM: WIDEST_M,
+    siftM,
+    tagQueries,
+    plainMetres: plain.metres,
+    plainId: plain.businessId,
+    plainSlot: plain.slot,
+    plainSeq: plain.seq,
+    boostedMetres: boosted.metres,
+    boostedId: boosted.businessId,
+    boostedSlot: boosted.slot,
+    boostedSeq: boosted.seq,
+    assumedId: assume?.productId,
+    assumedBusinessId: assume?.businessId,
+    assumedBoosted: assume?.boosted,
+  };
+  const places =
+    effort.boostedSource === 'sift'
+      ? placeQueriesFor(search, [2000, 4000, 8000, siftM, WIDEST_M])
+      : {};
+  return run(db, inputs, places, goal, effort, search);
+}
+
+/** Makes attempts, each with more effort than the last, until one gives an exact answer. */
+async function settle(db, search, goal) {
+  let effort = firstEffort(search, goal);
+  let sifted;
+  for (;;) {
+    if (effort.plainSource === 'sift')
+      sifted ??= { ...search, ...(await rarestOf(db, search.words)) };
+    const [outcome] = await attempt(db, sifted ?? search, goal, effort);
+    if (outcome.isTooOld) throw refusal('bad_cursor');
+    if (outcome.unfinished.length === 0) {
+      return { ...outcome, rows: outcome.rows.map(toRow), isScarce: Boolean(sifted) };
+    }
+    effort = greaterEffort(effort, outcome, goal.wanted);
+  }
 }
 
 /**
- * The next `wanted` rows in order, then some that may have gaps but do hold the closest row.
- * The first N rows are always among the N nearest plain ones and the N nearest boosted ones.
+ * A search's next `wanted` bare `rows`. With `hasDetails`, `details` holds all but the last of that
+ * many as the API shows them, followed on page one by the closest row.
  */
-export async function leadingRows(db, search, wanted) {
-  const { radiusM, streams, only, assume } = search;
-  const [plain, boosted] = streams;
-  if (search.isRare) {
-    // Such a search often ends on this page, so the one trip also looks beyond the radius.
-    await advance(db, search, streams, {
-      source: 'sift',
-      toM: WIDEST_M,
-      wanted,
-      batch: 2 * wanted,
-    });
-  }
-  if (only !== 'boosted')
-    await fill(db, search, only ? [plain] : streams, { wanted, toM: radiusM });
-
-  // A boost in a later band than these plain rows can't come before any of them.
-  const lastM = plain.rows[wanted - 1]?.metres ?? radiusM;
-  const goal = { wanted, toM: endOfBand(lastM, radiusM) };
-  if (only !== 'plain') await fill(db, search, [boosted], goal);
-  if (assume?.boosted) boosted.rows = await withAssumedBoost(db, search, boosted.rows, goal);
-
-  return [...boosted.rows, ...plain.rows].filter((row) => row.metres <= radiusM).sort(byRank);
+export function findRows(db, search, { wanted, hasDetails = false }) {
+  const { after, radiusM, only } = search;
+  const positions = positionsAfter(after, radiusM);
+  if (only) positions[only === 'plain' ? 'boosted' : 'plain'] = startAt(WIDEST_M + 1);
+  return settle(db, search, { positions, wanted, hasDetails, needsClosest: hasDetails && !after });
 }
 
-/** After the last page: the nearest row beyond the radius, and a whole radius that reaches it. */
-export async function widerSearch(db, search) {
-  const { radiusM, streams } = search;
-  const beyond = () => streams.flatMap(({ rows }) => rows.filter((row) => row.metres > radiusM));
-  for (const [index, { rows }] of streams.entries()) {
-    await fill(db, search, streams.slice(index), {
-      wanted: rows.filter((row) => row.metres <= radiusM).length + 1,
-      toM: (closestOf(beyond())?.metres ?? WIDEST_M + 1) - 1,
-    });
-  }
-  const distanceM = closestOf(beyond())?.metres;
-  return distanceM ? { distanceM, radiusKm: Math.ceil(distanceM / 1000) } : null;
+async function metresBeyond(db, search, { beyond, isScarce }) {
+  const seen = toRow(beyond);
+  if (seen.id) return seen.metres;
+  if (seen.metres > WIDEST_M) return null;
+
+  const positions = { plain: startAt(seen.metres), boosted: startAt(seen.metres) };
+  const goal = { positions, wanted: 1, hasDetails: false, needsClosest: true };
+  return (await settle(db, { ...search, isScarce, radiusM: WIDEST_M }, goal)).closestM;
+}
+
+/** Given a last page from `findRows`: the nearest row out of range, and a radius that reaches it. */
+export async function widerSearch(db, search, lastPage) {
+  const distanceM = await metresBeyond(db, search, lastPage);
+  return distanceM && { distanceM, radiusKm: Math.ceil(distanceM / 1000) };
 }

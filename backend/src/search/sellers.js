@@ -1,4 +1,4 @@
-import { startSearch } from './ranking.js';
+import { toSearch } from './ranking.js';
 import { METRES } from './sql/conditions.js';
 import { SPOTS_IN_RANGE } from './sql/spots.js';
 import { statement } from './sql/statement.js';
@@ -15,5 +15,4 @@ const findSellers = statement(`
   ORDER BY metres, business_id`);
 
 /** Every business of a category within a radius, nearest first: `{businessId, branchId, metres}`. */
-export const sellersWithin = (db, query) =>
-  findSellers(db, { ...startSearch(query), shelf: query.category });
+export const sellersWithin = (db, query) => findSellers(db, toSearch(query));

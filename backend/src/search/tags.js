@@ -3,11 +3,11 @@
 import { LIMITS } from '@askaround/common/limits';
 import { cellsAround } from './cells.js';
 
-const GRIDS_KM = [4, 16, 64];
+const GRIDS_KM = [2, 8, 64];
 const TAGGED_DIGITS = 3;
 
 function placeTags(position, metres) {
-  const km = GRIDS_KM.find((size) => metres <= size * 1000) ?? GRIDS_KM.at(-1);
+  const km = GRIDS_KM.find((size) => metres <= 2 * size * 1000) ?? GRIDS_KM.at(-1);
   // One metre more takes in the distances that round down.
   const cells = cellsAround(position, metres + 1, km * 1000);
   return [`@${km}`, ...cells.map((cell) => `@${km}:${cell.join(':')}`)];
@@ -28,13 +28,21 @@ function priceTags(min = 0, max = LIMITS.amount) {
 
 const anyOf = (tags) => `'${tags.join(`'|'`)}'`;
 
+/** For each of several distances, a tsquery that is true of every listing that may be within it. */
+export function placeQueriesFor(position, distances) {
+  const placeReaches = [...new Set(distances)].sort((a, b) => a - b);
+  return {
+    placeReaches,
+    placeQueries: placeReaches.map((metres) => anyOf(placeTags(position, metres))),
+  };
+}
+
 /**
- * Tsqueries that are true of every listing that may pass a search's filters within `metres`. They
- * are kept apart because the index then lets the narrowest lead, and skips along the others.
+ * Tsqueries that are true of every listing that may pass a search's filters. They are kept apart
+ * because the index then lets the narrowest lead, and skips along the others.
  */
-export function tagQueriesFor(search, metres) {
-  const { type, wordQuery, category, verified, minPrice, maxPrice } = search;
-  const groups = [placeTags(search, metres)];
+export function filterQueriesFor({ type, wordQuery, category, verified, minPrice, maxPrice }) {
+  const groups = [];
   if (category) groups.push([category]);
   if (verified) groups.push(['verified']);
   if (minPrice != null || maxPrice != null) {
@@ -44,3 +52,9 @@ export function tagQueriesFor(search, metres) {
   }
   return groups.map(anyOf);
 }
+
+/** The same, and one for being within `metres`. */
+export const tagQueriesFor = (search, metres) => [
+  ...filterQueriesFor(search),
+  anyOf(placeTags(search, metres)),
+];

@@ -1,6 +1,6 @@
 // The rows that one `seller` brings to a search. Its branches inside the horizon are in
 // `seller.slots` and `seller.metres`, nearest first, and a row is shown from the `nth` of them.
-import { ITEM_PASSES, sellerPasses } from './conditions.js';
+import { ITEM_PASSES, MATCHES, sellerPasses } from './conditions.js';
 
 export const OWN_LISTINGS = `listings
   WHERE listings.business_id = seller.id AND seq BETWEEN seller.first_seq AND seller.last_seq`;
@@ -37,6 +37,8 @@ const businesses = ({ boosted, isBoosted }) => `
     SELECT min(${firstBranchSelling('unnest(array_positions(seller.metres, seller.metres[1]))')}) AS nth
     FROM ${OWN_LISTINGS} AND ${ITEM_PASSES} AND ${isBoosted}
   ) AS with_boost
-  WHERE nth IS ${boosted ? 'NOT NULL' : 'NULL'} AND ${sellerPasses('seller.id')}`;
+  WHERE nth IS ${boosted ? 'NOT NULL' : 'NULL'} AND ${sellerPasses('seller.id')}
+    AND (num_nonnulls(ask.wordQuery, ask.minPrice, ask.maxPrice) = 0
+      OR EXISTS (SELECT FROM ${OWN_LISTINGS} AND ${MATCHES.businesses} OFFSET 0))`;
 
 export const ROWS = { items, businesses };

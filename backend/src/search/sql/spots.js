@@ -14,14 +14,12 @@ const leastMetresFor = (onMap) =>
 const mostOnMapFor = (metres) => `${DIAMETER} * (
   tan(least(${HALF_ANGLE} + (${metres} + 1) / ${DIAMETER}, pi() / 2)) - tan(${HALF_ANGLE}))`;
 
-/**
- * The next `ask.batch` spots of a shelf, outwards from `ask.fromM`. No spot that comes after one
- * is nearer than its `least_m`.
- */
-export const NEXT_SPOTS = `
-  SELECT business_id, ${METRES} AS metres, ${leastMetresFor('on_map <-> ask.onMap')} AS least_m
-  FROM spots WHERE spots.shelf = ask.shelf AND ${METRES} >= ask.fromM
-  ORDER BY on_map <-> ask.onMap LIMIT ask.batch`;
+/** A shelf's spots, outwards. No spot that comes after one is nearer than its `least_m`. */
+export const nextSpots = (shelf, condition) => `
+  SELECT business_id, slot, ${METRES} AS metres,
+    ${leastMetresFor('on_map <-> ask.onMap')} AS least_m
+  FROM spots WHERE spots.shelf = ${shelf} AND ${condition}
+  ORDER BY on_map <-> ask.onMap`;
 
 /** `FROM …` every spot of a shelf that is in range. */
 export const SPOTS_IN_RANGE = `spots
@@ -32,12 +30,11 @@ const FEW_BRANCHES = 100;
 
 const findSome = statement(`
   SELECT count(*) AS branches, coalesce(array_agg(DISTINCT business_id), '{}') AS ids
-  FROM (SELECT business_id FROM ${SPOTS_IN_RANGE} LIMIT ask.batch) AS some_spots`);
+  FROM (SELECT business_id FROM ${SPOTS_IN_RANGE} LIMIT ask.wanted) AS some_spots`);
 
 /** The ids of all the sellers that a search can reach, or null if there are more than a few. */
 export async function fewSellersOf(db, search) {
-  const { businessId, category: shelf = 'all' } = search;
-  if (businessId) return [businessId];
-  const [{ branches, ids }] = await findSome(db, { ...search, shelf, batch: FEW_BRANCHES });
+  if (search.businessId) return [search.businessId];
+  const [{ branches, ids }] = await findSome(db, { wanted: FEW_BRANCHES }, search);
   return branches < FEW_BRANCHES ? ids : null;
 }

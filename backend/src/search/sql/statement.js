@@ -16,15 +16,22 @@ const INPUTS = {
   skipPerSeller: 'coalesce($skipPerSeller::int, 0)',
   businessIds: '$businessIds::uuid[]',
   assumedId: '$assumedId::uuid',
+  assumedBusinessId: '$assumedBusinessId::uuid',
   assumedBoosted: '$assumedBoosted::boolean',
   wordQuery: '$wordQuery::tsquery',
   indexQueries: '$indexQueries::tsquery[]',
   wordQueries: '$wordQueries::tsquery[]',
   tagQueries: '$tagQueries::tsquery[]',
-  shelf: '$shelf::text',
-  fromM: '$fromM::int',
-  nearestM: '$nearestM::int',
-  toM: '$toM::int',
+  shelf: `coalesce($category::text, 'all')`,
+  siftM: '$siftM::int',
+  widestM: '$widestM::int',
+  placeQueries: '$placeQueries::tsquery[]',
+  placeReaches: '$placeReaches::int[]',
+  uses: `(SELECT coalesce(sum(uses), 0) FROM (
+    SELECT uses FROM vocabulary WHERE term = ANY ($leadTerms::text[])
+    UNION ALL
+    SELECT uses FROM vocabulary WHERE term > $leadPrefix::text AND term < $leadPrefix || chr(1114111)
+    LIMIT 300) AS counted)`,
   plainMetres: '$plainMetres::int',
   plainId: '$plainId::uuid',
   plainSlot: '$plainSlot::int',
@@ -33,7 +40,9 @@ const INPUTS = {
   boostedId: '$boostedId::uuid',
   boostedSlot: '$boostedSlot::int',
   boostedSeq: '$boostedSeq::bigint',
-  batch: '$batch::int',
+  plainBatch: '$plainBatch::int',
+  boostedBatch: '$boostedBatch::int',
+  needsClosest: '$needsClosest::boolean',
   wanted: '$wanted::int',
   shown: '$shown::json',
   terms: '$terms::text[]',
@@ -41,7 +50,8 @@ const INPUTS = {
 };
 
 /**
- * Makes a function `(db, inputs) => rows` from SQL that reads its inputs as `ask.name`.
+ * Makes a function `(db, ...objects) => rows` from SQL that reads its inputs as `ask.name`. Each
+ * value comes from the first of the objects that has it, and is otherwise null.
  *
  * `OFFSET 0` hides the values from the planner. It then plans each statement once per connection,
  * which matters because planning these takes longer than running them.
@@ -54,8 +64,8 @@ export function statement(body) {
   const sql = prepared(
     `SELECT answer.* FROM (SELECT ${numbered} OFFSET 0) AS ask, LATERAL (${body}) AS answer`,
   );
-  const valuesOf = (given) => names.map((name) => given[name]);
-  return (db, given) => db.rows(sql, valuesOf(given));
+  const valuesOf = (given) => names.map((name) => given.find((each) => name in each)?.[name]);
+  return (db, ...given) => db.rows(sql, valuesOf(given));
 }
 
 /** A family of statements, each built when its `shape`, a few plain values, is first asked for. */

@@ -13,7 +13,8 @@ function bestWith(db, search, ranked, groups) {
   return findBestListing(db, {
     ...search,
     wordQueries: ranked.map((word) => word.wordQuery),
-    ...(search.businessIds ? { wordQuery: queries.join('&') } : { indexQueries: queries }),
+    wordQuery: queries.join('&'),
+    indexQueries: search.businessIds ? [] : queries,
   });
 }
 

@@ -2,8 +2,9 @@ import { tokensOf } from '@askaround/common/words';
 import { MAX_WORDS } from '../sql/bestListing.js';
 import { fewerWords } from './dropping.js';
 import { toWord, wordsOf } from './question.js';
+import { askFor } from './tsquery.js';
 import { withSpellings } from './typos.js';
-import { lookUp, queryFor } from './vocabulary.js';
+import { lookUp } from './vocabulary.js';
 
 const literally = ({ text, prefix }) =>
   tokensOf(text).map((token, index, all) => toWord(token, prefix && index === all.length - 1));
@@ -27,7 +28,8 @@ function withSafeSpellings({ spellings, ...word }) {
   return { ...word, spellings: word.text.length < 7 ? spellings.filter(isSafe) : spellings };
 }
 
-async function* amendments(db, search, typed, known) {
+async function* amendments(db, search, typed) {
+  const known = await lookUp(db, typed);
   const spelled = await withSpellings(db, foremost(typed, 3 * MAX_WORDS), known);
   if (spelled.every(isSpelled)) yield spelled.map((word) => word.spellings[0]);
 
@@ -37,7 +39,7 @@ async function* amendments(db, search, typed, known) {
 
 /**
  * The ways to read a search's words, to be tried in turn until one finds something: as typed, with
- * typos corrected, then with words dropped. Each is `{wordQuery, uses}`, and has `amended` if it is
+ * typos corrected, then with words dropped. Each has its `words`, and `amended` if it is
  * not what was typed. A later page has only the reading that page one settled on.
  */
 export async function* readingsOf(db, search) {
@@ -46,18 +48,14 @@ export async function* readingsOf(db, search) {
   // On its own, "so" is more likely the start of "sofa" than filler.
   const isLoneFiller = !amended && meant.length === 0 && tokensOf(q).length === 1;
   const typed = isLoneFiller ? literally({ text: q, prefix: true }) : meant;
-  if (typed.length === 0) return yield { amended };
+  yield { words: typed, amended };
+  if (after || typed.length === 0) return;
+  if (isLoneFiller) return yield { words: [], amended: describe([]) };
 
-  const known = await lookUp(db, typed);
-  const asTyped = queryFor(typed, known);
-  if (asTyped) yield { ...asTyped, amended };
-  if (after) return;
-  if (isLoneFiller) return yield { amended: describe([]) };
-
-  const tried = new Set([asTyped?.wordQuery]);
-  for await (const words of amendments(db, search, typed, known)) {
-    const reading = queryFor(words, known);
-    if (!tried.has(reading.wordQuery)) yield { ...reading, amended: describe(words) };
-    tried.add(reading.wordQuery);
+  const tried = new Set([askFor(typed).wordQuery]);
+  for await (const words of amendments(db, search, typed)) {
+    const { wordQuery } = askFor(words);
+    if (!tried.has(wordQuery)) yield { words, amended: describe(words) };
+    tried.add(wordQuery);
   }
 }

@@ -1,4 +1,5 @@
 import { statement } from '../sql/statement.js';
+import { toTsquery } from './tsquery.js';
 
 // The text index can skip along a few whole terms, but reads every entry under a prefix.
 const MAX_COMPLETIONS = 12;
@@ -24,7 +25,6 @@ export async function lookUp(db, words) {
     terms: all.flatMap((word) => word.forms),
     prefixes: all.flatMap((word) => word.prefix ?? []),
   });
-  // Terms hold only letters, marks, digits and points, so quotes are all that they need.
   return new Map(
     found.map(({ term, uses, itemUses }) => [
       term,
@@ -54,25 +54,32 @@ export const anyOf = (queries) => ({
   namesItems: queries.some((query) => query.namesItems),
 });
 
-const allOf = (queries) => queries.map((query) => query.wordQuery).join('&');
-
 /**
  * How to ask for listings that have all these words, or null if there is a word that none has:
  *
  * - `wordQuery`: the tsquery
- * - `indexQuery`: the part of it that is worth asking the text index, which is its rarest words
  * - `uses`: the most listings that can match
  * - `namesItems`: false if a word is found only in sellers' names and descriptions
  */
 export function queryFor(words, known) {
-  const each = words.map((word) => anyOf(waysToMatch(word, known))).sort((a, b) => a.uses - b.uses);
-  const [rarest, ...others] = each;
-  if (rarest.uses === 0) return null;
-  const helpers = rarest.uses > RARE_USES ? others.filter(({ uses }) => uses < Infinity) : [];
+  const each = words.map((word) => anyOf(waysToMatch(word, known)));
+  const uses = Math.min(...each.map((query) => query.uses));
+  if (uses === 0) return null;
   return {
-    wordQuery: allOf(each),
-    indexQuery: allOf([rarest, ...helpers.slice(0, 2)]),
-    uses: rarest.uses,
+    wordQuery: each.map((query) => query.wordQuery).join('&'),
+    uses,
     namesItems: each.every((query) => query.namesItems),
   };
+}
+
+/** The `indexQueries` for a sift: the rarest few words, since the rest are quicker to check after. */
+export async function rarestOf(db, words) {
+  if (words.length === 0) return {};
+  const known = await lookUp(db, words);
+  const [rarest, ...others] = words
+    .map((word) => queryFor([word], known) ?? { wordQuery: toTsquery(word), uses: 0 })
+    .sort((a, b) => a.uses - b.uses);
+  const helpers = others.filter(({ uses }) => rarest.uses > RARE_USES && uses < Infinity);
+  const asked = [rarest, ...helpers.slice(0, 2)];
+  return { indexQueries: [asked.map((query) => query.wordQuery).join('&')] };
 }

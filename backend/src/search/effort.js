@@ -1,0 +1,56 @@
+// How hard to look: which source each kind of row comes from, and how many candidates to take.
+// Every choice here gives the same rows in the end, so it changes only the speed.
+import { BAND_M } from '@askaround/common/distance';
+
+const LONGEST_WALK = 250;
+const HITS_PER_SIFT = 300;
+const TOWN_M = 25_000;
+
+const batchFor = (wanted, rowsEach = 1) => 8 + Math.ceil((1.3 * wanted) / rowsEach);
+
+// Past the edge of one town there may be another, of which this one tells nothing.
+const widened = (metres, factor) =>
+  Math.ceil(Math.min(metres * factor + BAND_M, Math.max(TOWN_M, 2 * metres)));
+
+/** The cheapest effort that usually fills a page. */
+export function firstEffort(search, { positions, wanted }) {
+  const { type, words, verified, minPrice, maxPrice, perSeller, businessId, isScarce } = search;
+  const batch = batchFor(wanted);
+  const from = (plainSource, boostedSource, more) => ({
+    plainSource,
+    boostedSource,
+    plainBatch: batch,
+    boostedBatch: batch,
+    ...more,
+  });
+
+  if (businessId) return from('business', 'business');
+  if (isScarce) return from('sift', 'sift', { siftM: widened(positions.plain.metres, 2) });
+  if (words.length > 0 || verified || (minPrice ?? maxPrice) != null) {
+    return from(words.length > 0 ? 'byRarity' : 'walk', 'sift', {
+      plainBatch: batchFor(wanted, 0.35),
+    });
+  }
+  const rowsEach = type === 'items' && perSeller !== 1 ? 2 : 0.8;
+  return from('walk', 'walk', { plainBatch: batchFor(wanted, rowsEach) });
+}
+
+/** What to try after an attempt that fell short, going by how thick the matches were. */
+export function greaterEffort(effort, { unfinished, plainCount, plainFrontierM }, wanted) {
+  if (!unfinished.includes('plain')) {
+    const isWalking = effort.boostedSource === 'walk' && effort.boostedBatch <= batchFor(wanted);
+    const boostedSource = isWalking ? 'walk' : 'sift';
+    return { ...effort, boostedSource, boostedBatch: 3 * effort.boostedBatch };
+  }
+
+  const isSifting = effort.plainSource === 'sift';
+  const plainBatch = batchFor(1.2 * wanted, plainCount / effort.plainBatch);
+  if (!isSifting && plainBatch <= LONGEST_WALK + wanted) return { ...effort, plainBatch };
+  return {
+    ...effort,
+    plainSource: 'sift',
+    boostedSource: 'sift',
+    plainBatch: isSifting ? 4 * effort.plainBatch : batchFor(wanted, 0.5),
+    siftM: widened(plainFrontierM, Math.max(2, Math.sqrt(HITS_PER_SIFT / (plainCount + 0.1)))),
+  };
+}
