@@ -40,15 +40,26 @@ test('Flow moves one card by swipe, wheel, key or button', async ({ api, person 
   await expectCard(page, /^Rice/);
 });
 
-test('Flow reads on past its first page, and says when it ends', async ({ api, person }) => {
+test('Flow reads on after a lost connection, and says when it ends', async ({ api, person }) => {
   const titles = Array.from({ length: 22 }, (_, index) => `Dish ${index + 1}`);
   await loadShops(api, shop('Ember', { products: titles }));
-  const { page } = await person({ reducedMotion: 'reduce' });
-  await page.goto('/flow');
-  for (const title of titles) {
-    await expectCard(page, new RegExp(`^${title},`));
-    await page.keyboard.press('ArrowDown');
+  const { page, cable } = await person({ reducedMotion: 'reduce' });
+  async function swipeThrough(cards) {
+    for (const title of cards) {
+      await expectCard(page, new RegExp(`^${title},`));
+      await feedOf(page).press('ArrowDown');
+    }
   }
+
+  await page.goto('/flow');
+  await swipeThrough(titles.slice(0, 1));
+  cable.cut();
+  await swipeThrough(titles.slice(1, 20));
+  await expect(page.getByRole('alert')).toHaveText(/can’t be reached/);
+
+  cable.mend();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await swipeThrough(titles.slice(20));
   await page.getByRole('button', { name: 'Start again' }).click();
   await expectCard(page, /^Dish 1,/);
 });

@@ -19,6 +19,7 @@ function BranchRank({ branch }) {
   const after = place(boostedRank);
 
   function detail() {
+    if (!boostedRank) return t('credits.boost.farDown', { ranks: PREVIEW_RANKS });
     if (!gains) return t(rank === 1 ? 'credits.boost.alreadyFirst' : 'credits.boost.noGainHere');
     if (count === 0) return t('credits.boost.noOtherBoosts');
     return t('credits.boost.otherBoosts', { count, number: countText(count) });

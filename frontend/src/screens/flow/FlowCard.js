@@ -23,6 +23,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { destinationOf } from '../../utils/results';
 
+const BLUR = 24;
+
 /** The whole photo over a blur of itself, since the frame's shape differs from phone to phone. */
 function Photo({ row }) {
   const styles = useStyles();
@@ -33,7 +35,7 @@ function Photo({ row }) {
       <Icon name={icon} size={96} color={ink} />
       {row.photo && (
         <>
-          <Picture thumb url={row.photo} blurRadius={24} style={StyleSheet.absoluteFill} />
+          <Picture thumb url={row.photo} blurRadius={BLUR} style={styles.backdrop} />
           <Picture url={row.photo} contentFit="contain" style={StyleSheet.absoluteFill} />
         </>
       )}
@@ -118,6 +120,8 @@ const useStyles = makeStyles(({ tints }) => ({
     // Or a browser would drag the picture and not the page.
     pointerEvents: 'none',
   },
+  // Larger than the frame, because a blur fades out at its edges.
+  backdrop: { position: 'absolute', inset: -2 * BLUR },
   tag: { position: 'absolute', top: space.lg, left: space.lg },
   explainer: { top: space.xs, left: space.md },
   words: { padding: space.lg },

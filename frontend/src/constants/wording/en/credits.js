@@ -49,6 +49,7 @@ export default {
     noOtherBoosts: 'No other boosts within 2 km',
     alreadyFirst: 'Already first: no gain here',
     noGainHere: 'Closer boosts lead: no gain here',
+    farDown: 'Outside the first {{ranks}} either way',
     noGain_one: 'As things stand, a boost would gain nothing near this branch.',
     noGain_other: 'As things stand, a boost would gain nothing near these branches.',
     rule: 'A boost goes ahead of unboosted items in the buyer’s same 2 km band. It never passes a closer band.',

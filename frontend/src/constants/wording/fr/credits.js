@@ -50,6 +50,7 @@ export default {
     noOtherBoosts: 'Aucun autre boost dans les 2 km',
     alreadyFirst: 'Déjà premier : aucun gain ici',
     noGainHere: 'Des boosts plus proches mènent : aucun gain ici',
+    farDown: 'Hors des {{ranks}} premiers dans les deux cas',
     noGain_one: 'Pour l’instant, un boost ne ferait rien gagner près de ce point de vente.',
     noGain_other: 'Pour l’instant, un boost ne ferait rien gagner près de ces points de vente.',
     rule: 'Un boost passe devant les articles non boostés de la même zone de 2 km autour de l’acheteur. Il ne dépasse jamais une zone plus proche.',
