@@ -54,6 +54,8 @@ test('with location denied, a town is found offline and remembered', async ({ ap
   await page.getByLabel('Search for a town').fill('Richmond');
   await expect(button(page, 'Richmond Virginia, United States')).toBeVisible();
   await expect(button(page, 'Richmond British Columbia, Canada')).toBeVisible();
+  await button(page, 'Show more').click();
+  await expect(button(page, 'Richmond North Yorkshire, England')).toBeVisible();
   await expectAccessible(page);
   await page.getByLabel('Search for a town').fill('tabua');
   await button(page, /^Tábua/).click();

@@ -1,6 +1,7 @@
 // Reads the town list in place. scripts/buildTowns.mjs writes it and describes its layout.
 import { EARTH_RADIUS_M, metresBetween } from '@askaround/common/distance';
 import { placeWords } from '@askaround/common/placeWords';
+import memoize from 'lodash/memoize';
 
 const MAX_MATCHES = 30;
 // Thousands of towns begin with any shorter start, too many to narrow between two keystrokes.
@@ -8,16 +9,25 @@ const MIN_START_TO_NARROW = 4;
 const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 
 function readLine({ lines }, offset) {
-  const [lat, lng, name, region] = lines.slice(offset, lines.indexOf('\n', offset)).split('|');
-  return { lat: Number(lat), lng: Number(lng), name, region };
+  const [lat, lng, name, area] = lines.slice(offset, lines.indexOf('\n', offset)).split('|');
+  return { lat: Number(lat), lng: Number(lng), name, area };
+}
+
+function readArea(list, number) {
+  const [region, countryCode, terms] = list.regions[number].split('|');
+  const country = list.countries[countryCode];
+  return { region, country: country.names, terms: terms + country.terms };
 }
 
 function readTown(list, offset) {
-  const line = readLine(list, offset);
-  const [region, countryCode, terms] = list.regions[line.region].split('|');
-  const country = list.countries[countryCode];
-  return { ...line, region, country: country.names, areaTerms: terms + country.terms };
+  const { name, lat, lng, area } = readLine(list, offset);
+  const { region, country } = readArea(list, area);
+  return { name, lat, lng, region, country };
 }
+
+/** Tests whether each word begins a word of an area's region or country. */
+const areaTest = (list, words) =>
+  memoize((number) => words.every((word) => readArea(list, number).terms.includes(` ${word}`)));
 
 /** The offsets of the towns whose line in `index` starts with `start`, largest town first. */
 function* lookUp(index, start) {
@@ -35,25 +45,26 @@ function* lookUp(index, start) {
  */
 export function searchTowns(list, text) {
   const words = placeWords(text);
-  const found = new Map();
+  const found = new Set();
 
-  function collect(index, start, area) {
+  function collect(index, start, isWanted) {
     for (const offset of lookUp(index, start)) {
       if (found.size === MAX_MATCHES) return;
-      const town = readTown(list, offset);
-      if (area.every((word) => town.areaTerms.includes(` ${word}`))) found.set(offset, town);
+      if (isWanted(readLine(list, offset).area)) found.add(offset);
     }
   }
 
   for (let count = words.length; count > 0; count -= 1) {
     const name = words.slice(0, count).join('');
-    const area = words.slice(count);
-    const wholeNamesOnly = found.size > 0 || (area.length > 0 && name.length < MIN_START_TO_NARROW);
-    for (const index of [list.names, list.otherNames]) collect(index, `${name}|`, area);
+    const isWanted = areaTest(list, words.slice(count));
+    const wholeNamesOnly =
+      found.size > 0 || (count < words.length && name.length < MIN_START_TO_NARROW);
+    for (const index of [list.names, list.otherNames]) collect(index, `${name}|`, isWanted);
     if (wholeNamesOnly) continue;
-    for (const index of [list.names, list.otherNames, list.laterWords]) collect(index, name, area);
+    for (const index of [list.names, list.otherNames, list.laterWords])
+      collect(index, name, isWanted);
   }
-  return [...found.values()];
+  return [...found].map((offset) => readTown(list, offset));
 }
 
 /** The town closest to a point, with its `distanceM`. */

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { useTowns } from '../../hooks/useTowns';
 import { areaOf, searchTowns } from '../../utils/towns';
+import { TextButton } from '../Button';
 import { Input } from '../form/TextField';
 import { Menu, MenuRow } from '../Menu';
 import { ErrorNotice, Notice } from '../Notice';
@@ -11,6 +12,8 @@ import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 
 const MAX_CHARS = 100;
+// As many as show above a keyboard. Drawing more slows every keystroke.
+const FIRST_ROWS = 8;
 
 /** A sheet that searches the bundled towns. Its children show until something is typed. */
 export function TownPicker({ title, autoFocus, onPick, onClose, children }) {
@@ -18,6 +21,8 @@ export function TownPicker({ title, autoFocus, onPick, onClose, children }) {
   const { towns, failed, retry } = useTowns();
   const [text, setText] = useState('');
   const matches = useMemo(() => (towns ? searchTowns(towns, text) : []), [towns, text]);
+  const [expandedText, setExpandedText] = useState(null);
+  const shown = text === expandedText ? matches : matches.slice(0, FIRST_ROWS);
   const isSearching = text.trim() !== '';
 
   function pick(town) {
@@ -56,7 +61,7 @@ export function TownPicker({ title, autoFocus, onPick, onClose, children }) {
         )}
         {matches.length > 0 && (
           <Menu>
-            {matches.map((town, rank) => (
+            {shown.map((town, rank) => (
               // Keyed by rank, so that a keystroke rewrites the rows instead of remounting them.
               <MenuRow
                 key={rank}
@@ -67,6 +72,9 @@ export function TownPicker({ title, autoFocus, onPick, onClose, children }) {
               />
             ))}
           </Menu>
+        )}
+        {shown.length < matches.length && (
+          <TextButton label={t('common.showMore')} onPress={() => setExpandedText(text)} />
         )}
         <Text variant="small" tone="muted" center>
           {t('places.towns.credit')}
