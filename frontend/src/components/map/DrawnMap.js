@@ -13,6 +13,7 @@ import { Text } from '../Text';
 
 const ON_ORIGIN = { east: 0, north: 0 };
 const TINTED_RINGS = 3;
+const FULL_NOTE_WIDTH = 375;
 // Each marker is aligned inside a box that is larger than any of them.
 const BOX = { width: 240, height: 60 };
 
@@ -109,7 +110,7 @@ export function DrawnMap({ origin, focus, size, scale, rings, markers, onScale }
         <Row style={[styles.plate, styles.note]}>
           <Icon name="cloud-offline-outline" size={16} tone="muted" />
           <Text variant="small" maxFontSizeMultiplier={1.3}>
-            {t('places.map.drawn')}
+            {t(size.width < FULL_NOTE_WIDTH ? 'places.map.toScale' : 'places.map.drawn')}
           </Text>
         </Row>
         <Row gap="none" style={styles.plate}>

@@ -24,9 +24,9 @@ export const pinWidth = ({ text, boosted }, fontScale) =>
 export function Pin({ text, label, boosted, selected, width, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const face = colors[(boosted && 'boost') || (selected && 'brand') || 'card'];
+  const face = colors[(boosted && 'boost') || (selected && 'brand') || 'paper'];
   const edge = selected ? colors.text : face;
-  const tone = boosted || selected ? 'onBrand' : 'text';
+  const tone = boosted || selected ? 'onBrand' : 'ink';
   return (
     <Tap label={label} aria-expanded={selected} onPress={onPress} style={[styles.pin, { width }]}>
       <View style={[styles.pill, { backgroundColor: face, borderColor: edge }]}>

@@ -35,7 +35,7 @@ export function PositionBar() {
     <>
       <Tap label={t('places.change', { name })} onPress={() => setOpen(true)} style={styles.bar}>
         <Icon name="location" size={15} tone="onBrand" />
-        <Text tone="onBrand" lines={1}>
+        <Text tone="onBrand" lines={2} style={styles.name}>
           {name}
         </Text>
         <Icon name="chevron-down" size={14} tone="onBrand" />
@@ -53,4 +53,5 @@ const styles = StyleSheet.create({
     gap: space.xs + 2,
     minHeight: TOUCH_SIZE,
   },
+  name: { lineHeight: 17 },
 });

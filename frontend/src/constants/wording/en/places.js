@@ -50,6 +50,7 @@ export default {
     name: 'Map of the results',
     origin: 'Distances are measured from here',
     drawn: 'Street map unavailable. Positions are to scale.',
+    toScale: 'To scale, no streets',
     sellers_one: '{{count}} seller',
     sellers_other: '{{count}} sellers',
     items_one: '{{count}} item',

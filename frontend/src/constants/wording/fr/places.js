@@ -50,6 +50,7 @@ export default {
     name: 'Carte des résultats',
     origin: 'Les distances sont mesurées depuis ce point',
     drawn: 'Plan indisponible. Points à l’échelle.',
+    toScale: 'À l’échelle, sans rues',
     sellers_one: '{{count}} vendeur',
     sellers_other: '{{count}} vendeurs',
     items_one: '{{count}} article',
