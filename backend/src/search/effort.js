@@ -12,27 +12,30 @@ const batchFor = (wanted, rowsEach = 1) => 8 + Math.ceil((1.3 * wanted) / rowsEa
 const widened = (metres, factor) =>
   Math.ceil(Math.min(metres * factor + BAND_M, Math.max(TOWN_M, 2 * metres)));
 
-/** The cheapest effort that usually fills a page. */
-export function firstEffort(search, { positions, wanted }) {
-  const { type, words, verified, minPrice, maxPrice, perSeller, businessId, isScarce } = search;
-  const batch = batchFor(wanted);
-  const from = (plainSource, boostedSource, more) => ({
+const isNarrowed = ({ words, verified, minPrice, maxPrice }) =>
+  words.length > 0 || verified || (minPrice ?? maxPrice) != null;
+
+/** The cheapest effort that usually meets a goal. */
+export function firstEffort(search, { positions, wanted, isBeyondRadius }) {
+  const { type, words, perSeller, businessId, isScarce, radiusM } = search;
+  const from = (plainSource, boostedSource, rowsEach) => ({
     plainSource,
     boostedSource,
-    plainBatch: batch,
-    boostedBatch: batch,
-    ...more,
+    plainBatch: batchFor(wanted, rowsEach),
+    boostedBatch: batchFor(wanted),
   });
 
   if (businessId) return from('business', 'business');
-  if (isScarce) return from('sift', 'sift', { siftM: widened(positions.plain.metres, 2) });
-  if (words.length > 0 || verified || (minPrice ?? maxPrice) != null) {
-    return from(words.length > 0 ? 'byRarity' : 'walk', 'sift', {
-      plainBatch: batchFor(wanted, 0.35),
-    });
+  if (isScarce) {
+    // Words or filters that ran out inside the radius will match little outside it.
+    const isThin = isBeyondRadius && isNarrowed(search);
+    return {
+      ...from('sift', 'sift'),
+      siftM: isThin ? radiusM : widened(positions.plain.metres, 2),
+    };
   }
-  const rowsEach = type === 'items' && perSeller !== 1 ? 2 : 0.8;
-  return from('walk', 'walk', { plainBatch: batchFor(wanted, rowsEach) });
+  if (isNarrowed(search)) return from(words.length > 0 ? 'byRarity' : 'walk', 'sift', 0.4);
+  return from('walk', 'walk', type === 'items' && perSeller !== 1 ? 2 : 0.8);
 }
 
 /** What to try after an attempt that fell short, going by how thick the matches were. */

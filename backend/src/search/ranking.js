@@ -6,9 +6,9 @@ import { attemptFor } from './sql/attempt.js';
 import { positionsAfter, startAt } from './sql/order.js';
 import { filterQueriesFor, placeQueriesFor } from './tags.js';
 import { askFor } from './words/tsquery.js';
-import { rarestOf } from './words/vocabulary.js';
 
 const WIDEST_M = LIMITS.radiusKm * 1000;
+const NEAR_CIRCLES_M = [2000, 4000, 8000];
 
 /** A query with its defaults, and its `words` as the statements take them. */
 export function toSearch(query, words = []) {
@@ -27,15 +27,16 @@ const toRow = ([id, metres, boosted, businessId, slot, seq, endsFold]) => ({
 });
 
 function attempt(db, search, goal, effort) {
-  const { assume, radiusM, indexQueries = [] } = search;
+  const { assume, radiusM } = search;
   const { plain, boosted } = goal.positions;
   const siftM = Math.min(effort.siftM ?? radiusM, radiusM);
-  const tagQueries = filterQueriesFor(search);
+  const sifts = effort.boostedSource === 'sift';
+  const tagQueries = sifts ? filterQueriesFor(search) : [];
   const run = attemptFor({
     type: search.type,
     plainSource: effort.plainSource,
     boostedSource: effort.boostedSource,
-    wordCount: indexQueries.length,
+    hasWords: search.words.length > 0,
     tagCount: tagQueries.length,
     isResumed: plain.metres > 0 || boosted.metres > 0,
     hasDetails: goal.hasDetails,
@@ -58,24 +59,18 @@ function attempt(db, search, goal, effort) {
     assumedBusinessId: assume?.businessId,
     assumedBoosted: assume?.boosted,
   };
-  const places =
-    effort.boostedSource === 'sift'
-      ? placeQueriesFor(search, [2000, 4000, 8000, siftM, WIDEST_M])
-      : {};
+  const places = sifts ? placeQueriesFor(search, [...NEAR_CIRCLES_M, siftM, WIDEST_M]) : {};
   return run(db, inputs, places, goal, effort, search);
 }
 
 /** Makes attempts, each with more effort than the last, until one gives an exact answer. */
 async function settle(db, search, goal) {
   let effort = firstEffort(search, goal);
-  let sifted;
   for (;;) {
-    if (effort.plainSource === 'sift')
-      sifted ??= { ...search, ...(await rarestOf(db, search.words)) };
-    const [outcome] = await attempt(db, sifted ?? search, goal, effort);
+    const [outcome] = await attempt(db, search, goal, effort);
     if (outcome.isTooOld) throw refusal('bad_cursor');
     if (outcome.unfinished.length === 0) {
-      return { ...outcome, rows: outcome.rows.map(toRow), isScarce: Boolean(sifted) };
+      return { ...outcome, rows: outcome.rows.map(toRow), isScarce: effort.plainSource === 'sift' };
     }
     effort = greaterEffort(effort, outcome, goal.wanted);
   }
@@ -98,7 +93,13 @@ async function metresBeyond(db, search, { beyond, isScarce }) {
   if (seen.metres > WIDEST_M) return null;
 
   const positions = { plain: startAt(seen.metres), boosted: startAt(seen.metres) };
-  const goal = { positions, wanted: 1, hasDetails: false, needsClosest: true };
+  const goal = {
+    positions,
+    wanted: 1,
+    hasDetails: false,
+    needsClosest: true,
+    isBeyondRadius: true,
+  };
   return (await settle(db, { ...search, isScarce, radiusM: WIDEST_M }, goal)).closestM;
 }
 

@@ -42,15 +42,13 @@ export function placeQueriesFor(position, distances) {
  * because the index then lets the narrowest lead, and skips along the others.
  */
 export function filterQueriesFor({ type, wordQuery, category, verified, minPrice, maxPrice }) {
-  const groups = [];
-  if (category) groups.push([category]);
-  if (verified) groups.push(['verified']);
+  const queries = [[category, verified && 'verified'].filter(Boolean).join('&')];
   if (minPrice != null || maxPrice != null) {
     // A seller's own listing has no price, but may be the one that has the words.
     const unpriced = type === 'businesses' && wordQuery ? ['seller'] : [];
-    groups.unshift([...priceTags(minPrice, maxPrice), ...unpriced]);
+    queries.unshift(anyOf([...priceTags(minPrice, maxPrice), ...unpriced]));
   }
-  return groups.map(anyOf);
+  return queries.filter(Boolean);
 }
 
 /** The same, and one for being within `metres`. */

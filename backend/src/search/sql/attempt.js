@@ -2,6 +2,7 @@ import { BAND_M } from '@askaround/common/distance';
 import { IS_ASSUMED_BOOSTED, IS_BOOSTED } from './conditions.js';
 import { DETAILS } from './details.js';
 import { BY_DISTANCE, BY_RANK } from './order.js';
+import { RAREST_WORDS } from './rarestWords.js';
 import { ROWS } from './rows.js';
 import { oneSeller, SOURCES } from './sources.js';
 import { statementsBy } from './statement.js';
@@ -67,7 +68,8 @@ const BARE = `json_build_array(id, metres, boosted, business_id, slot, seq, ends
  */
 export const attemptFor = statementsBy(
   (shape) => `
-  WITH ${tablesOf('plain', shape.plainSource, shape)},
+  WITH ${shape.hasWords ? `rarest_words AS MATERIALIZED (${RAREST_WORDS}),` : ''}
+  ${tablesOf('plain', shape.plainSource, shape)},
   ${tablesOf('boosted', shape.boostedSource, shape)},
   found AS (
     TABLE plain_rows UNION ALL TABLE plain_frontier

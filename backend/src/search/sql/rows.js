@@ -31,11 +31,15 @@ function items({ boosted, folds, isBoosted }) {
     ) AS kept`;
 }
 
+const EQUALLY_NEAR = 'unnest(array_positions(seller.metres, seller.metres[1]))';
+
 const businesses = ({ boosted, isBoosted }) => `
   SELECT seller.id, 0 AS seq, coalesce(nth, 1) AS nth, ${boosted} AS boosted, false AS ends_fold
   FROM (
-    SELECT min(${firstBranchSelling('unnest(array_positions(seller.metres, seller.metres[1]))')}) AS nth
-    FROM ${OWN_LISTINGS} AND ${ITEM_PASSES} AND ${isBoosted}
+    SELECT min(nth) AS nth FROM (
+      SELECT ${firstBranchSelling(EQUALLY_NEAR)} AS nth
+      FROM ${OWN_LISTINGS} AND ${ITEM_PASSES} AND ${isBoosted} OFFSET 0
+    ) AS each_boost
   ) AS with_boost
   WHERE nth IS ${boosted ? 'NOT NULL' : 'NULL'} AND ${sellerPasses('seller.id')}
     AND (num_nonnulls(ask.wordQuery, ask.minPrice, ask.maxPrice) = 0

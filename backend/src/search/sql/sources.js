@@ -10,9 +10,15 @@ import { nextSpots } from './spots.js';
 
 const EVERY_LISTING = `0 AS first_seq, ${Number.MAX_SAFE_INTEGER} AS last_seq`;
 
+const HAS_RAREST_WORDS = 'words @@ (SELECT query FROM rarest_words)';
+
 // How far to look may be known only here, so the statement is given several circles to pick from.
-const isInIndexWithin = (shape, metres) =>
-  [isInIndex(shape), `tags @@ ask.placeQueries[width_bucket(${metres} - 1, ask.placeReaches) + 1]`]
+const isInIndexWithin = ({ hasWords, tagCount }, metres) =>
+  [
+    hasWords && HAS_RAREST_WORDS,
+    isInIndex({ wordCount: 0, tagCount }),
+    `tags @@ ask.placeQueries[width_bucket(${metres} - 1, ask.placeReaches) + 1]`,
+  ]
     .filter(Boolean)
     .join(' AND ');
 
@@ -38,7 +44,7 @@ function walk(kind, { type, isResumed }, when = 'true') {
     AND ${METRES} >= ask.${kind}Metres ${type === 'items' ? 'AND has_items' : ''}`;
   const inside = `${kind}_spots WHERE metres <= (TABLE ${kind}_horizon)`;
   return {
-    table: `${kind}_spots AS MATERIALIZED (${nextSpots(shelf, wanted)} LIMIT ask.${kind}Batch)`,
+    table: `${kind}_spots AS MATERIALIZED (${nextSpots(shelf, `(TABLE ${kind}_reach)`, wanted)} LIMIT ask.${kind}Batch)`,
     cutOff: cutOffOf(kind, `${kind}_spots`),
     // A walk that starts at the buyer has passed all the nearer branches of each seller.
     sellers: isResumed
@@ -73,9 +79,9 @@ export const oneSeller = (kind, id) => ({
   sellers: withBranches(kind, `SELECT ${id} AS id, ${EVERY_LISTING}`),
 });
 
-// Counted in listings that have the search's longest word. They change only the speed.
-const IS_RARE = 'ask.uses <= 250';
-const IS_COMMON = 'ask.uses > 5000';
+// Counted in listings that have the search's rarest word. They change only the speed.
+const IS_RARE = '(SELECT uses FROM rarest_words) <= 250';
+const IS_COMMON = '(SELECT uses FROM rarest_words) > 5000';
 
 /** By name: the ways to use together, and how far a plain row is worth looking for. */
 export const SOURCES = {
@@ -87,7 +93,7 @@ export const SOURCES = {
       walk(kind, shape, IS_COMMON),
       sift(kind, shape, [
         // So few listings, wherever they are, take less time to read than to rule out.
-        `${IS_RARE} AND words @@ ask.indexQueries[1]`,
+        `${IS_RARE} AND ${HAS_RAREST_WORDS}`,
         `NOT ${IS_RARE} AND NOT ${IS_COMMON} AND ${isInIndexWithin(shape, 'ask.radiusM')}`,
       ]),
     ],

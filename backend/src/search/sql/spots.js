@@ -11,20 +11,26 @@ const HALF_ANGLE = 'radians(90 - ask.lat) / 2';
 const leastMetresFor = (onMap) =>
   `floor(${DIAMETER} * (atan(tan(${HALF_ANGLE}) + (${onMap}) / ${DIAMETER}) - ${HALF_ANGLE}))::int`;
 
-const mostOnMapFor = (metres) => `${DIAMETER} * (
-  tan(least(${HALF_ANGLE} + (${metres} + 1) / ${DIAMETER}, pi() / 2)) - tan(${HALF_ANGLE}))`;
+// A circle that takes in the South Pole has no edge on the map.
+function mostOnMapFor(metres) {
+  const southmost = `${HALF_ANGLE} + (${metres} + 1) / ${DIAMETER}`;
+  return `CASE WHEN ${southmost} < pi() / 2
+    THEN ${DIAMETER} * (tan(${southmost}) - tan(${HALF_ANGLE})) ELSE 1e30 END`;
+}
+
+const mayBeWithin = (metres) => `on_map <@ circle(ask.onMap, ${mostOnMapFor(metres)})`;
 
 /** A shelf's spots, outwards. No spot that comes after one is nearer than its `least_m`. */
-export const nextSpots = (shelf, condition) => `
+export const nextSpots = (shelf, metres, condition) => `
   SELECT business_id, slot, ${METRES} AS metres,
     ${leastMetresFor('on_map <-> ask.onMap')} AS least_m
-  FROM spots WHERE spots.shelf = ${shelf} AND ${condition}
+  FROM spots WHERE spots.shelf = ${shelf} AND ${mayBeWithin(metres)} AND ${condition}
   ORDER BY on_map <-> ask.onMap`;
 
 /** `FROM …` every spot of a shelf that is in range. */
 export const SPOTS_IN_RANGE = `spots
   WHERE spots.shelf = ask.shelf AND ${METRES} <= ask.radiusM
-    AND on_map <@ circle(ask.onMap, ${mostOnMapFor('ask.radiusM')})`;
+    AND ${mayBeWithin('ask.radiusM')}`;
 
 const FEW_BRANCHES = 100;
 

@@ -1,7 +1,8 @@
 import { findBestListing } from '../sql/bestListing.js';
+import { RARE_USES } from '../sql/rarestWords.js';
 import { fewSellersOf } from '../sql/spots.js';
 import { holds } from './question.js';
-import { anyOf, queryFor, RARE_USES } from './vocabulary.js';
+import { anyOf, queryFor } from './vocabulary.js';
 
 const TRIAL_RADII_M = [1500, 4000];
 

@@ -7,20 +7,17 @@ export function toTsquery({ forms, prefix, parts }) {
   return `(${ways.join('|')})`;
 }
 
-const longestOf = (words) => words.toSorted((a, b) => b.text.length - a.text.length)[0];
+/** Groups of words such that every text with this word has one from each group. */
+const groupsOf = (word) =>
+  word.parts.length > 0 ? word.parts.map((part) => [word, part]) : [[word]];
 
-/**
- * What a statement needs to look for all these words. The longest leads, being likely the rarest:
- * the text index is asked for it, and how many listings have it decides where to look first.
- */
+/** What a statement needs to look for all these words: the tsquery, and `clues` for RAREST_WORDS. */
 export function askFor(words) {
   if (words.length === 0) return {};
-  const lead = longestOf(words);
-  const { forms, prefix } = longestOf(lead.parts) ?? lead;
-  return {
-    wordQuery: words.map(toTsquery).join('&'),
-    indexQueries: [toTsquery(lead)],
-    leadTerms: [...lead.forms, ...forms],
-    leadPrefix: prefix,
-  };
+  const clues = words.flatMap(groupsOf).map((group) => ({
+    terms: group.flatMap((word) => word.forms),
+    prefixes: group.flatMap((word) => word.prefix ?? []),
+    query: group.map((word) => toTsquery({ ...word, parts: [] })).join('|'),
+  }));
+  return { wordQuery: words.map(toTsquery).join('&'), clues: JSON.stringify(clues) };
 }

@@ -1,20 +1,7 @@
+import { MAX_COMPLETIONS, termsInUse } from '../sql/rarestWords.js';
 import { statement } from '../sql/statement.js';
-import { toTsquery } from './tsquery.js';
 
-// The text index can skip along a few whole terms, but reads every entry under a prefix.
-const MAX_COMPLETIONS = 12;
-
-/** A word that so few listings have is quickest found by reading them all. */
-export const RARE_USES = 1500;
-
-const findTerms = statement(`
-  SELECT term, uses, item_uses FROM vocabulary WHERE term = ANY (ask.terms)
-  UNION ALL
-  SELECT completion.* FROM unnest(ask.prefixes) AS prefix, LATERAL (
-    SELECT term, uses, item_uses FROM vocabulary
-    WHERE term > prefix AND term < prefix || chr(1114111)
-    ORDER BY term LIMIT ${MAX_COMPLETIONS + 1}
-  ) AS completion`);
+const findTerms = statement(termsInUse('ask.terms', 'ask.prefixes'));
 
 const withParts = (word) => [word, ...word.parts.flatMap(withParts)];
 
@@ -70,16 +57,4 @@ export function queryFor(words, known) {
     uses,
     namesItems: each.every((query) => query.namesItems),
   };
-}
-
-/** The `indexQueries` for a sift: the rarest few words, since the rest are quicker to check after. */
-export async function rarestOf(db, words) {
-  if (words.length === 0) return {};
-  const known = await lookUp(db, words);
-  const [rarest, ...others] = words
-    .map((word) => queryFor([word], known) ?? { wordQuery: toTsquery(word), uses: 0 })
-    .sort((a, b) => a.uses - b.uses);
-  const helpers = others.filter(({ uses }) => rarest.uses > RARE_USES && uses < Infinity);
-  const asked = [rarest, ...helpers.slice(0, 2)];
-  return { indexQueries: [asked.map((query) => query.wordQuery).join('&')] };
 }
