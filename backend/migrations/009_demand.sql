@@ -92,6 +92,8 @@ CREATE TABLE embeddings (
   created_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (model, text_digest)
 );
+-- Floats don't compress, and trying is slow.
+ALTER TABLE embeddings ALTER vector SET STORAGE EXTERNAL;
 CREATE INDEX ON embeddings (created_at);
 CREATE INDEX ON embeddings (request_id) WHERE request_id IS NOT NULL;
 

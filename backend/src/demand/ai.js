@@ -15,7 +15,6 @@ import { refusal } from '../core/refusal.js';
 import { readBytes } from '../media/folder.js';
 import { requireOwnUploads } from '../media/uploads.js';
 
-const vectorSchema = z.array(z.number()).min(2).max(16_384);
 const descriptionSchema = z.object({ text: text(1, REQUEST_CHARS.max), category });
 
 // A race as well as a signal, since a plug-in may ignore the signal.
@@ -32,15 +31,19 @@ async function inTime(ask) {
 }
 
 function toUnitLength(numbers) {
-  const length = Math.hypot(...numbers);
-  if (length === 0) throw new Error('The AI gave a vector with no direction');
-  return numbers.map((number) => number / length);
+  const vector = new Float32Array(numbers);
+  let squares = 0;
+  for (const number of vector) squares += number * number;
+  if (squares === 0 || !Number.isFinite(squares)) throw new Error('The AI gave a senseless vector');
+  const length = Math.sqrt(squares);
+  return vector.map((number) => number / length);
 }
 
-/** A vector of length 1 for each text. */
+/** A unit vector for each text, as a Float32Array. */
 export async function embed(ai, texts) {
-  const answer = await inTime((options) => ai.embed(texts, options));
-  return z.array(vectorSchema).length(texts.length).parse(answer).map(toUnitLength);
+  const vectors = await inTime((options) => ai.embed(texts, options));
+  if (vectors?.length !== texts.length) throw new Error('The AI did not give one vector per text');
+  return vectors.map(toUnitLength);
 }
 
 export async function describePhoto(ctx, photoUrl) {

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 import { wordsOf } from '@askaround/backend/src/search/words/question.js';
 
-const DIMENSIONS = 512;
+const DIMENSIONS = 384;
 
 // Each keyword adds to one dimension, so the cosine of two texts grows with the words they share.
 function keywordVector(text) {
+  // Without its ending, so that a plural counts as its singular.
   const keywords = wordsOf(text).map((word) => word.text.replace(/e?s?$/, ''));
   const vector = Array(DIMENSIONS).fill(0);
   for (const keyword of keywords.length > 0 ? keywords : [text]) {

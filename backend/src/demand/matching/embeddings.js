@@ -1,7 +1,7 @@
 import { digest } from '../../core/secrets.js';
 import { embed } from '../ai.js';
 
-const toBytes = (vector) => Buffer.from(Float32Array.from(vector).buffer);
+const toBytes = (vector) => Buffer.from(vector.buffer);
 // Copied, because a pooled buffer need not start on a multiple of four bytes.
 const fromBytes = (bytes) => new Float32Array(new Uint8Array(bytes).buffer);
 
@@ -22,15 +22,15 @@ export async function vectorsFor(services, texts, requestId) {
   const missing = [...new Set(texts)].filter((text) => !vectors.has(text));
   if (missing.length === 0) return vectors;
 
-  const made = (await embed(ai, missing)).map(toBytes);
+  const made = await embed(ai, missing);
   // In digest order, so that two jobs storing the same texts can't deadlock.
   await db.rows(
     `INSERT INTO embeddings (model, request_id, text_digest, vector)
      SELECT $1, $2, * FROM unnest($3::text[], $4::bytea[]) AS made (text_digest, vector)
      ORDER BY text_digest ON CONFLICT DO NOTHING`,
-    [ai.embeddingModel, requestId, missing.map(digest), made],
+    [ai.embeddingModel, requestId, missing.map(digest), made.map(toBytes)],
   );
-  missing.forEach((text, index) => vectors.set(text, fromBytes(made[index])));
+  missing.forEach((text, index) => vectors.set(text, made[index]));
   return vectors;
 }
 

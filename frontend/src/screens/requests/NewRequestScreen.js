@@ -24,8 +24,8 @@ import { usePosition } from '../../hooks/usePosition';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useMe } from '../../hooks/useSession';
 import { usePostRequestMutation } from '../../services/requestsApi';
+import { categoryOptions } from '../../utils/categories';
 import { dayIn } from '../../utils/days';
-import { categoryOptions } from './categoryOptions';
 import { blankExtras, ExtrasFields } from './ExtrasFields';
 
 function TitleAndPosition() {

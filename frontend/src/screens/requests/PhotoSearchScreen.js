@@ -17,7 +17,7 @@ import { useAction } from '../../hooks/useAction';
 import { usePhotoUpload } from '../../hooks/usePhotoUpload';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { useDescribePhotoMutation } from '../../services/requestsApi';
-import { categoryOptions } from './categoryOptions';
+import { categoryOptions } from '../../utils/categories';
 
 /** A photo and its words. What the buyer types wins over a description that arrives later. */
 function useDescribedPhoto() {
