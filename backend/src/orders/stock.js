@@ -1,5 +1,7 @@
 import { refusal } from '../core/refusal.js';
 
+const LARGEST_INTEGER = 2 ** 31 - 1;
+
 /** Holds a product's price and stock still until the transaction ends. */
 export const lockProduct = (db, productId, branchId) =>
   db.row(
@@ -24,4 +26,8 @@ export async function takeStock(db, product, quantity) {
 }
 
 export const returnStock = (db, { productId, quantity }) =>
-  db.rows('UPDATE products SET stock = stock + $2 WHERE id = $1', [productId, quantity]);
+  db.rows('UPDATE products SET stock = least(stock::bigint + $2, $3) WHERE id = $1', [
+    productId,
+    quantity,
+    LARGEST_INTEGER,
+  ]);

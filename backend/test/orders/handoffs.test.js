@@ -150,6 +150,14 @@ test('cancelling returns nothing if stock was not tracked when the order was pla
   assert.equal(await stockOf(api, untracked), 3);
 });
 
+test('an order can still be cancelled when its product’s stock is as high as it goes', async () => {
+  const [full, most] = [await openShop(api, { stock: 1 }), 2 ** 31 - 1];
+  const order = await orderFrom(full, buyer);
+  await api.db.rows('UPDATE products SET stock = $2 WHERE business_id = $1', [full.id, most]);
+  await cancel(order, buyer);
+  assert.equal(await stockOf(api, full), most);
+});
+
 test('only the owner cancels in transit, and nobody once delivered', async () => {
   const order = await handOver(await carriedBy(ada), owner, ada);
   await refused(cancel(order, buyer), 'order_in_transit');

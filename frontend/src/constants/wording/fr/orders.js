@@ -32,7 +32,7 @@ export default {
   deleted: 'Compte supprimé',
   forBuyer: 'Pour {{name}}',
   you: '{{name}} (vous)',
-  handoffs: 'Remises',
+  handoffs: 'Trajet',
   hasIt: 'En main',
   received: '{{role}} · reçue le {{time}}',
   details: 'Détails',
