@@ -68,7 +68,10 @@ export function openDatabase(connectionString, { log, ...options } = {}) {
     statement_timeout: WAIT_MS.sql,
     // Idle connections stay, since each holds prepared plans that are slow to make again.
     idleTimeoutMillis: 10 * 60_000,
+    // So that each side notices when the other has gone silent, and lets go of what it holds.
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    idle_in_transaction_session_timeout: 120_000,
     // Compiling costs more than any query here takes to run.
     options: '-c jit=off',
     ...options,
