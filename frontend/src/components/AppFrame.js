@@ -5,6 +5,7 @@ import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'reac
 import { useSelector } from 'react-redux';
 import { COLUMN_WIDTH, darkTheme, fonts, lightTheme } from '../constants/theme';
 import { makeStyles, ThemeContext } from '../hooks/useTheme';
+import { CrashGuard } from './CrashGuard';
 import { Prompts } from './Prompts';
 
 function toPaperTheme({ dark, colors }) {
@@ -45,7 +46,9 @@ export function AppFrame({ children }) {
       <PaperProvider theme={paperTheme}>
         <StatusBar style="light" />
         <Column>
-          <Prompts>{children}</Prompts>
+          <CrashGuard>
+            <Prompts>{children}</Prompts>
+          </CrashGuard>
         </Column>
       </PaperProvider>
     </ThemeContext>

@@ -22,6 +22,7 @@ export default {
   offline: 'You are offline. Showing what was last loaded.',
   unreachable: 'Askaround can’t be reached. Check your connection.',
   loadFailed: 'This didn’t load',
+  crashed: 'Something went wrong in the app.',
   checkFields: 'Check the fields marked above.',
   timeLeft: '{{time}} left',
   justNow: 'just now',

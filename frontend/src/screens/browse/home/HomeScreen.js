@@ -1,6 +1,6 @@
 import { SEARCH_DEFAULTS } from '@askaround/common/schemas/search';
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../../components/Button';
 import { Stack } from '../../../components/Layout';
@@ -19,6 +19,7 @@ import { CategoryGrid } from './CategoryGrid';
 import { HomeHeader } from './HomeHeader';
 
 const NEAREST_SELLERS = { ...SEARCH_DEFAULTS, type: 'businesses', limit: 8 };
+const FRESH_FOR_MS = 60_000;
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
@@ -27,6 +28,12 @@ export function HomeScreen({ navigation }) {
   const seeAll = (radiusKm) => navigation.navigate('Results', { type: 'businesses', radiusKm });
   const list = useRef(null);
   useScrollToTop(list);
+
+  // This tab stays open for as long as the app does.
+  const onReturn = useEffectEvent(() => {
+    if (Date.now() - sellers.startedTimeStamp > FRESH_FOR_MS) sellers.refetch();
+  });
+  useEffect(() => navigation.addListener('focus', () => onReturn()), [navigation]);
 
   return (
     <Screen header={<HomeHeader />} scroll={false}>
