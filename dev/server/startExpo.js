@@ -41,9 +41,11 @@ export function startExpo({ apiUrl, host, isLan }) {
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
     },
   });
+  const stop = () => child.kill();
+  process.on('exit', stop);
   return {
     exited: once(child, 'exit').then(([code]) => code),
-    stop: () => child.kill(),
+    stop,
     /** False if it ends before it serves anything. */
     async untilReady() {
       while (child.exitCode === null && child.signalCode === null) {
