@@ -7,7 +7,7 @@ export const bulk = [
     verified: true,
     hours: 'Mon–Sat 6:30–17:00',
     branches: [
-      at('Ikeja store', 1100, 275, '2 Warehouse Lane, Ikeja'),
+      at('Ikeja store', 2300, 275, '2 Warehouse Lane, Ikeja'),
       at('Mile 12 store', 5300, 84, 'Block C, Mile 12 Market'),
       at('Mushin store', 7900, 180, '66 Agege Motor Road, Mushin'),
     ],

@@ -16,7 +16,7 @@ export const food = [
       item('Party jollof tray', 18_500, 'tray', 'Smoky rice and chicken for eight.', BOOSTED),
       item('Egusi soup and pounded yam', 3800, 'pot', 'With goat meat and bitter leaf.'),
       item('Peppered chicken skewers', 2500, 'skewers', 'Three sticks, hot or mild.'),
-      item('Small chops platter', 9500, 'tray', 'Puff-puff, samosas and rolls.', { stock: 12 }),
+      item('Small chops platter', 9500, null, 'Puff-puff, samosas and rolls.', { stock: 12 }),
       item('Grilled croaker', 7200, 'fish', 'Whole, with plantain.', { only: ['Harbour branch'] }),
       item('Chilled zobo', 800, 'drink', 'Hibiscus, ginger and pineapple. 50 cl.'),
       item('Moi moi', 700, null, 'Steamed in leaves, with egg.', { stock: 0 }),

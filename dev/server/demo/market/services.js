@@ -53,7 +53,7 @@ export const services = [
       at('Ogudu branch', 5900, 120, '40 Ogudu Road, Ogudu'),
     ],
     products: [
-      item('Wash and iron, 10 pieces', 6000, 'shirt', 'Free pick-up within 3 km.', BOOSTED),
+      item('Wash and iron, 10 pieces', 6000, 'shirt', 'Free pick-up within 3 km.'),
       item('Suit dry cleaning', 5500, null, 'Two pieces, on a hanger.'),
     ],
   },

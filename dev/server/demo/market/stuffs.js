@@ -12,7 +12,7 @@ export const stuffs = [
       at('Lekki branch', 21_500, 142, '8 Admiralty Way, Lekki'),
     ],
     products: [
-      item('Android phone, 128 GB', 168_000, 'phone', 'Dual SIM, two-day battery.', BOOSTED),
+      item('Android phone, 128 GB', 168_000, 'phone', 'Dual SIM, two-day battery.'),
       item('Used 14-inch laptop', 310_000, 'laptop', '16 GB memory, 512 GB disk.', { stock: 4 }),
       item('Wireless headphones', 24_500, 'headphones', 'Thirty hours on one charge.'),
       item('Wi-Fi router', 32_000, null, 'Takes a 4G SIM from any network.'),

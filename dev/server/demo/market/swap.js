@@ -10,7 +10,7 @@ export const swap = [
       at('Festac branch', 16_500, 207, '2nd Avenue, Festac Town'),
     ],
     products: [
-      item('Phone swap', 45_000, 'phone', 'The usual top-up for a model two years newer.', BOOSTED),
+      item('Phone swap', 45_000, 'phone', 'The usual top-up for a model two years newer.'),
       item('Laptop swap', 90_000, 'laptop', 'We wipe your old disk while you watch.'),
     ],
   },
@@ -30,7 +30,7 @@ export const swap = [
     branches: [at('Omole', 3850, 15, '6 Playground Close, Omole')],
     products: [
       item('Children’s clothes, bag for bag', 2000, 'shirt', 'Washed and sorted by age.'),
-      item('Bicycle, next size up', 12_000, 'bicycle', 'Trade in the smaller one.'),
+      item('Bicycle, next size up', 12_000, 'bicycle', 'Trade in the smaller one.', BOOSTED),
     ],
   },
   {
