@@ -23,10 +23,12 @@ function sidewaysOnly(gesture) {
   gesture.config.touchAction = 'pan-y';
 }
 
-function Slides({ offers }) {
+function Slides({ offers, onOpen }) {
   const { t } = useTranslation();
   const screen = useWindowDimensions();
   const carousel = useRef(null);
+  // A card follows the mouse, so in a browser a drag ends in a click on it.
+  const isSliding = useRef(false);
   const [snapped, setSnapped] = useState(0);
   const last = offers.length - 1;
   const current = Math.min(snapped, last);
@@ -39,13 +41,25 @@ function Slides({ offers }) {
         data={offers}
         keyExtractor={({ id }) => id}
         loop={false}
+        // Paging would spring back from a drag that pauses before it ends, however far it went.
+        snapMode="nearest"
+        snapMomentum={0.2}
         renderWindowSize={5}
         style={[styles.carousel, { width, height: SLIDE_HEIGHT * Math.max(screen.fontScale, 1) }]}
         onConfigurePanGesture={sidewaysOnly}
-        onSnapToItem={setSnapped}
+        onScrollStart={() => (isSliding.current = true)}
+        onSnapToItem={(index) => {
+          isSliding.current = false;
+          setSnapped(index);
+        }}
         renderItem={({ item, index }) => (
-          <View style={styles.slide}>
-            <OfferSummary offer={item} tabIndex={index === current ? 0 : -1} style={styles.card} />
+          <View style={styles.slide} onPointerDown={() => (isSliding.current = false)}>
+            <OfferSummary
+              offer={item}
+              onPress={() => isSliding.current || onOpen(item)}
+              tabIndex={index === current ? 0 : -1}
+              style={styles.card}
+            />
           </View>
         )}
       />
@@ -71,14 +85,14 @@ function Slides({ offers }) {
 }
 
 /** The offers that can still be accepted, to swipe through by price or by distance. */
-export function LiveOffers({ offers }) {
+export function LiveOffers({ offers, onOpen }) {
   const { t } = useTranslation();
   const [order, setOrder] = useState('price');
   const title = t('requests.offerCount', { count: offers.length });
   if (offers.length === 1) {
     return (
       <Section title={title}>
-        <OfferSummary offer={offers[0]} />
+        <OfferSummary offer={offers[0]} onPress={() => onOpen(offers[0])} />
       </Section>
     );
   }
@@ -98,7 +112,7 @@ export function LiveOffers({ offers }) {
         />
       }
     >
-      <Slides key={order} offers={sortBy(offers, ORDERS[order])} />
+      <Slides key={order} offers={sortBy(offers, ORDERS[order])} onOpen={onOpen} />
     </Section>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { OfferTag } from '../../components/demand/Tags';
@@ -13,8 +12,7 @@ import { useFormat } from '../../hooks/useFormat';
 export function OfferSummary({ offer, ...card }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const navigation = useNavigation();
-  const { id, business, currency, status, termMonths } = offer;
+  const { business, currency, status, termMonths } = offer;
   const detail = termMonths
     ? t('requests.loan.summary', {
         total: format.money(offer.totalRepayable, currency),
@@ -23,7 +21,7 @@ export function OfferSummary({ offer, ...card }) {
     : [offer.title, offer.note].filter(Boolean).join(' · ');
 
   return (
-    <Card onPress={() => navigation.navigate('Offer', { offerId: id })} {...card}>
+    <Card {...card}>
       <Row gap="md">
         <Avatar name={business.name} url={business.logoUrl} size={44} />
         <Stack gap="none" grow>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import { useTranslation } from 'react-i18next';
 import { OrderButton } from '../../components/demand/OfferButtons';
@@ -37,17 +38,19 @@ function WhileWaiting({ request: { lat, lng, radiusKm, category, text: q } }) {
 
 function Details({ request }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const open = (offer) => navigation.navigate('Offer', { offerId: offer.id });
   const isOpen = request.status === 'open';
   const [live, ended] = partition(request.offers, { status: 'sent' });
   return (
     <>
       <RequestCard request={request} />
-      {live.length > 0 && <LiveOffers offers={live} />}
+      {live.length > 0 && <LiveOffers offers={live} onOpen={open} />}
       {isOpen && live.length === 0 && <WhileWaiting request={request} />}
       {ended.length > 0 && (
         <Section title={t(isOpen ? 'requests.offers.ended' : 'requests.offers.all')}>
           {ended.map((offer) => (
-            <OfferSummary key={offer.id} offer={offer} />
+            <OfferSummary key={offer.id} offer={offer} onPress={() => open(offer)} />
           ))}
         </Section>
       )}
