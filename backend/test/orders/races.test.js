@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
+import { untilScored } from '@askaround/test/helpers/demand.js';
 import { eventually } from '@askaround/test/helpers/eventually.js';
 import {
   askFor,
@@ -53,8 +54,11 @@ const accepting = (offer) => () => buyer.post(`/offers/${offer.id}/accept`);
 const cancelling = (order, person) => () => person.post(`/orders/${order.id}/cancel`);
 const salesOf = async ({ id, owner }) => (await owner.get('/orders', { businessId: id })).items;
 
+// The matcher writes to a new request too, and would be counted among the calls that wait for it.
+const quietRequest = async () => untilScored(api, await askFor(buyer));
+
 async function openOffer() {
-  const [seller, request] = [await openShop(api), await askFor(buyer)];
+  const [seller, request] = [await openShop(api), await quietRequest()];
   return { seller, request, offer: await offerOn(request, seller) };
 }
 
@@ -100,7 +104,7 @@ test('an offer or request that expires while an accept waits makes no order', as
 
 test('the last unit sells once, directly or through an offer', async () => {
   const seller = await openShop(api, { stock: 1 });
-  const offer = await offerOn(await askFor(buyer), seller, { productId: seller.product.id });
+  const offer = await offerOn(await quietRequest(), seller, { productId: seller.product.id });
   const others = [await api.signIn(), await api.signIn()];
   const calls = [...others.map((other) => () => orderFrom(seller, other)), accepting(offer)];
   assert.deepEqual(await raceOver('products', seller.product, calls), [
