@@ -10,7 +10,7 @@ export default {
   change: '{{name}}. Change where distances are measured from',
   measureFrom: 'Measure distances from',
   useMine: 'Use my position',
-  private: 'Sellers never see where you are.',
+  private: 'Sellers never see your exact position.',
   chooseTown: 'Choose a town',
   openSettings: 'Open settings',
   approximate:

@@ -10,7 +10,7 @@ export default {
   change: '{{name}}. Changer le point de départ des distances',
   measureFrom: 'Mesurer les distances depuis',
   useMine: 'Utiliser ma position',
-  private: 'Les vendeurs ne voient jamais où vous êtes.',
+  private: 'Les vendeurs ne voient jamais votre position exacte.',
   chooseTown: 'Choisir une ville',
   openSettings: 'Ouvrir les réglages',
   approximate:
