@@ -1,6 +1,5 @@
 -- What the search reads. All of it is derived from the catalogue, and brought up to date inside
 -- each transaction that changes the catalogue. See docs/ordering.md.
-CREATE EXTENSION IF NOT EXISTS btree_gist;
 
 -- Each visible product, and at seq 0 the business itself.
 CREATE TABLE listings (
@@ -19,6 +18,11 @@ CREATE TABLE listings (
   seller_words tsvector NOT NULL,
   -- Place and filters in a form that the text index can intersect (see src/search/tags.js).
   tags tsvector NOT NULL,
+  -- What a result shows, so that a page reads no product or business.
+  title text,
+  currency text,
+  photo text,
+  seller_name text NOT NULL,
   PRIMARY KEY (business_id, seq)
 );
 CREATE INDEX listings_boosted ON listings (business_id, seq) WHERE boosts IS NOT NULL;
@@ -29,11 +33,13 @@ CREATE INDEX listings_boosted_text ON listings USING gin (words, tags) WHERE boo
 -- Otherwise it fetches and sorts them all, which is slow for the one shop that has 10,000.
 ALTER TABLE listings ALTER business_id SET (n_distinct = -1);
 
--- A position on a stereographic map of the world, in metres from the North Pole. Flat points make
--- a much better nearest-neighbour index than cubes do (see src/search/sql/spots.js).
-CREATE FUNCTION map_point(lat double precision, lng double precision) RETURNS point
+-- A position on a stereographic map of the world, in metres from the North Pole, with the last
+-- degree around the South Pole drawn on the rim (see src/search/sql/spots.js). Each shelf has its
+-- own map, far from the others, so that a walk along one shelf meets no spot of another.
+CREATE FUNCTION map_point(shelf text, lat double precision, lng double precision) RETURNS point
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN point(cosd(lng), sind(lng)) * point(2 * 6371008.8 * tan(radians(90 - lat) / 2), 0);
+RETURN point(cosd(lng), sind(lng)) * point(2 * 6371008.8 * tand(least(90 - lat, 179) / 2), 0)
+  + point(hashtext(shelf) & 255, hashtext(shelf) >> 24) * point(1e10, 0);
 
 -- Each branch, once for every shelf that its business is on: 'all', its categories, and with a
 -- '+' in front those in which it has a boost.
@@ -46,7 +52,7 @@ CREATE TABLE spots (
   on_map point NOT NULL,
   PRIMARY KEY (business_id, slot, shelf)
 );
-CREATE INDEX spots_nearest ON spots USING gist (shelf, on_map)
+CREATE INDEX spots_nearest ON spots USING spgist (on_map)
 INCLUDE (business_id, slot, has_items, point);
 
 -- What is left of a word's first seven letters with one or two taken out. Words that are a small
@@ -124,17 +130,18 @@ BEGIN ATOMIC
     sold_at, boosts, area, array_to_tsvector(terms || (business).name_terms),
     CASE WHEN seq = 0 THEN array_to_tsvector(terms || (business).name_terms)
       ELSE ts_delete(array_to_tsvector((business).name_terms), terms) END,
-    array_to_tsvector(seller.tags || listed.tags)
+    array_to_tsvector(seller.tags || listed.tags), title, currency, photo, (business).name
   FROM seller, LATERAL (
     SELECT seq, id, price, category, sold_at, terms, category || price_tags(price::text) AS tags,
       (SELECT range_agg(tstzrange(starts_at, ends_at)) FROM boosts
-       WHERE product_id = products.id AND ends_at > boosts_kept_since()) AS boosts
+       WHERE product_id = products.id AND ends_at > boosts_kept_since()) AS boosts,
+      title, currency, photos[1] AS photo
     FROM products
     WHERE business_id = seller.business_id AND seq BETWEEN first_seq AND last_seq
       AND hidden_because(products, business) IS NULL
     UNION ALL
     SELECT 0, NULL, NULL, NULL, NULL, (business).description_terms,
-      (business).categories || 'seller'::text, NULL
+      (business).categories || 'seller'::text, NULL, NULL, NULL, NULL
     WHERE first_seq = 0
   ) AS listed;
 END;
@@ -159,7 +166,9 @@ BEGIN ATOMIC
     ON CONFLICT (business_id, seq) DO UPDATE
     SET price = excluded.price, verified = excluded.verified, category = excluded.category,
       sold_at = excluded.sold_at, boosts = excluded.boosts, area = excluded.area,
-      words = excluded.words, seller_words = excluded.seller_words, tags = excluded.tags
+      words = excluded.words, seller_words = excluded.seller_words, tags = excluded.tags,
+      title = excluded.title, currency = excluded.currency, photo = excluded.photo,
+      seller_name = excluded.seller_name
     WHERE listings IS DISTINCT FROM excluded
   )
   SELECT term, sum(change), sum(change * (term <> ALL (seller_terms))::int) FROM (
@@ -199,7 +208,7 @@ BEGIN ATOMIC
       SELECT business_id, slot, shelf FROM stored EXCEPT SELECT business_id, slot, shelf FROM fresh)
   )
   INSERT INTO spots
-  SELECT changed.*, map_point(lat, lng)
+  SELECT changed.*, map_point(shelf, lat, lng)
   FROM (TABLE fresh EXCEPT TABLE stored) AS changed JOIN branches USING (business_id, slot)
   ON CONFLICT (business_id, slot, shelf) DO UPDATE
   SET has_items = excluded.has_items, point = excluded.point, on_map = excluded.on_map;
@@ -278,10 +287,10 @@ BEGIN
        EXECUTE FUNCTION note_search_changes(%4$L)', event, name, tables, used)
     FROM (VALUES
       ('businesses', 'SELECT id AS business_id, NULL::bigint AS seq, categories, verification,
-                      name_terms, description_terms FROM %s'),
+                      name, name_terms, description_terms FROM %s'),
       ('branches', 'SELECT business_id, NULL::bigint AS seq, slot, lat, lng FROM %s'),
-      ('products', 'SELECT business_id, seq, price, stock = 0, active, category, sold_at, terms
-                    FROM %s'),
+      ('products', 'SELECT business_id, seq, price, stock = 0, active, category, sold_at, terms,
+                    title, currency, photos[1] FROM %s'),
       ('boosts', 'SELECT business_id, seq, starts_at, ends_at
                   FROM %s JOIN products ON products.id = product_id')
     ) AS watched (name, used), (VALUES

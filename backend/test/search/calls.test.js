@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { CATEGORIES } from '@askaround/common/categories';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { product } from '@askaround/test/helpers/catalogue.js';
 import { refused } from '@askaround/test/helpers/client.js';
@@ -137,4 +138,12 @@ test('the sellers of a category within a radius come with their nearest branch',
   ]);
   assert.equal((await within('stuffs', 5)).length, 1);
   assert.deepEqual(await within('stuffs', 4), []);
+});
+
+test('no two shelves share a map', async () => {
+  const shelves = ['all', ...CATEGORIES].flatMap((name) => [name, `+${name}`]);
+  const maps = await api.db.rows('SELECT DISTINCT map_point(unnest($1::text[]), 90, 0)::text', [
+    shelves,
+  ]);
+  assert.equal(maps.length, shelves.length);
 });

@@ -42,7 +42,7 @@ const businesses = ({ boosted, isBoosted }) => `
     ) AS each_boost
   ) AS with_boost
   WHERE nth IS ${boosted ? 'NOT NULL' : 'NULL'} AND ${sellerPasses('seller.id')}
-    AND (num_nonnulls(ask.wordQuery, ask.minPrice, ask.maxPrice) = 0
+    AND ((ask.wordQuery, ask.minPrice, ask.maxPrice) IS NULL
       OR EXISTS (SELECT FROM ${OWN_LISTINGS} AND ${MATCHES.businesses} OFFSET 0))`;
 
 export const ROWS = { items, businesses };

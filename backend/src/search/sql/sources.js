@@ -39,12 +39,11 @@ const withBranches = (kind, sellers) => `
 
 /** The next branches in distance order. Quick when many sellers have a match. */
 function walk(kind, { type, isResumed }, when = 'true') {
-  const shelf = kind === 'boosted' ? `'+' || ask.shelf` : 'ask.shelf';
   const wanted = `${when} AND ask.${kind}Metres <= (TABLE ${kind}_reach)
     AND ${METRES} >= ask.${kind}Metres ${type === 'items' ? 'AND has_items' : ''}`;
   const inside = `${kind}_spots WHERE metres <= (TABLE ${kind}_horizon)`;
   return {
-    table: `${kind}_spots AS MATERIALIZED (${nextSpots(shelf, `(TABLE ${kind}_reach)`, wanted)} LIMIT ask.${kind}Batch)`,
+    table: `${kind}_spots AS MATERIALIZED (${nextSpots(`ask.${kind}Centre`, `(TABLE ${kind}_reach)`, wanted)} LIMIT ask.${kind}Batch)`,
     cutOff: cutOffOf(kind, `${kind}_spots`),
     // A walk that starts at the buyer has passed all the nearer branches of each seller.
     sellers: isResumed

@@ -11,26 +11,24 @@ const HALF_ANGLE = 'radians(90 - ask.lat) / 2';
 const leastMetresFor = (onMap) =>
   `floor(${DIAMETER} * (atan(tan(${HALF_ANGLE}) + (${onMap}) / ${DIAMETER}) - ${HALF_ANGLE}))::int`;
 
-// A circle that takes in the South Pole has no edge on the map.
-function mostOnMapFor(metres) {
+const ACROSS_MAP = 3e9;
+
+function mayBeWithin(metres, centre) {
   const southmost = `${HALF_ANGLE} + (${metres} + 1) / ${DIAMETER}`;
-  return `CASE WHEN ${southmost} < pi() / 2
-    THEN ${DIAMETER} * (tan(${southmost}) - tan(${HALF_ANGLE})) ELSE 1e30 END`;
+  const onMap = `CASE WHEN ${southmost} < radians(179) / 2
+    THEN ${DIAMETER} * (tan(${southmost}) - tan(${HALF_ANGLE})) ELSE ${ACROSS_MAP} END`;
+  return `on_map <@ (box '(-1, -1), (1, 1)' * point(${onMap}, 0) + ${centre})`;
 }
 
-const mayBeWithin = (metres) => `on_map <@ circle(ask.onMap, ${mostOnMapFor(metres)})`;
+/** Spots outwards from a shelf's `centre`. None that comes after one is nearer than its `least_m`. */
+export const nextSpots = (centre, metres, condition) => `
+  SELECT business_id, slot, ${METRES} AS metres, ${leastMetresFor(`on_map <-> ${centre}`)} AS least_m
+  FROM spots WHERE ${mayBeWithin(metres, centre)} AND ${condition}
+  ORDER BY on_map <-> ${centre}`;
 
-/** A shelf's spots, outwards. No spot that comes after one is nearer than its `least_m`. */
-export const nextSpots = (shelf, metres, condition) => `
-  SELECT business_id, slot, ${METRES} AS metres,
-    ${leastMetresFor('on_map <-> ask.onMap')} AS least_m
-  FROM spots WHERE spots.shelf = ${shelf} AND ${mayBeWithin(metres)} AND ${condition}
-  ORDER BY on_map <-> ask.onMap`;
-
-/** `FROM …` every spot of a shelf that is in range. */
+/** `FROM …` every spot in range, on the shelf of the search's category. */
 export const SPOTS_IN_RANGE = `spots
-  WHERE spots.shelf = ask.shelf AND ${METRES} <= ask.radiusM
-    AND ${mayBeWithin('ask.radiusM')}`;
+  WHERE ${mayBeWithin('ask.radiusM', 'ask.plainCentre')} AND ${METRES} <= ask.radiusM`;
 
 const FEW_BRANCHES = 100;
 

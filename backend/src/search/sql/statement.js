@@ -18,37 +18,57 @@ const INPUTS = {
   ...given('tsquery[]', 'wordQueries indexQueries tagQueries placeQueries'),
   ...given('json', 'clues shown'),
   origin: 'point_at($lat, $lng)',
-  onMap: 'map_point($lat, $lng)',
+  plainCentre: `map_point(coalesce($category::text, 'all'), $lat, $lng)`,
+  boostedCentre: `map_point('+' || coalesce($category::text, 'all'), $lat, $lng)`,
   clock: `coalesce(timestamptz 'epoch' + $clock::bigint * interval '1 microsecond', now())`,
-  shelf: `coalesce($category::text, 'all')`,
   skipPerSeller: 'coalesce($skipPerSeller::int, 0)',
 };
+
+const FILTERS = ['wordQuery', 'category', 'verified', 'minPrice', 'maxPrice'];
+const FIELD = /\bask\.(\w+)/g;
+const PARAMETER = /\$(\w+)/g;
+
+const namesIn = (text, pattern) => [
+  ...new Set(Array.from(text.matchAll(pattern), ([, name]) => name)),
+];
+
+// `OFFSET 0` hides the values from the planner. It then settles on one plan for each statement,
+// which matters because planning these takes longer than running them. It does see which filters
+// are not set, and leaves their conditions out of the plan.
+function compile(template, unset) {
+  const body = template.replace(FIELD, (field, name) =>
+    unset.includes(name) ? `(${INPUTS[name].replace(PARAMETER, 'NULL')})` : field,
+  );
+  const ask = namesIn(body, FIELD)
+    .map((field) => `${INPUTS[field]} AS ${field}`)
+    .join(', ');
+  const names = namesIn(ask, PARAMETER);
+  const numbered = ask.replace(PARAMETER, (_, name) => `$${names.indexOf(name) + 1}`);
+  const text = `SELECT answer.* FROM (SELECT ${numbered} OFFSET 0) AS ask, LATERAL (${body}) AS answer`;
+  return { sql: prepared(text), names };
+}
+
+function remembered(cache, key, make) {
+  if (!cache.has(key)) cache.set(key, make());
+  return cache.get(key);
+}
 
 /**
  * Makes a function `(db, ...objects) => rows` from SQL that reads its inputs as `ask.name`. Each
  * value comes from the first of the objects that has it, and is otherwise null.
- *
- * `OFFSET 0` hides the values from the planner. It then settles on one plan for each statement,
- * which matters because planning these takes longer than running them.
  */
-export function statement(body) {
-  const fields = [...new Set(body.match(/(?<=\bask\.)\w+/g))];
-  const ask = fields.map((field) => `${INPUTS[field]} AS ${field}`).join(', ');
-  const names = [...new Set(ask.match(/(?<=\$)\w+/g))];
-  const numbered = ask.replace(/(?<=\$)\w+/g, (name) => names.indexOf(name) + 1);
-  const sql = prepared(
-    `SELECT answer.* FROM (SELECT ${numbered} OFFSET 0) AS ask, LATERAL (${body}) AS answer`,
-  );
-  const valuesOf = (objects) => names.map((name) => objects.find((each) => name in each)?.[name]);
-  return (db, ...objects) => db.rows(sql, valuesOf(objects));
+export function statement(template) {
+  const compiled = new Map();
+  return (db, ...objects) => {
+    const valueOf = (name) => objects.find((each) => name in each)?.[name];
+    const unset = FILTERS.filter((name) => valueOf(name) == null);
+    const { sql, names } = remembered(compiled, unset.join(), () => compile(template, unset));
+    return db.rows(sql, names.map(valueOf));
+  };
 }
 
 /** A family of statements, each built when its `shape`, a few plain values, is first asked for. */
 export function statementsBy(build) {
   const built = new Map();
-  return (shape) => {
-    const key = Object.values(shape).join();
-    if (!built.has(key)) built.set(key, statement(build(shape)));
-    return built.get(key);
-  };
+  return (shape) => remembered(built, Object.values(shape).join(), () => statement(build(shape)));
 }
