@@ -8,8 +8,6 @@ const OWN_ORDERS = '(SELECT order_id FROM handoffs WHERE $1 IN (from_user_id, to
 export async function erase(ctx) {
   const run = (sql) => ctx.db.rows(sql, [ctx.user.id]);
 
-  // These two wait for sales and legs that are being made, and keep out any more.
-  await run('SELECT FROM businesses WHERE owner_id = $1 FOR UPDATE');
   await run('DELETE FROM members WHERE email = (SELECT email FROM users WHERE id = $1)');
   const [open] = await run(`SELECT FROM orders WHERE is_open AND id IN ${OWN_ORDERS} LIMIT 1`);
   if (open) throw refusal('open_orders');

@@ -7,15 +7,17 @@ import { announceOrder, planLegs } from './legs.js';
 import { readOrder } from './reading.js';
 import { lockProduct, takeStock } from './stock.js';
 
-/** Keeps the buyer's account and the business from being deleted while an order is made. */
+/** Who sells at a branch. Neither side's account can be deleted until the order is made. */
 async function holdSeller({ db, user }, branchId) {
   const seller = await db.row(
     `SELECT business_id, owner_id, json_build_object(
               'id', branches.id, 'name', branches.name, 'address', address, 'hours', hours
             ) AS branch
-     FROM users, branches JOIN businesses ON businesses.id = business_id
-     WHERE users.id = $1 AND branches.id = $2
-     FOR KEY SHARE OF users, businesses`,
+     FROM users buyer, branches
+     JOIN businesses ON businesses.id = business_id
+     JOIN users seller ON seller.id = owner_id
+     WHERE buyer.id = $1 AND branches.id = $2
+     FOR KEY SHARE OF buyer, seller`,
     [user.id, branchId],
   );
   if (!seller) throw refusal('not_on_sale');
