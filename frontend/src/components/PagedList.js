@@ -16,7 +16,7 @@ const Gap = () => <View style={styles.gap} />;
  * above the rows and `end` follows the last page. `waiting` replaces the skeleton, and `items` the
  * query's own rows.
  */
-export function PagedList({ query, items, header, waiting, empty, end, ...list }) {
+export function PagedList({ query, items, header, waiting, empty, end, style, ...list }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isPulled, setPulled] = useState(false);
@@ -44,34 +44,37 @@ export function PagedList({ query, items, header, waiting, empty, end, ...list }
   }
 
   return (
-    <FlatList
-      data={rows}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      ItemSeparatorComponent={Gap}
-      ListHeaderComponent={
-        header || reloadError ? (
-          <Stack style={styles.header}>
-            {header}
-            <ErrorNotice error={reloadError} retry={refetch} />
-          </Stack>
-        ) : null
-      }
-      ListEmptyComponent={<Stack style={styles.empty}>{inPlaceOfRows()}</Stack>}
-      ListFooterComponent={
-        rows.length > 0 ? <View style={styles.footer}>{afterRows()}</View> : null
-      }
-      refreshing={isPulled}
-      onRefresh={pull}
-      onEndReachedThreshold={2}
-      // Left unset while it can't be acted on, since FlatList reports each end only once.
-      onEndReached={hasNextPage && !isFetching && !error ? () => fetchNextPage() : undefined}
-      {...list}
-    />
+    <View style={[styles.frame, style]}>
+      <FlatList
+        data={rows}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponent={
+          header || reloadError ? (
+            <Stack style={styles.header}>
+              {header}
+              <ErrorNotice error={reloadError} retry={refetch} />
+            </Stack>
+          ) : null
+        }
+        ListEmptyComponent={<Stack style={styles.empty}>{inPlaceOfRows()}</Stack>}
+        ListFooterComponent={
+          rows.length > 0 ? <View style={styles.footer}>{afterRows()}</View> : null
+        }
+        refreshing={isPulled}
+        onRefresh={pull}
+        onEndReachedThreshold={2}
+        // Left unset while it can't be acted on, since FlatList reports each end only once.
+        onEndReached={hasNextPage && !isFetching && !error ? () => fetchNextPage() : undefined}
+        {...list}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   content: { flexGrow: 1, padding: space.lg },
   gap: { height: space.sm + 2 },
   header: { marginBottom: space.md },

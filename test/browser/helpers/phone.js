@@ -50,6 +50,7 @@ export async function openPhone(
     },
     async goOnline() {
       cable.mend();
+      await context.unrouteAll();
       await context.setOffline(false);
     },
     async close() {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
+import { categoryNames } from '../../utils/categories';
 import { destinationOf } from '../../utils/results';
 import { Card } from '../Card';
 import { Row, Stack } from '../Layout';
@@ -17,7 +18,7 @@ export function SellerRow({ row, style }) {
   const navigation = useNavigation();
   const { sentence } = useRowWording(row);
   const { name, logoUrl, categories } = row.business;
-  const trades = categories.map((category) => t(`common.categories.${category}`)).join(', ');
+  const trades = categoryNames(t, categories);
   return (
     <Card style={[styles.card, style]}>
       <Tap

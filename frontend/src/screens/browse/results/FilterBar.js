@@ -38,7 +38,8 @@ function useActiveFilters({ businessId, category, minPrice, maxPrice, verified }
   }).filter(([, label]) => label);
 }
 
-export function FilterBar({ search, onChange }) {
+/** A `compact` bar leaves the map its room, and only marks that filters are in force. */
+export function FilterBar({ search, compact, onChange }) {
   const { t } = useTranslation();
   const { distance } = useFormat();
   const [sheet, setSheet] = useState(null);
@@ -74,10 +75,11 @@ export function FilterBar({ search, onChange }) {
         <Chip
           label={t('browse.filters.title')}
           icon="options-outline"
+          selected={compact && active.length > 0}
           onPress={() => setSheet('filters')}
         />
       </Strip>
-      {active.length > 0 && (
+      {active.length > 0 && !compact && (
         <Strip>
           {active.map(([param, filter]) => (
             <Chip

@@ -1,4 +1,3 @@
-import { CATEGORIES } from '@askaround/common/categories';
 import { amountToText, optionalTypedAmount } from '@askaround/common/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import { Row } from '../../../components/Layout';
 import { Sheet } from '../../../components/Sheet';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useMe } from '../../../hooks/useSession';
+import { categoryOptions } from '../../../utils/categories';
 import { NO_FILTERS } from './useResultParams';
 
 const filterSchema = (currency, message) =>
@@ -44,7 +44,7 @@ export function FilterSheet({ search, onApply, onClose }) {
   });
   const categories = [
     { value: null, label: t('browse.filters.anyCategory') },
-    ...CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) })),
+    ...categoryOptions(t),
   ];
 
   return (

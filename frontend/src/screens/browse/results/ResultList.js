@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../../components/Button';
 import { PagedList } from '../../../components/PagedList';
@@ -26,9 +26,8 @@ export function ResultList({ query, search, ...rest }) {
   const rows = useMemo(() => itemsOf(data), [data]);
   const closest = data?.pages[0].closest;
 
-  useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [search, query.origin]);
+  // New results get a new list, which starts at the top and draws one screenful before the rest.
+  const firstPageKey = data?.pages[0].items.map((row) => row.id).join();
 
   const openSeller = useCallback(
     (business) => navigation.push('Results', { ...search, businessId: business.id }),
@@ -64,6 +63,7 @@ export function ResultList({ query, search, ...rest }) {
 
   return (
     <PagedList
+      key={firstPageKey}
       ref={list}
       testID="results"
       query={query}

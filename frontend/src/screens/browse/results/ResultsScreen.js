@@ -92,7 +92,7 @@ export function ResultsScreen({ navigation }) {
 
   return (
     <Screen header={header} scroll={false}>
-      <FilterBar search={search} onChange={change} />
+      <FilterBar search={search} compact={view === 'map'} onChange={change} />
       {view === 'map' && hasRows ? (
         <ResultMapView query={query} notices={notices} />
       ) : (

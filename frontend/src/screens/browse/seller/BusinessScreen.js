@@ -17,12 +17,12 @@ import { useFormat } from '../../../hooks/useFormat';
 import { usePosition } from '../../../hooks/usePosition';
 import { useSearch } from '../../../hooks/useSearch';
 import { useBusinessNearQuery } from '../../../services/searchApi';
+import { categoryNames } from '../../../utils/categories';
 import { Branches } from './Branches';
 
 function Overview({ business }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const trades = business.categories.map((category) => t(`common.categories.${category}`));
   return (
     <Stack gap="lg">
       <Row gap="md">
@@ -30,7 +30,7 @@ function Overview({ business }) {
         <Stack gap="xs" grow>
           <SellerName business={business} variant="title" />
           <Text variant="small" tone="muted">
-            {trades.join(' · ')}
+            {categoryNames(t, business.categories)}
           </Text>
         </Stack>
       </Row>
