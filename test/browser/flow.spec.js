@@ -11,6 +11,17 @@ const expectCard = (page, label) =>
     feedOf(page).getByRole('button', { name: / away/ }).and(page.locator(':not([inert] *)')),
   ).toHaveAccessibleName(label);
 
+/** A page turns only if let go at speed, so each event carries its own time, however slow the run. */
+async function flickUp(page) {
+  const chromium = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000;
+  const types = ['mousePressed', ...Array(12).fill('mouseMoved'), 'mouseReleased'];
+  for (const [step, type] of types.entries()) {
+    const at = { x: 150, y: 500 - 30 * step, timestamp: start + step / 60 };
+    await chromium.send('Input.dispatchMouseEvent', { type, button: 'left', clickCount: 1, ...at });
+  }
+}
+
 const twoShops = (api) =>
   loadShops(
     api,
@@ -28,10 +39,7 @@ test('Flow moves one card by swipe, wheel, key or button', async ({ api, person 
   await page.keyboard.press('ArrowDown');
   await expectCard(page, /^Fish/);
 
-  await page.mouse.move(150, 500);
-  await page.mouse.down();
-  await page.mouse.move(150, 100, { steps: 12 });
-  await page.mouse.up();
+  await flickUp(page);
   await expectCard(page, /^Beans/);
 
   await page.mouse.wheel(0, -120);
