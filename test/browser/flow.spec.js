@@ -42,6 +42,7 @@ test('Flow moves one card by swipe, wheel, key or button', async ({ api, person 
   await flickUp(page);
   await expectCard(page, /^Beans/);
 
+  await feedOf(page).hover();
   await page.mouse.wheel(0, -120);
   await expectCard(page, /^Fish/);
   await page.getByRole('button', { name: 'Previous product' }).click();
