@@ -18,10 +18,14 @@ module.exports = {
     // A backup would copy the sign-in token to another device.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: TEAL },
+    // Libraries ask for these, but the app uses none of them.
     blockedPermissions: [
-      'android.permission.RECORD_AUDIO',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+      'ACCESS_WIFI_STATE',
+      'READ_EXTERNAL_STORAGE',
+      'RECEIVE_BOOT_COMPLETED',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { favicon: './assets/favicon.png', themeColor: TEAL },
   plugins: [
@@ -46,9 +50,11 @@ module.exports = {
           'Askaround uses your position to show the closest sellers first.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission:
+          'Askaround never reads motion data. Its location library can, so Apple requires this text.',
       },
     ],
+    ['expo-notifications', { icon: './assets/mark.png', color: TEAL }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',

@@ -84,7 +84,6 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1, flexShrink: 1 },
   face: {
     ...centred,
-    flexGrow: 1,
     gap: space.sm,
     minHeight: 48,
     paddingHorizontal: space.lg,

@@ -48,6 +48,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }) {
   const end = (
     <Switch
       aria-label={row.title}
+      accessibilityLabel={row.title}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

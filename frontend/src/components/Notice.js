@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../hooks/useTheme';
 import { TextButton } from './Button';
 import { Icon } from './Icon';
@@ -34,6 +35,7 @@ export function Notice({
 /** Why a call failed, with Retry when trying again could help. Draws nothing without an error. */
 export function ErrorNotice({ error, retry }) {
   const { t } = useTranslation();
+  useAnnouncement(error?.message);
   if (!error) return null;
   const action = error.canRetry && retry && { label: t('common.retry'), onPress: retry };
   return (

@@ -1,14 +1,17 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { radius } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { PromptsContext } from '../hooks/usePrompts';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 const TOAST_MS = 5000;
+const ABOVE_TABS = 80;
 
 /** Draws what `useConfirm` and `useToast` ask for. */
 export function Prompts({ children }) {
@@ -22,6 +25,8 @@ export function Prompts({ children }) {
     }),
     [],
   );
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  useAnnouncement(message);
 
   function answer(agreed) {
     question.resolve(agreed);
@@ -53,7 +58,7 @@ export function Prompts({ children }) {
           duration={TOAST_MS}
           onDismiss={() => setMessage(null)}
           pointerEvents="none"
-          wrapperStyle={styles.aboveTabs}
+          wrapperStyle={{ bottom: ABOVE_TABS + keyboardHeight }}
           style={styles.toast}
         >
           {message}
@@ -64,6 +69,5 @@ export function Prompts({ children }) {
 }
 
 const styles = StyleSheet.create({
-  aboveTabs: { bottom: 80 },
   toast: { borderRadius: radius.md },
 });

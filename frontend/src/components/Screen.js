@@ -1,15 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../constants/theme';
 import { useOnline } from '../hooks/useOnline';
 import { makeStyles } from '../hooks/useTheme';
 import { Header } from './Header';
 import { Icon } from './Icon';
-import { Row, Stack } from './Layout';
+import { Row } from './Layout';
 import { Text } from './Text';
+
+// How far above the keyboard a field must be to clear the footer.
+const FOOTER_ROOM = 120;
 
 function OfflineBanner() {
   const { t } = useTranslation();
@@ -33,24 +40,25 @@ export function Screen({ header, footer, scroll = true, children, ...headerProps
   const isTab = useNavigation().getState().type === 'tab';
   return (
     <View style={[styles.screen, !isTab && { paddingBottom: bottom }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView enabled={!scroll} behavior="padding" style={styles.fill}>
         {header ?? <Header {...headerProps} />}
         <OfflineBanner />
         {scroll ? (
-          <ScrollView
+          <KeyboardAwareScrollView
+            bottomOffset={footer ? FOOTER_ROOM : space.xl}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
         {footer && (
-          <Stack gap="sm" style={styles.footer}>
+          <KeyboardStickyView enabled={scroll} offset={{ opened: bottom }} style={styles.footer}>
             {footer}
-          </Stack>
+          </KeyboardStickyView>
         )}
       </KeyboardAvoidingView>
     </View>
@@ -61,7 +69,13 @@ const useStyles = makeStyles(({ colors, tints }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+  footer: {
+    gap: space.sm,
+    backgroundColor: colors.page,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
   // Tucked under the header's curve.
   offline: {
     justifyContent: 'center',

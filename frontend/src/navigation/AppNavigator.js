@@ -60,10 +60,10 @@ export function AppNavigator() {
         documentTitle={documentTitle}
         onStateChange={forgetUnconfirmedWrites}
       >
-        {Boolean(me.name) && <BackgroundWork />}
         <Stack.Navigator screenOptions={screenOptions} screenLayout={whileFocused}>
           {screensFor(me)}
         </Stack.Navigator>
+        {Boolean(me.name) && <BackgroundWork />}
       </NavigationContainer>
     </SocketContext>
   );

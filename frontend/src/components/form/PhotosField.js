@@ -28,7 +28,7 @@ function Photo({ url, number, isPrivate, busy, onRemove }) {
       />
       {busy ? (
         <ActivityIndicator
-          aria-label={t('common.photos.uploading')}
+          accessibilityLabel={t('common.photos.uploading')}
           color={colors.paper}
           style={styles.busy}
         />

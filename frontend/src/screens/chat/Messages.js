@@ -26,7 +26,11 @@ function Earlier({ busy, error, run }) {
   if (error) return <ErrorNotice error={error} retry={run} />;
   if (!busy) return <TextButton label={t('chat.earlier')} onPress={run} />;
   return (
-    <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={styles.busy} />
+    <ActivityIndicator
+      accessibilityLabel={t('common.loading')}
+      color={colors.accent}
+      style={styles.busy}
+    />
   );
 }
 

@@ -74,7 +74,7 @@ function Viewfinder({ busy, onRead }) {
         <View style={styles.target}>
           {busy && (
             <ActivityIndicator
-              aria-label={t('orders.scan.checking')}
+              accessibilityLabel={t('orders.scan.checking')}
               size="large"
               color={colors.paper}
             />

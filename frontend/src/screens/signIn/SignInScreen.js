@@ -1,6 +1,7 @@
 import { emailCodeSchema, verifyCodeSchema } from '@askaround/common/schemas/accounts';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 import { TextButton } from '../../components/Button';
 import { SubmitButton } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
@@ -61,6 +62,16 @@ function CodeStep({ email, onBack }) {
     form.reset();
     toast(t('signIn.resent'));
   });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [onBack]);
+
   return (
     <Entrance title={t('signIn.codeTitle')} intro={t('signIn.codeIntro', { email })}>
       <TextField
