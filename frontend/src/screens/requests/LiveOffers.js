@@ -41,6 +41,7 @@ function Slides({ offers, onOpen }) {
         data={offers}
         keyExtractor={({ id }) => id}
         loop={false}
+        overscrollEnabled={false}
         // Paging would spring back from a drag that pauses before it ends, however far it went.
         snapMode="nearest"
         snapMomentum={0.2}

@@ -1,0 +1,159 @@
+import { addCredits } from '@askaround/backend/src/credits/ledger.js';
+import { loadShops, ORIGIN, product, shop } from '../helpers/catalogue.js';
+import { jpeg } from '../helpers/pictures.js';
+import { expect, expectAccessible, test } from './helpers/fixtures.js';
+import { attach } from './helpers/selling.js';
+
+const NEED = 'Party jollof rice';
+
+const button = (page, name) => page.getByRole('button', { name });
+const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+const ask = ({ client }, given) =>
+  client.post('/requests', { category: 'food', text: NEED, ...ORIGIN, ...given });
+
+async function openDemand({ api, person }, business, path = '/demand') {
+  await loadShops(api, business);
+  const owner = await person({ email: business.ownerEmail, businessId: business.id });
+  await owner.page.goto(path);
+  return owner.page;
+}
+
+async function swipeLeft({ mouse }, card) {
+  const { x, y, width } = await card.boundingBox();
+  await mouse.move(x + width - 20, y + 20);
+  await mouse.down();
+  await mouse.move(x + 20, y + 20, { steps: 15 });
+  await mouse.up();
+}
+
+test('acceptance 1: a fresh account has 0 credits and no requests', async ({ person }) => {
+  const { page } = await person();
+  await page.goto('/');
+  await expect(shown(page, '0 credits')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'My requests' })).toBeVisible();
+  await expect(shown(page, 'No requests yet')).toBeVisible();
+});
+
+test('acceptance 3: a 5 km request arrives live at a business 3 km away, and not at 8 km', async ({
+  api,
+  person,
+}) => {
+  const kitchen = (metres) => shop('Kitchen', { branches: [metres], products: [NEED] });
+  const near = await openDemand({ api, person }, kitchen(3000));
+  const far = await openDemand({ api, person }, kitchen(8000));
+  await expect(shown(near, 'No open requests nearby')).toBeVisible();
+
+  const buyer = await person();
+  const { page } = buyer;
+  await page.goto('/');
+  await button(page, 'New request').click();
+  await page.getByRole('radio', { name: 'Food' }).click();
+  await page.getByRole('textbox', { name: 'What do you need?' }).fill(NEED);
+  await page.getByLabel('Budget in NGN').fill('20,000');
+  await page.getByLabel('Radius in km').fill('5');
+  await expectAccessible(page);
+  await button(page, 'Post request').click();
+  await expect(shown(page, 'Within 5 km')).toBeVisible();
+  await expect(button(page, /Party jollof rice, .*Kitchen/)).toHaveCount(1);
+
+  await expect(button(near, NEED)).toHaveText(/100% match.*₦20,000.*3\skm/);
+  await expectAccessible(near);
+  await ask(buyer, { text: 'Anything within ten kilometres' });
+  await expect(button(far, 'Anything within ten')).toBeVisible();
+  await expect(button(far, NEED)).toHaveCount(0);
+});
+
+test('acceptance 4: with 3 credits, Raise is refused and the balance stays', async ({
+  api,
+  person,
+}) => {
+  const buyer = await person();
+  await addCredits(api, buyer.user.id, 'topup', 3);
+  await buyer.page.goto(`/requests/${(await ask(buyer)).id}`);
+  await button(buyer.page, 'Raise for 5 credits').click();
+  await expect(buyer.page.getByRole('alert')).toContainText('Not enough credits');
+  expect((await buyer.client.get('/credits')).balance).toBe(3);
+
+  await addCredits(api, buyer.user.id, 'topup', 2);
+  await button(buyer.page, 'Raise for 5 credits').click();
+  await expect(shown(buyer.page, 'Raised')).toBeVisible();
+  expect((await buyer.client.get('/credits')).balance).toBe(0);
+});
+
+test('acceptance 6: accepting one of two offers declines the other and matches the request', async ({
+  api,
+  person,
+}) => {
+  const buyer = await person();
+  const { page } = buyer;
+  const { id } = await ask(buyer);
+  await page.goto(`/requests/${id}`);
+
+  const products = [product('Jollof tray', { price: 1_850_000 })];
+  const ember = await openDemand({ api, person }, shop('Ember', { branches: [1000], products }));
+  await button(ember, NEED).click();
+  await button(ember, 'Link one of your products').click();
+  await button(ember, 'Jollof tray').click();
+  await expectAccessible(ember);
+  await button(ember, 'Send offer').click();
+  await expect(button(ember, NEED)).toContainText('Offer sent');
+
+  const ladle = await openDemand({ api, person }, shop('Ladle', { branches: [4000] }));
+  await button(ladle, NEED).click();
+  await ladle.getByLabel('Price in NGN').fill('15 000');
+  await button(ladle, 'Send offer').click();
+  await button(ladle, NEED).click();
+
+  await expect(button(page, /Ladle.*₦15,000/)).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'Distance' }).click();
+  await swipeLeft(page, button(page, /Ember/));
+  await expect(shown(page, '2 of 2')).toBeVisible();
+  await expect(button(page, /Ladle/)).toBeInViewport();
+  await button(page, 'Previous offer').click();
+  await button(page, /Ember.*₦18,500/).click();
+  await button(page, 'Accept offer').click();
+  await button(page, 'Accept and order').click();
+  await expect(page).toHaveURL(/\/order\/[\da-f-]{36}/);
+
+  await page.goto(`/requests/${id}`);
+  await expect(shown(page, 'Matched')).toBeVisible();
+  await expect(button(page, /Ember/)).toContainText('Accepted');
+  await expect(button(page, /Ladle/)).toContainText('Declined');
+  await expect(shown(ladle, 'Offer declined')).toBeVisible();
+});
+
+test('acceptance 7: a photo of shoes fills in a description that can be edited and searched', async ({
+  api,
+  person,
+}) => {
+  const products = ['White running shoes', 'Black leather shoes'];
+  await loadShops(api, shop('Stride', { categories: ['stuffs'], products }));
+  const { page, client } = await person();
+  await page.goto('/photo-search');
+  await attach(page, button(page, 'Choose a photo'), 'shoes.jpg', await jpeg(2000, 1500));
+
+  const description = page.getByRole('textbox', { name: 'Description' });
+  await expect(description).toHaveValue('White running shoes');
+  await expect(page.getByRole('radio', { name: 'Stuffs' })).toBeChecked();
+  await expectAccessible(page);
+  await description.fill('Black shoes');
+  await button(page, 'Search').click();
+  await expect(button(page, /^Black leather shoes/)).toBeVisible();
+  await expect(button(page, /^White running shoes/)).toHaveCount(0);
+
+  await button(page, /^Back$/).click();
+  await button(page, 'Post a request').click();
+  await button(page, 'Post request').click();
+  await expect(button(page, /^Photo 1$/)).toBeVisible();
+  const [request] = (await client.get('/requests')).items;
+  expect(request).toMatchObject({ text: 'Black shoes', category: 'stuffs' });
+});
+
+test('a match puts a badge on the Demand tab until the owner looks', async ({ api, person }) => {
+  const owner = await openDemand({ api, person }, shop('Ember', { products: [NEED] }), '/account');
+  await ask({ client: await api.signIn() });
+  await owner.getByRole('tab', { name: 'Demand, 1 new' }).click();
+  await expect(button(owner, NEED)).toBeVisible();
+  await expect(owner.getByRole('tab', { name: 'Demand', exact: true })).toBeVisible();
+});
