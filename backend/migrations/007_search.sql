@@ -10,6 +10,7 @@ CREATE TABLE listings (
   verified boolean NOT NULL,
   category text,
   sold_at varbit,
+  few_slots smallint[],
   boosts tstzmultirange,
   -- The box around all the business's branches.
   area cube NOT NULL,
@@ -101,6 +102,16 @@ RETURN ARRAY[
   '$' || length(price)::text || ':' || left(price, 3)
 ];
 
+-- The slots that sell a product, if they are few among many, and otherwise null. Trying a chain's
+-- branches in turn would be a slow way to find one of those.
+CREATE FUNCTION few_slots(sold_at varbit) RETURNS smallint[]
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+RETURN CASE WHEN length(sold_at) > 16 AND bit_count(sold_at) <= 16 THEN ARRAY(
+  SELECT sum(length(zeros) + 1) OVER (ORDER BY nth) - 1
+  FROM string_to_table(sold_at::text, '1') WITH ORDINALITY AS gap (zeros, nth)
+  ORDER BY nth LIMIT bit_count(sold_at)
+) END;
+
 -- A boost is kept for a day after it ends, for cursors whose clock is from before its end.
 CREATE FUNCTION boosts_kept_since() RETURNS timestamptz
 LANGUAGE sql STABLE PARALLEL SAFE
@@ -127,7 +138,7 @@ BEGIN ATOMIC
     ORDER BY tags
   )
   SELECT seller.business_id, seq, id, price, (business).verification = 'verified', category,
-    sold_at, boosts, area, array_to_tsvector(terms || (business).name_terms),
+    sold_at, few_slots(sold_at), boosts, area, array_to_tsvector(terms || (business).name_terms),
     CASE WHEN seq = 0 THEN array_to_tsvector(terms || (business).name_terms)
       ELSE ts_delete(array_to_tsvector((business).name_terms), terms) END,
     array_to_tsvector(seller.tags || listed.tags), title, currency, photo, (business).name
@@ -165,7 +176,8 @@ BEGIN ATOMIC
     INSERT INTO listings SELECT * FROM fresh
     ON CONFLICT (business_id, seq) DO UPDATE
     SET price = excluded.price, verified = excluded.verified, category = excluded.category,
-      sold_at = excluded.sold_at, boosts = excluded.boosts, area = excluded.area,
+      sold_at = excluded.sold_at, few_slots = excluded.few_slots,
+      boosts = excluded.boosts, area = excluded.area,
       words = excluded.words, seller_words = excluded.seller_words, tags = excluded.tags,
       title = excluded.title, currency = excluded.currency, photo = excluded.photo,
       seller_name = excluded.seller_name

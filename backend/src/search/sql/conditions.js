@@ -19,9 +19,13 @@ export const sellerPasses = (businessId) => `EXISTS (
 
 // The rest are conditions on a row of `listings`.
 
-export const IS_SOLD_IN_RANGE = `EXISTS (
-  SELECT FROM ${branchesWithin('listings.business_id', 'ask.radiusM')}
-    AND is_sold_at(listings.sold_at, branches.slot) OFFSET 0)`;
+export const IS_SOLD_IN_RANGE = `CASE WHEN listings.few_slots IS NULL
+  THEN EXISTS (
+    SELECT FROM ${branchesWithin('listings.business_id', 'ask.radiusM')}
+      AND is_sold_at(listings.sold_at, branches.slot) OFFSET 0)
+  ELSE EXISTS (
+    SELECT FROM branches WHERE branches.business_id = listings.business_id
+      AND branches.slot = ANY (listings.few_slots) AND ${METRES} <= ask.radiusM OFFSET 0) END`;
 
 const eachOf = (length, condition) => Array.from({ length }, (_, index) => condition(index + 1));
 

@@ -10,6 +10,10 @@ const firstBranchSelling = (positions) => `(
   SELECT nth FROM (SELECT ${positions} AS nth) AS branch
   WHERE is_sold_at(listings.sold_at, seller.slots[nth]) LIMIT 1)`;
 
+const FARTHER_BRANCH = `CASE WHEN few_slots IS NULL
+  THEN ${firstBranchSelling('generate_series(2, cardinality(seller.slots))')}
+  ELSE (SELECT array_position(seller.slots, unnest(few_slots)) ORDER BY 1 LIMIT 1) END`;
+
 function items({ boosted, folds, isBoosted }) {
   const passing = `${OWN_LISTINGS} AND ${ITEM_PASSES} AND ${boosted ? '' : 'NOT'} ${isBoosted}`;
   // The second half is read only if the nearest branch doesn't sell enough.
@@ -21,8 +25,7 @@ function items({ boosted, folds, isBoosted }) {
        ORDER BY seq)
       UNION ALL
       (SELECT * FROM (
-         SELECT product_id, seq,
-           ${firstBranchSelling('generate_series(2, cardinality(seller.slots))')} AS nth
+         SELECT product_id, seq, ${FARTHER_BRANCH} AS nth
          FROM ${passing} AND cardinality(seller.slots) > 1
            AND NOT is_sold_at(sold_at, seller.slots[1])
          ORDER BY nth, seq OFFSET 0
