@@ -77,6 +77,16 @@ RETURN CASE
   ELSE get_bit(sold_at, slot) = 1
 END;
 
+-- The slots that sell a product, if they are few among many, and otherwise null. Trying a chain's
+-- branches in turn would be a slow way to find one of those.
+CREATE FUNCTION few_slots(sold_at varbit) RETURNS smallint[]
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+RETURN CASE WHEN length(sold_at) > 16 AND bit_count(sold_at) <= 16 THEN ARRAY(
+  SELECT sum(length(zeros) + 1) OVER (ORDER BY nth) - 1
+  FROM string_to_table(sold_at::text, '1') WITH ORDINALITY AS gap (zeros, nth)
+  ORDER BY nth LIMIT bit_count(sold_at)
+) END;
+
 -- Why buyers don't see a product, or null if they do.
 CREATE FUNCTION hidden_because(product products, business businesses) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
@@ -96,3 +106,8 @@ CREATE TABLE boosts (
   CHECK (starts_at < ends_at)
 );
 CREATE INDEX ON boosts (product_id, ends_at);
+
+-- The search keeps a boost for a day after it ends, for cursors whose clock is from before then.
+CREATE FUNCTION boosts_kept_since() RETURNS timestamptz
+LANGUAGE sql STABLE PARALLEL SAFE
+RETURN now() - interval '24 hours';

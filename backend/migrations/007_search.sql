@@ -102,21 +102,6 @@ RETURN ARRAY[
   '$' || length(price)::text || ':' || left(price, 3)
 ];
 
--- The slots that sell a product, if they are few among many, and otherwise null. Trying a chain's
--- branches in turn would be a slow way to find one of those.
-CREATE FUNCTION few_slots(sold_at varbit) RETURNS smallint[]
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-RETURN CASE WHEN length(sold_at) > 16 AND bit_count(sold_at) <= 16 THEN ARRAY(
-  SELECT sum(length(zeros) + 1) OVER (ORDER BY nth) - 1
-  FROM string_to_table(sold_at::text, '1') WITH ORDINALITY AS gap (zeros, nth)
-  ORDER BY nth LIMIT bit_count(sold_at)
-) END;
-
--- A boost is kept for a day after it ends, for cursors whose clock is from before its end.
-CREATE FUNCTION boosts_kept_since() RETURNS timestamptz
-LANGUAGE sql STABLE PARALLEL SAFE
-RETURN now() - interval '24 hours';
-
 -- A run of one business's listings that may be out of date.
 CREATE TYPE listing_run AS (business_id uuid, first_seq bigint, last_seq bigint);
 
@@ -176,11 +161,10 @@ BEGIN ATOMIC
     INSERT INTO listings SELECT * FROM fresh
     ON CONFLICT (business_id, seq) DO UPDATE
     SET price = excluded.price, verified = excluded.verified, category = excluded.category,
-      sold_at = excluded.sold_at, few_slots = excluded.few_slots,
-      boosts = excluded.boosts, area = excluded.area,
-      words = excluded.words, seller_words = excluded.seller_words, tags = excluded.tags,
-      title = excluded.title, currency = excluded.currency, photo = excluded.photo,
-      seller_name = excluded.seller_name
+      sold_at = excluded.sold_at, few_slots = excluded.few_slots, boosts = excluded.boosts,
+      area = excluded.area, words = excluded.words, seller_words = excluded.seller_words,
+      tags = excluded.tags, title = excluded.title, currency = excluded.currency,
+      photo = excluded.photo, seller_name = excluded.seller_name
     WHERE listings IS DISTINCT FROM excluded
   )
   SELECT term, sum(change), sum(change * (term <> ALL (seller_terms))::int) FROM (
@@ -203,7 +187,8 @@ BEGIN ATOMIC
       FROM (
         SELECT '', category FROM listings WHERE business_id = run.business_id AND seq > 0
         UNION
-        SELECT '+', category FROM listings WHERE business_id = run.business_id AND boosts IS NOT NULL
+        SELECT '+', category FROM listings
+        WHERE business_id = run.business_id AND boosts IS NOT NULL
       ) AS stocked (sign, category)
     ) AS shelves (shelf, has_items)
     GROUP BY run.business_id, shelf
@@ -253,8 +238,8 @@ BEGIN
   WITH counted AS (
     INSERT INTO vocabulary
     SELECT * FROM refresh_listings(runs) WHERE (uses, item_uses) <> (0, 0) ORDER BY term
-    ON CONFLICT (term) DO UPDATE
-    SET uses = vocabulary.uses + excluded.uses, item_uses = vocabulary.item_uses + excluded.item_uses
+    ON CONFLICT (term) DO UPDATE SET uses = vocabulary.uses + excluded.uses,
+      item_uses = vocabulary.item_uses + excluded.item_uses
     RETURNING term, uses
   )
   SELECT array_agg(term) INTO unused FROM counted WHERE uses = 0;

@@ -2,19 +2,22 @@ import { id, latitude, longitude, text } from '@askaround/common/schemas/fields'
 import { z } from 'zod';
 import { readCursor, writeCursor } from '../core/paging.js';
 
+/** What a cursor must keep of a bare row to go on after it. */
+export const rowPosition = z.object({
+  boosted: z.boolean(),
+  metres: z.int().min(0).max(1e6),
+  businessId: id,
+  slot: z.int32(),
+  seq: z.int(),
+});
+
 const schema = z.object({
   lat: latitude,
   lng: longitude,
   clock: z.int().min(0),
   amended: z.object({ text: text(0, 4000), prefix: z.boolean() }).optional(),
   isScarce: z.boolean(),
-  after: z.object({
-    boosted: z.boolean(),
-    metres: z.int().min(0).max(1e6),
-    businessId: id,
-    slot: z.int32(),
-    seq: z.int(),
-  }),
+  after: rowPosition,
 });
 
 /** What page one fixed and where the last page ended, or null on page one. */

@@ -53,7 +53,8 @@ const detailsFor = statementsBy(
   ({ type }) => `
   SELECT ${DETAILS[type]} AS details
   FROM ROWS FROM (json_to_recordset(ask.shown) AS (
-    id uuid, metres int, boosted boolean, "businessId" uuid, slot int, seq bigint, "endsFold" boolean
+    id uuid, metres int, boosted boolean, "businessId" uuid, slot int, seq bigint,
+    "endsFold" boolean
   )) AS shown (id, metres, boosted, business_id, slot, seq, ends_fold)`,
 );
 

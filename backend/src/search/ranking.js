@@ -26,6 +26,7 @@ const toRow = ([id, metres, boosted, businessId, slot, seq, endsFold]) => ({
   endsFold,
 });
 
+/** Runs the statement in sql/attempt.js once. Every effort that sifts at all sifts the boosts. */
 function attempt(db, search, goal, effort) {
   const { assume, radiusM } = search;
   const { plain, boosted } = goal.positions;
@@ -103,7 +104,7 @@ async function metresBeyond(db, search, { beyond, isScarce }) {
   return (await settle(db, { ...search, isScarce, radiusM: WIDEST_M }, goal)).closestM;
 }
 
-/** Given a last page from `findRows`: the nearest row out of range, and a radius that reaches it. */
+/** After `findRows` gave a last page: the nearest row out of range, and a radius to reach it. */
 export async function widerSearch(db, search, lastPage) {
   const distanceM = await metresBeyond(db, search, lastPage);
   return distanceM && { distanceM, radiusKm: Math.ceil(distanceM / 1000) };

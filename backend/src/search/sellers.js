@@ -14,5 +14,5 @@ const findSellers = statement(`
   WHERE ask.category = ANY (categories)
   ORDER BY metres, business_id`);
 
-/** Every business of a category within a radius, nearest first: `{businessId, branchId, metres}`. */
+/** Every business of a category in range, nearest first: `{businessId, branchId, metres}`. */
 export const sellersWithin = (db, query) => findSellers(db, toSearch(query));

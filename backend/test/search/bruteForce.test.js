@@ -162,7 +162,8 @@ test('pages hold still while the buyer walks and boosts end, start or are bought
           UPDATE boosts SET ends_at = now() WHERE ends_at > now() AND product_id IN (${chosen})`);
         await api.db.rows(`
           INSERT INTO boosts (product_id, starts_at, ends_at)
-          SELECT id, now(), now() + interval '1 day' FROM products WHERE seq > ${stock.length} AND seq % 7 = ${page}`);
+          SELECT id, now(), now() + interval '1 day' FROM products
+          WHERE seq > ${stock.length} AND seq % 7 = ${page}`);
       }
       return pointAt(query, 300 * page, 90);
     });

@@ -24,6 +24,7 @@ for (const [name, sql, query, before, afterwards] of [
   ['a paused product', setProduct('active = false'), { q: 'yam' }, ['Yam 100'], []],
   ['a new price', setProduct('price = 5'), { q: 'yam', maxPrice: 9 }, [], ['Yam 100']],
   ['a new category', setProduct(`category = 'bulk'`), { category: 'bulk' }, [], ['Yam 100']],
+  ['a new title', setProduct(`title = 'YAM'`), {}, ['Yam 100'], ['YAM 100']],
   ['a new word', setProduct(`terms = '{tuber}'`), { q: 'tuber' }, [], ['Yam 100']],
   ['a product taken from a branch', setProduct(`sold_at = B'01'`), {}, ['Yam 100'], ['Yam 900']],
   ['a new name', setBusiness(`name_terms = '{zenith}'`), { q: 'zenith' }, [], ['Yam 100']],

@@ -33,6 +33,12 @@ const nearestRows = (kind, sellers, ownRows) => `
   ) AS counted
   WHERE settled <= ask.wanted ORDER BY ${BY_DISTANCE} LIMIT ask.wanted`;
 
+/**
+ * The members of the WITH clause that find one kind of row:
+ *
+ * - `_reach`: how far it is worth looking, and `_horizon`: how far the candidates are complete
+ * - `_rows`: the nearest rows inside the horizon, and `_frontier`: a marker just past it
+ */
 function tablesOf(kind, source, shape) {
   const boosted = kind === 'boosted';
   const { ways, reach } = SOURCES[source](kind, shape);
@@ -59,6 +65,11 @@ function tablesOf(kind, source, shape) {
 
 const BARE = `json_build_array(id, metres, boosted, business_id, slot, seq, ends_fold)`;
 
+const detailsOf = (type) => `(
+  SELECT coalesce(json_agg(${DETAILS[type]}), '[]')
+  FROM ((TABLE ranked LIMIT ask.wanted - 1) UNION ALL TABLE closest) AS shown
+  WHERE NOT EXISTS (TABLE blocking))`;
+
 /**
  * One attempt at a page, in one trip. The first N rows are always among the N nearest plain ones
  * and the N nearest boosted ones, so it finds those and ranks them together.
@@ -80,7 +91,9 @@ export const attemptFor = statementsBy(
     SELECT * FROM found WHERE metres <= ask.radiusM AND ask.needsClosest
     ORDER BY metres, ${BY_RANK} LIMIT 1
   ),
-  blocking AS (SELECT boosted FROM (TABLE ranked UNION ALL TABLE closest) AS needed WHERE id IS NULL)
+  blocking AS (
+    SELECT boosted FROM (TABLE ranked UNION ALL TABLE closest) AS needed WHERE id IS NULL
+  )
   SELECT
     ARRAY(SELECT CASE WHEN boosted THEN 'boosted' ELSE 'plain' END FROM blocking) AS unfinished,
     (SELECT count(*) FROM plain_rows) AS plain_count,
@@ -88,13 +101,7 @@ export const attemptFor = statementsBy(
     (SELECT coalesce(json_agg(${BARE}), '[]') FROM ranked) AS rows,
     (SELECT metres FROM closest) AS closest_m,
     (SELECT ${BARE} FROM found WHERE metres > ask.radiusM ORDER BY metres LIMIT 1) AS beyond,
-    ${
-      shape.hasDetails
-        ? `(SELECT coalesce(json_agg(${DETAILS[shape.type]}), '[]')
-            FROM ((TABLE ranked LIMIT ask.wanted - 1) UNION ALL TABLE closest) AS shown
-            WHERE NOT EXISTS (TABLE blocking)) AS details,`
-        : ''
-    }
+    ${shape.hasDetails ? detailsOf(shape.type) : 'NULL'} AS details,
     (extract(epoch FROM ask.clock) * 1e6)::bigint AS clock,
     ask.clock < boosts_kept_since() AS is_too_old`,
 );

@@ -6,7 +6,7 @@ export const RARE_USES = 1500;
 
 const COUNTLESS = 1e9;
 
-/** The vocabulary's rows for some terms, and for one more than the most completions of each prefix. */
+/** The vocabulary's rows for some terms and prefixes. One completion too many shows an overflow. */
 export const termsInUse = (terms, prefixes) => `
   SELECT term, uses, item_uses FROM vocabulary WHERE term = ANY (${terms})
   UNION ALL
@@ -22,7 +22,8 @@ export const termsInUse = (terms, prefixes) => `
  */
 export const RAREST_WORDS = `
   SELECT min(uses) AS uses, (
-    string_agg('(' || query || ')', '&') FILTER (WHERE nth = 1 OR fewest > ${RARE_USES} AND uses < ${COUNTLESS})
+    string_agg('(' || query || ')', '&')
+    FILTER (WHERE nth = 1 OR fewest > ${RARE_USES} AND uses < ${COUNTLESS})
   )::tsquery AS query
   FROM (
     SELECT known.*, row_number() OVER by_uses AS nth, first_value(uses) OVER by_uses AS fewest

@@ -41,9 +41,10 @@ const withBranches = (kind, sellers) => `
 function walk(kind, { type, isResumed }, when = 'true') {
   const wanted = `${when} AND ask.${kind}Metres <= (TABLE ${kind}_reach)
     AND ${METRES} >= ask.${kind}Metres ${type === 'items' ? 'AND has_items' : ''}`;
+  const spots = nextSpots(`ask.${kind}Centre`, `(TABLE ${kind}_reach)`, wanted);
   const inside = `${kind}_spots WHERE metres <= (TABLE ${kind}_horizon)`;
   return {
-    table: `${kind}_spots AS MATERIALIZED (${nextSpots(`ask.${kind}Centre`, `(TABLE ${kind}_reach)`, wanted)} LIMIT ask.${kind}Batch)`,
+    table: `${kind}_spots AS MATERIALIZED (${spots} LIMIT ask.${kind}Batch)`,
     cutOff: cutOffOf(kind, `${kind}_spots`),
     // A walk that starts at the buyer has passed all the nearer branches of each seller.
     sellers: isResumed

@@ -13,6 +13,7 @@ const leastMetresFor = (onMap) =>
 
 const ACROSS_MAP = 3e9;
 
+// A circle that touches the rim may take in the South Pole, and with it every longitude.
 function mayBeWithin(metres, centre) {
   const southmost = `${HALF_ANGLE} + (${metres} + 1) / ${DIAMETER}`;
   const onMap = `CASE WHEN ${southmost} < radians(179) / 2
@@ -20,9 +21,10 @@ function mayBeWithin(metres, centre) {
   return `on_map <@ (box '(-1, -1), (1, 1)' * point(${onMap}, 0) + ${centre})`;
 }
 
-/** Spots outwards from a shelf's `centre`. None that comes after one is nearer than its `least_m`. */
+/** Spots outwards from a shelf's `centre`. No later one is nearer than a spot's `least_m`. */
 export const nextSpots = (centre, metres, condition) => `
-  SELECT business_id, slot, ${METRES} AS metres, ${leastMetresFor(`on_map <-> ${centre}`)} AS least_m
+  SELECT business_id, slot, ${METRES} AS metres,
+    ${leastMetresFor(`on_map <-> ${centre}`)} AS least_m
   FROM spots WHERE ${mayBeWithin(metres, centre)} AND ${condition}
   ORDER BY on_map <-> ${centre}`;
 

@@ -44,7 +44,8 @@ function compile(template, unset) {
     .join(', ');
   const names = namesIn(ask, PARAMETER);
   const numbered = ask.replace(PARAMETER, (_, name) => `$${names.indexOf(name) + 1}`);
-  const text = `SELECT answer.* FROM (SELECT ${numbered} OFFSET 0) AS ask, LATERAL (${body}) AS answer`;
+  const text = `SELECT answer.*
+    FROM (SELECT ${numbered} OFFSET 0) AS ask, LATERAL (${body}) AS answer`;
   return { sql: prepared(text), names };
 }
 

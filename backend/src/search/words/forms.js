@@ -30,7 +30,7 @@ function inflect(word) {
   return [word, ...singulars, ...plurals];
 }
 
-/** A term in the singular and the plural. Guesses that are not words do no harm: nothing has them. */
+/** A term in the singular and the plural. A guess that is no word just matches nothing. */
 export function formsOf(term) {
   // Arabic joins its article to the word.
   const bare = ARABIC_WORD.exec(term)?.[1];

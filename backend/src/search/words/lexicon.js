@@ -3,11 +3,14 @@
 const list = (text) => text.trim().split(/\s+/);
 const phrases = (patterns) => new RegExp(`(?<= )(?:${patterns.join('|')})(?= )`, 'g');
 
+const OBTAIN = '(?:buy|get|find|order|hire|book|purchase|have)';
+
 /** What a shopper says just before naming the thing. */
 export const ASKING = phrases([
   '(?:looking|look|searching|search|shopping) for',
   'in (?:need|search) of',
-  '(?:(?:needs?|wants?|would like|i.?d like|looking|trying|where|how) to|(?:can|could|do) (?:i|we)|(?:i|we) can|wanna|help me) (?:buy|get|find|order|hire|book|purchase|have)',
+  `(?:needs?|wants?|would like|i'?d like|looking|trying|where|how) to ${OBTAIN}`,
+  `(?:(?:can|could|do) (?:i|we)|(?:i|we) can|wanna|help me) ${OBTAIN}`,
   '(?:do|does) (?:you|anyone|anybody) (?:have|sell|know)',
   'who (?:sells|has|can|does)',
   '(?:show|find|get|give) me',

@@ -11,7 +11,7 @@ export function toTsquery({ forms, prefix, parts }) {
 const groupsOf = (word) =>
   word.parts.length > 0 ? word.parts.map((part) => [word, part]) : [[word]];
 
-/** What a statement needs to look for all these words: the tsquery, and `clues` for RAREST_WORDS. */
+/** What a statement needs to look for these words: the tsquery, and `clues` for RAREST_WORDS. */
 export function askFor(words) {
   if (words.length === 0) return {};
   const clues = words.flatMap(groupsOf).map((group) => ({

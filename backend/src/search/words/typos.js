@@ -19,7 +19,7 @@ const findSimilar = statement(`
 
 const isAlphabetic = (text) => /^[\p{L}\p{M}]+$/u.test(text) && !isUnspaced(text);
 
-/** Whether at most `edits` letters added, dropped, changed or swapped turn one word into the other. */
+/** Whether two words differ by at most `edits` letters added, dropped, changed or swapped. */
 function isWithin(edits, one, other) {
   if (one === other) return true;
   if (edits === 0) return false;
