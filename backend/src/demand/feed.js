@@ -38,6 +38,7 @@ const MATCHES = part(
   'rank DESC, request_seq DESC',
 );
 
+// These have no score, but PostgreSQL needs every parameter to appear.
 const THE_REST = part(
   `SELECT *, $4::float8 AS rank, seq AS request_seq FROM requests
    WHERE ${MIGHT_REACH} AND NOT ${IS_RAISED} AND seq < $5
