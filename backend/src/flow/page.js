@@ -1,6 +1,7 @@
 import { id, latitude, longitude } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
 import { readCursor, writeCursor } from '../core/paging.js';
+import { rowPosition } from '../search/cursor.js';
 import { describeRows } from '../search/page.js';
 import { takeTurns } from './turns.js';
 
@@ -8,14 +9,9 @@ const BOOST_EVERY = 4;
 const CARDS_BEFORE_RETURN = 20;
 const RECENT_SLOTS = CARDS_BEFORE_RETURN / BOOST_EVERY;
 
-const lastRow = z.object({
+const lastRow = rowPosition.extend({
   round: z.int().min(0).max(1e6),
   isRepeat: z.boolean().optional(),
-  boosted: z.boolean(),
-  metres: z.int().min(0).max(1e6),
-  businessId: id,
-  slot: z.int32(),
-  seq: z.int(),
 });
 
 // Page one fixes the origin and the clock, so no item changes sides between plain and boosted.
