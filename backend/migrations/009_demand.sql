@@ -58,7 +58,8 @@ CREATE TABLE offers (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   request_id uuid NOT NULL REFERENCES requests ON DELETE CASCADE,
   business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
-  branch_id uuid NOT NULL REFERENCES branches ON DELETE CASCADE,
+  -- A sent offer reads as withdrawn once its branch is gone.
+  branch_id uuid REFERENCES branches ON DELETE SET NULL,
   product_id uuid REFERENCES products ON DELETE SET NULL,
   seq bigint GENERATED ALWAYS AS IDENTITY,
   -- For a loan, the amount lent.

@@ -17,7 +17,7 @@ export const fieldsFor = (businessId) => `${REQUEST_FIELDS}, distance_m,
 
 export const presentToBusiness = ({ distanceM, ...request }) => ({
   ...request,
-  distanceM: distanceM === null ? null : blurred(distanceM),
+  distanceM: blurred(distanceM),
 });
 
 // $1 is the caller. A business sees what is in its feed, and whatever it has made an offer on.

@@ -15,12 +15,13 @@ const VISIBLE_OFFERS = `
          buyer_id = $1 AS is_buyer,
          json_build_object('id', businesses.id, 'name', businesses.name, 'logoUrl', logo_url,
                            'verified', verification = 'verified') AS business,
-         json_build_object('id', branches.id, 'name', branches.name, 'address', address,
-                           'hours', hours) AS branch
+         CASE WHEN branch_id IS NOT NULL THEN json_build_object(
+           'id', branches.id, 'name', branches.name, 'address', address, 'hours', hours
+         ) END AS branch
   FROM offers
   JOIN requests ON requests.id = request_id
   JOIN businesses ON businesses.id = offers.business_id
-  JOIN branches ON branches.id = branch_id
+  LEFT JOIN branches ON branches.id = branch_id
   LEFT JOIN products ON products.id = product_id
   WHERE $1 IN (buyer_id, owner_id)`;
 

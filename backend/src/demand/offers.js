@@ -6,7 +6,7 @@ import { announce } from '../core/sockets.js';
 import { requireOfferable } from './offerable.js';
 import { readOffer } from './offerRows.js';
 import { nearestOf } from './reach.js';
-import { IS_LIVE, IS_OPEN, lockRequest } from './states.js';
+import { IS_LIVE, IS_OPEN, lockRequest, OFFER_STATUS } from './states.js';
 
 async function lockAnswerableRequest({ db }, business, requestId) {
   await lockRequest(db, requestId);
@@ -59,9 +59,9 @@ export async function makeOffer(ctx, given) {
   const validUntil = given.validUntil && new Date(given.validUntil);
   if (validUntil) await requireFuture(db, validUntil);
 
-  // An earlier offer that has run out gives up its place as the business's one live offer.
+  // An earlier offer that has lapsed gives up its place as the business's one live offer.
   await db.rows(
-    `UPDATE offers SET status = 'expired'
+    `UPDATE offers SET status = ${OFFER_STATUS}
      WHERE request_id = $1 AND business_id = $2 AND status = 'sent' AND NOT ${IS_LIVE}`,
     [request.id, business.id],
   );

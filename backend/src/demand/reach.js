@@ -6,7 +6,8 @@ import { sellersWithin } from '../search/sellers.js';
 const BLUR_M = 500;
 
 /** All that a business learns of where a buyer is. */
-export const blurred = (metres) => Math.max(1, Math.ceil(metres / BLUR_M)) * BLUR_M;
+export const blurred = (metres) =>
+  metres === null ? null : Math.max(1, Math.ceil(metres / BLUR_M)) * BLUR_M;
 
 /** SQL that is true when an owner and a buyer, given as SQL, may deal with each other. */
 export const mayDeal = (ownerId, buyerId) =>

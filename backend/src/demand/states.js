@@ -5,7 +5,8 @@ const CLOCK = 'statement_timestamp()';
 
 export const IS_OPEN = `(requests.status = 'open' AND requests.expires_at > ${CLOCK})`;
 export const IS_RAISED = `(requests.raised_until IS NOT NULL AND requests.raised_until > ${CLOCK})`;
-export const IS_LIVE = `(offers.status = 'sent' AND offers.valid_until > ${CLOCK})`;
+export const IS_LIVE = `(offers.status = 'sent' AND offers.valid_until > ${CLOCK}
+  AND offers.branch_id IS NOT NULL)`;
 
 /** What both the buyer and businesses see of a request. */
 export const REQUEST_FIELDS = `requests.id, requests.category, requests.text, requests.photos,
@@ -14,8 +15,8 @@ export const REQUEST_FIELDS = `requests.id, requests.category, requests.text, re
   CASE WHEN requests.status = 'open' AND NOT ${IS_OPEN}
     THEN 'expired' ELSE requests.status END AS status`;
 
-export const OFFER_STATUS = `CASE WHEN offers.status = 'sent' AND NOT ${IS_LIVE}
-  THEN 'expired' ELSE offers.status END`;
+export const OFFER_STATUS = `CASE WHEN offers.status <> 'sent' OR ${IS_LIVE} THEN offers.status
+  WHEN offers.branch_id IS NULL THEN 'withdrawn' ELSE 'expired' END`;
 
 /** Whatever changes a request or its offers takes this lock first, so such changes take turns. */
 export const lockRequest = (db, requestId) =>

@@ -142,3 +142,24 @@ test('a block stops new orders, while one under way is still handed over', async
   await refused(buyer.post(`/offers/${offer.id}/accept`), 'blocked');
   assert.equal((await handOver(order, seller.owner, buyer)).status, 'delivered');
 });
+
+test('removing a branch withdraws its open offers and keeps the accepted ones', async () => {
+  const seller = await openShop(api);
+  const [open, accepted] = [
+    await offerOn(await askFor(buyer), seller),
+    await offerOn(await askFor(buyer), seller),
+  ];
+  const order = await buyer.post(`/offers/${accepted.id}/accept`);
+  await seller.owner.delete(`/branches/${seller.branch.id}`);
+
+  const { status, branch: from, distanceM } = await seller.owner.get(`/offers/${open.id}`);
+  assert.deepEqual([status, from, distanceM], ['withdrawn', null, null]);
+  await refused(buyer.post(`/offers/${open.id}/accept`), 'offer_not_live');
+  assert.equal((await buyer.get(`/requests/${accepted.requestId}`)).offers[0].status, 'accepted');
+  assert.equal((await buyer.get(`/offers/${accepted.id}/order`)).id, order.id);
+});
+
+test('a stay’s dates may be sent as full times', async () => {
+  const extras = { checkIn: inDays(10), checkOut: `${day(12)}T23:30:00-08:00` };
+  assert.deepEqual((await askFor(buyer, { category: 'stay', extras })).extras, EXTRAS.stay);
+});

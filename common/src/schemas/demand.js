@@ -25,7 +25,12 @@ const REPAYABLE = {
   fr: 'Le total à rembourser ne peut pas être inférieur au montant prêté.',
 };
 
-const day = z.string().trim().pipe(z.iso.date());
+// A full time stands for the day that it is written on.
+const day = z
+  .string()
+  .trim()
+  .overwrite((value) => value.split('T')[0])
+  .pipe(z.iso.date());
 const dayWithin = ({ first, last }) =>
   day.refine((value) => value >= first && value <= last, { params: OUT_OF_RANGE });
 const aboveZero = (schema) => schema.refine((minor) => minor > 0, { params: NOT_ZERO });

@@ -17,9 +17,9 @@ import { useGetOfferQuery } from '../../services/requestsApi';
 function Seller({ offer: { business, branch, distanceM } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const whereAndWhen = [branch.address, branch.hours].filter(Boolean).join('\n');
+  const whereAndWhen = [branch?.address, branch?.hours].filter(Boolean).join('\n');
   const open = () =>
-    navigation.navigate('Business', { businessId: business.id, branchId: branch.id });
+    navigation.navigate('Business', { businessId: business.id, branchId: branch?.id });
   return (
     <Section title={t('requests.offer.seller')}>
       <Card onPress={open}>
@@ -27,7 +27,7 @@ function Seller({ offer: { business, branch, distanceM } }) {
           <Avatar name={business.name} url={business.logoUrl} />
           <Stack gap="xs" grow>
             <SellerName business={business} variant="strong" />
-            <Distance metres={distanceM} />
+            {branch && <Distance metres={distanceM} />}
           </Stack>
           <Icon name="chevron-forward" size={16} tone="muted" />
         </Row>

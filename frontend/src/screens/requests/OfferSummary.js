@@ -33,9 +33,9 @@ export function OfferSummary({ offer, ...card }) {
           </Row>
           <Row spread>
             <Text variant="small" tone="muted" lines={1}>
-              {offer.branch.name}
+              {offer.branch?.name}
             </Text>
-            <Distance metres={offer.distanceM} />
+            {offer.branch && <Distance metres={offer.distanceM} />}
           </Row>
         </Stack>
       </Row>

@@ -53,7 +53,7 @@ export default {
     open: 'Remove {{name}}',
     title: 'Remove {{name}}?',
     confirm: 'Remove branch',
-    effect: 'Buyers will no longer find you here, and offers made from this branch are removed.',
+    effect: 'Buyers will no longer find you here, and open offers from this branch are withdrawn.',
     harmless: 'No product is sold only at this branch.',
     strands_one: 'This product is sold only here. It will be hidden until it has another branch.',
     strands_other:

@@ -55,7 +55,7 @@ export default {
     title: 'Supprimer {{name}}\u00a0?',
     confirm: 'Supprimer le point de vente',
     effect:
-      'Les acheteurs ne vous trouveront plus ici, et les offres faites d’ici seront retirées.',
+      'Les acheteurs ne vous trouveront plus ici, et les offres en cours faites d’ici seront retirées.',
     harmless: 'Aucun produit n’est vendu uniquement dans ce point de vente.',
     strands_one:
       'Ce produit n’est vendu qu’ici. Il sera masqué tant qu’il n’aura pas d’autre point de vente.',
