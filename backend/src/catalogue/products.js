@@ -19,7 +19,8 @@ export async function addProduct(ctx, businessId, product) {
   if (listed.count >= limit) throw refusal('too_many_products', { limit });
   await requireOwnUploads(ctx, photos, 'listing', 'photos');
 
-  const soldAt = branchIds && (await bitsFor(db, businessId, branchIds));
+  // A new product that names no branch is sold at every one.
+  const soldAt = branchIds?.length ? await bitsFor(db, businessId, branchIds) : null;
   const given = [businessId, title, description, category, price, stock, photos, active];
   const { id } = await db.row(
     `INSERT INTO products (business_id, title, description, category, price, stock, photos, active,

@@ -1,3 +1,5 @@
+import { blockedSql } from '../accounts/blocks.js';
+
 const MAIL = {
   en: (business) => ({
     subject: 'An invitation to deliver on Askaround',
@@ -22,7 +24,7 @@ export async function mailInvitation({ db, mail }, { memberId, language }) {
      FROM members
      JOIN businesses ON businesses.id = business_id
      LEFT JOIN users ON users.email = members.email
-     WHERE members.id = $1`,
+     WHERE members.id = $1 AND NOT ${blockedSql('owner_id', 'users.id')}`,
     [memberId, language],
   );
   // It may have been withdrawn while the job waited.

@@ -79,9 +79,10 @@ test('after any run of changes, search shows each product from the nearest branc
   async function agreesWithModel(steps) {
     const seller = await newSeller(api);
     const products = [
-      await seller.addProduct('A'),
-      await seller.addProduct('B', { branchIds: [] }),
+      await seller.addProduct('A', { branchIds: [] }),
+      await seller.patch(`/products/${(await seller.addProduct('B')).id}`, { branchIds: [] }),
     ];
+    assert.equal(products[0].branchIds, null);
     const metresTo = new Map();
 
     for (const [index, { kind, pick }] of steps.entries()) {

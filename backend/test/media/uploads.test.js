@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { refused } from '@askaround/test/helpers/client.js';
+import { eventually } from '@askaround/test/helpers/eventually.js';
 import { canvas, jpeg } from '@askaround/test/helpers/pictures.js';
 import sharp from 'sharp';
 
@@ -54,4 +55,19 @@ test('a retried upload is stored once', async () => {
   const first = await owner.upload('chat', await jpeg(), headers);
   assert.deepEqual(await owner.upload('chat', await jpeg(), headers), first);
   await refused(owner.upload('chat', await jpeg(10, 10), headers), 'key_reused');
+});
+
+test('an upload that loses a race with deleting the account is refused', async () => {
+  const leaver = await api.signIn();
+  let outcome;
+  await api.db.transaction(async (db) => {
+    await db.rows('DELETE FROM users WHERE id = $1', [leaver.user.id]);
+    outcome = refused(leaver.upload('document', PDF), 'not_found');
+    await eventually(async () =>
+      assert.ok(
+        await db.row('SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))'),
+      ),
+    );
+  });
+  await outcome;
 });

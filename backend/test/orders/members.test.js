@@ -10,6 +10,8 @@ import {
   orderFrom,
   routeThrough,
 } from '@askaround/test/helpers/orders.js';
+import { setBlocked } from '../../src/accounts/blocks.js';
+import { mailInvitation } from '../../src/orders/invitationMail.js';
 
 const api = await startTestApi();
 after(api.close);
@@ -99,4 +101,12 @@ test('a business has at most 200 members, even when invitations arrive together'
   const outcomes = await Promise.allSettled([invite(), invite(), invite()]);
   assert.equal(outcomes.filter((outcome) => outcome.value).length, 1);
   assert.match((await refused(invite(), 'too_many_members')).message, /200/);
+});
+
+test('someone who has blocked the owner gets no invitation mail', async () => {
+  const { user } = await api.signIn();
+  await setBlocked(api.db, user.id, owner.user.id, true);
+  const { id: memberId } = await owner.post(members, { email: user.email });
+  await mailInvitation(api, { memberId, language: 'en' });
+  assert.doesNotMatch(api.mail.sentTo(user.email)[0].subject, /invitation/);
 });
