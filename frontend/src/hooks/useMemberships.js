@@ -8,5 +8,3 @@ export function useMemberships() {
   const [invitations, accepted] = partition(itemsOf(data), { status: 'invited' });
   return { invitations, isCourier: accepted.length > 0 };
 }
-
-export const useInvitationCount = () => useMemberships().invitations.length;

@@ -4,10 +4,10 @@ import { Icon } from '../components/Icon';
 import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
 import { radius, space } from '../constants/theme';
-import { useInvitationCount } from '../hooks/useMemberships';
 import { makeStyles } from '../hooks/useTheme';
 import { useUnreadChats } from '../hooks/useUnreadChats';
 import { useUnreadDemand } from '../hooks/useUnreadDemand';
+import { useWaitingOrders } from '../hooks/useWaitingOrders';
 
 const ICONS = {
   Home: 'home',
@@ -52,7 +52,7 @@ export function TabBar({ state, navigation, insets }) {
   const unread = {
     Chats: useUnreadChats(),
     Demand: useUnreadDemand(),
-    Orders: useInvitationCount(),
+    Orders: useWaitingOrders(),
   };
 
   function open({ key, name }) {

@@ -1,6 +1,8 @@
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
   scheduleNotificationAsync,
@@ -37,8 +39,13 @@ export const showAlert = ({ id, ...content }) =>
 
 /** Calls back with the `data` of a tapped notification, until the returned function is called. */
 export function onAlertOpened(open) {
-  const subscription = addNotificationResponseReceivedListener(({ notification }) =>
-    open(notification.request.content.data),
-  );
+  function receive({ notification }) {
+    clearLastNotificationResponse();
+    open(notification.request.content.data);
+  }
+  // A tap that started the app came before anything was listening.
+  const launch = getLastNotificationResponse();
+  if (launch) receive(launch);
+  const subscription = addNotificationResponseReceivedListener(receive);
   return () => subscription.remove();
 }

@@ -28,6 +28,8 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => {}),
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),

@@ -29,6 +29,7 @@ function Slides({ offers, onOpen }) {
   const carousel = useRef(null);
   // A card follows the mouse, so in a browser a drag ends in a click on it.
   const isSliding = useRef(false);
+  const endSlide = () => (isSliding.current = false);
   const [snapped, setSnapped] = useState(0);
   const last = offers.length - 1;
   const current = Math.min(snapped, last);
@@ -50,11 +51,11 @@ function Slides({ offers, onOpen }) {
         onConfigurePanGesture={sidewaysOnly}
         onScrollStart={() => (isSliding.current = true)}
         onSnapToItem={(index) => {
-          isSliding.current = false;
+          endSlide();
           setSnapped(index);
         }}
         renderItem={({ item, index }) => (
-          <View style={styles.slide} onPointerDown={() => (isSliding.current = false)}>
+          <View style={styles.slide} onPointerDown={endSlide} onTouchStart={endSlide}>
             <OfferSummary
               offer={item}
               onPress={() => isSliding.current || onOpen(item)}

@@ -7,9 +7,9 @@ export default {
     text: 'Les demandes de vos catégories s’affichent ici dès qu’un acheteur proche les publie.',
   },
   noBranch: {
-    title: 'Ajoutez une adresse pour voir les demandes',
-    text: 'Une demande vous parvient quand l’une de vos adresses est dans son rayon.',
-    action: 'Ajouter une adresse',
+    title: 'Ajoutez un point de vente pour voir les demandes',
+    text: 'Une demande vous parvient quand l’un de vos points de vente est dans son rayon.',
+    action: 'Ajouter un point de vente',
   },
   offerStatus: {
     sent: 'Offre envoyée',
