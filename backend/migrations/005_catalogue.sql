@@ -106,6 +106,8 @@ CREATE TABLE boosts (
   CHECK (starts_at < ends_at)
 );
 CREATE INDEX ON boosts (product_id, ends_at);
+CREATE INDEX ON boosts (starts_at);
+CREATE INDEX ON boosts (ends_at);
 
 -- The search keeps a boost for a day after it ends, for cursors whose clock is from before then.
 CREATE FUNCTION boosts_kept_since() RETURNS timestamptz

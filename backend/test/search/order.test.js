@@ -155,6 +155,20 @@ test('a buyer who moves 300 m while a boost ends sees no repeat and no gap', asy
   assert.equal(titlesOf(await search()).at(-1), 'Boost');
 });
 
+test('a boost that is being bought while page one is read leaves no gap', async () => {
+  const { search, shops } = await town([['Shop', { products: [...'ABC'] }]]);
+  const first = await api.db.transaction(async (db) => {
+    await db.rows('INSERT INTO boosts (product_id, starts_at, ends_at) VALUES ($1, now(), $2)', [
+      shops[0].products[2].id,
+      inDays(1),
+    ]);
+    return search({ limit: 2 });
+  });
+  const second = await search({ limit: 2, cursor: first.nextCursor });
+  assert.deepEqual([first, second].flatMap(titlesOf), [...'ABC']);
+  assert.deepEqual(titlesOf(await search()), [...'CAB']);
+});
+
 test('folding keeps three items and every boost, and counts the rest up to 100', async () => {
   const { search, shops } = await town([
     ['Big', { products: [...times(150, String), product('Boost', boosted)] }],

@@ -14,7 +14,8 @@ const TITLES = `Water pump, Generator, Café table, Wi-Fi router, WiFi camera, M
   Boxed kettle 50% off (new), Łódź poster, Fußball, Smørrebrød, AA batteries, Kitchen knife,
   Women’s watches, Gâteaux d'anniversaire, Thé vert, Savon vert, Huile d’olive, Cement 50kg,
   Linen sofa, Storage ottoman, Red leather jacket, Nightstand, Bar stools, Trash can, Black bed,
-  Hot pot, Touch lamp, Table basse, Guitare basse, Phone charger`.split(/,\s+/);
+  Hot pot, Touch lamp, Table basse, Guitare basse, Phone charger,
+  PlayStation 5, iPhone13, Bus hire`.split(/,\s+/);
 
 const { search } = await town([
   ['Mart', { products: TITLES }],
@@ -73,6 +74,8 @@ finds('hyphens, apostrophes and spaces may differ', [
   ["l'huile olive", 'Huile d’olive'],
   ['50 kg cement', 'Cement 50kg'],
   ['night stand', 'Nightstand', 'nightstand'],
+  ['playstation5', 'PlayStation 5', 'playstation 5'],
+  ['iphone 13', 'iPhone13', 'iphone13'],
   ['barstool', 'Bar stools', 'bar stool'],
 ]);
 
@@ -90,6 +93,7 @@ finds('every script is found', [
 finds('filler is dropped without a word', [
   ['I need a plumber near me today', 'Emergency plumber'],
   ['Hello, where can I buy a generator close to me please?', 'Generator'],
+  ['hire a plumber', 'Emergency plumber'],
   ['looking for a trash can', 'Trash can'],
   ['Je cherche du savon près de chez moi, s’il vous plaît', 'Savon vert'],
   ['thé vert', 'Thé vert'],
@@ -118,7 +122,11 @@ finds('dropping words keeps the thing, and as much else as matches with it', [
   ['sofa with storage ottoman', 'Linen sofa', 'sofa'],
   ['red leather linen sofa', 'Linen sofa', 'linen sofa'],
   ['nightstand red', 'Nightstand', 'nightstand'],
-  ['red leather unicorn', 'Red leather jacket', 'red leather'],
+  ['red leather unicorn', []],
+  ['small red', 'Red leather jacket', 'red'],
+  ['leather for a sofa', 'Red leather jacket', 'leather'],
+  ['leather and wood sofa', 'Linen sofa', 'sofa'],
+  ['sofa wi', 'Linen sofa', 'sofa'],
   ['my water pump broke and I need a plumber', 'Emergency plumber', 'plumber'],
   ['silent genrator for my cafe', 'Generator', 'generator'],
   ['une guitare table basse', 'Guitare basse', 'guitare basse'],

@@ -1,5 +1,14 @@
 import { prepared } from '../../core/database.js';
 
+/**
+ * When a first page judges boosts: as at the last moment that one started or ended, which gives the
+ * same rows as now. A boost that is being bought, and so can't be seen yet, then starts after this
+ * clock, and later pages leave it out too.
+ */
+export const FIRST_PAGE_CLOCK = `greatest(now() - interval '1 minute',
+  (SELECT max(starts_at) FROM boosts WHERE starts_at <= now()),
+  (SELECT max(ends_at) FROM boosts WHERE ends_at <= now()))`;
+
 const given = (type, names) =>
   Object.fromEntries(names.split(/\s+/).map((name) => [name, `$${name}::${type}`]));
 
@@ -20,7 +29,8 @@ const INPUTS = {
   origin: 'point_at($lat, $lng)',
   plainCentre: `map_point(coalesce($category::text, 'all'), $lat, $lng)`,
   boostedCentre: `map_point('+' || coalesce($category::text, 'all'), $lat, $lng)`,
-  clock: `coalesce(timestamptz 'epoch' + $clock::bigint * interval '1 microsecond', now())`,
+  clock: `coalesce(timestamptz 'epoch' + $clock::bigint * interval '1 microsecond',
+    ${FIRST_PAGE_CLOCK})`,
   skipPerSeller: 'coalesce($skipPerSeller::int, 0)',
 };
 

@@ -16,6 +16,7 @@ export const ASKING = phrases([
   '(?:show|find|get|give) me',
   "would like|i'd like|needs?|wants?|wanna|seeking",
   '(?<=^ )(?:buy|find|get)',
+  '(?:book|hire|order|rent|call|can)(?= (?:an?|some|me|my|the) )',
   'a la recherche|(?:re)?cherch(?:e|ons)|besoin|veux|voudrais|aimerais|souhaite|faut',
   '(?:puis-je |peut-on )?(?:acheter|trouver|commander)|qui vend|avez[- ]vous',
 ]);
@@ -35,12 +36,12 @@ export const FILLER = phrases([
 export const LINKS = new Set(
   list(`with without for in on at to by from that which who because but and or near around
         between including under over above behind beside
-        avec sans pour dans sur en a au aux chez qui que et ou`),
+        avec sans pour dans sur en au aux chez qui que et ou`),
 );
 
 export const STOP_WORDS = new Set([
   ...LINKS,
-  ...list(`an the of as if so is are am was were be been do does has have had would could should
+  ...list(`a an the of as if so is are am was were be been do does has have had would could should
     i i'm im i'd i've me my we we're our us you your it its it's this these those there their
     some any something anything someone somebody anyone anybody somewhere anywhere what what's where
     where's when how very really just also only please pls plz kindly hello hey thanks needed wanted
@@ -57,18 +58,23 @@ export const SIGNS_OF_FRENCH = new Set(
   list(`je j'ai un une des du de le la les en au aux et avec sans pour cherche besoin`),
 );
 
+/** Materials and rooms describe a thing ("kitchen sink"), unless they stand alone. */
+export const WEAK_NOUNS = new Set(
+  list(`gold silver bronze brass wood metal steel plastic leather velvet cotton marble bois cuir
+    room bedroom bathroom kitchen patio office home`),
+);
+
 /** Words that describe a thing, or stand for any thing, and so rarely name what is wanted. */
 export const MODIFIERS = new Set(
   list(`black white grey gray red blue green yellow pink purple brown beige navy teal turquoise
-    gold silver bronze brass chrome dark small medium large big little mini tall long short wide
-    narrow round square double single twin queen king size inch inches cm mm kg ft litre liter
-    new used old cheap affordable best good nice quality fast reliable fresh modern vintage antique
-    rustic wood wooden metal steel plastic leather velvet cotton marble outdoor indoor
-    set sets piece pieces pair pack unit units idea ideas style design item items stuff thing things
+    chrome dark small medium large big little mini tall long short wide narrow round square
+    double single twin queen king size inch inches cm mm kg ft litre liter
     one two three four five six full half extra up down out off
-    room living bedroom bathroom kitchen patio office home
-    shop shops store stores seller sellers place service services
+    new used old cheap affordable best good nice quality fast reliable fresh modern vintage antique
+    rustic wooden faux outdoor indoor living
+    set sets piece pieces pair pack unit units idea ideas style design item items stuff thing things
+    shop shops store stores seller sellers place service services come
     noir noire blanc blanche gris grise rouge bleu bleue vert verte jaune petit petite grand grande
     gros grosse neuf neuve nouveau nouvelle vieux vieille bon bonne beau belle joli jolie meilleur
-    pas cher chere occasion bois cuir lot paire magasin boutique vendeur`),
+    pas cher chere occasion lot paire magasin boutique vendeur`),
 );

@@ -8,6 +8,7 @@ import {
   MODIFIERS,
   SIGNS_OF_FRENCH,
   STOP_WORDS,
+  WEAK_NOUNS,
 } from './lexicon.js';
 
 const [ASKED, BREAK] = ['>', '|'];
@@ -47,7 +48,10 @@ function withoutFiller(tokens, isFrench) {
   const marked = ` ${tokens.join(' ')} `.replace(ASKING, ASKED).replace(FILLER, BREAK);
   const kept = new Map();
   let [clause, isAsked] = [0, false];
-  for (const text of marked.match(/\S+/g) ?? []) {
+  const texts = marked.match(/\S+/g) ?? [];
+  for (const [index, text] of texts.entries()) {
+    // "Wood and metal table" is one clause.
+    if (text === 'and' && WEAK_NOUNS.has(texts[index - 1])) continue;
     const isStopWord = STOP_WORDS.has(text) && !(isFrench && FRENCH_NOUNS.has(text));
     if (text === ASKED) isAsked = true;
     else if (text === BREAK || (isStopWord && LINKS.has(text))) clause += 1;
@@ -59,8 +63,17 @@ function withoutFiller(tokens, isFrench) {
   return [...kept.values()];
 }
 
-const isModifier = ({ text }) =>
-  MODIFIERS.has(text) || /^\d|^[a-z]$|^\p{sc=Hiragana}+$/u.test(text);
+const describesOnly = (text) => MODIFIERS.has(text) || /^\d|^[a-z]$|^\p{sc=Hiragana}+$/u.test(text);
+
+// The "wi" of "sofa wi" is more likely on its way to "with" than to "wifi".
+const startsStopWord = (text) =>
+  [...STOP_WORDS].some((word) => word !== text && word.startsWith(text));
+
+function isModifier({ text, clause, isPrefix }, all) {
+  if (describesOnly(text) || (isPrefix && startsStopWord(text))) return true;
+  const namesThing = (other) => !describesOnly(other.text) && !WEAK_NOUNS.has(other.text);
+  return WEAK_NOUNS.has(text) && all.some((other) => other.clause === clause && namesThing(other));
+}
 
 /**
  * The words that count in what a shopper wrote, in the order written. Each has a `rank`, from 0
@@ -73,12 +86,15 @@ export function wordsOf(question, { language, prefix = false } = {}) {
     /thé/i.test(question.normalize()) ||
     tokens.some((token) => SIGNS_OF_FRENCH.has(token));
   const kept = withoutFiller(tokens, isFrench);
+  if (prefix && kept.length > 0) kept.at(-1).isPrefix = true;
+  for (const token of kept) token.isModifier = isModifier(token, kept);
+
   const ranked = (isFrench ? kept : kept.toReversed()).toSorted(
-    (a, b) => isModifier(a) - isModifier(b) || b.isAsked - a.isAsked || a.clause - b.clause,
+    (a, b) => a.isModifier - b.isModifier || b.isAsked - a.isAsked || a.clause - b.clause,
   );
   return kept.map((token) => ({
-    ...toWord(token.text, prefix && token === kept.at(-1)),
-    isModifier: isModifier(token),
+    ...toWord(token.text, token.isPrefix),
+    isModifier: token.isModifier,
     rank: ranked.indexOf(token),
   }));
 }

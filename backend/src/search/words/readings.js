@@ -20,6 +20,7 @@ function foremost(words, count) {
   return words.filter((word) => kept.includes(word));
 }
 
+const namesThing = (words) => words.some((word) => !word.isModifier);
 const isSpelled = (word) => word.spellings.length > 0;
 
 // Without all the other words to bear it out, "couch" for "touch" is too wild a guess.
@@ -34,7 +35,10 @@ async function* amendments(db, search, typed) {
   if (spelled.every(isSpelled)) yield spelled.map((word) => word.spellings[0]);
 
   const usable = spelled.map(withSafeSpellings).filter(isSpelled);
-  yield* fewerWords(db, search, foremost(usable, MAX_WORDS), known);
+  for await (const words of fewerWords(db, search, foremost(usable, MAX_WORDS), known)) {
+    // Someone who wants a red helicopter is better off posting a request than seeing red pens.
+    if (namesThing(words) || !namesThing(typed)) yield words;
+  }
 }
 
 /**

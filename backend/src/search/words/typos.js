@@ -18,6 +18,7 @@ const findSimilar = statement(`
   ) AS similar_term`);
 
 const isAlphabetic = (text) => /^[\p{L}\p{M}]+$/u.test(text) && !isUnspaced(text);
+const isModel = (text) => /^[a-z]+\d+[a-z]*$/.test(text);
 
 /** Whether two words differ by at most `edits` letters added, dropped, changed or swapped. */
 function isWithin(edits, one, other) {
@@ -41,17 +42,25 @@ function respellings(typed, uses, similar) {
   return [...close].slice(0, MAX_GUESSES).map(({ term }) => toWord(term));
 }
 
-/** "barstool" as "bar stool", and every other way to cut it into words of three letters or more. */
-const splits = (typed) =>
-  Array.from({ length: typed.length - 5 }, (_, index) => {
-    const halves = [typed.slice(0, index + 3), typed.slice(index + 3)];
-    return { text: halves.join(' '), forms: [], parts: halves.map((half) => toWord(half)) };
-  });
+const inParts = (texts) => ({
+  text: texts.join(' '),
+  forms: [],
+  parts: texts.map((text) => toWord(text)),
+});
+
+/** "iphone13" as "iphone 13", and "barstool" cut every way into words of three letters or more. */
+function splits(typed) {
+  if (isModel(typed)) return [inParts(typed.match(/\d+|\D+/g))];
+  const cuts = isAlphabetic(typed)
+    ? Array.from({ length: typed.length - 5 }, (_, at) => at + 3)
+    : [];
+  return cuts.map((at) => inParts([typed.slice(0, at), typed.slice(at)]));
+}
 
 /** "night stand" as "nightstand". */
 function joined(first, second) {
   const text = first && second && wholeOf(first.text + second.text);
-  return text && isAlphabetic(text) ? [toWord(text)] : [];
+  return text && (isAlphabetic(text) || isModel(text)) ? [toWord(text)] : [];
 }
 
 /**
@@ -73,7 +82,7 @@ export async function withSpellings(db, words, known) {
       ...joined(words[index - 1], word),
       ...joined(word, words[index + 1]),
       ...(suspects.includes(word) ? respellings(typed, uses, similar) : []),
-      ...(suspects.includes(word) && uses === 0 ? splits(typed) : []),
+      ...(uses === 0 ? splits(typed) : []),
     ];
   });
   for (const [term, uses] of await lookUp(db, guesses.flat())) known.set(term, uses);
