@@ -6,12 +6,9 @@ export const OWN_LISTINGS = `listings
   WHERE listings.business_id = seller.id AND seq BETWEEN seller.first_seq AND seller.last_seq`;
 
 // A set in the select list is made one value at a time, so this stops at the first branch found.
-const firstBranchSelling = (positions) => `(
-  SELECT nth FROM (SELECT ${positions} AS nth) AS branch
-  WHERE is_sold_at(listings.sold_at, seller.slots[nth]) LIMIT 1)`;
-
 const FARTHER_BRANCH = `CASE WHEN few_slots IS NULL
-  THEN ${firstBranchSelling('generate_series(2, cardinality(seller.slots))')}
+  THEN (SELECT nth FROM (SELECT generate_series(2, cardinality(seller.slots)) AS nth) AS branch
+        WHERE is_sold_at(listings.sold_at, seller.slots[nth]) LIMIT 1)
   ELSE (SELECT array_position(seller.slots, unnest(few_slots)) ORDER BY 1 LIMIT 1) END`;
 
 function items({ boosted, folds, isBoosted }) {
@@ -34,16 +31,16 @@ function items({ boosted, folds, isBoosted }) {
     ) AS kept`;
 }
 
-const EQUALLY_NEAR = 'unnest(array_positions(seller.metres, seller.metres[1]))';
+const nearestWithBoost = (isBoosted) => `(
+  SELECT nth FROM (SELECT unnest(array_positions(seller.metres, seller.metres[1])) AS nth) AS tied
+  WHERE EXISTS (
+    SELECT FROM ${OWN_LISTINGS} AND ${ITEM_PASSES} AND ${isBoosted}
+      AND is_sold_at(sold_at, seller.slots[nth]) OFFSET 0)
+  LIMIT 1)`;
 
 const businesses = ({ boosted, isBoosted }) => `
   SELECT seller.id, 0 AS seq, coalesce(nth, 1) AS nth, ${boosted} AS boosted, false AS ends_fold
-  FROM (
-    SELECT min(nth) AS nth FROM (
-      SELECT ${firstBranchSelling(EQUALLY_NEAR)} AS nth
-      FROM ${OWN_LISTINGS} AND ${ITEM_PASSES} AND ${isBoosted} OFFSET 0
-    ) AS each_boost
-  ) AS with_boost
+  FROM (SELECT ${nearestWithBoost(isBoosted)} AS nth OFFSET 0) AS with_boost
   WHERE nth IS ${boosted ? 'NOT NULL' : 'NULL'} AND ${sellerPasses('seller.id')}
     AND ((ask.wordQuery, ask.minPrice, ask.maxPrice) IS NULL
       OR EXISTS (SELECT FROM ${OWN_LISTINGS} AND ${MATCHES.businesses} OFFSET 0))`;

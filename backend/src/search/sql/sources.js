@@ -22,9 +22,8 @@ const isInIndexWithin = ({ hasWords, tagCount }, metres) =>
     .filter(Boolean)
     .join(' AND ');
 
-// Others may tie with the last of a full batch, so its metre doesn't count as covered.
-const cutOffOf = (kind, candidates) => `(
-  SELECT least_m - 1 FROM ${candidates} ORDER BY least_m OFFSET ask.${kind}Batch - 1 LIMIT 1)`;
+const lastOfBatch = (kind, candidates) => `(
+  SELECT least_m FROM ${candidates} ORDER BY least_m OFFSET ask.${kind}Batch - 1 LIMIT 1)`;
 
 const withBranches = (kind, sellers) => `
   SELECT id, first_seq, last_seq, slots, metres
@@ -45,7 +44,8 @@ function walk(kind, { type, isResumed }, when = 'true') {
   const inside = `${kind}_spots WHERE metres <= (TABLE ${kind}_horizon)`;
   return {
     table: `${kind}_spots AS MATERIALIZED (${spots} LIMIT ask.${kind}Batch)`,
-    cutOff: cutOffOf(kind, `${kind}_spots`),
+    // Unread spots may tie with the last of a full batch, so its metre isn't covered.
+    cutOff: `${lastOfBatch(kind, `${kind}_spots`)} - 1`,
     // A walk that starts at the buyer has passed all the nearer branches of each seller.
     sellers: isResumed
       ? withBranches(kind, `SELECT business_id AS id, ${EVERY_LISTING} FROM ${inside} GROUP BY 1`)
@@ -65,7 +65,7 @@ function sift(kind, shape, conditions = [isInIndexWithin(shape, `(TABLE ${kind}_
       ${kind === 'boosted' ? `AND ${IS_BOOSTED}` : ''}`;
   return {
     table: `${kind}_hits AS MATERIALIZED (${conditions.map(hitsFor).join(' UNION ALL ')})`,
-    cutOff: cutOffOf(kind, `${kind}_hits WHERE is_exact AND least_m > ask.${kind}Metres`),
+    cutOff: lastOfBatch(kind, `${kind}_hits WHERE is_exact AND least_m > ask.${kind}Metres`),
     sellers: withBranches(
       kind,
       `SELECT business_id AS id, min(seq) AS first_seq, max(seq) AS last_seq FROM ${kind}_hits
