@@ -137,7 +137,7 @@ BEGIN ATOMIC
       AND hidden_because(products, business) IS NULL
     UNION ALL
     SELECT 0, NULL, NULL, NULL, NULL, (business).description_terms,
-      (business).categories || 'seller'::text, NULL, NULL, NULL, NULL
+      (business).categories, NULL, NULL, NULL, NULL
     WHERE first_seq = 0
   ) AS listed;
 END;

@@ -42,13 +42,14 @@ export function placeQueriesFor(position, distances) {
  * because the index then lets the narrowest lead, and skips along the others.
  */
 export function filterQueriesFor({ type, wordQuery, category, verified, minPrice, maxPrice }) {
-  const queries = [[category, verified && 'verified'].filter(Boolean).join('&')];
-  if (minPrice != null || maxPrice != null) {
-    // A seller's own listing has no price, but may be the one that has the words.
-    const unpriced = type === 'businesses' && wordQuery ? ['seller'] : [];
-    queries.unshift(anyOf([...priceTags(minPrice, maxPrice), ...unpriced]));
-  }
-  return queries.filter(Boolean);
+  const hasPrice = (minPrice ?? maxPrice) != null;
+  // A seller may pass each test with a different listing, so its listings are put to only one.
+  const asksPrice = hasPrice && !(type === 'businesses' && wordQuery);
+  const asksCategory = !(type === 'businesses' && (wordQuery || hasPrice));
+  return [
+    asksPrice && anyOf(priceTags(minPrice, maxPrice)),
+    [asksCategory && category, verified && 'verified'].filter(Boolean).join('&'),
+  ].filter(Boolean);
 }
 
 /** The same, and one for being within `metres`. */

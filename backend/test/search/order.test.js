@@ -126,6 +126,19 @@ test('of two equally near branches, a seller shows the one that sells its booste
   assert.deepEqual([row.branch.name, row.boosted], ['East', true]);
 });
 
+test('a seller may pass the category, the words and the price with different items', async () => {
+  const products = [
+    product('Chair', { category: 'stuffs', price: 9000 }),
+    product('Rice', { price: 100 }),
+  ];
+  const { search } = await town([['Mixed', { categories: ['food', 'stuffs'], products }]]);
+  const sellers = async (query) => titlesOf(await search({ type: 'businesses', ...query }));
+  assert.deepEqual(await sellers({ q: 'chair', category: 'food', maxPrice: 500 }), ['Mixed']);
+  assert.deepEqual(await sellers({ category: 'food', minPrice: 5000 }), ['Mixed']);
+  assert.deepEqual(await sellers({ q: 'chair', maxPrice: 50 }), []);
+  assert.deepEqual(await sellers({ q: 'chair', category: 'bulk' }), []);
+});
+
 test('items and shops on one pin each come once', async () => {
   const oneShop = await town([['Shop', { products: times(45, String) }]]);
   assert.deepEqual(countIds(rowsOf(await readPages(oneShop.search))), [45, 45]);

@@ -38,23 +38,25 @@ export const isInIndex = ({ wordCount, tagCount }) =>
 
 const HAS_WORDS = '(ask.wordQuery IS NULL OR listings.words @@ ask.wordQuery)';
 
-const PASSES_FILTERS = `listings.seq > 0
+const ANY_PRICE = '(ask.minPrice, ask.maxPrice) IS NULL';
+
+const HAS_PRICE = `(ask.minPrice IS NULL OR listings.price >= ask.minPrice)
+  AND (ask.maxPrice IS NULL OR listings.price <= ask.maxPrice)`;
+
+export const ITEM_PASSES = `listings.seq > 0 AND ${HAS_PRICE} AND ${HAS_WORDS}
   AND (ask.category IS NULL OR listings.category = ask.category)
-  AND (ask.minPrice IS NULL OR listings.price >= ask.minPrice)
-  AND (ask.maxPrice IS NULL OR listings.price <= ask.maxPrice)
   AND (ask.verified IS NOT TRUE OR listings.verified)`;
 
-export const ITEM_PASSES = `${PASSES_FILTERS} AND ${HAS_WORDS}`;
-
-const SELLER_ITSELF_PASSES = `listings.seq = 0 AND ${HAS_WORDS}
-  AND (coalesce(ask.minPrice, ask.maxPrice) IS NULL OR EXISTS (
+// A seller may have the words in one listing and the price in another.
+const SELLER_HAS_PRICE = `CASE WHEN ask.wordQuery IS NULL OR ${ANY_PRICE} THEN ${HAS_PRICE}
+  ELSE EXISTS (
     SELECT FROM (SELECT listings.business_id AS id) AS own, listings
-    WHERE listings.business_id = own.id AND ${PASSES_FILTERS} OFFSET 0))`;
+    WHERE listings.business_id = own.id AND ${HAS_PRICE} OFFSET 0) END`;
 
 /** For each type of search, the listings that can bring a row into it. */
 export const MATCHES = {
-  items: `(${ITEM_PASSES})`,
-  businesses: `(${ITEM_PASSES} OR ${SELLER_ITSELF_PASSES})`,
+  items: ITEM_PASSES,
+  businesses: `${HAS_WORDS} AND ${SELLER_HAS_PRICE}`,
 };
 
 export const IS_BOOSTED = '(listings.boosts IS NOT NULL AND listings.boosts @> ask.clock)';
