@@ -20,11 +20,9 @@ export function Tabs() {
       screenLayout={whileFocused}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {(businessId ? SELLING : BUYING)
-        .filter((name) => SCREENS[name])
-        .map((name) => (
-          <Tab.Screen key={name} name={name} component={SCREENS[name].component} />
-        ))}
+      {(businessId ? SELLING : BUYING).map((name) => (
+        <Tab.Screen key={name} name={name} component={SCREENS[name].component} />
+      ))}
     </Tab.Navigator>
   );
 }

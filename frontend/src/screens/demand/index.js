@@ -1,7 +1,0 @@
-import { DemandScreen } from './DemandScreen';
-import { MakeOfferScreen } from './MakeOfferScreen';
-
-export const screens = {
-  Demand: { component: DemandScreen, path: 'demand' },
-  MakeOffer: { component: MakeOfferScreen, path: 'demand/:requestId' },
-};
