@@ -1,7 +1,8 @@
 import { branch, loadShops, ORIGIN, product, shop } from '../helpers/catalogue.js';
 import { jpeg } from '../helpers/pictures.js';
 import { expect, expectAccessible, test } from './helpers/fixtures.js';
-import { attach, button, field, ownerOf, shown } from './helpers/selling.js';
+import { button, field, shown } from './helpers/locators.js';
+import { attach, ownerOf } from './helpers/selling.js';
 
 test('bad input gets a message at its field, and the form keeps what was typed', async ({
   api,

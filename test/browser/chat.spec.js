@@ -1,8 +1,8 @@
 import { startThread } from '../helpers/chat.js';
 import { jpeg } from '../helpers/pictures.js';
 import { expect, expectAccessible, test } from './helpers/fixtures.js';
+import { button } from './helpers/locators.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const bubble = (page, text) => page.getByRole('button', { name: text });
 const tick = (page, text, name) => bubble(page, text).getByRole('img', { name, exact: true });
 const box = (page) => page.getByRole('textbox', { name: 'Message' });

@@ -1,15 +1,14 @@
 import { branch, loadShops, product, shop } from '../helpers/catalogue.js';
 import { balanceOf, topUp } from '../helpers/credits.js';
 import { expect, expectAccessible, test } from './helpers/fixtures.js';
-
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+import { shownExactly } from './helpers/locators.js';
 
 test('acceptance 2: a friend enters a code and tops up, and both wallets show +20', async ({
   person,
 }) => {
   const [host, guest] = [await person(), await person()];
   await host.page.goto('/wallet');
-  await expect(shown(host.page, host.user.referralCode)).toBeVisible();
+  await expect(shownExactly(host.page, host.user.referralCode)).toBeVisible();
 
   const { page } = guest;
   await page.goto('/wallet');
@@ -22,10 +21,10 @@ test('acceptance 2: a friend enters a code and tops up, and both wallets show +2
   await expect(page.getByText(/20 referral credits arrive/)).toBeVisible();
 
   await page.getByRole('button', { name: /^Buy 50 credits/ }).click();
-  await expect(shown(page, '70 credits')).toBeVisible();
+  await expect(shownExactly(page, '70 credits')).toBeVisible();
   for (const wallet of [page, host.page]) {
-    await expect(shown(wallet, 'Referral')).toBeVisible();
-    await expect(shown(wallet, '+20')).toBeVisible();
+    await expect(shownExactly(wallet, 'Referral')).toBeVisible();
+    await expect(shownExactly(wallet, '+20')).toBeVisible();
   }
   await expectAccessible(page);
 });
@@ -49,10 +48,10 @@ test('acceptance 10: an owner sees the ranks, and boosts with year-old credits',
   await expect(page.getByLabel('3rd without a boost, 1st with one')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('radio', { name: /^7 days/ }).click();
-  await expect(shown(page, 'Not enough credits')).toBeVisible();
+  await expect(shownExactly(page, 'Not enough credits')).toBeVisible();
 
   await page.getByRole('radio', { name: /^3 days/ }).click();
-  await expect(shown(page, '20 credits')).toBeVisible();
+  await expect(shownExactly(page, '20 credits')).toBeVisible();
   await page.getByRole('button', { name: 'Boost for 30 credits' }).click();
   await expect(page.getByRole('tab', { name: 'Products' })).toBeVisible();
   expect(await balanceOf(client)).toBe(20);

@@ -2,12 +2,11 @@ import { addCredits } from '@askaround/backend/src/credits/ledger.js';
 import { loadShops, ORIGIN, product, shop } from '../helpers/catalogue.js';
 import { jpeg } from '../helpers/pictures.js';
 import { expect, expectAccessible, test } from './helpers/fixtures.js';
+import { button, buttonWith, shownExactly } from './helpers/locators.js';
 import { attach } from './helpers/selling.js';
 
 const NEED = 'Party jollof rice';
 
-const button = (page, name) => page.getByRole('button', { name });
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 const ask = ({ client }, given) =>
   client.post('/requests', { category: 'food', text: NEED, ...ORIGIN, ...given });
 
@@ -29,9 +28,9 @@ async function swipeLeft({ mouse }, card) {
 test('acceptance 1: a fresh account has 0 credits and no requests', async ({ person }) => {
   const { page } = await person();
   await page.goto('/');
-  await expect(shown(page, '0 credits')).toBeVisible();
+  await expect(shownExactly(page, '0 credits')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'My requests' })).toBeVisible();
-  await expect(shown(page, 'No requests yet')).toBeVisible();
+  await expect(shownExactly(page, 'No requests yet')).toBeVisible();
 });
 
 test('acceptance 3: a 5 km request arrives live at a business 3 km away, and not at 8 km', async ({
@@ -41,7 +40,7 @@ test('acceptance 3: a 5 km request arrives live at a business 3 km away, and not
   const kitchen = (metres) => shop('Kitchen', { branches: [metres], products: [NEED] });
   const near = await openDemand({ api, person }, kitchen(3000));
   const far = await openDemand({ api, person }, kitchen(8000));
-  await expect(shown(near, 'No open requests nearby')).toBeVisible();
+  await expect(shownExactly(near, 'No open requests nearby')).toBeVisible();
 
   const buyer = await person();
   const { page } = buyer;
@@ -53,14 +52,14 @@ test('acceptance 3: a 5 km request arrives live at a business 3 km away, and not
   await page.getByLabel('Radius in km').fill('5');
   await expectAccessible(page);
   await button(page, 'Post request').click();
-  await expect(shown(page, 'Within 5 km')).toBeVisible();
+  await expect(shownExactly(page, 'Within 5 km')).toBeVisible();
   await expect(button(page, /Party jollof rice, .*Kitchen/)).toHaveCount(1);
 
-  await expect(button(near, NEED)).toHaveText(/100% match.*₦20,000.*3\skm/);
+  await expect(buttonWith(near, NEED)).toHaveText(/100% match.*₦20,000.*3\skm/);
   await expectAccessible(near);
   await ask(buyer, { text: 'Anything within ten kilometres' });
   await expect(button(far, 'Anything within ten')).toBeVisible();
-  await expect(button(far, NEED)).toHaveCount(0);
+  await expect(buttonWith(far, NEED)).toHaveCount(0);
 });
 
 test('acceptance 4: with 3 credits, Raise is refused and the balance stays', async ({
@@ -76,7 +75,7 @@ test('acceptance 4: with 3 credits, Raise is refused and the balance stays', asy
 
   await addCredits(api, buyer.user.id, 'topup', 2);
   await button(buyer.page, 'Raise for 5 credits').click();
-  await expect(shown(buyer.page, 'Raised')).toBeVisible();
+  await expect(shownExactly(buyer.page, 'Raised')).toBeVisible();
   expect((await buyer.client.get('/credits')).balance).toBe(0);
 });
 
@@ -91,24 +90,24 @@ test('acceptance 6: accepting one of two offers declines the other and matches t
 
   const products = [product('Jollof tray', { price: 1_850_000 })];
   const ember = await openDemand({ api, person }, shop('Ember', { branches: [1000], products }));
-  await button(ember, NEED).click();
+  await buttonWith(ember, NEED).click();
   await button(ember, 'Link one of your products').click();
   await button(ember, 'Jollof tray').click();
   await expectAccessible(ember);
   await button(ember, 'Send offer').click();
-  await expect(button(ember, NEED)).toContainText('Offer sent');
+  await expect(buttonWith(ember, NEED)).toContainText('Offer sent');
 
   const ladle = await openDemand({ api, person }, shop('Ladle', { branches: [4000] }));
-  await button(ladle, NEED).click();
+  await buttonWith(ladle, NEED).click();
   await ladle.getByLabel('Price in NGN').fill('15 000');
   await button(ladle, 'Send offer').click();
-  await button(ladle, NEED).click();
+  await buttonWith(ladle, NEED).click();
 
   await expect(button(page, /Ladle.*₦15,000/)).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Distance' }).click();
   await swipeLeft(page, button(page, /Ember/));
-  await expect(shown(page, '2 of 2')).toBeVisible();
+  await expect(shownExactly(page, '2 of 2')).toBeVisible();
   await expect(button(page, /Ladle/)).toBeInViewport();
   await button(page, 'Previous offer').click();
   await button(page, /Ember.*₦18,500/).click();
@@ -117,10 +116,10 @@ test('acceptance 6: accepting one of two offers declines the other and matches t
   await expect(page).toHaveURL(/\/order\/[\da-f-]{36}/);
 
   await page.goto(`/requests/${id}`);
-  await expect(shown(page, 'Matched')).toBeVisible();
+  await expect(shownExactly(page, 'Matched')).toBeVisible();
   await expect(button(page, /Ember/)).toContainText('Accepted');
   await expect(button(page, /Ladle/)).toContainText('Declined');
-  await expect(shown(ladle, 'Offer declined')).toBeVisible();
+  await expect(shownExactly(ladle, 'Offer declined')).toBeVisible();
 });
 
 test('acceptance 7: a photo of shoes fills in a description that can be edited and searched', async ({
@@ -154,6 +153,6 @@ test('a match puts a badge on the Demand tab until the owner looks', async ({ ap
   const owner = await openDemand({ api, person }, shop('Ember', { products: [NEED] }), '/account');
   await ask({ client: await api.signIn() });
   await owner.getByRole('tab', { name: 'Demand, 1 new' }).click();
-  await expect(button(owner, NEED)).toBeVisible();
+  await expect(buttonWith(owner, NEED)).toBeVisible();
   await expect(owner.getByRole('tab', { name: 'Demand', exact: true })).toBeVisible();
 });

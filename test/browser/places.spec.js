@@ -1,6 +1,7 @@
 import { pointAt } from '@askaround/common/distance';
 import { branch, loadShops, ORIGIN, product, shop } from '../helpers/catalogue.js';
 import { expect, expectAccessible, test } from './helpers/fixtures.js';
+import { buttonWith } from './helpers/locators.js';
 
 const TABUA = { lat: 40.3621, lng: -8.0294 };
 const ON_DEVICE = { storage: { 'dev.position': 'device' } };
@@ -12,8 +13,7 @@ const standingAt = (point, accuracy) => ({
   geolocation: reading(point, accuracy),
 });
 
-const button = (page, name) => page.getByRole('button', { name });
-const rows = (page) => button(page, /, from /);
+const rows = (page) => buttonWith(page, /, from /);
 
 const stall = (title, metres, { bearing, from, ...given } = {}) =>
   shop(`${title} House`, {
@@ -28,17 +28,17 @@ test('a buyer who moves is offered a refresh each time, and nothing reorders bef
   await loadShops(api, stall('Rice', 100), stall('Beans', 900));
   const { page, context } = await person(standingAt(ORIGIN));
   await page.goto('/search?category=food');
-  await expect(button(page, /^Near you, Ikeja/)).toBeVisible();
+  await expect(buttonWith(page, /^Near you, Ikeja/)).toBeVisible();
 
   await context.setGeolocation(reading(pointAt(ORIGIN, 800, 0)));
   await expect(page.getByText('You have moved 800 m.').filter({ visible: true })).toBeVisible();
   await expect(rows(page)).toHaveText([/Rice.*100\sm$/, /Beans.*900\sm$/]);
   await expectAccessible(page);
-  await button(page, 'Refresh').click();
+  await buttonWith(page, 'Refresh').click();
   await expect(rows(page)).toHaveText([/Beans.*100\sm$/, /Rice.*700\sm$/]);
 
   await context.setGeolocation(reading(pointAt(ORIGIN, 300, 0)));
-  await button(page, 'Refresh').click();
+  await buttonWith(page, 'Refresh').click();
   await expect(rows(page)).toHaveText([/Rice.*200\sm$/, /Beans.*600\sm$/]);
 });
 
@@ -50,25 +50,24 @@ test('with location denied, a town is found offline and remembered', async ({ ap
   await expectAccessible(page);
 
   await goOffline();
-  await button(page, 'Choose a town').click();
+  await buttonWith(page, 'Choose a town').click();
   await page.getByLabel('Search for a town').fill('Richmond');
-  await expect(button(page, 'Richmond Virginia, United States')).toBeVisible();
-  await expect(button(page, 'Richmond British Columbia, Canada')).toBeVisible();
-  await button(page, 'Show more').click();
-  await expect(button(page, 'Richmond North Yorkshire, England')).toBeVisible();
+  await expect(buttonWith(page, 'Richmond Virginia, United States')).toBeVisible();
+  await expect(buttonWith(page, 'Richmond British Columbia, Canada')).toBeVisible();
+  await buttonWith(page, 'Show more').click();
+  await expect(buttonWith(page, 'Richmond North Yorkshire, England')).toBeVisible();
   await expectAccessible(page);
   await page.getByLabel('Search for a town').fill('tabua');
-  await button(page, /^Tábua/).click();
+  await buttonWith(page, /^Tábua/).click();
 
   await goOnline();
-  await context.unrouteAll();
   await page.reload();
   await expect(rows(page)).toHaveText([/Bacalhau.*400\sm$/]);
 
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation(reading(ORIGIN));
-  await button(page, /^Near Tábua/).click();
-  await button(page, 'Use my position').click();
+  await buttonWith(page, /^Near Tábua/).click();
+  await buttonWith(page, 'Use my position').click();
   await expect(rows(page)).toHaveText([/Rice/]);
 });
 
@@ -77,7 +76,7 @@ test('a position call that never settles ends in the town picker', async ({ pers
   await page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => {}));
   await page.goto('/');
   await expect(page.getByText('Finding you is taking a while')).toBeVisible();
-  await button(page, 'Choose a town').click();
+  await buttonWith(page, 'Choose a town').click();
   await expect(page.getByLabel('Search for a town')).toBeFocused();
 });
 
@@ -85,7 +84,7 @@ test('an owner who stands still can pin a branch to their position', async ({ ap
   const [{ id, ownerEmail }] = await loadShops(api, shop('Ember'));
   const { page } = await person({ email: ownerEmail, ...standingAt(ORIGIN) });
   await page.goto(`/selling/${id}/branch`);
-  await button(page, 'Use my position').click();
+  await buttonWith(page, 'Use my position').click();
   await expect(page.getByLabel('Coordinates')).toHaveValue('6.6018, 3.3515');
 });
 
@@ -94,7 +93,7 @@ test('a position accurate to 3 km marks distances as approximate', async ({ api,
   const { page } = await person(standingAt(ORIGIN, 3000));
   await page.goto('/search?category=food');
   await expect(rows(page)).toHaveText([/≈\s1.2\skm$/]);
-  await button(page, /^Approximate, Ikeja/).click();
+  await buttonWith(page, /^Approximate, Ikeja/).click();
   await expect(page.getByText('only to within 3 km')).toBeVisible();
   await expectAccessible(page);
 });
@@ -123,7 +122,7 @@ test('with no token, the map draws the results to scale and every row can be rea
 
   const dot = page.getByRole('img', { name: 'Distances are measured from here' });
   async function kilometresTo(name) {
-    const [from, to] = [await dot.boundingBox(), await button(page, name).boundingBox()];
+    const [from, to] = [await dot.boundingBox(), await buttonWith(page, name).boundingBox()];
     const perKm = (await page.locator('circle[stroke-dasharray]').first().getAttribute('r')) / 2;
     const east = to.x + to.width / 2 - (from.x + from.width / 2);
     const north = from.y + from.height / 2 - (to.y + to.height);
@@ -133,21 +132,21 @@ test('with no token, the map draws the results to scale and every row can be rea
   await expect.poll(() => kilometresTo('Tray, ₦18,500, Boosted')).toEqual(near(2, 0));
   await expect.poll(() => kilometresTo('Suya, ₦3,000, 4')).toEqual(near(0, 4));
 
-  await button(page, /^3 items/).click();
+  await buttonWith(page, /^3 items/).click();
   const reached = [];
   for (const number of [1, 2, 3]) {
     await expect(page.getByText(`${number} of 3 on this pin`)).toBeVisible();
     reached.push((await rows(page).getAttribute('aria-label')).split(',')[0]);
-    await button(page, 'Next on this pin').click();
+    await buttonWith(page, 'Next on this pin').click();
   }
   expect(reached.sort()).toEqual(['Amala', 'Eba', 'Fufu']);
   await expectAccessible(page);
 
-  await button(page, /^2 sellers/).click();
-  await button(page, 'Zoom in').click();
-  await button(page, 'Beans, ₦1,500, 3').click();
-  await button(page, 'Show every pin').click();
-  await expect(button(page, /^2 sellers/)).toBeVisible();
+  await buttonWith(page, /^2 sellers/).click();
+  await buttonWith(page, 'Zoom in').click();
+  await buttonWith(page, 'Beans, ₦1,500, 3').click();
+  await buttonWith(page, 'Show every pin').click();
+  await expect(buttonWith(page, /^2 sellers/)).toBeVisible();
 
   const before = await dot.boundingBox();
   await page.mouse.move(before.x, before.y + 40);
@@ -170,13 +169,13 @@ test('a pasted map link places a branch, with the nearest town as a check', asyn
   await page.goto(`/selling/${id}/branch`);
   await page.getByLabel('Branch name').fill('Delhi');
   await page.getByLabel('Coordinates').fill('[77.209, 28.614]');
-  await button(page, 'Save').click();
+  await buttonWith(page, 'Save').click();
   await expect(page.getByText('either number could be the latitude')).toBeVisible();
 
   await page.getByLabel('Coordinates').fill('https://www.google.com/maps/@28.614,77.209,17z');
   await expect(page.getByText('Nearest town: New Delhi')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Save').click();
+  await buttonWith(page, 'Save').click();
   await expect
     .poll(async () => (await client.get('/search', { lat: 28.614, lng: 77.209 })).items)
     .toMatchObject([{ distanceM: 0, branch: { name: 'Delhi' } }]);

@@ -1,9 +1,7 @@
 import { branch, loadShops, product, shop } from '../helpers/catalogue.js';
 import { expect, expectAccessible, test } from './helpers/fixtures.js';
+import { button, shown } from './helpers/locators.js';
 import { expectRows, rowsOn, searchBox } from './helpers/results.js';
-
-const button = (page, name) => page.getByRole('button', { name });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 test('acceptance 5: a business with branches at 2 km and 9 km is shown from the nearer', async ({
   api,

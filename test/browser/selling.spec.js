@@ -3,7 +3,8 @@ import { loadShops, ORIGIN, shop } from '../helpers/catalogue.js';
 import { newEmail } from '../helpers/client.js';
 import { jpeg } from '../helpers/pictures.js';
 import { expect, expectAccessible, test } from './helpers/fixtures.js';
-import { attach, button, field, ownerOf, shown } from './helpers/selling.js';
+import { button, field, shown } from './helpers/locators.js';
+import { attach, ownerOf } from './helpers/selling.js';
 
 const PDF = Buffer.from('%PDF-1.4\n%%EOF\n');
 

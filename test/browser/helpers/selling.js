@@ -1,7 +1,3 @@
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-export const shown = (page, text) => page.getByText(text).filter({ visible: true });
-
 /** The phone of a loaded shop's owner, open at its Products tab. */
 export async function ownerOf(person, shop, options) {
   const owner = await person({ email: shop.ownerEmail, businessId: shop.id, ...options });
