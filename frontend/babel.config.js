@@ -1,4 +1,8 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  env: { test: { plugins: ['dynamic-import-node'] } },
+  env: {
+    // Leaves out the parts of Paper that are not used.
+    production: { plugins: ['react-native-paper/babel'] },
+    test: { plugins: ['dynamic-import-node'] },
+  },
 };

@@ -17,7 +17,7 @@ const findOrder = ({ db, user }, orderId) =>
   );
 
 /** The order and the caller's `role` in it. To anyone else, it is as if it did not exist. */
-export async function requireOrderParty(ctx, orderId, outsiderRefusal = 'not_found') {
+async function requireOrderParty(ctx, orderId, outsiderRefusal = 'not_found') {
   const order = await findOrder(ctx, orderId);
   if (!order?.role) throw refusal(outsiderRefusal);
   return order;
