@@ -2,7 +2,7 @@ import { addCredits } from '@askaround/backend/src/credits/ledger.js';
 import { loadShops, ORIGIN, product, shop } from '../helpers/catalogue.js';
 import { jpeg } from '../helpers/pictures.js';
 import { expect, expectAccessible, test } from './helpers/fixtures.js';
-import { button, buttonWith, shownExactly } from './helpers/locators.js';
+import { buttonWith, shownExactly } from './helpers/locators.js';
 import { attach } from './helpers/selling.js';
 
 const NEED = 'Party jollof rice';
@@ -45,20 +45,20 @@ test('acceptance 3: a 5 km request arrives live at a business 3 km away, and not
   const buyer = await person();
   const { page } = buyer;
   await page.goto('/');
-  await button(page, 'New request').click();
+  await buttonWith(page, 'New request').click();
   await page.getByRole('radio', { name: 'Food' }).click();
   await page.getByRole('textbox', { name: 'What do you need?' }).fill(NEED);
   await page.getByLabel('Budget in NGN').fill('20,000');
   await page.getByLabel('Radius in km').fill('5');
   await expectAccessible(page);
-  await button(page, 'Post request').click();
+  await buttonWith(page, 'Post request').click();
   await expect(shownExactly(page, 'Within 5 km')).toBeVisible();
-  await expect(button(page, /Party jollof rice, .*Kitchen/)).toHaveCount(1);
+  await expect(buttonWith(page, /Party jollof rice, .*Kitchen/)).toHaveCount(1);
 
   await expect(buttonWith(near, NEED)).toHaveText(/100% match.*₦20,000.*3\skm/);
   await expectAccessible(near);
   await ask(buyer, { text: 'Anything within ten kilometres' });
-  await expect(button(far, 'Anything within ten')).toBeVisible();
+  await expect(buttonWith(far, 'Anything within ten')).toBeVisible();
   await expect(buttonWith(far, NEED)).toHaveCount(0);
 });
 
@@ -69,12 +69,12 @@ test('acceptance 4: with 3 credits, Raise is refused and the balance stays', asy
   const buyer = await person();
   await addCredits(api, buyer.user.id, 'topup', 3);
   await buyer.page.goto(`/requests/${(await ask(buyer)).id}`);
-  await button(buyer.page, 'Raise for 5 credits').click();
+  await buttonWith(buyer.page, 'Raise for 5 credits').click();
   await expect(buyer.page.getByRole('alert')).toContainText('Not enough credits');
   expect((await buyer.client.get('/credits')).balance).toBe(3);
 
   await addCredits(api, buyer.user.id, 'topup', 2);
-  await button(buyer.page, 'Raise for 5 credits').click();
+  await buttonWith(buyer.page, 'Raise for 5 credits').click();
   await expect(shownExactly(buyer.page, 'Raised')).toBeVisible();
   expect((await buyer.client.get('/credits')).balance).toBe(0);
 });
@@ -91,34 +91,34 @@ test('acceptance 6: accepting one of two offers declines the other and matches t
   const products = [product('Jollof tray', { price: 1_850_000 })];
   const ember = await openDemand({ api, person }, shop('Ember', { branches: [1000], products }));
   await buttonWith(ember, NEED).click();
-  await button(ember, 'Link one of your products').click();
-  await button(ember, 'Jollof tray').click();
+  await buttonWith(ember, 'Link one of your products').click();
+  await buttonWith(ember, 'Jollof tray').click();
   await expectAccessible(ember);
-  await button(ember, 'Send offer').click();
+  await buttonWith(ember, 'Send offer').click();
   await expect(buttonWith(ember, NEED)).toContainText('Offer sent');
 
   const ladle = await openDemand({ api, person }, shop('Ladle', { branches: [4000] }));
   await buttonWith(ladle, NEED).click();
   await ladle.getByLabel('Price in NGN').fill('15 000');
-  await button(ladle, 'Send offer').click();
+  await buttonWith(ladle, 'Send offer').click();
   await buttonWith(ladle, NEED).click();
 
-  await expect(button(page, /Ladle.*₦15,000/)).toBeVisible();
+  await expect(buttonWith(page, /Ladle.*₦15,000/)).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Distance' }).click();
-  await swipeLeft(page, button(page, /Ember/));
+  await swipeLeft(page, buttonWith(page, /Ember/));
   await expect(shownExactly(page, '2 of 2')).toBeVisible();
-  await expect(button(page, /Ladle/)).toBeInViewport();
-  await button(page, 'Previous offer').click();
-  await button(page, /Ember.*₦18,500/).click();
-  await button(page, 'Accept offer').click();
-  await button(page, 'Accept and order').click();
+  await expect(buttonWith(page, /Ladle/)).toBeInViewport();
+  await buttonWith(page, 'Previous offer').click();
+  await buttonWith(page, /Ember.*₦18,500/).click();
+  await buttonWith(page, 'Accept offer').click();
+  await buttonWith(page, 'Accept and order').click();
   await expect(page).toHaveURL(/\/order\/[\da-f-]{36}/);
 
   await page.goto(`/requests/${id}`);
   await expect(shownExactly(page, 'Matched')).toBeVisible();
-  await expect(button(page, /Ember/)).toContainText('Accepted');
-  await expect(button(page, /Ladle/)).toContainText('Declined');
+  await expect(buttonWith(page, /Ember/)).toContainText('Accepted');
+  await expect(buttonWith(page, /Ladle/)).toContainText('Declined');
   await expect(shownExactly(ladle, 'Offer declined')).toBeVisible();
 });
 
@@ -130,21 +130,21 @@ test('acceptance 7: a photo of shoes fills in a description that can be edited a
   await loadShops(api, shop('Stride', { categories: ['stuffs'], products }));
   const { page, client } = await person();
   await page.goto('/photo-search');
-  await attach(page, button(page, 'Choose a photo'), 'shoes.jpg', await jpeg(2000, 1500));
+  await attach(page, buttonWith(page, 'Choose a photo'), 'shoes.jpg', await jpeg(2000, 1500));
 
   const description = page.getByRole('textbox', { name: 'Description' });
   await expect(description).toHaveValue('White running shoes');
   await expect(page.getByRole('radio', { name: 'Stuffs' })).toBeChecked();
   await expectAccessible(page);
   await description.fill('Black shoes');
-  await button(page, 'Search').click();
-  await expect(button(page, /^Black leather shoes/)).toBeVisible();
-  await expect(button(page, /^White running shoes/)).toHaveCount(0);
+  await buttonWith(page, 'Search').click();
+  await expect(buttonWith(page, /^Black leather shoes/)).toBeVisible();
+  await expect(buttonWith(page, /^White running shoes/)).toHaveCount(0);
 
-  await button(page, /^Back$/).click();
-  await button(page, 'Post a request').click();
-  await button(page, 'Post request').click();
-  await expect(button(page, /^Photo 1$/)).toBeVisible();
+  await buttonWith(page, /^Back$/).click();
+  await buttonWith(page, 'Post a request').click();
+  await buttonWith(page, 'Post request').click();
+  await expect(buttonWith(page, /^Photo 1$/)).toBeVisible();
   const [request] = (await client.get('/requests')).items;
   expect(request).toMatchObject({ text: 'Black shoes', category: 'stuffs' });
 });
