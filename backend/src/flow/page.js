@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { readCursor, writeCursor } from '../core/paging.js';
 import { rowPosition } from '../search/cursor.js';
 import { describeRows } from '../search/page.js';
+import { FIRST_PAGE_CLOCK } from '../search/sql/statement.js';
 import { takeTurns } from './turns.js';
 
 const BOOST_EVERY = 4;
@@ -26,7 +27,9 @@ const progressSchema = z.object({
 });
 
 async function startFrom(db, { lat, lng }) {
-  const { clock } = await db.row('SELECT (extract(epoch FROM now()) * 1e6)::bigint AS clock');
+  const { clock } = await db.row(
+    `SELECT (extract(epoch FROM ${FIRST_PAGE_CLOCK}) * 1e6)::bigint AS clock`,
+  );
   return { lat, lng, clock, cards: 0, recent: [] };
 }
 
