@@ -14,24 +14,24 @@ export async function actAs({ url, ...services }, email) {
     if (response.ok) return response.json();
     throw new Error(`The demo's ${method} ${path} was refused: ${await response.text()}`);
   }
+  const emit = (event, body) => perform(events[event], services, { user, language: 'en', body });
   const json = (body = {}) => new Blob([JSON.stringify(body)], { type: 'application/json' });
 
   return {
     ...user,
     post: (path, body) => send('POST', path, json(body)),
     put: (path, body) => send('PUT', path, json(body)),
+    patch: (path, body) => send('PATCH', path, json(body)),
     async upload(purpose, bytes) {
       const form = new FormData();
       form.set('purpose', purpose);
       form.set('file', new Blob([bytes]));
       return (await send('POST', '/media', form)).url;
     },
-    say: (conversation, text) =>
-      perform(events['message:send'], services, {
-        user,
-        language: 'en',
-        body: { conversationId: conversation.id, clientId: randomUUID(), body: text },
-      }),
+    say: (conversation, body) =>
+      emit('message:send', { conversationId: conversation.id, clientId: randomUUID(), body }),
+    read: ({ message }) =>
+      emit('message:read', { conversationId: message.conversationId, messageId: message.id }),
   };
 }
 

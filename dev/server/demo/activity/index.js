@@ -8,6 +8,7 @@ const topUp = (person, packId) =>
   person.post('/credits/topup', { packId, store: 'dev', receipt: randomUUID() });
 
 async function applyForVerification({ id, owner }) {
+  await owner.patch('/me', { name: 'Bisi Adeyemi' });
   const docUrls = [
     await owner.upload('document', await draw('certificate', 1)),
     await owner.upload('document', await draw('identityCard', 2)),

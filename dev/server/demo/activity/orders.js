@@ -28,7 +28,9 @@ export async function addOrders({ buyer, neighbour, courier, ember }) {
 
   const thread = await buyer.post('/conversations', { businessId });
   await buyer.say(thread, 'Good afternoon. Can the jollof tray be mild? It is for children.');
-  await owner.say(thread, 'Of course. We will pack the pepper sauce on the side.');
-  await buyer.say(thread, 'Perfect, I have just ordered. Thank you!');
+  await buyer.read(
+    await owner.say(thread, 'Of course. We will pack the pepper sauce on the side.'),
+  );
+  await owner.read(await buyer.say(thread, 'Perfect, I have just ordered. Thank you!'));
   await owner.say(thread, 'Sani has left with it. He should reach you in 15 minutes.');
 }
