@@ -11,7 +11,7 @@ test('bad input gets a message at its field, and the form keeps what was typed',
   const [ember] = await loadShops(api, shop('Ember', { products: [] }));
   const { page, client } = await ownerOf(person, ember);
   await button(page, 'Add your first product').click();
-  await field(page, 'Price (NGN)').fill('12.500');
+  await field(page, 'Price in NGN').fill('12.500');
   await field(page, 'Stock').fill('a few');
   await field(page, 'Description').fill('<b>Smoky</b> & hot');
   await page.getByRole('switch', { name: 'Every branch' }).click();
@@ -23,13 +23,13 @@ test('bad input gets a message at its field, and the form keeps what was typed',
     'Enter a whole number, like 12.',
     'Choose at least 1.',
   ]);
-  await expect(field(page, 'Price (NGN)')).toHaveValue('12.500');
+  await expect(field(page, 'Price in NGN')).toHaveValue('12.500');
   await expectAccessible(page);
 
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await field(page, 'Title').fill('Jollof');
-  await field(page, 'Price (NGN)').fill('₦12,500');
+  await field(page, 'Price in NGN').fill('₦12,500');
   await field(page, 'Stock').fill('1 200');
   await page.getByRole('switch', { name: 'Every branch' }).click();
   await button(page, 'Save').click();
@@ -50,11 +50,11 @@ test.describe('in euros and French', () => {
     const path = `/products/${ember.products[0].id}`;
     const { page, client } = await ownerOf(person, ember, { locale: 'fr-FR' });
     await button(page, /^Riz/).click();
-    await field(page, 'Prix (EUR)').fill('12,50');
+    await field(page, 'Prix en EUR').fill('12,50');
     await button(page, 'Enregistrer').click();
 
     await button(page, /^Riz.*12,50\s€/).click();
-    await expect(field(page, 'Prix (EUR)')).toHaveValue('12,50');
+    await expect(field(page, 'Prix en EUR')).toHaveValue('12,50');
     // Stock that falls while the form is open must not come back either.
     await client.patch(path, { stock: 3 });
     await field(page, 'Titre').fill('Riz gras');
@@ -69,7 +69,7 @@ test('a failed upload keeps the draft and can be retried', async ({ api, person 
   const { page, client, cable } = await ownerOf(person, ember);
   await button(page, 'Add a product').click();
   await field(page, 'Title').fill('Suya');
-  await field(page, 'Price (NGN)').fill('1,500');
+  await field(page, 'Price in NGN').fill('1,500');
 
   cable.cut();
   await attach(page, button(page, 'Choose a photo'), 'suya.jpg', await jpeg(2000, 1500));

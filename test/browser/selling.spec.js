@@ -60,7 +60,7 @@ test('a new account opens two branches, and its boost leads its band and only it
   await button(page, 'Create business').click();
   await saveBranch(page, 'Harbour', 9050);
   await field(page, 'Title').fill('Party jollof');
-  await field(page, 'Price (NGN)').fill('18,500');
+  await field(page, 'Price in NGN').fill('18,500');
   await button(page, 'Save').click();
 
   await button(page, 'Manage Ember').click();

@@ -4,6 +4,7 @@ import { useColorScheme, View } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { COLUMN_WIDTH, darkTheme, fonts, lightTheme } from '../constants/theme';
+import { useDoubleClickGuard } from '../hooks/useDoubleClickGuard';
 import { makeStyles, ThemeContext } from '../hooks/useTheme';
 import { CrashGuard } from './CrashGuard';
 import { Prompts } from './Prompts';
@@ -41,6 +42,7 @@ export function AppFrame({ children }) {
   const chosen = useSelector((state) => state.preferences.theme);
   const theme = (chosen === 'system' ? deviceScheme : chosen) === 'dark' ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
+  useDoubleClickGuard();
   return (
     <ThemeContext value={theme}>
       <PaperProvider theme={paperTheme}>

@@ -21,9 +21,11 @@ export function Chip({ label, icon, iconAfter, selected = false, role, onPress, 
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant="label" tone={tone} lines={1}>
-          {label}
-        </Text>
+        {Boolean(label) && (
+          <Text variant="label" tone={tone} lines={1}>
+            {label}
+          </Text>
+        )}
         {iconAfter && <Icon name={iconAfter} size={14} tone={tone} />}
       </View>
     </Tap>
@@ -59,14 +61,16 @@ export function ChipGroup({ label, options, value, onChange, ...rest }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  group: { rowGap: 0 },
+  group: { columnGap: 6, rowGap: 0 },
   target: { minHeight: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.xs,
     minHeight: 36,
-    paddingHorizontal: space.md + 1,
+    minWidth: TOUCH_SIZE,
+    paddingHorizontal: space.md,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.line,

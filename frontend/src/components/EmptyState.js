@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../constants/theme';
+import { isGone } from '../utils/queries';
 import { Button } from './Button';
 import { Stack } from './Layout';
 import { Tile } from './Pictures';
@@ -26,9 +28,28 @@ export function EmptyState({ icon, tint = 'teal', title, text, children, ...rest
   );
 }
 
+function GoneState({ error }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      role="alert"
+      tint="grey"
+      icon="eye-off"
+      title={t('common.gone')}
+      text={error.message}
+    >
+      {navigation.canGoBack() && (
+        <Button kind="secondary" label={t('common.goBack')} onPress={navigation.goBack} />
+      )}
+    </EmptyState>
+  );
+}
+
 /** In place of content that could not be loaded, so that a failure never looks like "nothing". */
 export function FailedState({ error, retry }) {
   const { t } = useTranslation();
+  if (isGone(error)) return <GoneState error={error} />;
   return (
     <EmptyState
       role="alert"

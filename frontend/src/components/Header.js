@@ -30,7 +30,7 @@ export function BackButton() {
 }
 
 /** A tab's title sits on the left; any other is centred after the back button. */
-export function Header({ title, subtitle, action }) {
+export function Header({ title, subtitle, action, children }) {
   const styles = useStyles();
   const isTab = useNavigation().getState().type === 'tab';
   return (
@@ -55,6 +55,7 @@ export function Header({ title, subtitle, action }) {
         </Stack>
         <View style={styles.action}>{action}</View>
       </Row>
+      {children && <Row style={styles.under}>{children}</Row>}
     </HeaderBand>
   );
 }
@@ -70,6 +71,12 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     boxShadow: shadows.float,
   },
   line: { minHeight: TOUCH_SIZE },
+  under: {
+    justifyContent: 'center',
+    marginTop: -space.md,
+    marginBottom: -space.sm,
+    marginHorizontal: TOUCH_SIZE,
+  },
   back: { marginLeft: -space.sm },
   action: { minWidth: TOUCH_SIZE, marginRight: -space.sm },
 }));

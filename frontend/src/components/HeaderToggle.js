@@ -20,7 +20,7 @@ export function HeaderToggle({ label, options, value, onChange }) {
           style={styles.target}
         >
           <View style={[styles.option, option === value && styles.chosen]}>
-            <Text variant="label" tone={option === value ? 'accent' : 'onBrand'}>
+            <Text variant="label" tone={option === value ? 'brand' : 'onBrand'}>
               {name}
             </Text>
           </View>
@@ -43,5 +43,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   target: { minHeight: TOUCH_SIZE, paddingVertical: space.sm },
   option: { paddingHorizontal: 14, paddingVertical: 5, borderRadius: radius.pill },
-  chosen: { backgroundColor: colors.card },
+  chosen: { backgroundColor: colors.paper },
 }));

@@ -44,21 +44,28 @@ export function MenuRow({ icon, title, detail, end, tone, arrow = true, ...rest 
   );
 }
 
-export function SwitchRow({ value, onChange, disabled, ...row }) {
+/** The whole row is the control, since the switch alone is too small for a thumb. */
+export function SwitchRow({ value, onChange, ...row }) {
   const end = (
-    <Switch
-      aria-label={row.title}
-      accessibilityLabel={row.title}
-      value={value}
-      onValueChange={onChange}
-      disabled={disabled}
-      hitSlop={space.md}
+    <View inert aria-hidden style={styles.inert}>
+      <Switch value={value} />
+    </View>
+  );
+  return (
+    <MenuRow
+      {...row}
+      role="switch"
+      label={row.title}
+      aria-checked={value}
+      arrow={false}
+      end={end}
+      onPress={() => onChange(!value)}
     />
   );
-  return <MenuRow {...row} end={end} />;
 }
 
 const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
   menu: { paddingVertical: space.xs },
   row: {
     flexDirection: 'row',

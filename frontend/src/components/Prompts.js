@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
-import { radius } from '../constants/theme';
+import { radius, space } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { PromptsContext } from '../hooks/usePrompts';
 import { Button } from './Button';
@@ -21,6 +21,7 @@ export function Prompts({ children }) {
   const prompts = useMemo(
     () => ({
       confirm: (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })),
+      withdraw: (asker) => setQuestion((open) => (open?.asker === asker ? null : open)),
       toast: setMessage,
     }),
     [],
@@ -69,5 +70,5 @@ export function Prompts({ children }) {
 }
 
 const styles = StyleSheet.create({
-  toast: { borderRadius: radius.md },
+  toast: { marginHorizontal: space.lg, borderRadius: radius.md },
 });

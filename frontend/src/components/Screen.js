@@ -75,6 +75,8 @@ const useStyles = makeStyles(({ colors, tints }) => ({
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
     paddingBottom: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.line,
   },
   // Tucked under the header's curve.
   offline: {

@@ -17,16 +17,12 @@ export function Section({ title, action, children, ...rest }) {
   );
 }
 
-/** A name on the left and its value on the right. */
+/** A name on the left and its value on the right, or beneath when it is too long for that. */
 export function Fact({ label, value }) {
   return (
-    <Row spread gap="lg" style={styles.fact}>
-      <Text tone="muted" style={styles.name}>
-        {label}
-      </Text>
-      <Text variant="strong" grow style={styles.value}>
-        {value}
-      </Text>
+    <Row spread wrap gap="lg" style={styles.fact}>
+      <Text tone="muted">{label}</Text>
+      <Text variant="strong">{value}</Text>
     </Row>
   );
 }
@@ -35,7 +31,5 @@ const styles = StyleSheet.create({
   alone: { minHeight: 28 },
   // An action's touch target is taller than the heading, and shouldn't push the content away.
   withAction: { marginVertical: -8 },
-  fact: { alignItems: 'flex-start' },
-  name: { maxWidth: '60%' },
-  value: { textAlign: 'right' },
+  fact: { rowGap: 0 },
 });

@@ -61,6 +61,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.page,
+    // In the dark, the scrim alone leaves no edge.
+    boxShadow: `0 -1px 0 ${colors.line}`,
   },
   tall: { flex: 1 },
   top: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.sm },

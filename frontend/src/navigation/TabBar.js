@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
-import { radius, space } from '../constants/theme';
+import { radius, space, TOUCH_SIZE } from '../constants/theme';
 import { makeStyles } from '../hooks/useTheme';
 import { useUnreadChats } from '../hooks/useUnreadChats';
 import { useUnreadDemand } from '../hooks/useUnreadDemand';
@@ -85,7 +85,9 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     boxShadow: shadows.float,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 52,
@@ -102,5 +104,6 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     paddingVertical: 1,
     borderRadius: radius.pill,
     backgroundColor: colors.paper,
+    boxShadow: `0 0 0 2px ${colors.brand}`,
   },
 }));

@@ -11,6 +11,8 @@ export const {
     ledger: pagedQuery(build, { query: () => ({ url: '/credits' }), providesTags: ['Credits'] }),
     // A pack is on sale only if the store has a price for it and the server can check its receipt.
     packsOnSale: build.query({
+      // So that a failure mends itself when the connection returns.
+      providesTags: (_packs, error) => (error ? ['Credits'] : []),
       async queryFn(_argument, { extra: { billing } }, _options, call) {
         if (!billing) return { data: [] };
         const { data: packs, error } = await call({ url: '/credits/packs' });

@@ -21,7 +21,8 @@ export const {
     getOffer: build.query({ query: (id) => ({ url: `/offers/${id}` }), providesTags: ['Request'] }),
     postRequest: build.mutation({
       query: (body) => ({ method: 'post', url: '/requests', body }),
-      invalidatesTags: (_reply, error) => (error ? [] : ['Request']),
+      // A first request pays a referral.
+      invalidatesTags: (_reply, error) => (error ? [] : ['Request', 'Me']),
     }),
     endRequest: build.mutation({
       query: ({ id, how }) => ({ method: 'post', url: `/requests/${id}/${how}` }),

@@ -114,7 +114,10 @@ export function roundPoint({ lat, lng }) {
   return { lat: round(lat), lng: round(lng) };
 }
 
-export const formatCoordinates = ({ lat, lng }) => `${lat}, ${lng}`;
+export function formatCoordinates(point) {
+  const { lat, lng } = roundPoint(point);
+  return `${lat}, ${lng}`;
+}
 
 /** Mapbox and GeoJSON put the longitude first. */
 export const toLngLat = ({ lat, lng }) => [lng, lat];

@@ -68,7 +68,7 @@ test('a new business leads on to its first branch and product, then to the selli
   await type('Coordinates', '0, 32.5');
   await press('Save');
   await type('Title', 'Rice');
-  await type('Price (NGN)', '1 500');
+  await type('Price in NGN', '1 500');
   await press('Save');
 
   expect(await screen.findByRole('tab', { name: 'Products' })).toBeSelected();
@@ -97,9 +97,9 @@ test('the list counts a boost down, and says why a product is hidden', async () 
 
 test('an edit sends only what changed, and survives a failed save', async () => {
   const { callsTo, script } = await renderAsOwner('/selling/ember/product?productId=rice');
-  expect(await screen.findByLabelText('Price (NGN)')).toHaveDisplayValue('1500.50');
+  expect(await screen.findByLabelText('Price in NGN')).toHaveDisplayValue('1500.50');
   await type('Title', 'Jollof');
-  await settle(() => fireEvent(screen.getByLabelText('Show to buyers'), 'valueChange', false));
+  await press('Show to buyers', 'switch');
   await press('Save');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Jollof');
 

@@ -187,7 +187,7 @@ test('a refused camera says how to allow it, and leads to Settings', async () =>
   allowCamera({ granted: false, status: 'denied', canAskAgain: false });
   await renderApp('/order/o1/scan');
   expect(await screen.findByText(/choose Askaround, and allow the camera/)).toBeVisible();
-  await press('Open Settings');
+  await press('Open settings');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 

@@ -92,3 +92,9 @@ test('any text gives a point on Earth or a problem', () => {
 test('a press on a map dragged past the date line has a real longitude', () => {
   expect(fromLngLat([180.005, -16.8])).toEqual({ lat: -16.8, lng: -179.995 });
 });
+
+test('a stored point is shown with few enough decimals to fit its field', () => {
+  expect(formatCoordinates({ lat: 6.609685289717296, lng: 3.3594381146067462 })).toBe(
+    '6.609685, 3.359438',
+  );
+});

@@ -31,7 +31,7 @@ export function OfferCard({ offer, isOwn }) {
       <Divider />
       <Stack gap="xs">
         {offer.termMonths !== null && <LoanFacts {...offer} />}
-        <Fact label={t('requests.offer.from')} value={offer.branch.name} />
+        {offer.branch && <Fact label={t('requests.offer.from')} value={offer.branch.name} />}
         {status === 'sent' && (
           <Fact label={t('requests.offer.validUntil')} value={format.dateTime(offer.validUntil)} />
         )}

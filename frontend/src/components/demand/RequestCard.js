@@ -66,7 +66,7 @@ export function RequestCard({ request }) {
         )}
         {Boolean(metres) && (
           <Fact
-            label={t('requests.distance')}
+            label={t(radiusKm ? 'requests.radius' : 'requests.distance')}
             value={t('requests.within', { distance: format.distance(metres) })}
           />
         )}

@@ -70,6 +70,8 @@ const useStyles = makeStyles(({ colors }) => ({
     fontFamily: fonts.regular,
     // Below 16, Safari zooms the page in on focus.
     fontSize: 16,
+    // A browser that scrolls to a refused field must also show the message under it.
+    scrollMarginBottom: 72,
   },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
   focused: { borderColor: colors.accent, outlineWidth: 1 },

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { space, TOUCH_SIZE } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { makeStyles } from '../../hooks/useTheme';
 import { countText, destinationOf } from '../../utils/results';
 import { Card } from '../Card';
@@ -14,8 +14,6 @@ import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { BoostExplainer, Distance, SellerName, useRowWording } from './RowParts';
 
-const NARROW_WIDTH = 360;
-
 /** One item of a search. With `onMore`, a folded seller's last row leads to the rest. */
 export function ItemRow({ row, onMore, style }) {
   const { t } = useTranslation();
@@ -23,7 +21,7 @@ export function ItemRow({ row, onMore, style }) {
   const format = useFormat();
   const navigation = useNavigation();
   const { branchLine, sentence } = useRowWording(row);
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <Card gap="none" style={[styles.card, style]}>
       <Tap

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
@@ -9,19 +8,14 @@ import { Screen } from '../../components/Screen';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useMe } from '../../hooks/useSession';
-import { useEndSessionMutation } from '../../services/accountApi';
-import { signedOut } from '../../store/sessionSlice';
+import { useSignOut } from '../../hooks/useSignOut';
 import { Roles } from './Roles';
 
 export function AccountScreen({ navigation }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const me = useMe();
-  const [endSession, { isLoading: isLeaving }] = useEndSessionMutation();
+  const signOut = useSignOut();
   const open = (screen) => () => navigation.navigate(screen);
-
-  // The device forgets the session even when the server can't be told.
-  const signOut = () => endSession().then(() => dispatch(signedOut()));
 
   return (
     <Screen title={t('common.tabs.Account')}>
@@ -29,8 +23,10 @@ export function AccountScreen({ navigation }) {
         <Row gap="md">
           <Avatar name={me.name} size={56} />
           <Stack gap="none" grow>
-            <Text variant="heading">{me.name}</Text>
-            <Text variant="small" tone="muted">
+            <Text variant="heading" lines={2}>
+              {me.name}
+            </Text>
+            <Text variant="small" tone="muted" lines={1}>
               {me.email}
             </Text>
           </Stack>
@@ -54,7 +50,7 @@ export function AccountScreen({ navigation }) {
         {me.isReviewer && (
           <MenuRow
             icon="shield-checkmark-outline"
-            title={t('account.reviews')}
+            title={t('verification.queue.title')}
             onPress={open('Reviews')}
           />
         )}
@@ -65,8 +61,8 @@ export function AccountScreen({ navigation }) {
           icon="log-out-outline"
           title={t('account.signOut')}
           arrow={false}
-          disabled={isLeaving}
-          onPress={signOut}
+          disabled={signOut.busy}
+          onPress={signOut.run}
         />
       </Menu>
     </Screen>

@@ -53,7 +53,7 @@ function Thread({ id }) {
 export function ChatScreen({ route: { params }, navigation }) {
   const id = params?.conversationId;
   if (id) return <Thread key={id} id={id} />;
-  return (
-    <Opening subject={pick(params, 'businessId', 'offerId', 'orderId')} navigation={navigation} />
-  );
+  const subject = pick(params, 'businessId', 'offerId', 'orderId');
+  if (Object.keys(subject).length !== 1) return <Waiting error={{ code: 'not_found' }} />;
+  return <Opening subject={subject} navigation={navigation} />;
 }

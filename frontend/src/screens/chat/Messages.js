@@ -146,7 +146,7 @@ export function Messages({ thread, name }) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-  unstarted: { flexGrow: 1 },
+  unstarted: { flexGrow: 1, paddingHorizontal: space.lg },
   day: { alignItems: 'center', paddingTop: space.xs, paddingBottom: space.md },
   busy: { height: TOUCH_SIZE },
   error: { paddingHorizontal: space.lg, paddingVertical: space.sm },

@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useBoostPreviewQuery } from '../../services/creditsApi';
+import { unlessGone } from '../../utils/queries';
 import { formatEnd } from './boostEnd';
 import { BoostLengths } from './BoostLengths';
 import { BoostPayment } from './BoostPayment';
@@ -68,13 +69,12 @@ export function BoostScreen({ route }) {
   const { t } = useTranslation();
   const [days, setDays] = useState(USUAL_DAYS);
   const preview = useBoostPreviewQuery(route.params.productId);
-  const product = preview.currentData?.product;
-  const isGone = preview.error?.canRetry === false;
+  const product = unlessGone(preview)?.product;
 
   return (
     <Screen
       title={t('credits.boost.title')}
-      footer={product?.available && !isGone && <BoostPayment product={product} days={days} />}
+      footer={product?.available && <BoostPayment product={product} days={days} />}
     >
       <Loaded query={preview}>
         {({ branches }) => (

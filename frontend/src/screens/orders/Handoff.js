@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -14,7 +13,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useSession';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { useMakeHandoffCodeMutation } from '../../services/ordersApi';
-import { currentLegOf, stopsOf, turnOf } from '../../utils/orders';
+import { stopsOf, turnOf } from '../../utils/orders';
 import { useStopName } from './useStopName';
 
 // With its margin, it fits a screen 320 wide.
@@ -67,7 +66,8 @@ function CodeSheet({ order, leg, code, onClose }) {
   );
 }
 
-function NextStep({ order, leg, onCode }) {
+/** The foot of an order: the `leg` that is due, and the reader's part in it. */
+export function Handoff({ order, leg, onCode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ends = useEndsOf(order, leg);
@@ -90,18 +90,10 @@ function NextStep({ order, leg, onCode }) {
   );
 }
 
-/** The foot of an order: the handoff that is due, and the reader's part in it. */
-export function Handoff({ order }) {
-  const [code, setCode] = useState(null);
-  const due = currentLegOf(order);
-  // A code is put away if its leg is replanned or the order is cancelled.
-  const shown = order.status !== 'cancelled' && order.legs.find(({ id }) => id === code?.handoffId);
-  return (
-    <>
-      {due && <NextStep key={due.id} order={order} leg={due} onCode={setCode} />}
-      {shown && <CodeSheet order={order} leg={shown} code={code} onClose={() => setCode(null)} />}
-    </>
-  );
+/** The code that the holder opened. It is put away if its leg is replanned or the order cancelled. */
+export function OpenCode({ order, code, onClose }) {
+  const leg = order.status !== 'cancelled' && order.legs.find(({ id }) => id === code.handoffId);
+  return leg && <CodeSheet order={order} leg={leg} code={code} onClose={onClose} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -8,9 +8,10 @@ import { Section } from '../../components/Section';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/usePrompts';
 import { useCancelOrderMutation, useOrderQuery } from '../../services/ordersApi';
-import { mayCancel } from '../../utils/orders';
+import { currentLegOf, mayCancel } from '../../utils/orders';
+import { unlessGone } from '../../utils/queries';
 import { CourierPicker } from './CourierPicker';
-import { Handoff } from './Handoff';
+import { Handoff, OpenCode } from './Handoff';
 import { OrderCard } from './OrderCard';
 import { OrderDetails } from './OrderDetails';
 import { Timeline } from './Timeline';
@@ -61,7 +62,9 @@ export function OrderScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useOrderQuery({ ...route.params });
   // A courier who is taken off an order loses its actions with it.
-  const order = query.error?.code === 'not_found' ? undefined : query.currentData;
+  const order = unlessGone(query);
+  const due = order && currentLegOf(order);
+  const [code, setCode] = useState(null);
 
   const chat = order?.buyer && order.business && order.role !== 'courier' && (
     <IconButton
@@ -73,7 +76,11 @@ export function OrderScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title={t('orders.order')} action={chat} footer={order && <Handoff order={order} />}>
+    <Screen
+      title={t('orders.order')}
+      action={chat}
+      footer={due && <Handoff key={due.id} order={order} leg={due} onCode={setCode} />}
+    >
       <Loaded query={query}>
         {(loaded) => (
           <>
@@ -85,6 +92,7 @@ export function OrderScreen({ navigation, route }) {
           </>
         )}
       </Loaded>
+      {order && code && <OpenCode order={order} code={code} onClose={() => setCode(null)} />}
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { space } from '../../constants/theme';
 import { useMemberships } from '../../hooks/useMemberships';
 import { useBusinessId } from '../../hooks/useSession';
+import { useDueDeliveries } from '../../hooks/useWaitingOrders';
 import { useOrdersInfiniteQuery } from '../../services/ordersApi';
 import { InvitationCard } from './InvitationCard';
 import { OrderCard } from './OrderCard';
@@ -41,6 +42,8 @@ export function OrdersScreen({ navigation }) {
   const { invitations, isCourier } = useMemberships();
   const [chosenRole, setChosenRole] = useState();
   const [status, setStatus] = useState();
+  const hasDeliveries = useDueDeliveries() > 0;
+  if (hasDeliveries && !businessId && !chosenRole) setChosenRole('courier');
 
   const roles = [businessId ? 'owner' : 'buyer', ...(isCourier ? ['courier'] : [])];
   const role = roles.includes(chosenRole) ? chosenRole : roles[0];

@@ -36,7 +36,7 @@ function CameraNeeded({ status, canAskAgain, ask }) {
       text={t(`orders.scan.${status === 'denied' ? howToAllow : 'whyCamera'}`)}
     >
       {canAskAgain === false ? (
-        <Button label={t('orders.scan.openSettings')} onPress={() => Linking.openSettings()} />
+        <Button label={t('places.openSettings')} onPress={() => Linking.openSettings()} />
       ) : (
         <Button label={t('orders.scan.allow')} onPress={ask} />
       )}

@@ -14,12 +14,10 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PhotosField } from '../../components/form/PhotosField';
 import { TextField } from '../../components/form/TextField';
-import { BackButton, HeaderBand } from '../../components/Header';
-import { Row } from '../../components/Layout';
+import { Header } from '../../components/Header';
 import { PositionBar } from '../../components/position/PositionBar';
 import { PositionNeeded } from '../../components/position/PositionNeeded';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { usePosition } from '../../hooks/usePosition';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useMe } from '../../hooks/useSession';
@@ -27,21 +25,6 @@ import { usePostRequestMutation } from '../../services/requestsApi';
 import { categoryOptions } from '../../utils/categories';
 import { dayIn } from '../../utils/days';
 import { blankExtras, ExtrasFields } from './ExtrasFields';
-
-function TitleAndPosition() {
-  const { t } = useTranslation();
-  return (
-    <HeaderBand>
-      <Row gap="xs">
-        <BackButton />
-        <Text variant="heading" tone="onBrand" role="heading">
-          {t('requests.new')}
-        </Text>
-      </Row>
-      <PositionBar />
-    </HeaderBand>
-  );
-}
 
 export function NewRequestScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
@@ -77,7 +60,15 @@ export function NewRequestScreen({ navigation, route: { params = {} } }) {
     );
   }
   return (
-    <FormScreen form={form} header={<TitleAndPosition />} submitLabel={t('requests.form.submit')}>
+    <FormScreen
+      form={form}
+      header={
+        <Header title={t('requests.new')}>
+          <PositionBar />
+        </Header>
+      }
+      submitLabel={t('requests.form.submit')}
+    >
       <ChoiceField
         form={form}
         name="category"

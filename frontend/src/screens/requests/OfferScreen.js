@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useGetOfferQuery } from '../../services/requestsApi';
+import { unlessGone } from '../../utils/queries';
 
 function Seller({ offer: { business, branch, distanceM } }) {
   const { t } = useTranslation();
@@ -45,7 +46,6 @@ function NextStep({ offer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (offer.status === 'accepted') return <OrderButton offer={offer} />;
-  if (offer.status !== 'sent') return null;
   return (
     <>
       <Text variant="small" tone="muted" center>
@@ -62,11 +62,12 @@ function NextStep({ offer }) {
 export function OfferScreen({ route }) {
   const { t } = useTranslation();
   const query = useGetOfferQuery(route.params.offerId);
+  const shown = unlessGone(query);
   return (
     <Screen
       title={t('requests.offer.title')}
-      subtitle={query.currentData?.requestText}
-      footer={query.currentData && <NextStep offer={query.currentData} />}
+      subtitle={shown?.requestText}
+      footer={['sent', 'accepted'].includes(shown?.status) && <NextStep offer={shown} />}
     >
       <Loaded query={query} rows={2}>
         {(offer) => (

@@ -11,6 +11,7 @@ import { Section } from '../../components/Section';
 import { useMyRequestQuery } from '../../services/requestsApi';
 import { useSearchInfiniteQuery } from '../../services/searchApi';
 import { itemsOf } from '../../utils/pages';
+import { unlessGone } from '../../utils/queries';
 import { LiveOffers } from './LiveOffers';
 import { OfferSummary } from './OfferSummary';
 import { Endings, Raise } from './RequestActions';
@@ -62,7 +63,7 @@ function Details({ request }) {
 export function RequestScreen({ route }) {
   const { t } = useTranslation();
   const query = useMyRequestQuery(route.params.requestId);
-  const request = query.currentData;
+  const request = unlessGone(query);
   const accepted = request?.offers.find(({ status }) => status === 'accepted');
   const footer =
     request?.status === 'open' ? (

@@ -1,10 +1,12 @@
 import { REFERRAL_CREDITS } from '@askaround/common/credits';
 import { welcomeSchema } from '@askaround/common/schemas/accounts';
 import { useTranslation } from 'react-i18next';
+import { TextButton } from '../../components/Button';
 import { SubmitButton } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useMe } from '../../hooks/useSession';
+import { useSignOut } from '../../hooks/useSignOut';
 import { useEnterReferralMutation, useUpdateProfileMutation } from '../../services/accountApi';
 import { Entrance } from './Entrance';
 
@@ -12,6 +14,7 @@ import { Entrance } from './Entrance';
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const me = useMe();
+  const signOut = useSignOut();
   const [enterReferral] = useEnterReferralMutation();
   const [updateProfile] = useUpdateProfileMutation();
   const form = useSchemaForm({
@@ -41,6 +44,7 @@ export function WelcomeScreen() {
         autoCorrect={false}
       />
       <SubmitButton form={form} label={t('signIn.welcome.start')} />
+      <TextButton label={t('account.signOut')} disabled={signOut.busy} onPress={signOut.run} />
     </Entrance>
   );
 }

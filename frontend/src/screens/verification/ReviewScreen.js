@@ -16,6 +16,7 @@ import { useToast } from '../../hooks/usePrompts';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useApplicationQuery, useDecideApplicationMutation } from '../../services/verificationApi';
 import { categoryNames } from '../../utils/categories';
+import { unlessGone } from '../../utils/queries';
 import { ApplicationCard } from './ApplicationCard';
 import { Documents } from './Documents';
 
@@ -105,7 +106,7 @@ function Application({ application }) {
 export function ReviewScreen({ route }) {
   const { t } = useTranslation();
   const query = useApplicationQuery(route.params.applicationId);
-  const application = query.currentData;
+  const application = unlessGone(query);
   return (
     <Screen
       title={t('verification.review.title')}

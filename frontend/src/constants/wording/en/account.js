@@ -9,7 +9,6 @@ export default {
   wallet: 'Wallet',
   saved: 'Saved products',
   requests: 'My requests',
-  reviews: 'Verification reviews',
   settings: 'Settings',
   language: 'Language',
   theme: 'Theme',

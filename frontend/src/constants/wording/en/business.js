@@ -83,7 +83,7 @@ export default {
     new: 'New product',
     edit: 'Edit product',
     title: 'Title',
-    price: 'Price ({{currency}})',
+    price: 'Price in {{currency}}',
     priceHint: 'Buyers will see {{price}}',
     photos: 'Photos',
     photosHint: 'Up to {{limit}}. The first is shown in results.',

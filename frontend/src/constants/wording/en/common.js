@@ -22,6 +22,8 @@ export default {
   offline: 'You are offline. Showing what was last loaded.',
   unreachable: 'Askaround can’t be reached. Check your connection.',
   loadFailed: 'This didn’t load',
+  gone: 'Not available',
+  goBack: 'Go back',
   crashed: 'Something went wrong in the app.',
   checkFields: 'Check the fields marked above.',
   timeLeft: '{{time}} left',

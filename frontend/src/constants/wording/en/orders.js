@@ -84,7 +84,6 @@ export default {
     allowInBrowser:
       'Camera access is off. Open this site’s settings from the address bar, and allow the camera.',
     allow: 'Allow the camera',
-    openSettings: 'Open Settings',
     failed: 'The camera didn’t start',
     failedText: 'Close any other app that is using it, then try again.',
   },

@@ -26,6 +26,7 @@ export default {
   category: 'Category',
   budget: 'Budget',
   distance: 'Distance',
+  radius: 'Radius',
   within: 'Within {{distance}}',
   openUntil: 'Open until',
   inCurrency: '{{label}} in {{currency}}',
@@ -86,7 +87,7 @@ export default {
   endWarning: 'Businesses stop seeing it and its offers are declined. It can’t be reopened.',
   offer: {
     title: 'Offer',
-    from: 'From',
+    from: 'Branch',
     validUntil: 'Valid until',
     seller: 'Seller',
     accept: 'Accept offer',

@@ -9,7 +9,6 @@ export default {
   wallet: 'Portefeuille',
   saved: 'Produits enregistrés',
   requests: 'Mes demandes',
-  reviews: 'Vérifications à examiner',
   settings: 'Réglages',
   language: 'Langue',
   theme: 'Thème',

@@ -22,6 +22,8 @@ export default {
   offline: 'Vous êtes hors ligne. Voici les dernières données.',
   unreachable: 'Askaround est injoignable. Vérifiez votre connexion.',
   loadFailed: 'Le chargement a échoué',
+  gone: 'Indisponible',
+  goBack: 'Revenir en arrière',
   crashed: 'Un problème est survenu dans l’application.',
   checkFields: 'Vérifiez les champs signalés ci-dessus.',
   timeLeft: 'Encore {{time}}',

@@ -3,7 +3,7 @@ export default {
   previous: 'Produit précédent',
   next: 'Produit suivant',
   refresh: 'Actualiser le Flow',
-  viewBusiness: 'Voir le commerce',
+  viewBusiness: 'Voir la fiche',
   chat: 'Discuter avec {{seller}}',
   save: 'Enregistrer {{title}}',
   unsave: 'Retirer {{title}} des produits enregistrés',

@@ -5,7 +5,12 @@ export default {
   statusFilter: 'État',
   all: 'Toutes',
   showAll: 'Voir toutes les commandes',
-  status: { placed: 'Passée', in_transit: 'En route', delivered: 'Livrée', cancelled: 'Annulée' },
+  status: {
+    placed: 'En attente',
+    in_transit: 'En route',
+    delivered: 'Livrée',
+    cancelled: 'Annulée',
+  },
   noneWith: {
     placed: 'Aucune commande n’attend chez le vendeur',
     in_transit: 'Aucune commande en route',
@@ -80,7 +85,6 @@ export default {
     allowInBrowser:
       'L’accès est désactivé. Ouvrez les réglages de ce site depuis la barre d’adresse et autorisez la caméra.',
     allow: 'Autoriser l’accès',
-    openSettings: 'Ouvrir les réglages',
     failed: 'L’appareil photo n’a pas démarré',
     failedText: 'Fermez toute autre application qui l’utilise, puis réessayez.',
   },

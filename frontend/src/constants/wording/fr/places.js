@@ -1,6 +1,6 @@
 export default {
   from: {
-    you: 'Près de vous',
+    you: 'Près d’ici',
     approximate: 'Approximatif',
     last: 'Dernière position',
     town: 'Vers {{town}}',

@@ -29,6 +29,7 @@ export default {
   category: 'Catégorie',
   budget: 'Budget',
   distance: 'Distance',
+  radius: 'Rayon',
   within: '{{distance}} au plus',
   openUntil: 'Ouverte jusqu’au',
   inCurrency: '{{label}} en {{currency}}',
@@ -91,7 +92,7 @@ export default {
     'Les commerces ne la verront plus et ses offres seront refusées. Elle ne pourra pas être rouverte.',
   offer: {
     title: 'Offre',
-    from: 'Depuis',
+    from: 'Point de vente',
     validUntil: 'Valable jusqu’au',
     seller: 'Vendeur',
     accept: 'Accepter l’offre',

@@ -6,6 +6,7 @@ import { Chip, ChipGroup } from '../../../components/Chip';
 import { Sheet } from '../../../components/Sheet';
 import { space } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useBusinessNearQuery } from '../../../services/searchApi';
 import { FilterSheet } from './FilterSheet';
 
@@ -43,6 +44,7 @@ export function FilterBar({ search, compact, onChange }) {
   const { t } = useTranslation();
   const { distance } = useFormat();
   const [sheet, setSheet] = useState(null);
+  const isNarrow = useIsNarrow();
   const active = useActiveFilters(search);
   const radius = distance(search.radiusKm * 1000);
   const close = () => setSheet(null);
@@ -69,11 +71,12 @@ export function FilterBar({ search, compact, onChange }) {
         <Chip
           label={radius}
           aria-label={t('browse.filters.radiusNow', { radius })}
-          iconAfter="chevron-down"
+          iconAfter={!isNarrow && 'chevron-down'}
           onPress={() => setSheet('radius')}
         />
         <Chip
-          label={t('browse.filters.title')}
+          label={isNarrow ? undefined : t('browse.filters.title')}
+          aria-label={t('browse.filters.title')}
           icon="options-outline"
           selected={compact && active.length > 0}
           onPress={() => setSheet('filters')}
@@ -110,5 +113,5 @@ export function FilterBar({ search, compact, onChange }) {
 const styles = StyleSheet.create({
   bar: { paddingTop: space.sm },
   strip: { flexGrow: 1, gap: 6, paddingHorizontal: space.lg },
-  kinds: { flexGrow: 1, gap: 6 },
+  kinds: { flexGrow: 1 },
 });

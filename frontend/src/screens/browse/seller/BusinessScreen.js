@@ -18,6 +18,7 @@ import { usePosition } from '../../../hooks/usePosition';
 import { useSearch } from '../../../hooks/useSearch';
 import { useBusinessNearQuery } from '../../../services/searchApi';
 import { categoryNames } from '../../../utils/categories';
+import { unlessGone } from '../../../utils/queries';
 import { Branches } from './Branches';
 
 function Overview({ business }) {
@@ -74,7 +75,7 @@ export function BusinessScreen({ navigation, route }) {
   const { origin } = usePosition();
   const { businessId, branchId } = route.params;
   const query = useBusinessNearQuery({ businessId, branchId, ...origin });
-  const business = query.data;
+  const business = unlessGone({ ...query, currentData: query.data });
   const title = t('browse.business.title');
   if (!business)
     return (

@@ -16,6 +16,7 @@ import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePosition } from '../../../hooks/usePosition';
 import { useProductNearQuery } from '../../../services/searchApi';
+import { unlessGone } from '../../../utils/queries';
 import { Branches } from './Branches';
 import { Gallery } from './Gallery';
 
@@ -84,7 +85,7 @@ export function ProductScreen({ navigation, route }) {
   const { productId, branchId } = route.params;
   const query = useProductNearQuery({ productId, branchId, ...origin });
   // Choosing another branch keeps the page in place while that one loads.
-  const shown = query.data;
+  const shown = unlessGone({ ...query, currentData: query.data });
 
   return (
     <Screen

@@ -1,0 +1,2 @@
+/** Only a browser counts clicks. */
+export function useDoubleClickGuard() {}
