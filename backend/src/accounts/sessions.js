@@ -1,4 +1,5 @@
 import { prepared } from '../core/database.js';
+import { countCall, rateValues } from '../core/rateLimits.js';
 import { refusal } from '../core/refusal.js';
 import { digest, randomToken } from '../core/secrets.js';
 import { disconnect } from '../core/sockets.js';
@@ -12,9 +13,17 @@ const FIND = prepared(`
   FROM sessions JOIN users ON users.id = user_id
   WHERE token_digest = $1 AND ${IS_LIVE}`);
 
-/** Who holds this token: `{id, isReviewer, sessionId}`. */
-export async function authenticate(db, token) {
-  const found = typeof token === 'string' && (await db.row(FIND, [digest(token)]));
+const FIND_AND_COUNT = prepared(`
+  WITH caller AS (${FIND.text}), tally AS (${countCall('caller')})
+  SELECT caller.*, to_json(tally) AS tally FROM caller, tally`);
+
+/**
+ * Who holds this token: `{id, isReviewer, sessionId}`. Given the name of a `rate` limit, it counts
+ * the call in the same trip, and adds the `tally` for `rateLimits.spend`.
+ */
+export async function authenticate(db, token, rate) {
+  const [sql, values] = rate ? [FIND_AND_COUNT, rateValues(rate)] : [FIND, []];
+  const found = typeof token === 'string' && (await db.row(sql, [digest(token), ...values]));
   if (!found) throw refusal('signed_out');
   const { needsRenewal, ...user } = found;
   // Renewed only now and then, so that reads stay reads.

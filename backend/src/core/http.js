@@ -18,9 +18,17 @@ const readJson = (request, response) =>
 const languageOf = (request) => request.acceptsLanguages(LANGUAGES) || LANGUAGES[0];
 const tokenOf = (request) => /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
 
+export function sendJsonText(response, text) {
+  response.setHeader('Cache-Control', 'no-store');
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.end(text);
+}
+
 // A route may bring its own `read` and `send`, for bodies that are not JSON.
 const serve = (route, services) => async (request, response) => {
-  const identify = () => services.authenticate(services.db, tokenOf(request));
+  // A write is counted later, once it is known not to be a retry.
+  const rate = route.method === 'get' ? route.rate : undefined;
+  const identify = () => services.authenticate(services.db, tokenOf(request), rate);
   // Who is calling is settled first, so that strangers can't make us read large bodies.
   const user = route.open ? undefined : await identify();
   if (route.body) await (route.read ?? readJson)(request, response);
@@ -37,7 +45,7 @@ const serve = (route, services) => async (request, response) => {
     idempotencyKey: request.get('Idempotency-Key'),
   });
   if (route.send) return route.send(response, reply);
-  response.set('Cache-Control', 'no-store').json(reply ?? {});
+  sendJsonText(response, JSON.stringify(reply ?? {}));
 };
 
 // Only the route's pattern is logged: addresses hold positions, search words and signatures.

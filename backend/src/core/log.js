@@ -3,4 +3,9 @@ import pino from 'pino';
 // Database and mail errors carry the values that they refused, so only these parts are kept.
 const err = ({ name, code, message, stack }) => ({ name, code, message, stack });
 
-export const createLog = (level, destination) => pino({ level, serializers: { err } }, destination);
+// Lines go out in batches, as a write for each call would cost a twentieth of a search. pino
+// flushes the rest when the process exits.
+const toStdout = () => pino.destination({ sync: false, minLength: 8192, periodicFlush: 200 });
+
+export const createLog = (level, destination = toStdout()) =>
+  pino({ level, serializers: { err } }, destination);

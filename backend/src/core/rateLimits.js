@@ -1,4 +1,4 @@
-import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { prepared } from './database.js';
 import { refusal } from './refusal.js';
 
 const [MINUTE, HOUR, DAY] = [60, 3600, 86_400];
@@ -15,37 +15,34 @@ const RATES = {
   too_many_messages: [120, MINUTE],
 };
 
+const NOW_MS = `(date_part('epoch', now()) * 1000)::bigint`;
+
+/**
+ * SQL that counts a call against the limit in `$2` and `$3` (see `rateValues`), for each `id` in
+ * `callers`. It returns the tally: `calls` so far, and the `seconds` until they are forgotten.
+ */
+export const countCall = (callers) => `
+  INSERT INTO rate_limits AS earlier
+  SELECT $2 || ':' || id, 1, ${NOW_MS} + $3::bigint * 1000 FROM ${callers}
+  ON CONFLICT (key) DO UPDATE SET
+    points = CASE WHEN earlier.expire > ${NOW_MS} THEN earlier.points + 1 ELSE 1 END,
+    expire = CASE WHEN earlier.expire > ${NOW_MS} THEN earlier.expire ELSE excluded.expire END
+  RETURNING points AS calls, (expire - ${NOW_MS} + 999) / 1000 AS seconds`;
+
+export const rateValues = (name) => [name, RATES[name][1]];
+
+const COUNT = prepared(countCall('(SELECT $1::text AS id) AS caller'));
+
 /** Counts live in PostgreSQL, so they hold across API processes. */
-export function createRateLimits(db) {
-  const limiters = Object.fromEntries(
-    Object.entries(RATES).map(([name, [points, duration]]) => [
-      name,
-      new RateLimiterPostgres({
-        storeClient: db.pool,
-        storeType: 'pool',
-        tableName: 'rate_limits',
-        tableCreated: true,
-        clearExpiredByTimeout: false,
-        keyPrefix: name,
-        points,
-        duration,
-      }),
-    ]),
-  );
+export const createRateLimits = (db) => ({
+  /** Refuses a call that is over the limit. One that is already counted brings its `tally`. */
+  async spend(name, key, tally) {
+    const { calls, seconds } = tally ?? (await db.row(COUNT, [key, ...rateValues(name)]));
+    const [limit] = RATES[name];
+    if (calls > limit) throw refusal(name, { limit }, { retryAfter: seconds });
+  },
+  giveBack: (name, key) =>
+    db.rows('UPDATE rate_limits SET points = points - 1 WHERE key = $1', [`${name}:${key}`]),
+});
 
-  return {
-    async spend(name, key) {
-      try {
-        await limiters[name].consume(key);
-      } catch (outcome) {
-        if (outcome instanceof Error) throw outcome;
-        const retryAfter = Math.ceil(outcome.msBeforeNext / 1000);
-        throw refusal(name, { limit: limiters[name].points }, { retryAfter });
-      }
-    },
-    giveBack: (name, key) => limiters[name].reward(key),
-  };
-}
-
-export const forgetOldCounts = (db) =>
-  db.rows('DELETE FROM rate_limits WHERE expire < extract(epoch FROM now()) * 1000');
+export const forgetOldCounts = (db) => db.rows(`DELETE FROM rate_limits WHERE expire < ${NOW_MS}`);
