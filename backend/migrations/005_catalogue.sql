@@ -30,6 +30,11 @@ CREATE TABLE businesses (
 );
 CREATE INDEX ON businesses (owner_id);
 
+-- A branch as search results show it. JSON of these types depends on no locale or time zone.
+CREATE FUNCTION branch_card(id uuid, name text, address text, hours text, lat float8, lng float8)
+RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN (SELECT to_json(card) FROM (SELECT id, name, address, hours, lat, lng) AS card);
+
 CREATE TABLE branches (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
@@ -41,11 +46,12 @@ CREATE TABLE branches (
   name text NOT NULL,
   address text NOT NULL DEFAULT '',
   hours text NOT NULL DEFAULT '',
+  card text NOT NULL GENERATED ALWAYS AS (branch_card(id, name, address, hours, lat, lng)) STORED,
   UNIQUE (business_id, slot)
 );
 -- Finds the branches of a chain that are near a point without reading the rest. The condition is
 -- always true; it keeps the planner from taking this index for a look-up by slot.
-CREATE INDEX branches_near ON branches (business_id, lat) INCLUDE (lng, slot, point)
+CREATE INDEX branches_near ON branches (business_id, lat, lng) INCLUDE (slot, point)
 WHERE lat IS NOT NULL;
 
 CREATE TABLE products (

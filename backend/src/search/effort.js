@@ -1,10 +1,24 @@
 // How hard to look: which source each kind of row comes from, and how many candidates to take.
 // Every choice here gives the same rows in the end, so it changes only the speed.
 import { BAND_M } from '@askaround/common/distance';
+import { FEW_USES } from './sql/rarestWords.js';
 
 const LONGEST_WALK = 250;
 const HITS_PER_SIFT = 300;
 const TOWN_M = 25_000;
+const COMMON_USES = 5000;
+const WORDS_REMEMBERED = 2000;
+
+// How many listings lately had the words of a search, for words that more than a few had.
+const usesSeen = new Map();
+
+const keyOf = (words) => words.map((word) => word.text).join();
+
+export function noteUses(words, uses) {
+  usesSeen.delete(keyOf(words));
+  if (uses > FEW_USES) usesSeen.set(keyOf(words), uses);
+  if (usesSeen.size > WORDS_REMEMBERED) usesSeen.delete(usesSeen.keys().next().value);
+}
 
 const batchFor = (wanted, rowsEach = 1) => 8 + Math.ceil((1.3 * wanted) / rowsEach);
 
@@ -26,6 +40,8 @@ export function firstEffort(search, { positions, wanted, isBeyondRadius }) {
   });
 
   if (businessId) return from('business', 'business');
+  const uses = words.length > 0 ? (usesSeen.get(keyOf(words)) ?? 0) : Infinity;
+  if (uses <= FEW_USES) return from('few', 'few');
   if (isScarce) {
     // Words or filters that ran out inside the radius will match little outside it.
     const isThin = isBeyondRadius && isNarrowed(search);
@@ -34,13 +50,14 @@ export function firstEffort(search, { positions, wanted, isBeyondRadius }) {
       siftM: isThin ? radiusM : widened(positions.plain.metres, 2),
     };
   }
-  if (isNarrowed(search)) return from(words.length > 0 ? 'byRarity' : 'walk', 'sift', 0.4);
+  if (uses <= COMMON_USES) return from('sift', 'sift', 0.4);
+  if (isNarrowed(search)) return from('walk', 'sift', 0.4);
   return from('walk', 'walk', type === 'items' && perSeller !== 1 ? 2 : 0.8);
 }
 
 /** What to try after an attempt that fell short, going by how thick the matches were. */
 export function greaterEffort(effort, { unfinished, plainCount, plainFrontierM }, wanted) {
-  if (!unfinished.includes('plain')) {
+  if (unfinished === 'boosted') {
     const isWalking = effort.boostedSource === 'walk' && effort.boostedBatch <= batchFor(wanted);
     const boostedSource = isWalking ? 'walk' : 'sift';
     return { ...effort, boostedSource, boostedBatch: 3 * effort.boostedBatch };

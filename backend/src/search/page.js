@@ -1,40 +1,43 @@
 import { readSearchCursor, writeSearchCursor } from './cursor.js';
 import { findRows, toSearch, widerSearch } from './ranking.js';
-import { DETAILS } from './sql/details.js';
+import { detailsOf } from './sql/details.js';
 import { statementsBy } from './sql/statement.js';
 import { readingsOf } from './words/readings.js';
 
-const EMPTY = { items: [], nextCursor: null, closest: null, searchedFor: null, wider: null };
+// The rows come as JSON text, and go out without being parsed.
+const toJson = (
+  { items, closest = null },
+  { nextCursor = null, searchedFor = null, wider = null },
+) =>
+  `{"items":[${items ?? ''}],"closest":${closest},` +
+  JSON.stringify({ nextCursor, searchedFor, wider }).slice(1);
 
-async function toPage(db, search, found, limit) {
-  const { rows, details, clock, isScarce } = found;
-  const shown = Math.min(rows.length, limit);
-  const isLast = rows.length === shown;
-  return {
-    items: details.slice(0, shown),
-    nextCursor: isLast ? null : writeSearchCursor({ ...search, clock, isScarce }, rows[shown - 1]),
-    closest: details[shown] ?? null,
-    searchedFor: search.amended?.text || null,
-    wider: isLast ? await widerSearch(db, search, found) : null,
-  };
+async function toPage(db, search, found) {
+  const { rows, clock, isScarce } = found;
+  const [last, next] = rows;
+  const searchedFor = search.amended?.text || null;
+  const onward = next
+    ? { nextCursor: writeSearchCursor({ ...search, clock, isScarce }, last) }
+    : { wider: await widerSearch(db, search, found) };
+  return toJson(found, { searchedFor, ...onward });
 }
 
-/** One page of results for the parameters of `GET /search`, and the buyer's `language`. */
+/** One page, as JSON text, for the parameters of `GET /search` and the buyer's `language`. */
 export async function searchPage(db, { cursor, limit, ...given }) {
   const query = { ...given, ...readSearchCursor(cursor) };
   const fruitless = [];
   for await (const { words, amended } of readingsOf(db, toSearch(query))) {
     const search = toSearch({ ...query, amended }, words);
     const found = await findRows(db, search, { wanted: limit + 1, hasDetails: true });
-    if (found.rows.length > 0 || search.after) return toPage(db, search, found, limit);
+    if (found.items || search.after) return toPage(db, search, found);
     fruitless.push([search, found]);
   }
 
   for (const [search, found] of fruitless) {
     const wider = await widerSearch(db, search, found);
-    if (wider) return { ...EMPTY, wider };
+    if (wider) return toJson({}, { wider });
   }
-  return EMPTY;
+  return toJson({}, {});
 }
 
 /**
@@ -51,11 +54,12 @@ export const rankRows = async (db, query) =>
 
 const detailsFor = statementsBy(
   ({ type }) => `
-  SELECT ${DETAILS[type]} AS details
-  FROM ROWS FROM (json_to_recordset(ask.shown) AS (
-    id uuid, metres int, boosted boolean, "businessId" uuid, slot int, seq bigint,
-    "endsFold" boolean
-  )) AS shown (id, metres, boosted, business_id, slot, seq, ends_fold)`,
+  SELECT (${detailsOf(type)})::json AS details FROM (
+    SELECT metres, boosted, "businessId" AS business_id, slot, "endsFold" AS ends_fold,
+      (SELECT ctid FROM listings WHERE business_id = "businessId" AND seq = bare.seq) AS listing
+    FROM json_to_recordset(ask.shown) AS bare (
+      metres int, boosted boolean, "businessId" uuid, slot int, seq bigint, "endsFold" boolean)
+  ) AS shown`,
 );
 
 /** Rows from `rankRows` as `GET /search` shows them, less any that have since been deleted. */
@@ -66,5 +70,5 @@ export async function describeRows(db, query, rows) {
     { shown: JSON.stringify(rows) },
     search,
   );
-  return found.map(({ details }) => details).filter((row) => row?.branch);
+  return found.map(({ details }) => details).filter(Boolean);
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@askaround/common/limits';
 import { SEARCH_DEFAULTS } from '@askaround/common/schemas/search';
 import { refusal } from '../core/refusal.js';
-import { firstEffort, greaterEffort } from './effort.js';
+import { firstEffort, greaterEffort, noteUses } from './effort.js';
 import { attemptFor } from './sql/attempt.js';
 import { positionsAfter, startAt } from './sql/order.js';
 import { filterQueriesFor, placeQueriesFor } from './tags.js';
@@ -39,7 +39,7 @@ function attempt(db, search, goal, effort) {
     boostedSource: effort.boostedSource,
     hasWords: search.words.length > 0,
     tagCount: tagQueries.length,
-    isResumed: plain.metres > 0 || boosted.metres > 0,
+    isResumed: Boolean(search.after) || plain.metres > 0 || boosted.metres > 0,
     hasDetails: goal.hasDetails,
     assumes: Boolean(assume),
     foldsBoosts: search.only === 'boosted',
@@ -70,16 +70,19 @@ async function settle(db, search, goal) {
   for (;;) {
     const [outcome] = await attempt(db, search, goal, effort);
     if (outcome.isTooOld) throw refusal('bad_cursor');
-    if (outcome.unfinished.length === 0) {
-      return { ...outcome, rows: outcome.rows.map(toRow), isScarce: effort.plainSource === 'sift' };
+    noteUses(search.words, outcome.uses);
+    if (!outcome.unfinished) {
+      const rows = outcome.rows?.map(toRow) ?? [];
+      return { ...outcome, rows, isScarce: effort.plainSource === 'sift' };
     }
-    effort = greaterEffort(effort, outcome, goal.wanted);
+    const wasMisjudged = effort.plainSource === 'few';
+    effort = wasMisjudged ? firstEffort(search, goal) : greaterEffort(effort, outcome, goal.wanted);
   }
 }
 
 /**
- * A search's next `wanted` bare `rows`. With `hasDetails`, `details` holds all but the last of that
- * many as the API shows them, followed on page one by the closest row.
+ * A search's next `wanted` bare `rows`. With `hasDetails`, only the last two of that many are given
+ * bare. `items` is then all but the last as JSON text, and on page one so is the `closest` row.
  */
 export function findRows(db, search, { wanted, hasDetails = false }) {
   const { after, radiusM, only } = search;
@@ -88,12 +91,11 @@ export function findRows(db, search, { wanted, hasDetails = false }) {
   return settle(db, search, { positions, wanted, hasDetails, needsClosest: hasDetails && !after });
 }
 
-async function metresBeyond(db, search, { beyond, isScarce }) {
-  const seen = toRow(beyond);
-  if (seen.id) return seen.metres;
-  if (seen.metres > WIDEST_M) return null;
+async function metresBeyond(db, search, { beyondM, frontierM, isScarce }) {
+  if (beyondM && beyondM <= frontierM) return beyondM;
+  if (frontierM > WIDEST_M) return null;
 
-  const positions = { plain: startAt(seen.metres), boosted: startAt(seen.metres) };
+  const positions = { plain: startAt(frontierM), boosted: startAt(frontierM) };
   const goal = {
     positions,
     wanted: 1,

@@ -1,4 +1,5 @@
 import { searchSchema } from '@askaround/common/schemas/search';
+import { sendJsonText } from '../core/http.js';
 import { searchPage } from './page.js';
 
 export const routes = [
@@ -9,5 +10,6 @@ export const routes = [
     query: searchSchema,
     rate: 'too_many_searches',
     handle: ({ db, query, language }) => searchPage(db, { ...query, language }),
+    send: sendJsonText,
   },
 ];

@@ -1,5 +1,5 @@
-// Asks for the tags that migrations/007_search.sql gives each listing. They only narrow down the
-// candidates: distance and price are then checked exactly.
+// Asks for the tags that migrations/012_search_refresh.sql gives each listing. They only narrow
+// down the candidates: distance and price are then checked exactly.
 import { LIMITS } from '@askaround/common/limits';
 import { cellsAround } from './cells.js';
 

@@ -126,7 +126,7 @@ function inRandomMarkets({ seed, numRuns, searches }, check) {
   return fc.assert(property, { seed, numRuns, unbiased: true, endOnFailure: true });
 }
 
-const search = (query) => searchPage(api.db, query);
+const search = (query) => searchPage(api.db, query).then(JSON.parse);
 
 function assertPages(pages, shops, query) {
   const [{ searchedFor, closest }] = pages;

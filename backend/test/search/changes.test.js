@@ -60,6 +60,25 @@ for (const [name, sql, query, before, afterwards] of [
   });
 }
 
+test('new names, logos and addresses show at once, whatever characters they hold', async () => {
+  const { search, shops } = await openTown(api, buyer, [['Shop', {}]]);
+  const text = 'a"},\\ %s\n\u0001é🍠';
+  for (const sql of [
+    setProduct('title = $2, photos = ARRAY[$2]'),
+    setBusiness('name = $2'),
+    setBusiness('logo_url = $2'),
+    `UPDATE branches SET name = $2, address = $2, hours = $2 ${OWN}`,
+  ]) {
+    await api.db.rows(sql, [shops[0].id, text]);
+  }
+  const [{ title, photo, business, branch }] = (await search()).items;
+  const { logoUrl } = (await search({ type: 'businesses' })).closest.business;
+  assert.deepEqual(
+    [title, photo, business.name, logoUrl, branch.name, branch.address, branch.hours],
+    times(7, () => text),
+  );
+});
+
 const readDerived = () =>
   Promise.all(
     ['listings', 'spots', 'vocabulary'].map((table) =>

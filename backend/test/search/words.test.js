@@ -178,6 +178,22 @@ test('words that thousands of listings have are dropped by the same rule', async
   assert.equal((await search({ q: 'desk with lamp' })).searchedFor, 'lamp');
 });
 
+test('a word is found as it goes from rare to common and back', async () => {
+  const nearby = await town([['Shop', { products: ['Teak tray'] }]]);
+  const read = async () => titlesOf(await nearby.search({ q: 'teak', perSeller: 1 }));
+  assert.deepEqual(await read(), ['Teak tray']);
+
+  const products = times(300, () => 'Teak plank');
+  const [yard] = await loadShops(
+    api,
+    shop('Yard', { from: nearby.from, branches: [900], products }),
+  );
+  assert.deepEqual(await read(), ['Teak tray', 'Teak plank']);
+
+  await api.db.rows('DELETE FROM businesses WHERE id = $1', [yard.id]);
+  assert.deepEqual(await read(), ['Teak tray']);
+});
+
 test('later pages keep the words that page one settled on', async () => {
   const nearby = await town([['Shop', { products: ['Mango 1', 'Mango 2'] }]]);
   const pages = await readPages(nearby.search, { q: 'ripe mangoo', limit: 1 }, async () => {

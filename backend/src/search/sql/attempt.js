@@ -1,6 +1,6 @@
 import { BAND_M } from '@askaround/common/distance';
 import { IS_ASSUMED_BOOSTED, IS_BOOSTED } from './conditions.js';
-import { DETAILS } from './details.js';
+import { detailsOf } from './details.js';
 import { BY_DISTANCE, BY_RANK } from './order.js';
 import { RAREST_WORDS } from './rarestWords.js';
 import { ROWS } from './rows.js';
@@ -15,19 +15,20 @@ const BOOSTED_REACH = `least(ask.widestM, ${BAND_M} - 1 + ${BAND_M} * (coalesce(
 // A boost that is only assumed is in no index, so its seller is added by name.
 const withAssumed = (sellers) => `
   SELECT * FROM (${sellers}) AS indexed WHERE id <> ask.assumedBusinessId
-  UNION ALL ${oneSeller('boosted', 'ask.assumedBusinessId').sellers}`;
+  UNION ALL ${oneSeller('boosted', 'ask.assumedBusinessId')}`;
+
+const isPastCursor = (kind) => `(seller.metres[nth], seller.id, seller.slots[nth], seq)
+  > (ask.${kind}Metres, ask.${kind}Id, ask.${kind}Slot, ask.${kind}Seq)`;
 
 // Sellers are read nearest first, and a row at a seller's nearest branch is ahead of all that later
 // sellers can bring. PostgreSQL stops reading when the running count of those passes its bound.
-const nearestRows = (kind, sellers, ownRows) => `
-  SELECT metres, business_id, slot, seq, id, boosted, ends_fold FROM (
+const nearestRows = (kind, { isResumed }, sellers, ownRows) => `
+  SELECT metres, business_id, slot, seq, id, listing, boosted, ends_fold FROM (
     SELECT found.*, count(*) FILTER (WHERE nth = 1) OVER (ROWS UNBOUNDED PRECEDING) AS settled
     FROM (SELECT * FROM (${sellers}) AS placed ORDER BY metres[1], id OFFSET 0) AS seller,
     LATERAL (
       SELECT seller.metres[nth], seller.id AS business_id, seller.slots[nth] AS slot, own.*
-      FROM (${ownRows}) AS own
-      WHERE (seller.metres[nth], seller.id, seller.slots[nth], seq)
-        > (ask.${kind}Metres, ask.${kind}Id, ask.${kind}Slot, ask.${kind}Seq)
+      FROM (${ownRows}) AS own ${isResumed ? `WHERE ${isPastCursor(kind)}` : ''}
       LIMIT ask.wanted
     ) AS found
   ) AS counted
@@ -36,39 +37,55 @@ const nearestRows = (kind, sellers, ownRows) => `
 /**
  * The members of the WITH clause that find one kind of row:
  *
- * - `_reach`: how far it is worth looking, and `_horizon`: how far the candidates are complete
+ * - its candidates, and `_horizon`: how far they are complete
  * - `_rows`: the nearest rows inside the horizon, and `_frontier`: a marker just past it
  */
-function tablesOf(kind, source, shape) {
+function tablesOf(kind, shape, reach) {
   const boosted = kind === 'boosted';
-  const { ways, reach } = SOURCES[source](kind, shape);
-  const pieces = (name) => ways.flatMap((way) => way[name] ?? []);
-  const indexed = pieces('sellers').join(' UNION ALL ');
-  const sellers = boosted && shape.assumes ? withAssumed(indexed) : indexed;
+  const way = shape[`${kind}Source`];
+  const source = SOURCES[way](kind, shape, reach);
+  const sellers = boosted && shape.assumes ? withAssumed(source.sellers) : source.sellers;
   const ownRows = ROWS[shape.type]({
     boosted,
     folds: !boosted || shape.foldsBoosts,
+    isWalked: way === 'walk' && !shape.assumes,
     isBoosted: shape.assumes ? IS_ASSUMED_BOOSTED : IS_BOOSTED,
   });
   return [
-    `${kind}_reach AS (SELECT ${boosted ? BOOSTED_REACH : reach})`,
-    ...pieces('table'),
-    `${kind}_horizon AS MATERIALIZED (
-      SELECT least(${[`(TABLE ${kind}_reach)`, ...pieces('cutOff')]}) AS horizon_m)`,
-    `${kind}_rows AS (${nearestRows(kind, sellers, ownRows)})`,
-    `${kind}_frontier AS (
+    source.table,
+    `${kind}_horizon AS MATERIALIZED (SELECT ${source.horizon} AS horizon_m)`,
+    `${kind}_rows AS (${nearestRows(kind, shape, sellers, ownRows)})`,
+    `${kind}_frontier AS NOT MATERIALIZED (
       SELECT greatest(horizon_m + 1, ask.${kind}Metres) AS metres,
-        NULL::uuid, 0::smallint, 0::bigint, NULL::uuid, ${boosted}, false
+        NULL::uuid, 0::smallint, 0::bigint, NULL::uuid, NULL::tid, ${boosted}, false
       FROM ${kind}_horizon)`,
-  ];
+  ].filter(Boolean);
 }
 
-const BARE = `json_build_array(id, metres, boosted, business_id, slot, seq, ends_fold)`;
+// A row out of range has no `place`.
+const RANKED = `
+  SELECT *, CASE WHEN is_in_range
+      THEN row_number() OVER (ORDER BY NOT is_in_range, ${BY_RANK} ROWS CURRENT ROW) END AS place,
+    is_in_range AND ask.needsClosest
+      AND row_number() OVER (ORDER BY metres, ${BY_RANK} ROWS CURRENT ROW) = 1 AS is_closest
+  FROM (
+    TABLE plain_rows UNION ALL TABLE plain_frontier
+    UNION ALL TABLE boosted_rows UNION ALL TABLE boosted_frontier
+  ) AS found, LATERAL (SELECT metres <= ask.radiusM AS is_in_range) AS judged`;
 
-const detailsOf = (type) => `(
-  SELECT coalesce(json_agg(${DETAILS[type]}), '[]')
-  FROM ((TABLE ranked LIMIT ask.wanted - 1) UNION ALL TABLE closest) AS shown
-  WHERE NOT EXISTS (TABLE blocking))`;
+const BARE = 'json_agg(json_build_array(id, metres, boosted, business_id, slot, seq, ends_fold))';
+
+const BARE_ROWS = `${BARE} FILTER (WHERE place <= ask.wanted) AS rows FROM (${RANKED}) AS ranked`;
+
+// The last row wanted is there only to show that another page follows.
+const pageOf = (type) => `
+  ${BARE} FILTER (WHERE place BETWEEN ask.wanted - 1 AND ask.wanted) AS rows,
+  string_agg(details, ',') FILTER (WHERE place < ask.wanted) AS items,
+  min(details) FILTER (WHERE is_closest) AS closest
+  FROM (
+    SELECT *, CASE WHEN place < ask.wanted OR is_closest THEN ${detailsOf(type)} END AS details
+    FROM (${RANKED}) AS shown ORDER BY place OFFSET 0
+  ) AS described`;
 
 /**
  * One attempt at a page, in one trip. The first N rows are always among the N nearest plain ones
@@ -80,28 +97,19 @@ const detailsOf = (type) => `(
 export const attemptFor = statementsBy(
   (shape) => `
   WITH ${shape.hasWords ? `rarest_words AS MATERIALIZED (${RAREST_WORDS}),` : ''}
-  ${tablesOf('plain', shape.plainSource, shape)},
-  ${tablesOf('boosted', shape.boostedSource, shape)},
-  found AS (
-    TABLE plain_rows UNION ALL TABLE plain_frontier
-    UNION ALL TABLE boosted_rows UNION ALL TABLE boosted_frontier
-  ),
-  ranked AS (SELECT * FROM found WHERE metres <= ask.radiusM ORDER BY ${BY_RANK} LIMIT ask.wanted),
-  closest AS (
-    SELECT * FROM found WHERE metres <= ask.radiusM AND ask.needsClosest
-    ORDER BY metres, ${BY_RANK} LIMIT 1
-  ),
-  blocking AS (
-    SELECT boosted FROM (TABLE ranked UNION ALL TABLE closest) AS needed WHERE id IS NULL
-  )
+  ${tablesOf('plain', shape)},
+  boosted_reach AS (SELECT ${BOOSTED_REACH}),
+  ${tablesOf('boosted', shape, '(TABLE boosted_reach)')}
   SELECT
-    ARRAY(SELECT CASE WHEN boosted THEN 'boosted' ELSE 'plain' END FROM blocking) AS unfinished,
-    (SELECT count(*) FROM plain_rows) AS plain_count,
-    (SELECT metres FROM plain_frontier) AS plain_frontier_m,
-    (SELECT coalesce(json_agg(${BARE}), '[]') FROM ranked) AS rows,
-    (SELECT metres FROM closest) AS closest_m,
-    (SELECT ${BARE} FROM found WHERE metres > ask.radiusM ORDER BY metres LIMIT 1) AS beyond,
-    ${shape.hasDetails ? detailsOf(shape.type) : 'NULL'} AS details,
+    max(CASE WHEN boosted THEN 'boosted' ELSE 'plain' END)
+      FILTER (WHERE id IS NULL AND (place <= ask.wanted OR is_closest)) AS unfinished,
+    count(id) FILTER (WHERE NOT boosted) AS plain_count,
+    min(metres) FILTER (WHERE id IS NULL AND NOT boosted) AS plain_frontier_m,
+    min(metres) FILTER (WHERE is_closest) AS closest_m,
+    min(metres) FILTER (WHERE id IS NOT NULL AND NOT is_in_range) AS beyond_m,
+    min(metres) FILTER (WHERE id IS NULL) AS frontier_m,
+    ${shape.hasWords ? '(SELECT uses::int FROM rarest_words),' : ''}
     (extract(epoch FROM ask.clock) * 1e6)::bigint AS clock,
-    ask.clock < boosts_kept_since() AS is_too_old`,
+    ask.clock < boosts_kept_since() AS is_too_old,
+    ${shape.hasDetails ? pageOf(shape.type) : BARE_ROWS}`,
 );

@@ -20,7 +20,7 @@ const statementFor = statementsBy(
     SELECT tsvector_to_array(words) AS terms,
       CASE WHEN seq > 0 THEN tsvector_to_array(seller_words) ELSE '{}' END AS borrowed_terms
     FROM (
-      SELECT business_id, seq, sold_at, few_slots, words, seller_words FROM listings
+      SELECT * FROM listings
       WHERE ${isInIndex(shape) || 'business_id = ANY (ask.businessIds)'}
         AND metres_between(area, ask.origin) <= ask.radiusM AND ${MATCHES[type]}
       ORDER BY ${FIRST_HELD}, ${SCORE.join(' + ')} DESC, area <-> ask.origin OFFSET 0

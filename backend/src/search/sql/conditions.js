@@ -1,15 +1,15 @@
-import { EARTH_RADIUS_M } from '@askaround/common/distance';
-
-const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
-
 /** Metres from the buyer to a branch or spot. */
 export const METRES = 'metres_between(point, ask.origin)';
+
+// Lets the index pass over most of a chain's branches.
+const isNearIn = (axis, metres) => `branches.${axis}
+  BETWEEN ask.${axis} - (${metres} + 1) * ask.${axis}PerMetre
+      AND ask.${axis} + (${metres} + 1) * ask.${axis}PerMetre`;
 
 /** `FROM …` a business's branches within some metres of the buyer. */
 export const branchesWithin = (businessId, metres) => `branches
   WHERE branches.business_id = ${businessId} AND ${METRES} <= ${metres}
-    AND branches.lat BETWEEN ask.lat - (${metres} + 1) / ${METRES_PER_DEGREE}::float8
-                         AND ask.lat + (${metres} + 1) / ${METRES_PER_DEGREE}::float8`;
+    AND ${isNearIn('lat', metres)} AND ${isNearIn('lng', metres)}`;
 
 /** Whether a business passes the filters of a search for sellers. */
 export const sellerPasses = (businessId) => `EXISTS (
@@ -19,8 +19,12 @@ export const sellerPasses = (businessId) => `EXISTS (
 
 // The rest are conditions on a row of `listings`.
 
-export const IS_SOLD_IN_RANGE = `CASE WHEN listings.few_slots IS NULL
-  THEN EXISTS (
+// Over 100 km, the ground is under 2 m longer than the straight line.
+export const IS_ALL_IN_RANGE =
+  '(listings.middle <-> ask.origin) + listings.spread_m + 2 <= ask.radiusM';
+
+export const IS_SOLD_IN_RANGE = `CASE WHEN ${IS_ALL_IN_RANGE} THEN listings.branch_count > 0
+  WHEN listings.few_slots IS NULL THEN EXISTS (
     SELECT FROM ${branchesWithin('listings.business_id', 'ask.radiusM')}
       AND is_sold_at(listings.sold_at, branches.slot) OFFSET 0)
   ELSE EXISTS (
@@ -38,7 +42,7 @@ export const isInIndex = ({ wordCount, tagCount }) =>
 
 const HAS_WORDS = '(ask.wordQuery IS NULL OR listings.words @@ ask.wordQuery)';
 
-const ANY_PRICE = '(ask.minPrice, ask.maxPrice) IS NULL';
+export const ANY_PRICE = '(ask.minPrice IS NULL AND ask.maxPrice IS NULL)';
 
 const HAS_PRICE = `(ask.minPrice IS NULL OR listings.price >= ask.minPrice)
   AND (ask.maxPrice IS NULL OR listings.price <= ask.maxPrice)`;

@@ -4,6 +4,9 @@ export const MAX_COMPLETIONS = 24;
 /** A word that so few listings have is quickest found by reading them all. */
 export const RARE_USES = 1500;
 
+/** With so few, it is not even worth asking the index which of them are near. */
+export const FEW_USES = 250;
+
 const COUNTLESS = 1e9;
 
 /** The vocabulary's rows for some terms and prefixes. One completion too many shows an overflow. */

@@ -1,3 +1,4 @@
+import { EARTH_RADIUS_M } from '@askaround/common/distance';
 import { prepared } from '../../core/database.js';
 
 /**
@@ -9,11 +10,13 @@ export const FIRST_PAGE_CLOCK = `greatest(now() - interval '1 minute',
   (SELECT max(starts_at) FROM boosts WHERE starts_at <= now()),
   (SELECT max(ends_at) FROM boosts WHERE ends_at <= now()))`;
 
+const DEGREES_PER_METRE = `degrees(1 / ${EARTH_RADIUS_M}::float8)`;
+
 const given = (type, names) =>
   Object.fromEntries(names.split(/\s+/).map((name) => [name, `$${name}::${type}`]));
 
 const INPUTS = {
-  ...given('float8', 'lat'),
+  ...given('float8', 'lat lng'),
   ...given('int', 'radiusM widestM siftM wanted perSeller plainBatch boostedBatch'),
   ...given('int', 'plainMetres plainSlot boostedMetres boostedSlot'),
   ...given('int[]', 'placeReaches'),
@@ -27,6 +30,10 @@ const INPUTS = {
   ...given('tsquery[]', 'wordQueries indexQueries tagQueries placeQueries'),
   ...given('json', 'clues shown'),
   origin: 'point_at($lat, $lng)',
+  latPerMetre: DEGREES_PER_METRE,
+  // The most within a search's reach. Near a pole or the date line, any longitude may be close.
+  lngPerMetre: `CASE WHEN abs($lat::float8) < 80 AND abs($lng::float8) < 170
+    THEN ${DEGREES_PER_METRE} / cosd(abs($lat) + 1) ELSE 360 END`,
   plainCentre: `map_point(coalesce($category::text, 'all'), $lat, $lng)`,
   boostedCentre: `map_point('+' || coalesce($category::text, 'all'), $lat, $lng)`,
   clock: `coalesce(timestamptz 'epoch' + $clock::bigint * interval '1 microsecond',

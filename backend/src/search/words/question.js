@@ -66,11 +66,12 @@ function withoutFiller(tokens, isFrench) {
 const describesOnly = (text) => MODIFIERS.has(text) || /^\d|^[a-z]$|^\p{sc=Hiragana}+$/u.test(text);
 
 // The "wi" of "sofa wi" is more likely on its way to "with" than to "wifi".
-const startsStopWord = (text) =>
-  [...STOP_WORDS].some((word) => word !== text && word.startsWith(text));
+const STOP_WORD_STARTS = new Set(
+  [...STOP_WORDS].flatMap((word) => Array.from(word, (_, length) => word.slice(0, length))),
+);
 
 function isModifier({ text, clause, isPrefix }, all) {
-  if (describesOnly(text) || (isPrefix && startsStopWord(text))) return true;
+  if (describesOnly(text) || (isPrefix && STOP_WORD_STARTS.has(text))) return true;
   const namesThing = (other) => !describesOnly(other.text) && !WEAK_NOUNS.has(other.text);
   return WEAK_NOUNS.has(text) && all.some((other) => other.clause === clause && namesThing(other));
 }
