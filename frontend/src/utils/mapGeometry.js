@@ -11,6 +11,9 @@ const SCALES = [0.5, 2000];
 const EDGE_PX = 60;
 const RING_GAP_PX = 28;
 const BANDS_PER_RING = [1, 2, 5, 10, 25, 50];
+const FINE_RING_GAP_PX = 60;
+const FINE_STEPS_M = [100, 250, 500, 1000];
+const LEAST_VIEW_M = 150;
 const MAPBOX_TILE_PX = 512;
 
 /** Keeps the true distance and bearing, so a pin is always inside the ring of its band. */
@@ -27,20 +30,25 @@ export function offsetOf(origin, point) {
 
 export const clampScale = (scale) => clamp(scale, ...SCALES);
 
-/** The closest view around the buyer that holds every point and the first ring. */
+/** The closest view around the buyer that holds every point, and the streets next door. */
 export function scaleToFit(origin, points, { width, height }) {
   const [across, up] = [width, height].map((side) => Math.max(side / 2 - EDGE_PX, EDGE_PX));
   const needs = points
     .map((point) => offsetOf(origin, point))
     .map(({ east, north }) => Math.max(Math.abs(east) / across, Math.abs(north) / up));
-  return clampScale(Math.max(BAND_M / (Math.min(across, up) + EDGE_PX / 2), ...needs));
+  return clampScale(Math.max(LEAST_VIEW_M / (Math.min(across, up) + EDGE_PX / 2), ...needs));
 }
 
-/** Ring radii on band edges, out past `reachM`. Far out, some are skipped to stay readable. */
+/**
+ * Ring radii on band edges, out past `reachM`. Far out, some are skipped to stay readable. Close
+ * in, where no band's edge may be in view, finer rings inside the first give the map its scale.
+ */
 export function ringsFor(reachM, scale) {
   const gap = RING_GAP_PX * clampScale(scale);
   const step = BAND_M * BANDS_PER_RING.find((bands) => bands * BAND_M >= gap);
-  return range(1, Math.floor(reachM / step) + 3).map((count) => count * step);
+  const edges = range(1, Math.floor(reachM / step) + 3).map((count) => count * step);
+  const fineStep = FINE_STEPS_M.find((metres) => metres >= FINE_RING_GAP_PX * scale);
+  return fineStep ? [...range(fineStep, BAND_M, fineStep), ...edges] : edges;
 }
 
 /** The rings as GeoJSON. Longitudes run on past 180, so a ring crosses the date line whole. */

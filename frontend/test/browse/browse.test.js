@@ -113,3 +113,16 @@ test('a shown distance always lies in its own band', () => {
     { seed: 9 },
   );
 });
+
+test('a branch named like its business is shown by its address, or not at all', async () => {
+  const branch = { ...sabo, name: business.name };
+  const rows = [
+    { ...tray, branch },
+    { ...fish, branch: { ...branch, address: '' } },
+  ];
+  await renderApp('/search', {
+    replies: { ...replies, 'GET /search': page(rows, { closest: rows[0] }) },
+  });
+  expect(await screen.findByText('14 Sabo Road · 1 more branch')).toBeVisible();
+  expect(screen.getByText('1 more branch')).toBeVisible();
+});

@@ -35,7 +35,7 @@ test('the first view holds every pin and the first ring', () => {
   check(origins, manyTrips, whole(280, 500), whole(200, 700), (origin, list, width, height) => {
     const points = list.map((trip) => pointAt(origin, ...trip));
     const scale = scaleToFit(origin, points, { width, height });
-    expect(BAND_M / scale).toBeLessThan(Math.min(width, height) / 2);
+    expect(ringsFor(0, scale)[0] / scale).toBeLessThan(Math.hypot(width, height) / 2);
     return points
       .map((point) => offsetOf(origin, point))
       .every(
@@ -74,8 +74,23 @@ test('rings lie on band edges and pass the farthest row', () => {
   expect(ringsFor(3400, 24)).toEqual([2000, 4000, 6000]);
   check(whole(0, 100_000), whole(1, 80_000), (reach, scale) => {
     const rings = ringsFor(reach, scale);
-    return rings.every((metres) => metres % BAND_M === 0) && rings.at(-1) > reach;
+    return (
+      rings.every((metres) => metres < BAND_M || metres % BAND_M === 0) && rings.at(-1) > reach
+    );
   });
+});
+
+test('results within a few streets open apart, among finer rings', () => {
+  const origin = { lat: 40.75, lng: -73.99 };
+  const rows = [0, 90, 180, 270].map((bearing) => ({ branch: pointAt(origin, 200, bearing) }));
+  const scale = scaleToFit(
+    origin,
+    rows.map((row) => row.branch),
+    { width: 390, height: 540 },
+  );
+  expect(groupPins(origin, rows, scale, () => 80)).toHaveLength(4);
+  expect(ringsFor(200, scale).slice(0, 3)).toEqual([100, 200, 300]);
+  expect(ringsFor(1200, 10)).toEqual([1000, 2000, 4000]);
 });
 
 test('a ring keeps its distance all the way round', () => {

@@ -4,7 +4,7 @@ import { TOUCH_SIZE } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { usePosition } from '../../hooks/usePosition';
 import { useToast } from '../../hooks/usePrompts';
-import { countText, isItem } from '../../utils/results';
+import { countText, dotted, isItem, placeOf } from '../../utils/results';
 import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { VerifiedTag } from '../Tag';
@@ -38,7 +38,7 @@ export function useRowWording(row) {
     row.boosted && t('common.boosted'),
   ];
   return {
-    branchLine: [branch.name, moreBranches].filter(Boolean).join(' · '),
+    branchLine: dotted(placeOf(row), moreBranches),
     sentence: `${sentence.filter(Boolean).join(', ')}.`,
   };
 }

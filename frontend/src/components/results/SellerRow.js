@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { categoryNames } from '../../utils/categories';
-import { destinationOf } from '../../utils/results';
+import { destinationOf, dotted, placeOf } from '../../utils/results';
 import { Card } from '../Card';
 import { Row, Stack } from '../Layout';
 import { Avatar } from '../Pictures';
@@ -34,7 +34,7 @@ export function SellerRow({ row, style }) {
           </Row>
           <Row spread style={styles.bottom}>
             <Text variant="small" tone="muted" lines={3}>
-              {row.branch.name} · {trades}
+              {dotted(placeOf(row), trades)}
             </Text>
             {row.boosted && <BoostedTag />}
           </Row>

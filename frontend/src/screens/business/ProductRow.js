@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { space, TOUCH_SIZE } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { makeStyles } from '../../hooks/useTheme';
+import { dotted } from '../../utils/results';
 
 /** Leads to Boost, or says why buyers can't see the product, since then it can't be boosted. */
 function Foot({ product, isBoosted }) {
@@ -66,7 +67,7 @@ export function ProductRow({ product, now }) {
             {product.title}
           </Text>
           <Text variant="small" tone="muted">
-            {facts.filter(Boolean).join(' · ')}
+            {dotted(...facts)}
           </Text>
           <Row spread wrap gap="xs">
             <Text variant="price" tone="accent">

@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useBoostPreviewQuery } from '../../services/creditsApi';
 import { unlessGone } from '../../utils/queries';
+import { dotted } from '../../utils/results';
 import { formatEnd } from './boostEnd';
 import { BoostLengths } from './BoostLengths';
 import { BoostPayment } from './BoostPayment';
@@ -32,7 +33,7 @@ function ProductCard({ product: { title, category, photos, price, currency, bran
         <Stack gap="none" grow>
           <Text variant="strong">{title}</Text>
           <Text variant="small" tone="muted">
-            {[format.money(price, currency), soldAt].filter(Boolean).join(' · ')}
+            {dotted(format.money(price, currency), soldAt)}
           </Text>
         </Stack>
       </Row>

@@ -21,7 +21,7 @@ import { CATEGORY_LOOK } from '../../constants/categories';
 import { radius, space } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
-import { destinationOf } from '../../utils/results';
+import { destinationOf, dotted } from '../../utils/results';
 
 const BLUR = 24;
 
@@ -68,7 +68,7 @@ export const FlowCard = memo(function FlowCard({ row }) {
           </Row>
           <SellerName business={row.business} variant="strong" />
           <Text variant="small" tone="muted" lines={2}>
-            {branchLine} · {t(`common.categories.${row.category}`)}
+            {dotted(branchLine, t(`common.categories.${row.category}`))}
           </Text>
         </Stack>
       </Tap>

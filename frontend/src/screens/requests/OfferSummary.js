@@ -7,6 +7,7 @@ import { Distance } from '../../components/results/RowParts';
 import { VerifiedTag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { dotted } from '../../utils/results';
 
 /** An offer in a few lines, each cut short so that it fits a slide of the carousel. */
 export function OfferSummary({ offer, ...card }) {
@@ -18,7 +19,7 @@ export function OfferSummary({ offer, ...card }) {
         total: format.money(offer.totalRepayable, currency),
         term: t('requests.months', { count: termMonths }),
       })
-    : [offer.title, offer.note].filter(Boolean).join(' · ');
+    : dotted(offer.title, offer.note);
 
   return (
     <Card {...card}>
