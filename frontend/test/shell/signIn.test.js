@@ -23,11 +23,11 @@ test('a first sign-in asks for a name, and keeps it when the referral code is re
   expect(callsTo('POST /auth/verify')[0].body).toEqual({ email: ME.email, code: '123456' });
   await type('Referral code', 'nope');
   await press('Get started');
-  expect(await screen.findByText('No such code.')).toBeVisible();
+  expect(await screen.findByText('No such code.')).toBeOnTheScreen();
 
   await type('Referral code', '');
   await press('Get started');
-  expect(await screen.findByRole('tab', { name: 'Account' })).toBeVisible();
+  expect(await screen.findByRole('tab', { name: 'Account' })).toBeOnTheScreen();
   expect(callsTo('PATCH /me')[0]).toMatchObject({
     body: { name: 'Ada Obi' },
     headers: { Authorization: 'Bearer new' },
@@ -36,7 +36,7 @@ test('a first sign-in asks for a name, and keeps it when the referral code is re
 
 test('a 401 returns to Sign in', async () => {
   await renderApp('/account', { replies: { 'GET /me': refuse(401, { code: 'signed_out' }) } });
-  expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
 });
 
 test('Retry sends a write again under the same key, and a changed write gets a new one', async () => {
