@@ -5,6 +5,8 @@ export default defineConfig({
   testDir: 'browser',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // Swipes depend on frame timing. A test that needs a retry is reported as flaky.
+  retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -110,6 +110,7 @@ test('acceptance 6: accepting one of two offers declines the other and matches t
   await expect(shownExactly(page, '2 of 2')).toBeVisible();
   await expect(buttonWith(page, /Ladle/)).toBeInViewport();
   await buttonWith(page, 'Previous offer').click();
+  await expect(shownExactly(page, '1 of 2')).toBeVisible();
   await buttonWith(page, /Ember.*₦18,500/).click();
   await buttonWith(page, 'Accept offer').click();
   await buttonWith(page, 'Accept and order').click();
