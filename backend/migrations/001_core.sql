@@ -1,5 +1,4 @@
--- Columns as rate-limiter-flexible expects them. Unlogged, so counting a search waits for no disk;
--- a database crash only resets the counts.
+-- Unlogged, so counting a search waits for no disk; a database crash only resets the counts.
 CREATE UNLOGGED TABLE rate_limits (
   key varchar(255) PRIMARY KEY,
   points integer NOT NULL DEFAULT 0,
