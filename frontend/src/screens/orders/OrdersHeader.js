@@ -31,7 +31,7 @@ export function OrdersHeader({ role, roles, onChange }) {
     <HeaderBand>
       <Row spread style={styles.line}>
         <Text variant="title" tone="onBrand" role="heading">
-          {t('orders.title')}
+          {t('common.tabs.Orders')}
         </Text>
         {link && <TextButton tone="onBrand" {...link} />}
       </Row>

@@ -1,5 +1,4 @@
 export default {
-  title: 'Orders',
   order: 'Order',
   lists: { label: 'Which orders', buyer: 'Purchases', owner: 'Sales', courier: 'Deliveries' },
   statusFilter: 'Status',

@@ -1,5 +1,4 @@
 export default {
-  title: 'Commandes',
   order: 'Commande',
   lists: { label: 'Type de commandes', buyer: 'Achats', owner: 'Ventes', courier: 'Livraisons' },
   statusFilter: 'État',
