@@ -22,12 +22,6 @@ function readIds(params = {}) {
   return Object.fromEntries(ids);
 }
 
-const readInput = (action, { params, query, body, language }) => ({
-  params: readIds(params),
-  query: action.query && validate(action.query, query, language),
-  body: action.body && validate(action.body, body ?? {}, language),
-});
-
 /**
  * Runs one route or socket event. An action is plain data:
  *
@@ -41,15 +35,14 @@ const readInput = (action, { params, query, body, language }) => ({
  * - `transaction: false`: a write that must keep its changes even when it refuses, or makes none.
  */
 export async function perform(action, services, { idempotencyKey, ...call }) {
-  const { db, rateLimits } = services;
-  const tally = call.user?.tally;
-  let ctx;
-  try {
-    ctx = Object.assign({}, services, call, readInput(action, call));
-  } catch (refused) {
-    if (tally) await rateLimits.giveBack(action.rate, call.user.id);
-    throw refused;
-  }
+  const { db } = services;
+  const ctx = {
+    ...services,
+    ...call,
+    params: readIds(call.params),
+    query: action.query && validate(action.query, call.query, call.language),
+    body: action.body && validate(action.body, call.body ?? {}, call.language),
+  };
   const isWrite = action.transaction ?? action.method !== 'get';
 
   let attempt;
@@ -61,7 +54,7 @@ export async function perform(action, services, { idempotencyKey, ...call }) {
     if (earlier) return earlier.reply;
   }
 
-  if (action.rate) await rateLimits.spend(action.rate, ctx.user.id, tally);
+  if (action.rate) await services.rateLimits.spend(action.rate, ctx.user.id);
   if (action.prepare) ctx.prepared = await action.prepare(ctx);
   if (!isWrite) return action.handle(ctx);
 

@@ -3,7 +3,7 @@
 import { BAND_M } from '@askaround/common/distance';
 import { FEW_USES } from './sql/rarestWords.js';
 
-const LONGEST_WALK = 250;
+const LONGEST_WALK = 180;
 const HITS_PER_SIFT = 300;
 const TOWN_M = 25_000;
 const COMMON_USES = 5000;
@@ -40,6 +40,9 @@ export function firstEffort(search, { positions, wanted, isBeyondRadius }) {
   });
 
   if (businessId) return from('business', 'business');
+  // What is left of a long sentence seldom fills a page, so it looks past the radius too.
+  if (search.dropsWords && words.length > 2)
+    return { ...from('sift', 'sift', 0.4), siftsAll: true };
   const uses = words.length > 0 ? (usesSeen.get(keyOf(words)) ?? 0) : Infinity;
   if (uses <= FEW_USES) return from('few', 'few');
   if (isScarce) {
@@ -56,7 +59,10 @@ export function firstEffort(search, { positions, wanted, isBeyondRadius }) {
 }
 
 /** What to try after an attempt that fell short, going by how thick the matches were. */
-export function greaterEffort(effort, { unfinished, plainCount, plainFrontierM }, wanted) {
+export function greaterEffort(search, goal, effort, { unfinished, plainCount, plainFrontierM }) {
+  const { wanted } = goal;
+  // The words were not rare after all, and that has been noted.
+  if (effort.plainSource === 'few') return firstEffort(search, goal);
   if (unfinished === 'boosted') {
     const isWalking = effort.boostedSource === 'walk' && effort.boostedBatch <= batchFor(wanted);
     const boostedSource = isWalking ? 'walk' : 'sift';
@@ -66,11 +72,12 @@ export function greaterEffort(effort, { unfinished, plainCount, plainFrontierM }
   const isSifting = effort.plainSource === 'sift';
   const plainBatch = batchFor(1.2 * wanted, plainCount / effort.plainBatch);
   if (!isSifting && plainBatch <= LONGEST_WALK + wanted) return { ...effort, plainBatch };
+  const rowsPerHit = search.type === 'businesses' && !isNarrowed(search) ? 0.12 : 0.5;
   return {
     ...effort,
     plainSource: 'sift',
     boostedSource: 'sift',
-    plainBatch: isSifting ? 4 * effort.plainBatch : batchFor(wanted, 0.5),
+    plainBatch: isSifting ? 4 * effort.plainBatch : batchFor(wanted, rowsPerHit),
     siftM: widened(plainFrontierM, Math.max(2, Math.sqrt(HITS_PER_SIFT / (plainCount + 0.1)))),
   };
 }

@@ -26,8 +26,8 @@ async function toPage(db, search, found) {
 export async function searchPage(db, { cursor, limit, ...given }) {
   const query = { ...given, ...readSearchCursor(cursor) };
   const fruitless = [];
-  for await (const { words, amended } of readingsOf(db, toSearch(query))) {
-    const search = toSearch({ ...query, amended }, words);
+  for await (const { words, amended, dropsWords } of readingsOf(db, toSearch(query))) {
+    const search = toSearch({ ...query, amended, dropsWords }, words);
     const found = await findRows(db, search, { wanted: limit + 1, hasDetails: true });
     if (found.items || search.after) return toPage(db, search, found);
     fruitless.push([search, found]);

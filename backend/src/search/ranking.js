@@ -30,7 +30,7 @@ const toRow = ([id, metres, boosted, businessId, slot, seq, endsFold]) => ({
 function attempt(db, search, goal, effort) {
   const { assume, radiusM } = search;
   const { plain, boosted } = goal.positions;
-  const siftM = Math.min(effort.siftM ?? radiusM, radiusM);
+  const siftM = effort.siftsAll ? WIDEST_M : Math.min(effort.siftM ?? radiusM, radiusM);
   const sifts = effort.boostedSource === 'sift';
   const tagQueries = sifts ? filterQueriesFor(search) : [];
   const run = attemptFor({
@@ -68,15 +68,14 @@ function attempt(db, search, goal, effort) {
 async function settle(db, search, goal) {
   let effort = firstEffort(search, goal);
   for (;;) {
-    const [outcome] = await attempt(db, search, goal, effort);
+    const [{ outcome, items, closest }] = await attempt(db, search, goal, effort);
     if (outcome.isTooOld) throw refusal('bad_cursor');
     noteUses(search.words, outcome.uses);
     if (!outcome.unfinished) {
       const rows = outcome.rows?.map(toRow) ?? [];
-      return { ...outcome, rows, isScarce: effort.plainSource === 'sift' };
+      return { ...outcome, rows, items, closest, isScarce: effort.plainSource === 'sift' };
     }
-    const wasMisjudged = effort.plainSource === 'few';
-    effort = wasMisjudged ? firstEffort(search, goal) : greaterEffort(effort, outcome, goal.wanted);
+    effort = greaterEffort(search, goal, effort, outcome);
   }
 }
 

@@ -71,20 +71,35 @@ const RANKED = `
   FROM (
     TABLE plain_rows UNION ALL TABLE plain_frontier
     UNION ALL TABLE boosted_rows UNION ALL TABLE boosted_frontier
-  ) AS found, LATERAL (SELECT metres <= ask.radiusM AS is_in_range) AS judged`;
+  ) AS found, LATERAL (SELECT metres <= ask.radiusM AS is_in_range) AS judged
+  ORDER BY NOT is_in_range, ${BY_RANK}`;
 
-const BARE = 'json_agg(json_build_array(id, metres, boosted, business_id, slot, seq, ends_fold))';
+// One column, because the driver's work for each costs more than parsing this does.
+const outcomeOf = ({ hasWords }, firstPlace) => `json_build_object(
+  'unfinished', max(CASE WHEN boosted THEN 'boosted' ELSE 'plain' END)
+    FILTER (WHERE id IS NULL AND (place <= ask.wanted OR is_closest)),
+  'rows', json_agg(json_build_array(id, metres, boosted, business_id, slot, seq, ends_fold))
+    FILTER (WHERE place BETWEEN ${firstPlace} AND ask.wanted),
+  'plainCount', count(id) FILTER (WHERE NOT boosted),
+  'plainFrontierM', min(metres) FILTER (WHERE id IS NULL AND NOT boosted),
+  'frontierM', min(metres) FILTER (WHERE id IS NULL),
+  'closestM', min(metres) FILTER (WHERE is_closest),
+  'beyondM', min(metres) FILTER (WHERE id IS NOT NULL AND NOT is_in_range),
+  'uses', ${hasWords ? '(SELECT uses FROM rarest_words)' : 0},
+  'clock', (extract(epoch FROM ask.clock) * 1e6)::bigint,
+  'isTooOld', ask.clock < boosts_kept_since()) AS outcome`;
 
-const BARE_ROWS = `${BARE} FILTER (WHERE place <= ask.wanted) AS rows FROM (${RANKED}) AS ranked`;
+const bareRows = (shape) => `SELECT ${outcomeOf(shape, 1)} FROM (${RANKED}) AS ranked`;
 
 // The last row wanted is there only to show that another page follows.
-const pageOf = (type) => `
-  ${BARE} FILTER (WHERE place BETWEEN ask.wanted - 1 AND ask.wanted) AS rows,
-  string_agg(details, ',') FILTER (WHERE place < ask.wanted) AS items,
-  min(details) FILTER (WHERE is_closest) AS closest
+const page = (shape) => `
+  SELECT ${outcomeOf(shape, 'ask.wanted - 1')},
+    string_agg(details, ',') FILTER (WHERE place < ask.wanted) AS items,
+    min(details) FILTER (WHERE is_closest) AS closest
   FROM (
-    SELECT *, CASE WHEN place < ask.wanted OR is_closest THEN ${detailsOf(type)} END AS details
-    FROM (${RANKED}) AS shown ORDER BY place OFFSET 0
+    SELECT *,
+      CASE WHEN place < ask.wanted OR is_closest THEN ${detailsOf(shape.type)} END AS details
+    FROM (${RANKED}) AS shown OFFSET 0
   ) AS described`;
 
 /**
@@ -100,16 +115,5 @@ export const attemptFor = statementsBy(
   ${tablesOf('plain', shape)},
   boosted_reach AS (SELECT ${BOOSTED_REACH}),
   ${tablesOf('boosted', shape, '(TABLE boosted_reach)')}
-  SELECT
-    max(CASE WHEN boosted THEN 'boosted' ELSE 'plain' END)
-      FILTER (WHERE id IS NULL AND (place <= ask.wanted OR is_closest)) AS unfinished,
-    count(id) FILTER (WHERE NOT boosted) AS plain_count,
-    min(metres) FILTER (WHERE id IS NULL AND NOT boosted) AS plain_frontier_m,
-    min(metres) FILTER (WHERE is_closest) AS closest_m,
-    min(metres) FILTER (WHERE id IS NOT NULL AND NOT is_in_range) AS beyond_m,
-    min(metres) FILTER (WHERE id IS NULL) AS frontier_m,
-    ${shape.hasWords ? '(SELECT uses::int FROM rarest_words),' : ''}
-    (extract(epoch FROM ask.clock) * 1e6)::bigint AS clock,
-    ask.clock < boosts_kept_since() AS is_too_old,
-    ${shape.hasDetails ? pageOf(shape.type) : BARE_ROWS}`,
+  ${shape.hasDetails ? page(shape) : bareRows(shape)}`,
 );

@@ -59,7 +59,8 @@ export async function* readingsOf(db, search) {
   const tried = new Set([askFor(typed).wordQuery]);
   for await (const words of amendments(db, search, typed)) {
     const { wordQuery } = askFor(words);
-    if (!tried.has(wordQuery)) yield { words, amended: describe(words) };
+    const dropsWords = words.length < typed.length;
+    if (!tried.has(wordQuery)) yield { words, amended: describe(words), dropsWords };
     tried.add(wordQuery);
   }
 }
