@@ -6,6 +6,7 @@ import express from 'express';
 import helmet from 'helmet';
 import { perform } from './perform.js';
 import { explain, refusal } from './refusal.js';
+import { sharedRead } from './sharedReads.js';
 
 const parseJson = promisify(express.json({ limit: LIMITS.jsonBytes }));
 
@@ -24,29 +25,43 @@ export function sendJsonText(response, text) {
   response.end(text);
 }
 
-// A route may bring its own `read` and `send`, for bodies that are not JSON.
-const serve = (route, services) => async (request, response) => {
-  // A write is counted later, once it is known not to be a retry.
-  const rate = route.method === 'get' ? route.rate : undefined;
-  const identify = () => services.authenticate(services.db, tokenOf(request), rate);
+const callOf = (request) => ({
+  language: languageOf(request),
+  params: request.params,
+  query: request.query,
+});
+
+function answerShared(route, services) {
+  const read = sharedRead(route, services);
+  return (request) => read(tokenOf(request), callOf(request));
+}
+
+const answerPersonal = (route, services) => async (request, response) => {
+  const identify = () => services.authenticate(services.db, tokenOf(request));
   // Who is calling is settled first, so that strangers can't make us read large bodies.
   const user = route.open ? undefined : await identify();
   if (route.body) await (route.read ?? readJson)(request, response);
 
-  const reply = await perform(route, services, {
+  return perform(route, services, {
+    ...callOf(request),
     user,
     identify,
-    language: languageOf(request),
     ip: request.ip,
-    params: request.params,
-    query: request.query,
     body: request.body,
     file: request.file,
     idempotencyKey: request.get('Idempotency-Key'),
   });
-  if (route.send) return route.send(response, reply);
-  sendJsonText(response, JSON.stringify(reply ?? {}));
 };
+
+// A route may bring its own `read` and `send`, for bodies that are not plain values.
+function serve(route, services) {
+  const answer = (route.shared ? answerShared : answerPersonal)(route, services);
+  return async (request, response) => {
+    const reply = await answer(request, response);
+    if (route.send) return route.send(response, reply);
+    sendJsonText(response, JSON.stringify(reply ?? {}));
+  };
+}
 
 // Only the route's pattern is logged: addresses hold positions, search words and signatures.
 const logCalls = (log) => (request, response, next) => {

@@ -29,6 +29,7 @@ function readIds(params = {}) {
  * - `open`: needs no sign-in.
  * - `query`, `body`: zod schemas. The handler sees only what they let through.
  * - `rate`: a limit from rateLimits.js, counted per person.
+ * - `shared`: a rate-limited read that is the same for everyone (see sharedReads.js).
  * - `prepare(ctx)`: slow outside work, done before any transaction; its result is `ctx.prepared`.
  * - `handle(ctx)`: returns the reply. In a write, `ctx.db` is one transaction.
  * - `secret`: the reply is never stored for retries.

@@ -9,6 +9,7 @@ export const routes = [
     path: '/search',
     query: searchSchema,
     rate: 'too_many_searches',
+    shared: true,
     handle: ({ db, query, language }) => searchPage(db, { ...query, language }),
     send: sendJsonText,
   },

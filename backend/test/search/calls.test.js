@@ -111,6 +111,15 @@ test('a cursor that is cut short, or over a day old, is refused', async () => {
   await refused(search(hoursOld(25)), 'bad_cursor');
 });
 
+test('someone who has just searched is refused once signed out, whatever they ask', async () => {
+  for (const query of [from, { ...from, radiusKm: 101 }]) {
+    const leaver = await api.signIn();
+    await leaver.get('/search', from);
+    await leaver.post('/auth/sign-out');
+    await refused(leaver.get('/search', query), 'signed_out');
+  }
+});
+
 test('any text can be searched and paged', async () => {
   const noise = fc.oneof(
     fc.string({ unit: 'grapheme', maxLength: 40 }),
