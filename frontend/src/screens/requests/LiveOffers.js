@@ -12,6 +12,8 @@ import { COLUMN_WIDTH, space } from '../../constants/theme';
 import { OfferSummary } from './OfferSummary';
 
 const SLIDE_HEIGHT = 172;
+// At either end, the carousel's spring back would cancel an animated step.
+const AT_ONCE = { animated: false };
 
 // A loan costs what has to be paid back.
 const costOf = (offer) => offer.totalRepayable ?? offer.price;
@@ -70,7 +72,7 @@ function Slides({ offers, onOpen }) {
           icon="chevron-back"
           label={t('requests.offers.previous')}
           disabled={current === 0}
-          onPress={() => carousel.current.prev()}
+          onPress={() => carousel.current.prev(AT_ONCE)}
         />
         <Text variant="label" aria-live="polite">
           {t('requests.offers.place', { number: current + 1, total: offers.length })}
@@ -79,7 +81,7 @@ function Slides({ offers, onOpen }) {
           icon="chevron-forward"
           label={t('requests.offers.next')}
           disabled={current === last}
-          onPress={() => carousel.current.next()}
+          onPress={() => carousel.current.next(AT_ONCE)}
         />
       </Row>
     </View>
