@@ -11,6 +11,9 @@ import { createRateLimits } from './src/core/rateLimits.js';
 import { createSocketServer } from './src/core/sockets.js';
 import { domains } from './src/domains.js';
 
+// Longer than proxies keep an idle connection, so that none sends a call down one that is closing.
+const KEEP_ALIVE_MS = 75_000;
+
 /**
  * Migrates the database, then serves HTTP, Socket.IO and jobs. The entry point hands in
  * `settings` and the outside services: `mail`, and optionally `ai` and `billing`.
@@ -27,7 +30,7 @@ export async function startApp({ extraRoutes = [], ...given }) {
   const services = { db, log, domains, authenticate, googleKeys, rateLimits, ...given };
 
   const routes = [...domains.flatMap((domain) => domain.routes ?? []), ...extraRoutes];
-  const server = createServer(createHttpApp(services, routes));
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createHttpApp(services, routes));
   services.io = createSocketServer(services, server, background.pool);
   const worker = await startWorker(services, background.pool);
 
@@ -36,7 +39,8 @@ export async function startApp({ extraRoutes = [], ...given }) {
   log.info({ port }, 'listening');
 
   async function close() {
-    // A kept-alive connection that stays busy would otherwise hold the server open.
+    // Kept-alive connections would otherwise hold the server open.
+    server.keepAliveTimeout = 1;
     server.prependListener('request', (_request, response) =>
       response.setHeader('Connection', 'close'),
     );
