@@ -1,32 +1,30 @@
 import { formatMoney } from '@askaround/common/money';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import memoize from 'lodash/memoize';
 import { useSelector } from 'react-redux';
+import { i18n } from '../services/i18n';
 import { formatDate, formatDistance, formatNumber, formatSpan } from '../utils/format';
 
 const MINUTE_MS = 60_000;
 
-/** Amounts, distances and times as the person's language writes them. */
-export function useFormat() {
-  const {
-    t,
-    i18n: { language },
-  } = useTranslation();
-  const localCurrency = useSelector((state) => state.session.user?.currency);
-  return useMemo(
-    () => ({
-      language,
-      money: (minor, currency = localCurrency) => formatMoney(minor, currency, language),
-      number: (number) => formatNumber(number, language),
-      distance: (metres) => formatDistance(metres, language),
-      date: (value, pattern = 'PP') => formatDate(value, pattern, language),
-      dateTime: (value) => formatDate(value, 'd MMM, p', language),
-      left: (value) => t('common.timeLeft', { time: formatSpan(value, language) }),
-      ago: (value) =>
-        Date.now() - new Date(value) < MINUTE_MS
-          ? t('common.justNow')
-          : formatSpan(value, language, { addSuffix: true }),
-    }),
-    [t, language, localCurrency],
-  );
-}
+const formatFor = memoize(
+  (language, localCurrency) => ({
+    language,
+    money: (minor, currency = localCurrency) => formatMoney(minor, currency, language),
+    number: (number) => formatNumber(number, language),
+    distance: (metres) => formatDistance(metres, language),
+    date: (value, pattern = 'PP') => formatDate(value, pattern, language),
+    dateTime: (value) => formatDate(value, 'd MMM, p', language),
+    left: (value) => i18n.t('common.timeLeft', { time: formatSpan(value, language) }),
+    ago: (value) =>
+      Date.now() - new Date(value) < MINUTE_MS
+        ? i18n.t('common.justNow')
+        : formatSpan(value, language, { addSuffix: true }),
+  }),
+  (...key) => key.join(),
+);
+
+const selectFormat = ({ preferences, session }) =>
+  formatFor(preferences.language ?? i18n.language, session.user?.currency);
+
+/** Amounts, distances and times as the person's language writes them. Every row calls this. */
+export const useFormat = () => useSelector(selectFormat);

@@ -40,6 +40,8 @@ export async function openStore(services) {
   const store = configureStore({
     reducer: combineSlices(api, ...SLICES),
     preloadedState: Object.fromEntries(saved.map(([name, json]) => [name, JSON.parse(json)])),
+    // By default a reply waits for the next frame before anything is drawn from it.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
     middleware: (defaults) =>
       // The two checks walk every loaded row on every action.
       defaults({

@@ -13,7 +13,7 @@ import { Text } from '../Text';
 
 const MAX_CHARS = 100;
 // As many as show above a keyboard. Drawing more slows every keystroke.
-const FIRST_ROWS = 8;
+const FIRST_ROWS = 6;
 
 /** A sheet that searches the bundled towns. Its children show until something is typed. */
 export function TownPicker({ title, autoFocus, onPick, onClose, children }) {

@@ -12,7 +12,7 @@ import { destinationOf } from '../../../utils/results';
 import { BandHeading } from './BandHeading';
 
 /** The rows of a search under their band headings. Other props go to the PagedList. */
-export function ResultList({ query, search, ...rest }) {
+export function ResultList({ query, ...rest }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -29,9 +29,13 @@ export function ResultList({ query, search, ...rest }) {
   // New results get a new list, which starts at the top and draws one screenful before the rest.
   const firstPageKey = data?.pages[0].items.map((row) => row.id).join();
 
+  // Reads the search when tapped, or every row would be drawn again at each pause in typing.
   const openSeller = useCallback(
-    (business) => navigation.push('Results', { ...search, businessId: business.id }),
-    [navigation, search],
+    ({ id: businessId }) => {
+      const { params } = navigation.getState().routes.at(-1);
+      navigation.push('Results', { ...params, businessId });
+    },
+    [navigation],
   );
 
   // Behind many boosts, the row may be too far down to have been drawn.
@@ -70,7 +74,8 @@ export function ResultList({ query, search, ...rest }) {
       items={rows}
       renderItem={renderItem}
       initialNumToRender={6}
-      windowSize={7}
+      maxToRenderPerBatch={5}
+      windowSize={5}
       onScrollToIndexFailed={openClosest}
       style={isOutdated && styles.outdated}
       contentContainerStyle={styles.content}

@@ -98,7 +98,6 @@ export function ResultsScreen({ navigation }) {
       ) : (
         <ResultList
           query={query}
-          search={search}
           header={
             <>
               {!search.q && !isFiltered && !search.businessId && (
