@@ -4,6 +4,8 @@ import { launchOptions } from './browser/helpers/chromium.js';
 export default defineConfig({
   testDir: 'browser',
   fullyParallel: true,
+  // Each runs an API, and a stock PostgreSQL takes only 100 connections.
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   // Swipes depend on frame timing. A test that needs a retry is reported as flaky.
   retries: process.env.CI ? 2 : 0,
