@@ -1,4 +1,4 @@
-import { readCursor, toPage } from '../core/paging.js';
+import { readCursor, toSeqPage } from '../core/paging.js';
 import { refusal } from '../core/refusal.js';
 import { shownBranch } from './nearest.js';
 import { branchesSelling, branchIdsOf } from './range.js';
@@ -16,7 +16,7 @@ const PRODUCT = `
 
 const WITH_BUSINESS = 'FROM products JOIN businesses ON businesses.id = products.business_id';
 
-function present({ seq, ...product }) {
+function present(product) {
   const hiddenBecause = product.hiddenBecause ?? (product.branchCount === 0 ? 'no_branch' : null);
   const boosted = product.boostedUntil !== null;
   return { ...product, hiddenBecause, available: hiddenBecause === null, boosted };
@@ -53,5 +53,5 @@ export async function listProducts(db, businessId, { q, show, limit, cursor }) {
      ORDER BY products.seq DESC LIMIT $4`,
     [businessId, readCursor(cursor), q, limit + 1, show],
   );
-  return toPage(rows, limit, (last) => last.seq, present);
+  return toSeqPage(rows, limit, present);
 }

@@ -1,6 +1,6 @@
 // Which branches sell which products: the bits of `products.sold_at`. Only a branch that exists may
 // have its bit set, so every change here is made under the business's lock.
-import { readCursor, toPage } from '../core/paging.js';
+import { readCursor, toSeqPage } from '../core/paging.js';
 import { refusal } from '../core/refusal.js';
 
 /** SQL for how many branches sell a row of `products`, whose business is `businessId`. */
@@ -63,6 +63,5 @@ export async function listSoldOnlyAt(db, branch, { limit, cursor }) {
     `SELECT id, title, seq ${onlyHere} AND seq > $3 ORDER BY seq LIMIT $4`,
     [...values, readCursor(cursor) ?? 0, limit + 1],
   );
-  const present = ({ id, title }) => ({ id, title });
-  return { count, ...toPage(rows, limit, (last) => last.seq, present) };
+  return { count, ...toSeqPage(rows, limit) };
 }

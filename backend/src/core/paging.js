@@ -20,3 +20,12 @@ export function toPage(rows, limit, cursorOf, present = (row) => row) {
     nextCursor: rows.length > limit ? writeCursor(cursorOf(rows[limit - 1])) : null,
   };
 }
+
+/** The same for rows in order of `seq`, which goes into the cursor and not into the items. */
+export const toSeqPage = (rows, limit, present = (row) => row) =>
+  toPage(
+    rows,
+    limit,
+    ({ seq }) => seq,
+    ({ seq, ...row }) => present(row),
+  );

@@ -1,4 +1,4 @@
-import { readCursor, toPage } from '../core/paging.js';
+import { readCursor, toSeqPage } from '../core/paging.js';
 import { refusal } from '../core/refusal.js';
 import { announce } from '../core/sockets.js';
 
@@ -44,10 +44,5 @@ export async function listLines({ db, user }, { limit, cursor }) {
      ORDER BY seq DESC LIMIT $3`,
     [user.id, readCursor(cursor), limit + 1],
   );
-  return toPage(
-    rows,
-    limit,
-    ({ seq }) => seq,
-    ({ seq, ...line }) => line,
-  );
+  return toSeqPage(rows, limit);
 }

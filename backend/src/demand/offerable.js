@@ -1,7 +1,7 @@
 import { requireOwner } from '../catalogue/owners.js';
 import { holdsWords } from '../catalogue/sql.js';
 import { IS_VISIBLE } from '../catalogue/visibility.js';
-import { readCursor, toPage } from '../core/paging.js';
+import { readCursor, toSeqPage } from '../core/paging.js';
 import { refusal } from '../core/refusal.js';
 
 // The products that business $1 can link to an offer in category $2.
@@ -27,10 +27,5 @@ export async function listOfferable(ctx, { businessId, category, q, limit, curso
      ORDER BY seq DESC LIMIT $5`,
     [businessId, category, q, readCursor(cursor), limit + 1],
   );
-  return toPage(
-    rows,
-    limit,
-    ({ seq }) => seq,
-    ({ seq, ...product }) => product,
-  );
+  return toSeqPage(rows, limit);
 }

@@ -1,6 +1,6 @@
 import { metresToBranch } from '../catalogue/nearest.js';
 import { IS_VISIBLE } from '../catalogue/visibility.js';
-import { readCursor, toPage } from '../core/paging.js';
+import { readCursor, toSeqPage } from '../core/paging.js';
 import { refusal } from '../core/refusal.js';
 
 const IS_OWN = 'user_id = $1 AND product_id = $2';
@@ -50,10 +50,5 @@ export async function listSaved({ db, user }, { lat, lng, limit, cursor }) {
      ORDER BY saved.seq DESC`,
     [user.id, readCursor(cursor), limit + 1, lat, lng],
   );
-  return toPage(
-    rows,
-    limit,
-    ({ seq }) => seq,
-    ({ seq, ...product }) => product,
-  );
+  return toSeqPage(rows, limit);
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@askaround/common/limits';
 import { requireOwner } from '../catalogue/owners.js';
 import { enqueue } from '../core/jobs.js';
-import { readCursor, toPage } from '../core/paging.js';
+import { readCursor, toSeqPage } from '../core/paging.js';
 import { refusal } from '../core/refusal.js';
 import { announce } from '../core/sockets.js';
 import { releaseCourier } from './couriers.js';
@@ -89,7 +89,7 @@ async function listWhere(db, condition, value, { status, limit, cursor }) {
      ORDER BY seq DESC LIMIT $4`,
     [value, status, readCursor(cursor), limit + 1],
   );
-  return toPage(rows, limit, (member) => member.seq, present);
+  return toSeqPage(rows, limit, present);
 }
 
 export async function listMembers(ctx, businessId, query) {

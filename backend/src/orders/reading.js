@@ -1,5 +1,5 @@
 import { requireOwner } from '../catalogue/owners.js';
-import { readCursor, toPage } from '../core/paging.js';
+import { readCursor, toSeqPage } from '../core/paging.js';
 import { refusal } from '../core/refusal.js';
 import { ROLE } from './access.js';
 
@@ -71,5 +71,5 @@ export async function listOrders(ctx, { businessId, role, status, limit, cursor 
      ORDER BY orders.seq DESC LIMIT $5`,
     [ctx.user.id, businessId, status, readCursor(cursor), limit + 1],
   );
-  return toPage(rows, limit, (order) => order.seq, present);
+  return toSeqPage(rows, limit, present);
 }

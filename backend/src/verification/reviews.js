@@ -1,4 +1,4 @@
-import { readCursor, toPage } from '../core/paging.js';
+import { readCursor, toSeqPage } from '../core/paging.js';
 import { refusal } from '../core/refusal.js';
 import { findUploads } from '../media/uploads.js';
 import { APPLICATION, setStanding } from './applications.js';
@@ -17,8 +17,7 @@ export async function listQueue(ctx, { limit, cursor }) {
      ORDER BY seq LIMIT $3`,
     [ctx.user.id, readCursor(cursor) ?? 0, limit + 1],
   );
-  const present = ({ seq, ...application }) => application;
-  return toPage(rows, limit, (last) => last.seq, present);
+  return toSeqPage(rows, limit);
 }
 
 async function requireApplication(db, applicationId) {
