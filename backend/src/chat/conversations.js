@@ -2,7 +2,7 @@ import { blockedSql, setBlocked } from '../accounts/blocks.js';
 import { prepared } from '../core/database.js';
 import { readCursor, toPage } from '../core/paging.js';
 import { refusal } from '../core/refusal.js';
-import { announceStale, lockThread } from './parties.js';
+import { announceThreads, lockThread } from './parties.js';
 
 /** SQL that describes some rows of `conversations` to the user in $1. */
 const describe = (threads) => `
@@ -60,6 +60,6 @@ export const countUnread = ({ db, user }) => db.row(UNREAD, [user.id]);
 export async function blockOther(ctx, conversationId, isBlocked) {
   const thread = await lockThread(ctx, conversationId);
   await setBlocked(ctx.db, ctx.user.id, thread.otherId, isBlocked);
-  announceStale(ctx, thread.userIds);
+  announceThreads(ctx, thread.userIds);
   return readConversation(ctx, thread.id);
 }

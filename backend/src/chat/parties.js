@@ -1,7 +1,7 @@
 import { blockedSql } from '../accounts/blocks.js';
 import { prepared } from '../core/database.js';
 import { refusal } from '../core/refusal.js';
-import { announce } from '../core/sockets.js';
+import { announceStale } from '../core/sockets.js';
 
 const THREAD = `
   SELECT id, last_number, revision, buyer_id = $1 AS is_buyer,
@@ -23,8 +23,7 @@ export const requireThread = threadFrom(prepared(THREAD));
 /** The same, held until the transaction ends, so that a thread changes one step at a time. */
 export const lockThread = threadFrom(prepared(`${THREAD} FOR NO KEY UPDATE`));
 
-export const announceStale = (ctx, userIds) =>
-  announce(ctx, userIds, 'stale', { tags: ['Conversation'] });
+export const announceThreads = (ctx, userIds) => announceStale(ctx, userIds, 'Conversation');
 
 /** A chat photo is for the two people of a thread that it was sent in. */
 export async function mayRead({ db, user }, file) {
@@ -44,5 +43,5 @@ export async function erase(ctx) {
     [ctx.user.id],
   );
   const otherOf = ({ buyerId, ownerId }) => (buyerId === ctx.user.id ? ownerId : buyerId);
-  announceStale(ctx, threads.map(otherOf));
+  announceThreads(ctx, threads.map(otherOf));
 }

@@ -3,7 +3,7 @@ import { refusal } from '../core/refusal.js';
 import { announce } from '../core/sockets.js';
 import { requireOwnUploads } from '../media/uploads.js';
 import { MESSAGE } from './history.js';
-import { announceStale, lockThread, requireThread } from './parties.js';
+import { announceThreads, lockThread, requireThread } from './parties.js';
 
 const FIND = prepared(`
   SELECT ${MESSAGE} FROM messages
@@ -54,7 +54,7 @@ export async function sendMessage(ctx, draft) {
   const stored = await findStored(ctx, draft);
   if (stored) {
     // The process that failed to acknowledge it may have died before announcing it too.
-    announceStale(ctx, (await requireThread(ctx, stored.conversationId)).userIds);
+    announceThreads(ctx, (await requireThread(ctx, stored.conversationId)).userIds);
     return stored;
   }
   await ctx.rateLimits.spend('too_many_messages', ctx.user.id);

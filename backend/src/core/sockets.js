@@ -19,6 +19,9 @@ export function announce({ db, io }, userIds, event, payload) {
   if (rooms.length > 0) db.afterCommit(() => io.to(rooms).emit(event, payload));
 }
 
+/** Tells these people's apps to fetch the data under these tags again. */
+export const announceStale = (ctx, userIds, ...tags) => announce(ctx, userIds, 'stale', { tags });
+
 /** Closes the sockets of a user or of one session, on every API process. */
 export const disconnect = ({ db, io }, userOrSessionId) =>
   db.afterCommit(() => io.in(userOrSessionId).disconnectSockets(true));

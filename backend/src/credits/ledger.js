@@ -1,6 +1,6 @@
 import { readCursor, toSeqPage } from '../core/paging.js';
 import { refusal } from '../core/refusal.js';
-import { announce } from '../core/sockets.js';
+import { announceStale } from '../core/sockets.js';
 
 const LINE = 'id, user_id, amount, kind, ref_id, created_at';
 
@@ -17,7 +17,7 @@ async function writeLine(ctx, userId, kind, amount, refId) {
     [userId, kind, amount, refId],
   );
   if (!line) throw refusal(amount < 0 ? 'not_enough_credits' : 'not_found');
-  announce(ctx, [userId], 'stale', { tags: ['Me', 'Credits'] });
+  announceStale(ctx, [userId], 'Me', 'Credits');
   return line;
 }
 

@@ -2,7 +2,7 @@ import { requireCanDeal } from '../accounts/blocks.js';
 import { nearestBranch } from '../catalogue/nearest.js';
 import { requireOwner } from '../catalogue/owners.js';
 import { refusal } from '../core/refusal.js';
-import { announce } from '../core/sockets.js';
+import { announceStale } from '../core/sockets.js';
 import { requireOfferable } from './offerable.js';
 import { readOffer } from './offerRows.js';
 import { nearestOf } from './reach.js';
@@ -44,8 +44,8 @@ async function requireFuture(db, validUntil) {
 }
 
 function announceOffer(ctx, buyerId) {
-  announce(ctx, [buyerId], 'stale', { tags: ['Request'] });
-  announce(ctx, [ctx.user.id], 'stale', { tags: ['Demand'] });
+  announceStale(ctx, [buyerId], 'Request');
+  announceStale(ctx, [ctx.user.id], 'Demand');
 }
 
 export async function makeOffer(ctx, given) {

@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_M } from '@askaround/common/distance';
 import { blockedSql } from '../accounts/blocks.js';
-import { announce } from '../core/sockets.js';
+import { announceStale } from '../core/sockets.js';
 import { sellersWithin } from '../search/sellers.js';
 
 const BLUR_M = 500;
@@ -55,6 +55,6 @@ export async function businessesInReach(db, { lat, lng, radiusKm, category, buye
 export async function announceChange(ctx, request) {
   const businesses = await businessesInReach(ctx.db, request);
   const ownerIds = businesses.map(({ ownerId }) => ownerId);
-  announce(ctx, [request.buyerId], 'stale', { tags: ['Request'] });
-  announce(ctx, ownerIds, 'stale', { tags: ['Demand'] });
+  announceStale(ctx, [request.buyerId], 'Request');
+  announceStale(ctx, ownerIds, 'Demand');
 }

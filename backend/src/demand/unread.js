@@ -1,5 +1,5 @@
 import { requireOwner } from '../catalogue/owners.js';
-import { announce } from '../core/sockets.js';
+import { announceStale } from '../core/sockets.js';
 import { IS_OPEN } from './states.js';
 
 export async function countUnread(ctx, businessId) {
@@ -16,6 +16,6 @@ export async function markRead(ctx, businessId) {
   await ctx.db.rows('UPDATE request_matches SET unread = false WHERE business_id = $1 AND unread', [
     businessId,
   ]);
-  announce(ctx, [ctx.user.id], 'stale', { tags: ['Demand'] });
+  announceStale(ctx, [ctx.user.id], 'Demand');
   return { unread: 0 };
 }

@@ -3,7 +3,7 @@ import { requireOwner } from '../catalogue/owners.js';
 import { enqueue } from '../core/jobs.js';
 import { readCursor, toSeqPage } from '../core/paging.js';
 import { refusal } from '../core/refusal.js';
-import { announce } from '../core/sockets.js';
+import { announceStale } from '../core/sockets.js';
 import { releaseCourier } from './couriers.js';
 
 const STATUS = `CASE WHEN user_id IS NULL THEN 'invited' ELSE 'accepted' END`;
@@ -31,7 +31,7 @@ async function announceMember(ctx, { businessId, email }) {
     [businessId, email],
   );
   const userIds = people.map((person) => person.id);
-  announce(ctx, userIds, 'stale', { tags: ['Member'] });
+  announceStale(ctx, userIds, 'Member');
 }
 
 export async function invite(ctx, businessId, email) {

@@ -1,7 +1,7 @@
 import { readBusiness, updateBusiness } from '../catalogue/businesses.js';
 import { requireOwner } from '../catalogue/owners.js';
 import { refusal } from '../core/refusal.js';
-import { announce } from '../core/sockets.js';
+import { announceStale } from '../core/sockets.js';
 import { requireOwnUploads } from '../media/uploads.js';
 
 export const APPLICATION = `id, business_id, business_name, previous_name, doc_urls, status, reason,
@@ -16,8 +16,8 @@ export async function setStanding(ctx, business, verification, reason = null) {
     reason,
   ]);
   const reviewers = await db.row('SELECT ARRAY(SELECT id FROM users WHERE is_reviewer) AS ids');
-  announce(ctx, reviewers.ids, 'stale', { tags: ['Verification'] });
-  announce(ctx, [business.ownerId], 'stale', { tags: ['Business', 'Product'] });
+  announceStale(ctx, reviewers.ids, 'Verification');
+  announceStale(ctx, [business.ownerId], 'Business', 'Product');
 }
 
 async function joinQueue(ctx, business, docUrls, previousName = null) {

@@ -1,5 +1,5 @@
 import { enqueue } from '../../core/jobs.js';
-import { announce } from '../../core/sockets.js';
+import { announce, announceStale } from '../../core/sockets.js';
 import { blurred } from '../reach.js';
 import { IS_OPEN } from '../states.js';
 
@@ -32,7 +32,7 @@ export async function storeMatches(ctx, request, matches) {
     [request.id, claimed.seq, column('id'), column('score'), BUSINESSES_NOTIFIED],
   );
 
-  announce(ctx, column('ownerId'), 'stale', { tags: ['Demand'] });
+  announceStale(ctx, column('ownerId'), 'Demand');
   for (const { place, notifications } of notified) {
     if (!notifications.badge && !notifications.phone) continue;
     const { id, ownerId, score, distanceM } = matches[place - 1];
