@@ -88,3 +88,15 @@ export const pagedQuery = (build, { query, ...definition }) =>
       return { ...call, params: { ...call.params, cursor: pageParam || undefined } };
     },
   });
+
+/** For `invalidatesTags`: reloads these once a write has succeeded. */
+export const onceDone =
+  (...tags) =>
+  (_reply, error) =>
+    error ? [] : tags;
+
+/** Reloads after a refusal too, which often means that the screen is behind: a new price, say. */
+export const onceAnswered =
+  (...tags) =>
+  (_reply, error) =>
+    error?.canRetry ? [] : tags;

@@ -1,10 +1,9 @@
-import { api, pagedQuery } from './api';
+import { api, onceDone, pagedQuery } from './api';
 
 // Each of these shows a count of the others, or a name from them.
 const CATALOGUE = ['Business', 'Branch', 'Product', 'Search', 'Demand'];
 
-const change = (build, query) =>
-  build.mutation({ query, invalidatesTags: (_reply, error) => (error ? [] : CATALOGUE) });
+const change = (build, query) => build.mutation({ query, invalidatesTags: onceDone(...CATALOGUE) });
 
 /** Edits the thing that has an `id`, and otherwise adds one to the business. */
 const saveInBusiness =

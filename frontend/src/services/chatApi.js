@@ -1,7 +1,7 @@
 import { LIMITS } from '@askaround/common/limits';
 import { keepMessages, mergeThread, reachOf, toThread } from '../utils/chatThread';
 import { itemsOf } from '../utils/pages';
-import { api, pagedQuery } from './api';
+import { api, onceDone, pagedQuery } from './api';
 
 // Long enough that a thread can be read again while the connection is away.
 const KEEP_SECONDS = 3600;
@@ -68,7 +68,7 @@ export const {
         method: blocked ? 'put' : 'delete',
         url: `/conversations/${id}/block`,
       }),
-      invalidatesTags: (conversation) => (conversation ? ['Conversation'] : []),
+      invalidatesTags: onceDone('Conversation'),
     }),
   }),
 });

@@ -1,4 +1,4 @@
-import { api, pagedQuery } from './api';
+import { api, onceAnswered, onceDone, pagedQuery } from './api';
 
 export const {
   useLedgerInfiniteQuery,
@@ -26,7 +26,7 @@ export const {
     }),
     topUp: build.mutation({
       query: (body) => ({ method: 'post', url: '/credits/topup', body }),
-      invalidatesTags: (line) => (line ? ['Credits'] : []),
+      invalidatesTags: onceDone('Credits'),
     }),
     boostPreview: build.query({
       query: (productId) => ({ url: `/products/${productId}/boost-preview` }),
@@ -41,8 +41,7 @@ export const {
         body: { kind: 'boost', ...boost },
       }),
       // A refusal means that the balance or the product is not what the screen showed.
-      invalidatesTags: (_line, error) =>
-        error?.canRetry ? [] : ['Credits', 'Product', 'Business', 'Search'],
+      invalidatesTags: onceAnswered('Credits', 'Product', 'Business', 'Search'),
     }),
   }),
 });

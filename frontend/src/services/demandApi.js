@@ -1,9 +1,9 @@
-import { api, pagedQuery } from './api';
+import { api, onceDone, pagedQuery } from './api';
 
 const change = (build, call) =>
   build.mutation({
     query: (given) => ({ method: 'post', ...call(given) }),
-    invalidatesTags: (_reply, error) => (error ? [] : ['Demand']),
+    invalidatesTags: onceDone('Demand'),
   });
 
 export const {

@@ -1,13 +1,7 @@
 import { LIMITS } from '@askaround/common/limits';
-import { api, pagedQuery } from './api';
+import { api, onceAnswered, pagedQuery } from './api';
 
 const membersOf = (businessId) => `/businesses/${businessId}/members`;
-
-// A refusal reloads too, since it often means that the screen is behind: a new price, say.
-const onceAnswered =
-  (...tags) =>
-  (_reply, error) =>
-    error?.canRetry ? [] : tags;
 
 export const {
   useOrdersInfiniteQuery,
