@@ -2,7 +2,7 @@ import { metresBetween } from '@askaround/common/distance';
 import { createSlice } from '@reduxjs/toolkit';
 import { signedOut } from './sessionSlice';
 
-const MOVED_M = 250;
+export const MOVED_M = 250;
 
 const initialState = {
   // What distances are measured from: a chosen `town`, or else a fix good to `accuracyM`.

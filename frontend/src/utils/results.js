@@ -1,5 +1,4 @@
-// The server stops counting here.
-const COUNT_CAP = 100;
+import { COUNT_CAP } from '@askaround/common/schemas/search';
 
 export const isItem = (row) => 'title' in row;
 

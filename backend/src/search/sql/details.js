@@ -1,4 +1,5 @@
 import { BAND_M } from '@askaround/common/distance';
+import { COUNT_CAP } from '@askaround/common/schemas/search';
 import {
   branchesWithin,
   IS_ALL_IN_RANGE,
@@ -6,8 +7,6 @@ import {
   IS_SOLD_IN_RANGE,
   ITEM_PASSES,
 } from './conditions.js';
-
-const COUNT_CAP = 100;
 
 const countBeyond = (first, rows) => `(
   SELECT count(*) FROM (SELECT FROM ${rows} OFFSET ${first} LIMIT ${COUNT_CAP}) AS counted)`;

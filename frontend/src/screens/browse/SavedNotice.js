@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useFormat } from '../../hooks/useFormat';
 import { usePosition } from '../../hooks/usePosition';
-
-const SAME_PLACE_M = 250;
+import { MOVED_M } from '../../store/positionSlice';
 
 /** Marks results that were kept on the device with their age. */
 export function SavedNotice({ saved }) {
@@ -12,7 +11,7 @@ export function SavedNotice({ saved }) {
   const format = useFormat();
   const { origin } = usePosition();
   const moved = origin ? metresBetween(origin, saved.origin) : 0;
-  const text = t(moved > SAME_PLACE_M ? 'browse.savedElsewhere' : 'browse.saved', {
+  const text = t(moved > MOVED_M ? 'browse.savedElsewhere' : 'browse.saved', {
     age: format.ago(saved.at),
     distance: format.distance(moved),
   });
