@@ -20,7 +20,7 @@ const KEEP_ALIVE_MS = 75_000;
  */
 export async function startApp({ extraRoutes = [], ...given }) {
   const { settings } = given;
-  const log = given.log ?? createLog(settings.LOG_LEVEL);
+  const log = createLog(settings.LOG_LEVEL);
   await migrate(settings.DATABASE_URL);
 
   const db = openDatabase(settings.DATABASE_URL, { log, max: settings.DATABASE_POOL_SIZE });

@@ -7,5 +7,4 @@ const err = ({ name, code, message, stack }) => ({ name, code, message, stack })
 // flushes the rest when the process exits.
 const toStdout = () => pino.destination({ sync: false, minLength: 8192, periodicFlush: 200 });
 
-export const createLog = (level, destination = toStdout()) =>
-  pino({ level, serializers: { err } }, destination);
+export const createLog = (level) => pino({ level, serializers: { err } }, toStdout());
