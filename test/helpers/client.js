@@ -48,7 +48,10 @@ export function createClient(url, token) {
       new Promise((resolve, reject) => {
         const defaults = { transports: ['websocket'], reconnection: false, forceNew: true };
         const socket = io(url, { auth: { token }, ...defaults, ...options });
-        socket.once('connect', () => resolve(socket)).once('connect_error', reject);
+        socket.once('connect', () => resolve(socket));
+        socket.once('connect_error', reject);
+        // A transport that closes during the handshake emits 'disconnect', not 'connect_error'.
+        socket.once('disconnect', (reason) => reject(new Error(`handshake aborted: ${reason}`)));
       }),
   };
 }

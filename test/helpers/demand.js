@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { loadShops, shop } from './catalogue.js';
-import { eventually } from './eventually.js';
+import { waitUntil } from './waitUntil.js';
 
 let towns = 0;
 
@@ -30,7 +30,7 @@ export function newTown(api) {
 
 /** Waits until the matcher has stored its result for a request. */
 export const untilScored = ({ db }, request, withinMs) =>
-  eventually(async () => {
+  waitUntil(async () => {
     const { scoredAt } = await db.row('SELECT scored_at FROM requests WHERE id = $1', [request.id]);
     assert.ok(scoredAt, 'the request has not been matched');
     return request;

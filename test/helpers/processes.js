@@ -4,6 +4,8 @@ import { fileURLToPath } from 'node:url';
 
 export const PROJECT_ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
+const STARTUP_TIMEOUT_MS = 120_000;
+
 /** An API in a process of its own, for tests that kill one or need several. */
 export async function spawnApi(env, { entry = 'dev/server/api.js', cwd = PROJECT_ROOT } = {}) {
   const child = spawn(process.execPath, [entry], {
@@ -12,6 +14,10 @@ export async function spawnApi(env, { entry = 'dev/server/api.js', cwd = PROJECT
   });
   const exited = once(child, 'exit');
   let output = '';
+  const startupTimer = setTimeout(() => {
+    output += `\n${entry} did not listen within ${STARTUP_TIMEOUT_MS} ms`;
+    child.kill('SIGKILL');
+  }, STARTUP_TIMEOUT_MS);
   const port = await new Promise((resolve, reject) => {
     let listening;
     const collect = (chunk) => {
@@ -22,7 +28,7 @@ export async function spawnApi(env, { entry = 'dev/server/api.js', cwd = PROJECT
     child.stdout.on('data', collect);
     child.stderr.on('data', collect);
     child.on('close', () => reject(new Error(output)));
-  });
+  }).finally(() => clearTimeout(startupTimer));
   return {
     port,
     pid: child.pid,

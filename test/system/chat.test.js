@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { joinThread, readAll, startThread } from '../helpers/chat.js';
 import { createClient, signIn } from '../helpers/client.js';
-import { eventually } from '../helpers/eventually.js';
+import { waitUntil } from '../helpers/waitUntil.js';
 import { spawnApi } from '../helpers/processes.js';
 import { createSandbox } from '../helpers/sandbox.js';
 
@@ -35,7 +35,7 @@ function createPhone({ token }, conversationId, servers) {
   }
 
   async function send(body, whileInFlight) {
-    const connection = await eventually(connect);
+    const connection = await waitUntil(connect);
     const answer = connection.say(body, { clientId: body });
     whileInFlight?.(connection.socket);
     await answer.catch((error) => {
@@ -43,7 +43,7 @@ function createPhone({ token }, conversationId, servers) {
       return send(body);
     });
   }
-  return { connections, send, heard, shown, connect: () => eventually(connect) };
+  return { connections, send, heard, shown, connect: () => waitUntil(connect) };
 }
 
 test('1,000 messages survive dropped connections and a killed process', async () => {
@@ -78,7 +78,7 @@ test('1,000 messages survive dropped connections and a killed process', async ()
     assert.deepEqual(bodies, scriptOf(side));
 
     await phone.connect();
-    await eventually(() => assert.deepEqual(phone.shown(), stored));
+    await waitUntil(() => assert.deepEqual(phone.shown(), stored));
     const live = phone.heard().map((message) => message.id);
     assert.equal(new Set(live).size, live.length);
     assert.ok(phone.connections.length > 20);

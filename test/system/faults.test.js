@@ -11,7 +11,7 @@ import { ask } from '../helpers/chat.js';
 import { createClient } from '../helpers/client.js';
 import { boost, topUp } from '../helpers/credits.js';
 import { createDeployment } from '../helpers/deployment.js';
-import { eventually } from '../helpers/eventually.js';
+import { waitUntil } from '../helpers/waitUntil.js';
 import { orderFrom } from '../helpers/orders.js';
 import { jpeg } from '../helpers/pictures.js';
 
@@ -44,7 +44,7 @@ function startLoad(jobs, urls) {
     failures,
     async allSucceedAgain() {
       const before = Object.values(done).map((replies) => replies.length);
-      await eventually(() => {
+      await waitUntil(() => {
         const stuck = Object.keys(done).filter(
           (name, index) => done[name].length < before[index] + 2,
         );
@@ -121,7 +121,7 @@ test('under load, nothing acknowledged is lost to a fault, and service returns b
     await load.allSucceedAgain();
     const seen = load.failures.length;
     await cut();
-    await eventually(() => assert.ok(load.failures.slice(seen).filter(isNoticed).length >= 3));
+    await waitUntil(() => assert.ok(load.failures.slice(seen).filter(isNoticed).length >= 3));
     await mend();
   }
   const refusedWith =
@@ -168,7 +168,7 @@ test('under load, nothing acknowledged is lost to a fault, and service returns b
 
   // Jobs run again too.
   await buyer.post('/requests', { ...ORIGIN, category: 'food', text: 'I need some rice' });
-  await eventually(async () =>
+  await waitUntil(async () =>
     assert.ok((await owner.get('/requests/feed', { businessId: id })).items[0].score > 0),
   );
 });

@@ -4,7 +4,7 @@ import { openDatabase } from '@askaround/backend/src/core/database.js';
 import { readDevSettings } from '@askaround/dev-server/settings.js';
 import { createClient, signIn } from '../helpers/client.js';
 import { newTown, untilScored } from '../helpers/demand.js';
-import { eventually } from '../helpers/eventually.js';
+import { waitUntil } from '../helpers/waitUntil.js';
 import { startModelServer } from '../helpers/modelServer.js';
 import { spawnApi } from '../helpers/processes.js';
 import { createSandbox } from '../helpers/sandbox.js';
@@ -45,7 +45,7 @@ test('a request whose server is killed while matching is matched by another, onc
     { entry: 'backend/server.js' },
   );
   const request = await town.ask(createClient(doomed.url, buyer.token));
-  await eventually(() => assert.ok(silentModel.calls.length > 0));
+  await waitUntil(() => assert.ok(silentModel.calls.length > 0));
 
   const survivor = await start(env);
   const owner = createClient(survivor.url, seller.token);
@@ -56,7 +56,7 @@ test('a request whose server is killed while matching is matched by another, onc
 
   // As if the killed job came back when its lock runs out.
   await db.rows(`SELECT graphile_worker.add_job('match_request', $1)`, [{ requestId: request.id }]);
-  await eventually(async () => assert.deepEqual(await jobsLeft(), []), 60_000);
+  await waitUntil(async () => assert.deepEqual(await jobsLeft(), []), 60_000);
 
   const query = { businessId: seller.business.id };
   assert.equal((await owner.get('/requests/feed', query)).items[0].score, 1);

@@ -6,7 +6,7 @@ import { connect } from '@askaround/backend/src/core/migrate.js';
 import { createClient, refused } from '../helpers/client.js';
 import { topUp } from '../helpers/credits.js';
 import { createDeployment } from '../helpers/deployment.js';
-import { eventually } from '../helpers/eventually.js';
+import { waitUntil } from '../helpers/waitUntil.js';
 import { jpeg } from '../helpers/pictures.js';
 import { PROJECT_ROOT } from '../helpers/processes.js';
 
@@ -61,7 +61,7 @@ test('it signs in through SMTP, works without plug-ins, and logs nothing private
     category: 'services',
     text: 'I need an emergency plumber',
   });
-  await eventually(async () =>
+  await waitUntil(async () =>
     assert.ok((await owner.get('/requests/feed', { businessId: id })).items[0].score >= 0.55),
   );
 
@@ -148,14 +148,14 @@ test('on SIGTERM it finishes the calls under way, then exits cleanly', async (t)
   const db = await connect(env.DATABASE_URL);
   await db.query('BEGIN; SELECT FROM users FOR UPDATE');
   const renaming = client.patch('/me', { name: 'Ada' });
-  await eventually(async () => {
+  await waitUntil(async () => {
     const waiting = await db.query(
       'SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))',
     );
     assert.ok(waiting.rowCount > 0);
   });
   const exitCode = api.stop();
-  await eventually(() => assert.rejects(fetch(`${api.url}/health`)));
+  await waitUntil(() => assert.rejects(fetch(`${api.url}/health`)));
   await db.end();
 
   assert.equal((await renaming).name, 'Ada');

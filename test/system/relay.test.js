@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { startTestApi } from '../helpers/api.js';
 import { joinThread, startThread } from '../helpers/chat.js';
 import { createClient, signIn } from '../helpers/client.js';
-import { eventually } from '../helpers/eventually.js';
+import { waitUntil } from '../helpers/waitUntil.js';
 import { spawnApi } from '../helpers/processes.js';
 
 const near = await startTestApi();
@@ -15,7 +15,7 @@ const LISTENERS = `FROM pg_stat_activity
   WHERE datname = current_database() AND query = 'LISTEN "socket.io#/"'`;
 
 const bothListen = () =>
-  eventually(async () => assert.equal((await near.db.rows(`SELECT ${LISTENERS}`)).length, 2));
+  waitUntil(async () => assert.equal((await near.db.rows(`SELECT ${LISTENERS}`)).length, 2));
 
 async function threadAcrossProcesses() {
   await bothListen();
@@ -32,14 +32,14 @@ test('signing out closes that session’s sockets on every process, and no other
   for (const [reason] of await Promise.all(closed)) assert.equal(reason, 'io server disconnect');
 
   const message = await owner.say('Still there?');
-  await eventually(() => assert.deepEqual(otherPhone.heard('message:new'), [message]));
+  await waitUntil(() => assert.deepEqual(otherPhone.heard('message:new'), [message]));
 });
 
 test('a burst of events crosses over in order', async () => {
   const { owner } = await threadAcrossProcesses();
   const burst = Array.from({ length: 500 }, (_, index) => `"${index}" \\ 自転車`);
   for (const text of burst) near.io.to(owner.user.id).emit('filler', text);
-  await eventually(() => assert.deepEqual(owner.heard('filler'), burst));
+  await waitUntil(() => assert.deepEqual(owner.heard('filler'), burst));
 });
 
 test('events of every size around NOTIFY’s limit cross over', async () => {
@@ -47,7 +47,7 @@ test('events of every size around NOTIFY’s limit cross over', async () => {
   const sizes = Array.from({ length: 150 }, (_, index) => 7720 + index);
   for (const size of sizes) near.io.to(owner.user.id).emit('filler', 'x'.repeat(size));
   const arrived = () => owner.heard('filler').map(({ length }) => length);
-  await eventually(() => assert.deepEqual(arrived().sort(), sizes));
+  await waitUntil(() => assert.deepEqual(arrived().sort(), sizes));
 });
 
 test('an event whose connection is cut while it is published still arrives', async () => {
@@ -59,9 +59,9 @@ test('an event whose connection is cut while it is published still arrives', asy
     const cut = `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
       WHERE datname = current_database() AND wait_event_type = 'Lock'
         AND query LIKE 'INSERT INTO socket_io_attachments%'`;
-    await eventually(async () => assert.ok(await near.db.row(cut)));
+    await waitUntil(async () => assert.ok(await near.db.row(cut)));
   });
-  await eventually(() => assert.deepEqual(owner.heard('filler'), [large]));
+  await waitUntil(() => assert.deepEqual(owner.heard('filler'), [large]));
 });
 
 test('after each cut of LISTEN, devices are made to reconnect and events flow again', async () => {
@@ -75,7 +75,7 @@ test('after each cut of LISTEN, devices are made to reconnect and events flow ag
 
     people = await Promise.all(people.map((person) => joinThread(person, id)));
     const message = await people[0].say(`After cut ${cut}`);
-    await eventually(() => assert.deepEqual(people[1].heard('message:new'), [message]));
+    await waitUntil(() => assert.deepEqual(people[1].heard('message:new'), [message]));
   }
   assert.equal(await far.stop(), 0);
 });

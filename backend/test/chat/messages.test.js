@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { joinThread, readAll, startThread } from '@askaround/test/helpers/chat.js';
 import { refused } from '@askaround/test/helpers/client.js';
-import { eventually } from '@askaround/test/helpers/eventually.js';
+import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import fc from 'fast-check';
 
 const api = await startTestApi({ env: { DEV_RATE_LIMITS: 'on' } });
@@ -23,7 +23,7 @@ test('a message reaches both people as it was typed', async () => {
     [typed, buyer.user.id, 1, null, {}],
   );
   for (const person of [buyer, owner]) {
-    await eventually(() => assert.deepEqual(person.heard('message:new'), [message]));
+    await waitUntil(() => assert.deepEqual(person.heard('message:new'), [message]));
     assert.deepEqual((await person.history()).items, [message]);
   }
 });
@@ -45,7 +45,7 @@ test('a message resent after its acknowledgement was lost is one row and one eve
 
   await owner.say('Mine', { clientId: 'c1' });
   assert.deepEqual(bodies((await owner.history()).items), ['Mine', 'Once']);
-  await eventually(() => assert.deepEqual(bodies(owner.heard('message:new')), ['Once', 'Mine']));
+  await waitUntil(() => assert.deepEqual(bodies(owner.heard('message:new')), ['Once', 'Mine']));
 });
 
 test('a repeat gets its stored message when over the limit or since blocked', async () => {
@@ -85,7 +85,7 @@ test('only a receipt marks messages read, and only up to the one that it names',
   assert.equal((await owner.thread()).unreadCount, 3);
 
   const receipt = await owner.read(second);
-  await eventually(() => assert.deepEqual(buyer.heard('message:read'), [receipt]));
+  await waitUntil(() => assert.deepEqual(buyer.heard('message:read'), [receipt]));
   assert.deepEqual(
     (await buyer.history()).items.map(({ readAt }) => readAt),
     [null, receipt.readAt, receipt.readAt],
@@ -122,7 +122,7 @@ test('each person has one reaction, which can be changed or taken back', async (
     await refused(owner.react(message, wrong), 'invalid_input');
   }
   const both = { [buyer.user.id]: '🙏', [owner.user.id]: '❤️' };
-  await eventually(() =>
+  await waitUntil(() =>
     assert.deepEqual(buyer.heard('message:react').at(-1).message.reactions, both),
   );
 

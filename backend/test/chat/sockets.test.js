@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { ask, startThread } from '@askaround/test/helpers/chat.js';
 import { refused } from '@askaround/test/helpers/client.js';
-import { eventually } from '@askaround/test/helpers/eventually.js';
+import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 
 // A message waits here on its way in, for as long as a test wants.
 let gate;
@@ -38,7 +38,7 @@ test('a session that expires is refused and its socket closed', async () => {
     buyer.user.id,
   ]);
   await refused(buyer.say('Hello'), 'signed_out');
-  await eventually(() => assert.ok(buyer.socket.disconnected));
+  await waitUntil(() => assert.ok(buyer.socket.disconnected));
 });
 
 test('a full queue refuses at once, and works again when it has drained', async () => {

@@ -5,7 +5,7 @@ import { startTestApi } from '@askaround/test/helpers/api.js';
 import { ORIGIN } from '@askaround/test/helpers/catalogue.js';
 import { joinThread, readAll, startThread } from '@askaround/test/helpers/chat.js';
 import { refused } from '@askaround/test/helpers/client.js';
-import { eventually } from '@askaround/test/helpers/eventually.js';
+import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import { jpeg } from '@askaround/test/helpers/pictures.js';
 
 const api = await startTestApi();
@@ -104,7 +104,7 @@ test('nobody outside a thread can read it, write in it or fetch its photos', asy
   await refused(elsewhere.say('', { photoUrl }), 'not_your_upload');
 
   const own = await elsewhere.say('Hello');
-  await eventually(() => assert.deepEqual(outsider.heard('message:new'), [own]));
+  await waitUntil(() => assert.deepEqual(outsider.heard('message:new'), [own]));
 });
 
 test('a block stops both sides until the person who made it lifts it', async () => {
@@ -113,7 +113,7 @@ test('a block stops both sides until the person who made it lifts it', async () 
   const stateOf = ({ blocked, blockedByMe }) => [blocked, blockedByMe];
 
   assert.deepEqual(stateOf(await owner.block()), [true, true]);
-  await eventually(() => assert.deepEqual(buyer.heard('stale'), [{ tags: ['Conversation'] }]));
+  await waitUntil(() => assert.deepEqual(buyer.heard('stale'), [{ tags: ['Conversation'] }]));
   assert.deepEqual(stateOf(await buyer.unblock()), [true, false]);
   for (const person of [buyer, owner]) {
     await refused(person.say('During'), 'blocked');
@@ -133,5 +133,5 @@ test('deleting an account removes its threads and tells the other side', async (
   await buyer.delete('/me');
   assert.deepEqual(await api.db.rows('SELECT FROM messages WHERE conversation_id = $1', [id]), []);
   assert.deepEqual(await owner.get('/conversations/unread'), { unreadCount: 0 });
-  await eventually(() => assert.deepEqual(owner.heard('stale'), [{ tags: ['Conversation'] }]));
+  await waitUntil(() => assert.deepEqual(owner.heard('stale'), [{ tags: ['Conversation'] }]));
 });

@@ -5,7 +5,7 @@ import { startTestApi } from '@askaround/test/helpers/api.js';
 import { branch } from '@askaround/test/helpers/catalogue.js';
 import { refused } from '@askaround/test/helpers/client.js';
 import { expire, newTown, untilScored } from '@askaround/test/helpers/demand.js';
-import { eventually } from '@askaround/test/helpers/eventually.js';
+import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import fc from 'fast-check';
 import { setBlocked } from '../../src/accounts/blocks.js';
 import { retireExpiredRequests } from '../../src/demand/settle.js';
@@ -116,7 +116,7 @@ test('a business learns of a request live, and never where or who its buyer is',
   socket.onAny((...event) => events.push(event));
 
   const [request] = [await town.ask(buyer, where), await town.ask(buyer, where)];
-  await eventually(() => assert.ok(events.some(([name]) => name === 'request:match')));
+  await waitUntil(() => assert.ok(events.some(([name]) => name === 'request:match')));
   assert.deepEqual(events[0], ['stale', { tags: ['Demand'] }]);
 
   const offer = await seller.offer(request);

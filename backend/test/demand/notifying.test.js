@@ -4,7 +4,7 @@ import { startTestApi } from '@askaround/test/helpers/api.js';
 import { loadShops, shop } from '@askaround/test/helpers/catalogue.js';
 import { refused } from '@askaround/test/helpers/client.js';
 import { newTown } from '@askaround/test/helpers/demand.js';
-import { eventually } from '@askaround/test/helpers/eventually.js';
+import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import { matchRequest } from '../../src/demand/matching/jobs.js';
 
 const api = await startTestApi();
@@ -14,7 +14,7 @@ const buyer = await api.signIn();
 const RICE = { products: ['Party jollof rice'] };
 
 const untilNotified = () =>
-  eventually(async () => {
+  waitUntil(async () => {
     const jobs = await api.db.rows(
       `SELECT FROM graphile_worker.jobs
        WHERE task_identifier IN ('match_request', 'email_matched_owners')`,
@@ -65,7 +65,7 @@ test('a connected owner gets one event and a badge, however often the job runs',
   await Promise.all([1, 2, 3].map(() => matchRequest(api, { requestId })));
   await untilNotified();
 
-  await eventually(async () =>
+  await waitUntil(async () =>
     assert.deepEqual(await heard(), [
       { requestId, businessId, category, text, score: 1, distanceM: 500, alert: true },
     ]),
@@ -110,7 +110,7 @@ test('settings turn off the badge, the phone’s alert and the email', async (t)
   await town.ask(buyer);
   await untilNotified();
 
-  await eventually(async () => assert.equal((await heard())[0].alert, false));
+  await waitUntil(async () => assert.equal((await heard())[0].alert, false));
   assert.deepEqual([await unreadOf(muted), await unreadOf(away), emailsTo(away)], [1, 0, []]);
   assert.equal((await away.feed()).items[0].score, 1);
 });

@@ -4,7 +4,7 @@ import { startTestApi } from '@askaround/test/helpers/api.js';
 import { branch, inDays, product } from '@askaround/test/helpers/catalogue.js';
 import { refused } from '@askaround/test/helpers/client.js';
 import { expire, newTown, untilScored } from '@askaround/test/helpers/demand.js';
-import { eventually } from '@askaround/test/helpers/eventually.js';
+import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import { setBlocked } from '../../src/accounts/blocks.js';
 import { lockRequest } from '../../src/demand/states.js';
 
@@ -163,7 +163,7 @@ test('an offer that expires while its accept waits for a lock is not accepted', 
     refusal = refused(accept(offer), 'offer_not_live');
     const { pid } = await db.row('SELECT pg_backend_pid() AS pid');
     const waiting = 'SELECT FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid))';
-    await eventually(async () => assert.ok(await api.db.row(waiting, [pid])));
+    await waitUntil(async () => assert.ok(await api.db.row(waiting, [pid])));
     await db.rows('UPDATE offers SET valid_until = clock_timestamp() WHERE id = $1', [offer.id]);
   });
   await refusal;

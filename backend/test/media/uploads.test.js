@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { refused } from '@askaround/test/helpers/client.js';
-import { eventually } from '@askaround/test/helpers/eventually.js';
+import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import { canvas, jpeg } from '@askaround/test/helpers/pictures.js';
 import sharp from 'sharp';
 
@@ -63,7 +63,7 @@ test('an upload that loses a race with deleting the account is refused', async (
   await api.db.transaction(async (db) => {
     await db.rows('DELETE FROM users WHERE id = $1', [leaver.user.id]);
     outcome = refused(leaver.upload('document', PDF), 'not_found');
-    await eventually(async () =>
+    await waitUntil(async () =>
       assert.ok(
         await db.row('SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))'),
       ),

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { newEmail, refused } from '@askaround/test/helpers/client.js';
-import { eventually } from '@askaround/test/helpers/eventually.js';
+import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import {
   handOver,
   hire,
@@ -20,7 +20,7 @@ const { owner } = seller;
 const members = `/businesses/${seller.id}/members`;
 
 const invitationMailTo = (to) =>
-  eventually(async () => {
+  waitUntil(async () => {
     const { items } = await api.stranger.get('/dev/mail', { to });
     assert.match(items[0].subject, /invitation/);
     return items[0];

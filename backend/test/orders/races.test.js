@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { untilScored } from '@askaround/test/helpers/demand.js';
-import { eventually } from '@askaround/test/helpers/eventually.js';
+import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import {
   askFor,
   hire,
@@ -20,7 +20,7 @@ after(api.close);
 const buyer = await api.signIn();
 
 const untilWaiting = (expected) =>
-  eventually(async () => {
+  waitUntil(async () => {
     const { count } = await api.db.row(
       `SELECT count(*) FROM pg_stat_activity
        WHERE datname = current_database() AND wait_event IN ('transactionid', 'tuple')`,

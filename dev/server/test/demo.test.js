@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { CATEGORIES } from '@askaround/common/categories';
 import { startTestApi } from '../../../test/helpers/api.js';
-import { eventually } from '../../../test/helpers/eventually.js';
+import { waitUntil } from '../../../test/helpers/waitUntil.js';
 import { lineSchema } from '../catalogue/lineSchema.js';
 import { IKEJA } from '../demo/market/builders.js';
 import { demoMarket } from '../demo/market/index.js';
@@ -66,7 +66,7 @@ test('the owner has three branches, and a raised match leads the feed', async ()
   const owner = await api.signIn('owner@example.test');
   const [ember] = (await owner.get('/businesses')).items;
   assert.deepEqual([ember.name, ember.branchCount], ['Ember Kitchen', 3]);
-  await eventually(async () => {
+  await waitUntil(async () => {
     const { items } = await owner.get('/requests/feed', { businessId: ember.id });
     assert.equal(items.length, 3);
     assert.match(items[0].text, /Party jollof/);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { refused } from '@askaround/test/helpers/client.js';
-import { eventually } from '@askaround/test/helpers/eventually.js';
+import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import { createGoogleStore } from '../src/billing/google.js';
 import { startPlayServer } from './helpers/playServer.js';
 
@@ -23,7 +23,7 @@ test('a purchase is credited, then consumed, and counts once', async () => {
 
   const line = await topUp(buyer, sale);
   assert.equal(line.balance, 50);
-  await eventually(() => assert.equal(sale.record.consumptionState, 1));
+  await waitUntil(() => assert.equal(sale.record.consumptionState, 1));
   assert.deepEqual(await topUp(buyer, sale), line);
 });
 
