@@ -1,18 +1,15 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { googleKeys } from './src/accounts/google.js';
 import { authenticate } from './src/accounts/sessions.js';
 import { openDatabase } from './src/core/database.js';
 import { createHttpApp } from './src/core/http.js';
+import { createHttpServer } from './src/core/httpServer.js';
 import { startWorker } from './src/core/jobs.js';
 import { createLog } from './src/core/log.js';
 import { migrate } from './src/core/migrate.js';
 import { createRateLimits } from './src/core/rateLimits.js';
 import { createSocketServer } from './src/core/sockets.js';
 import { domains } from './src/domains.js';
-
-// Longer than proxies keep an idle connection, so that none sends a call down one that is closing.
-const KEEP_ALIVE_MS = 75_000;
 
 /**
  * Migrates the database, then serves HTTP, Socket.IO and jobs. The entry point hands in
@@ -30,7 +27,7 @@ export async function startApp({ extraRoutes = [], ...given }) {
   const services = { db, log, domains, authenticate, googleKeys, rateLimits, ...given };
 
   const routes = [...domains.flatMap((domain) => domain.routes ?? []), ...extraRoutes];
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createHttpApp(services, routes));
+  const server = createHttpServer(createHttpApp(services, routes));
   services.io = createSocketServer(services, server, background.pool);
   const worker = await startWorker(services, background.pool);
 

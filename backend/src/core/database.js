@@ -17,8 +17,8 @@ export const prepared = (text) => ({ text, name: createHash('sha1').update(text)
 function queriesOn(client) {
   /** Runs SQL and returns its rows, with column names in camelCase. */
   async function rows(sql, values) {
-    const statement = typeof sql === 'string' ? { text: sql } : sql;
-    const result = await client.query({ ...statement, values, types, rowMode: 'array' });
+    const { name, text } = typeof sql === 'string' ? { text: sql } : sql;
+    const result = await client.query({ name, text, values, types, rowMode: 'array' });
     const names = result.fields.map((field) => camelCase(field.name));
     return result.rows.map((cells) => {
       const row = {};
