@@ -31,9 +31,9 @@ CREATE TABLE businesses (
 CREATE INDEX ON businesses (owner_id);
 
 -- A branch as search results show it. JSON of these types depends on no locale or time zone.
-CREATE FUNCTION branch_card(id uuid, name text, address text, hours text, lat float8, lng float8)
+CREATE FUNCTION branch_json(id uuid, name text, address text, hours text, lat float8, lng float8)
 RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN (SELECT to_json(card) FROM (SELECT id, name, address, hours, lat, lng) AS card);
+RETURN (SELECT to_json(branch) FROM (SELECT id, name, address, hours, lat, lng) AS branch);
 
 CREATE TABLE branches (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -46,7 +46,8 @@ CREATE TABLE branches (
   name text NOT NULL,
   address text NOT NULL DEFAULT '',
   hours text NOT NULL DEFAULT '',
-  card text NOT NULL GENERATED ALWAYS AS (branch_card(id, name, address, hours, lat, lng)) STORED,
+  result_json text NOT NULL
+    GENERATED ALWAYS AS (branch_json(id, name, address, hours, lat, lng)) STORED,
   UNIQUE (business_id, slot)
 );
 -- Finds the branches of a chain that are near a point without reading the rest. The condition is

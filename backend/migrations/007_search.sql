@@ -24,8 +24,8 @@ CREATE TABLE listings (
   seller_words tsvector NOT NULL,
   -- Place and filters in a form that the text index can intersect (see src/search/tags.js).
   tags tsvector NOT NULL,
-  -- What a result shows of it, as the members of a JSON object.
-  card text NOT NULL,
+  -- Its fields in a search result, as the members of a JSON object without the braces.
+  result_json text NOT NULL,
   PRIMARY KEY (business_id, seq)
 );
 CREATE INDEX listings_boosted ON listings (business_id, seq) WHERE boosts IS NOT NULL;
@@ -36,29 +36,43 @@ CREATE INDEX listings_boosted_text ON listings USING gin (words, tags) WHERE boo
 -- Otherwise it fetches and sorts them all, which is slow for the one shop that has 10,000.
 ALTER TABLE listings ALTER business_id SET (n_distinct = -1);
 
--- A position on a stereographic map of the world, in metres from the North Pole, with the last
--- degree around the South Pole drawn on the rim (see src/search/sql/spots.js). Each shelf has its
--- own map, far from the others, so that a walk along one shelf meets no spot of another.
-CREATE FUNCTION map_point(shelf text, lat double precision, lng double precision) RETURNS point
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN point(cosd(lng), sind(lng)) * point(2 * 6371008.8 * tand(least(90 - lat, 179) / 2), 0)
-  + point(hashtext(shelf) & 255, hashtext(shelf) >> 24) * point(1e10, 0);
+-- The index in `slots` of the first branch that sells a listing, or null.
+CREATE FUNCTION find_selling_branch(sold_at varbit, few_slots smallint[], slots smallint[])
+RETURNS integer LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+BEGIN
+  IF few_slots IS NOT NULL THEN
+    RETURN (SELECT min(array_position(slots, slot)) FROM unnest(few_slots) AS slot);
+  END IF;
 
--- Each branch, once for every shelf that its business is on: 'all', its categories, and with a
--- '+' in front those in which it has a boost.
-CREATE TABLE spots (
+  FOR slot_index IN 1 .. cardinality(slots) LOOP
+    IF is_sold_at(sold_at, slots[slot_index]) THEN RETURN slot_index; END IF;
+  END LOOP;
+  RETURN NULL;
+END $$;
+
+-- The stereographic projection of a position, in metres from the North Pole. Latitudes below -89
+-- are clamped (see src/search/sql/branchPoints.js). Each layer has its own large offset, so that a
+-- nearest-neighbour scan of one layer reads no point of another.
+CREATE FUNCTION project_position(layer text, lat double precision, lng double precision)
+RETURNS point LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN point(cosd(lng), sind(lng)) * point(2 * 6371008.8 * tand(least(90 - lat, 179) / 2), 0)
+  + point(hashtext(layer) & 255, hashtext(layer) >> 24) * point(1e10, 0);
+
+-- One row per branch and layer. A business is in the layer 'all' and in those of its categories.
+-- With a boost, it is also in '+all' and in '+' followed by the boosted product's category.
+CREATE TABLE branch_points (
   business_id uuid NOT NULL,
   slot smallint NOT NULL,
-  shelf text COLLATE "C" NOT NULL,
-  -- Whether the shelf is that of any of its items, and whether it is one of the business's own.
+  layer text COLLATE "C" NOT NULL,
+  -- Whether the layer applies to one of the business's items, and whether to the business itself.
   has_items boolean NOT NULL,
-  is_own boolean NOT NULL,
+  has_business boolean NOT NULL,
   point cube NOT NULL,
-  on_map point NOT NULL,
-  PRIMARY KEY (business_id, slot, shelf)
+  projected point NOT NULL,
+  PRIMARY KEY (business_id, slot, layer)
 );
-CREATE INDEX spots_nearest ON spots USING spgist (on_map)
-INCLUDE (business_id, slot, has_items, is_own, point);
+CREATE INDEX branch_points_nearest ON branch_points USING spgist (projected)
+INCLUDE (business_id, slot, has_items, has_business, point);
 
 -- What is left of a word's first seven letters with one or two taken out. Words that are a small
 -- typo apart have one of these in common.

@@ -53,7 +53,7 @@ BEGIN ATOMIC
   WITH seller AS MATERIALIZED (
     SELECT run.*, business, layout.*,
       format('"id":"%s","name":%s,"verified":%s', business.id, to_json(business.name),
-        to_json(business.verification = 'verified')) AS card,
+        to_json(business.verification = 'verified')) AS json,
       ARRAY(SELECT tag FROM place_tags(business.id) ORDER BY tag DESC)
         || CASE WHEN business.verification = 'verified' THEN ARRAY['verified'] END AS tags
     FROM unnest(runs) AS run
@@ -70,7 +70,7 @@ BEGIN ATOMIC
     area, middle, spread_m, only_slot, array_to_tsvector(terms || (business).name_terms),
     CASE WHEN seq = 0 THEN array_to_tsvector(terms || (business).name_terms)
       ELSE ts_delete(array_to_tsvector((business).name_terms), terms) END,
-    array_to_tsvector(seller.tags || listed.tags), listed.card
+    array_to_tsvector(seller.tags || listed.tags), listed.json
   FROM seller, LATERAL (
     SELECT seq, id, price, category, sold_at, terms, category || price_tags(price::text) AS tags,
       (SELECT range_agg(tstzrange(starts_at, ends_at)) FROM boosts
@@ -78,14 +78,14 @@ BEGIN ATOMIC
       format(
         '"id":"%s","title":%s,"price":%s,"currency":%s,"category":%s,"photo":%s,"business":{%s}',
         id, to_json(title), price, to_json(currency), to_json(category),
-        coalesce(to_json(photos[1]), 'null'), seller.card) AS card
+        coalesce(to_json(photos[1]), 'null'), seller.json) AS json
     FROM products
     WHERE business_id = seller.business_id AND seq BETWEEN first_seq AND last_seq
       AND hidden_because(products, business) IS NULL
     UNION ALL
     SELECT 0, NULL, NULL, NULL, NULL, (business).description_terms,
       (business).categories, NULL,
-      format('"id":"%s","business":{%s,"logoUrl":%s,"categories":%s}', (business).id, seller.card,
+      format('"id":"%s","business":{%s,"logoUrl":%s,"categories":%s}', (business).id, seller.json,
         coalesce(to_json((business).logo_url), 'null'), to_json((business).categories))
     WHERE first_seq = 0
   ) AS listed;
@@ -113,7 +113,8 @@ BEGIN ATOMIC
       sold_at = excluded.sold_at, few_slots = excluded.few_slots, boosts = excluded.boosts,
       area = excluded.area, words = excluded.words, seller_words = excluded.seller_words,
       tags = excluded.tags, branch_count = excluded.branch_count, middle = excluded.middle,
-      spread_m = excluded.spread_m, only_slot = excluded.only_slot, card = excluded.card
+      spread_m = excluded.spread_m, only_slot = excluded.only_slot,
+      result_json = excluded.result_json
     WHERE listings IS DISTINCT FROM excluded
   )
   SELECT term, sum(change), sum(change * (term <> ALL (seller_terms))::int) FROM (
@@ -124,43 +125,43 @@ BEGIN ATOMIC
   GROUP BY term;
 END;
 
-CREATE FUNCTION refresh_spots(runs listing_run[]) RETURNS void
+CREATE FUNCTION refresh_branch_points(runs listing_run[]) RETURNS void
 LANGUAGE sql
 BEGIN ATOMIC
-  WITH shelved AS MATERIALIZED (
-    SELECT run.business_id, shelf, bool_or(has_items) AS has_items,
-      bool_or(ltrim(shelf, '+') = ANY (categories || 'all'::text)) AS is_own
+  WITH layers AS MATERIALIZED (
+    SELECT run.business_id, layer, bool_or(has_items) AS has_items,
+      bool_or(ltrim(layer, '+') = ANY (categories || 'all'::text)) AS has_business
     FROM unnest(runs) AS run JOIN businesses ON id = run.business_id, LATERAL (
       SELECT unnest(categories || 'all'::text), false
       UNION ALL
-      SELECT sign || unnest(ARRAY[category, 'all']), true
+      SELECT prefix || unnest(ARRAY[category, 'all']), true
       FROM (
         SELECT '', category FROM listings WHERE business_id = run.business_id AND seq > 0
         UNION
         SELECT '+', category FROM listings
         WHERE business_id = run.business_id AND boosts IS NOT NULL
-      ) AS stocked (sign, category)
-    ) AS shelves (shelf, has_items)
-    GROUP BY run.business_id, shelf
+      ) AS item_layers (prefix, category)
+    ) AS all_layers (layer, has_items)
+    GROUP BY run.business_id, layer
   ),
   fresh AS (
-    SELECT business_id, slot, shelf, has_items, is_own, point
-    FROM shelved JOIN branches USING (business_id)
+    SELECT business_id, slot, layer, has_items, has_business, point
+    FROM layers JOIN branches USING (business_id)
   ),
   stored AS (
-    SELECT business_id, slot, shelf, has_items, is_own, point
-    FROM unnest(runs) JOIN spots USING (business_id)
+    SELECT business_id, slot, layer, has_items, has_business, point
+    FROM unnest(runs) JOIN branch_points USING (business_id)
   ),
   removed AS (
-    DELETE FROM spots WHERE (business_id, slot, shelf) IN (
-      SELECT business_id, slot, shelf FROM stored EXCEPT SELECT business_id, slot, shelf FROM fresh)
+    DELETE FROM branch_points WHERE (business_id, slot, layer) IN (
+      SELECT business_id, slot, layer FROM stored EXCEPT SELECT business_id, slot, layer FROM fresh)
   )
-  INSERT INTO spots
-  SELECT changed.*, map_point(shelf, lat, lng)
+  INSERT INTO branch_points
+  SELECT changed.*, project_position(layer, lat, lng)
   FROM (TABLE fresh EXCEPT TABLE stored) AS changed JOIN branches USING (business_id, slot)
-  ON CONFLICT (business_id, slot, shelf) DO UPDATE
-  SET has_items = excluded.has_items, is_own = excluded.is_own,
-    point = excluded.point, on_map = excluded.on_map;
+  ON CONFLICT (business_id, slot, layer) DO UPDATE
+  SET has_items = excluded.has_items, has_business = excluded.has_business,
+    point = excluded.point, projected = excluded.projected;
 END;
 
 -- What the open transaction has changed. It is emptied before the commit, so no other transaction
@@ -196,7 +197,7 @@ BEGIN
   )
   SELECT array_agg(term) INTO unused FROM counted WHERE uses = 0;
   DELETE FROM vocabulary WHERE term = ANY (unused);
-  PERFORM refresh_spots(runs);
+  PERFORM refresh_branch_points(runs);
 
   -- New entries wait in a list so as to go in together, but every search would read that list.
   PERFORM gin_clean_pending_list(name)

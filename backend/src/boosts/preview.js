@@ -3,7 +3,7 @@ import { BAND_M, bandOf, pointAt } from '@askaround/common/distance';
 import { ITEMS_PER_SELLER } from '@askaround/common/schemas/search';
 import { readProduct } from '../catalogue/productViews.js';
 import { refusal } from '../core/refusal.js';
-import { rankRows } from '../search/page.js';
+import { rankRows } from '../search/ranking.js';
 
 const BRANCHES_SHOWN = 5;
 const BUYER_AWAY_M = 1000;

@@ -94,7 +94,9 @@ export function createHttpApp(services, routes) {
     helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }),
     cors({ origin: settings.ALLOWED_ORIGINS, maxAge: 7200 }),
   );
-  for (const route of routes) app[route.method](route.path, serve(route, services));
+  // Express tests routes in order, and the shared reads get the most requests.
+  const sortedRoutes = routes.toSorted((a, b) => Boolean(b.shared) - Boolean(a.shared));
+  for (const route of sortedRoutes) app[route.method](route.path, serve(route, services));
   app.use((_request, _response, next) => next(refusal('not_found')));
   app.use(answerFailure(log));
   return app;

@@ -37,13 +37,12 @@ function readIds(params = {}) {
  */
 export async function perform(action, services, { idempotencyKey, ...call }) {
   const { db } = services;
-  const ctx = {
-    ...services,
-    ...call,
+  // An object literal that starts with a spread gets a new hidden class on each call in Node 20.
+  const ctx = Object.assign({}, services, call, {
     params: readIds(call.params),
     query: action.query && validate(action.query, call.query, call.language),
     body: action.body && validate(action.body, call.body ?? {}, call.language),
-  };
+  });
   const isWrite = action.transaction ?? action.method !== 'get';
 
   let attempt;

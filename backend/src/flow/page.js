@@ -2,7 +2,6 @@ import { id, latitude, longitude } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
 import { readCursor, writeCursor } from '../core/paging.js';
 import { rowPosition } from '../search/cursor.js';
-import { describeRows } from '../search/page.js';
 import { FIRST_PAGE_CLOCK } from '../search/sql/statement.js';
 import { takeTurns } from './turns.js';
 
@@ -67,13 +66,13 @@ export async function flowPage(db, { cursor, limit, radiusKm, ...origin }) {
   const { lat, lng, clock } = progress;
   const search = { lat, lng, clock, radiusKm };
 
-  const plain = await takeTurns(db, { ...search, only: 'plain' }, limit + 1, progress.plain);
+  const plain = await takeTurns(db, { ...search, only: 'unboosted' }, limit + 1, progress.plain);
   const wanted = plain.length > limit ? Math.ceil(limit / BOOST_EVERY) : limit + 1;
   const boosts = await nextBoosts(db, search, wanted, progress.boosted);
 
   const { rows, isLast } = deal(progress, plain, boosts, limit);
   return {
-    items: await describeRows(db, search, rows),
+    items: rows.map((row) => row.result),
     // Parsing drops what the cursor doesn't need of the last rows.
     nextCursor: isLast ? null : writeCursor(progressSchema.parse(progress)),
   };

@@ -1,4 +1,4 @@
-import { rankRows } from '../search/page.js';
+import { rankRows } from '../search/ranking.js';
 
 /** `count` whole or partial rounds from `first` on. In round n, each seller shows its nth item. */
 async function readRounds(db, search, { first, count = 1, after, limit }) {

@@ -11,20 +11,22 @@ export const rowPosition = z.object({
   seq: z.int(),
 });
 
-const schema = z.object({
-  lat: latitude,
-  lng: longitude,
-  clock: z.int().min(0),
-  amended: z.object({ text: text(0, 4000), prefix: z.boolean() }).optional(),
-  isScarce: z.boolean(),
-  after: rowPosition,
-});
+const cursorSchema = z.compile(
+  z.object({
+    lat: latitude,
+    lng: longitude,
+    clock: z.int().min(0),
+    amended: z.object({ text: text(0, 4000), prefix: z.boolean() }).optional(),
+    isSparse: z.boolean(),
+    after: rowPosition,
+  }),
+);
 
 /** What page one fixed and where the last page ended, or null on page one. */
-export const readSearchCursor = (cursor) => readCursor(cursor, schema);
+export const readSearchCursor = (cursor) => readCursor(cursor, cursorSchema);
 
-export function writeSearchCursor({ lat, lng, clock, amended, isScarce }, last) {
-  const { boosted, metres, businessId, slot, seq } = last;
+export function writeSearchCursor({ lat, lng, amended }, { clock, isSparse }, lastRow) {
+  const { boosted, metres, businessId, slot, seq } = lastRow;
   const after = { boosted, metres, businessId, slot, seq };
-  return writeCursor({ lat, lng, clock, amended, isScarce, after });
+  return writeCursor({ lat, lng, clock, amended, isSparse, after });
 }

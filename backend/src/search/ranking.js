@@ -1,112 +1,97 @@
-import { LIMITS } from '@askaround/common/limits';
 import { SEARCH_DEFAULTS } from '@askaround/common/schemas/search';
-import { refusal } from '../core/refusal.js';
-import { firstEffort, greaterEffort, noteUses } from './effort.js';
-import { attemptFor } from './sql/attempt.js';
-import { positionsAfter, startAt } from './sql/order.js';
-import { filterQueriesFor, placeQueriesFor } from './tags.js';
+import { runPlan } from './runPlan.js';
+import { getStartDistances, MAX_RADIUS_M } from './sql/order.js';
+import { chooseInitialPlan, chooseNextPlan, recordWordFrequency } from './strategy.js';
 import { askFor } from './words/tsquery.js';
 
-const WIDEST_M = LIMITS.radiusKm * 1000;
-const NEAR_CIRCLES_M = [2000, 4000, 8000];
-
-/** A query with its defaults, and its `words` as the statements take them. */
-export function toSearch(query, words = []) {
+/** Adds defaults and the tsquery of `words` to the parameters in `query`. */
+export function createSearch(query, words = []) {
   const { type = SEARCH_DEFAULTS.type, radiusKm = SEARCH_DEFAULTS.radiusKm } = query;
-  return { ...query, ...askFor(words), type, words, radiusM: Math.round(radiusKm * 1000) };
+  return { words, radiusM: Math.round(radiusKm * 1000), ...askFor(words), ...query, type };
 }
 
-const toRow = ([id, metres, boosted, businessId, slot, seq, endsFold]) => ({
-  id,
-  metres,
-  boosted,
-  businessId,
-  slot,
-  seq,
-  endsFold,
-});
+/** The nearest of `rows`. Of equally near rows, the first. */
+const findClosestRow = (rows) =>
+  rows.reduce((closest, row) => (row.metres < closest.metres ? row : closest), rows[0]);
 
-/** Runs the statement in sql/attempt.js once. Every effort that sifts at all sifts the boosts. */
-function attempt(db, search, goal, effort) {
-  const { assume, radiusM } = search;
-  const { plain, boosted } = goal.positions;
-  const siftM = effort.siftsAll ? WIDEST_M : Math.min(effort.siftM ?? radiusM, radiusM);
-  const sifts = effort.boostedSource === 'sift';
-  const tagQueries = sifts ? filterQueriesFor(search) : [];
-  const run = attemptFor({
-    type: search.type,
-    plainSource: effort.plainSource,
-    boostedSource: effort.boostedSource,
-    hasWords: search.words.length > 0,
-    tagCount: tagQueries.length,
-    isResumed: Boolean(search.after) || plain.metres > 0 || boosted.metres > 0,
-    hasDetails: goal.hasDetails,
-    assumes: Boolean(assume),
-    foldsBoosts: search.only === 'boosted',
-  });
-  const inputs = {
-    widestM: WIDEST_M,
-    siftM,
-    tagQueries,
-    plainMetres: plain.metres,
-    plainId: plain.businessId,
-    plainSlot: plain.slot,
-    plainSeq: plain.seq,
-    boostedMetres: boosted.metres,
-    boostedId: boosted.businessId,
-    boostedSlot: boosted.slot,
-    boostedSeq: boosted.seq,
-    assumedId: assume?.productId,
-    assumedBusinessId: assume?.businessId,
-    assumedBoosted: assume?.boosted,
-  };
-  const places = sifts ? placeQueriesFor(search, [...NEAR_CIRCLES_M, siftM, WIDEST_M]) : {};
-  return run(db, inputs, places, goal, effort, search);
+/** Whether no unscanned row can change the answer for `range`. */
+function isComplete({ rows, exactCount, coveredM }, { rowLimit, maxMetres, needsClosest }) {
+  if (coveredM >= maxMetres) return true;
+  if (exactCount < rowLimit) return false;
+  return !needsClosest || findClosestRow(rows).metres <= coveredM;
 }
 
-/** Makes attempts, each with more effort than the last, until one gives an exact answer. */
-async function settle(db, search, goal) {
-  let effort = firstEffort(search, goal);
+/** Runs larger and larger plans until the result is complete. */
+async function scanRange(db, search, range) {
+  let plan = chooseInitialPlan(search, range);
   for (;;) {
-    const [{ outcome, items, closest }] = await attempt(db, search, goal, effort);
-    if (outcome.isTooOld) throw refusal('bad_cursor');
-    noteUses(search.words, outcome.uses);
-    if (!outcome.unfinished) {
-      const rows = outcome.rows?.map(toRow) ?? [];
-      return { ...outcome, rows, items, closest, isScarce: effort.plainSource === 'sift' };
-    }
-    effort = greaterEffort(search, goal, effort, outcome);
+    const result = await runPlan(db, search, range, plan);
+    recordWordFrequency(search.words, result.wordFrequency);
+    if (isComplete(result, range)) return result;
+    plan = chooseNextPlan(search, range, plan, result);
   }
 }
 
 /**
- * A search's next `wanted` bare `rows`. With `hasDetails`, only the last two of that many are given
- * bare. `items` is then all but the last as JSON text, and on page one so is the `closest` row.
+ * Finds the next `rowLimit` rows after `search.after`, as `rows`. With `needsClosest`, `closest` is
+ * the nearest row of the search.
  */
-export function findRows(db, search, { wanted, hasDetails = false }) {
+export async function findRows(db, search, { rowLimit, needsClosest = false }) {
   const { after, radiusM, only } = search;
-  const positions = positionsAfter(after, radiusM);
-  if (only) positions[only === 'plain' ? 'boosted' : 'plain'] = startAt(WIDEST_M + 1);
-  return settle(db, search, { positions, wanted, hasDetails, needsClosest: hasDetails && !after });
-}
-
-async function metresBeyond(db, search, { beyondM, frontierM, isScarce }) {
-  if (beyondM && beyondM <= frontierM) return beyondM;
-  if (frontierM > WIDEST_M) return null;
-
-  const positions = { plain: startAt(frontierM), boosted: startAt(frontierM) };
-  const goal = {
-    positions,
-    wanted: 1,
-    hasDetails: false,
-    needsClosest: true,
-    isBeyondRadius: true,
+  const range = {
+    rowLimit,
+    needsClosest,
+    maxMetres: radiusM,
+    ...getStartDistances(after, radiusM),
   };
-  return (await settle(db, { ...search, isScarce, radiusM: WIDEST_M }, goal)).closestM;
+  if (only === 'boosted') range.unboostedStartM = MAX_RADIUS_M + 1;
+  if (only === 'unboosted') range.boostedStartM = MAX_RADIUS_M + 1;
+
+  const { rows, exactCount, coveredM, clock, isSparse } = await scanRange(db, search, range);
+  const rowsInRange = rows.filter((row) => row.metres <= radiusM);
+  return {
+    rows: rowsInRange.slice(0, rowLimit),
+    closest: needsClosest ? findClosestRow(rowsInRange) : undefined,
+    firstOutOfRange: rows.slice(0, exactCount).at(rowsInRange.length),
+    coveredM,
+    clock,
+    isSparse,
+  };
 }
 
-/** After `findRows` gave a last page: the nearest row out of range, and a radius to reach it. */
-export async function widerSearch(db, search, lastPage) {
-  const distanceM = await metresBeyond(db, search, lastPage);
-  return distanceM && { distanceM, radiusKm: Math.ceil(distanceM / 1000) };
+/** The nearest row beyond the radius, if any. `lastPage` is the last result of `findRows`. */
+export async function findNearestOutOfRange(db, search, lastPage) {
+  const { firstOutOfRange, coveredM, isSparse } = lastPage;
+  if (firstOutOfRange || coveredM >= MAX_RADIUS_M) return firstOutOfRange;
+
+  const range = {
+    rowLimit: 1,
+    needsClosest: false,
+    maxMetres: MAX_RADIUS_M,
+    unboostedStartM: coveredM + 1,
+    boostedStartM: coveredM + 1,
+  };
+  const { rows } = await scanRange(db, { ...search, isSparse }, range);
+  return rows[0];
+}
+
+/** Adds the parsed `json` to a row as `result`, with its `id` and `businessId`. */
+export function parseResult(row) {
+  const result = JSON.parse(row.json);
+  return { result, id: result.id, businessId: result.business.id, ...row };
+}
+
+/**
+ * The first `query.limit` rows of a search without words, as `parseResult` returns them. `query`
+ * takes the filters of `GET /search`, and:
+ *
+ * - `only`: 'boosted' or 'unboosted'
+ * - `after`: the row to continue after
+ * - `clock`: the time at which boosts are evaluated, in microseconds since 1970
+ * - `skipPerSeller`: with `only`, the number of each seller's items to skip before `perSeller`
+ * - `assume`: `{productId, businessId, boosted}`, which overrides one product's boost state
+ */
+export async function rankRows(db, query) {
+  const { rows } = await findRows(db, createSearch(query), { rowLimit: query.limit });
+  return rows.map(parseResult);
 }

@@ -1,4 +1,5 @@
 import { searchSchema } from '@askaround/common/schemas/search';
+import { z } from 'zod';
 import { sendJsonText } from '../core/http.js';
 import { searchPage } from './page.js';
 
@@ -7,7 +8,7 @@ export const routes = [
   {
     method: 'get',
     path: '/search',
-    query: searchSchema,
+    query: z.compile(searchSchema),
     rate: 'too_many_searches',
     shared: true,
     handle: ({ db, query, language }) => searchPage(db, { ...query, language }),

@@ -28,13 +28,10 @@ function priceTags(min = 0, max = LIMITS.amount) {
 
 const anyOf = (tags) => `'${tags.join(`'|'`)}'`;
 
-/** For each of several distances, a tsquery that is true of every listing that may be within it. */
-export function placeQueriesFor(position, distances) {
-  const placeReaches = [...new Set(distances)].sort((a, b) => a - b);
-  return {
-    placeReaches,
-    placeQueries: placeReaches.map((metres) => anyOf(placeTags(position, metres))),
-  };
+/** For each of `radii`, a tsquery that matches every listing that may be within it of `position`. */
+export function buildCellQueries(position, radii) {
+  const cellRadii = [...new Set(radii)].sort((a, b) => a - b);
+  return { cellRadii, cellQueries: cellRadii.map((metres) => anyOf(placeTags(position, metres))) };
 }
 
 /**

@@ -5,7 +5,8 @@ import { startTestApi } from '@askaround/test/helpers/api.js';
 import { bruteForce, closestOf, outline } from '@askaround/test/helpers/bruteForce.js';
 import { branch, inDays, loadShops, product, shop } from '@askaround/test/helpers/catalogue.js';
 import fc from 'fast-check';
-import { rankRows, searchPage } from '../../src/search/page.js';
+import { searchPage } from '../../src/search/page.js';
+import { rankRows } from '../../src/search/ranking.js';
 import { readPages, rowsOf, times } from './pages.js';
 
 const api = await startTestApi();

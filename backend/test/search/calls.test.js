@@ -149,10 +149,11 @@ test('the sellers of a category within a radius come with their nearest branch',
   assert.deepEqual(await within('stuffs', 4), []);
 });
 
-test('no two shelves share a map', async () => {
-  const shelves = ['all', ...CATEGORIES].flatMap((name) => [name, `+${name}`]);
-  const maps = await api.db.rows('SELECT DISTINCT map_point(unnest($1::text[]), 90, 0)::text', [
-    shelves,
-  ]);
-  assert.equal(maps.length, shelves.length);
+test('every layer has a distinct projection offset', async () => {
+  const layers = ['all', ...CATEGORIES].flatMap((name) => [name, `+${name}`]);
+  const offsets = await api.db.rows(
+    'SELECT DISTINCT project_position(unnest($1::text[]), 90, 0)::text',
+    [layers],
+  );
+  assert.equal(offsets.length, layers.length);
 });

@@ -81,7 +81,7 @@ test('new names, logos and addresses show at once, whatever characters they hold
 
 const readDerived = () =>
   Promise.all(
-    ['listings', 'spots', 'vocabulary'].map((table) =>
+    ['listings', 'branch_points', 'vocabulary'].map((table) =>
       api.db.rows(`SELECT ${table}::text FROM ${table} ORDER BY 1`),
     ),
   );
@@ -112,7 +112,7 @@ test('racing writers leave what a rebuild would, and none deadlocks', async () =
   for (const writes of fc.sample(burst, { seed: 1, numRuns: 10 })) {
     await Promise.all(writes.map(([sql, { id }]) => api.db.rows(sql, [id])));
     const kept = await readDerived();
-    await api.db.rows('TRUNCATE listings, spots, vocabulary');
+    await api.db.rows('TRUNCATE listings, branch_points, vocabulary');
     await api.db.rows('INSERT INTO search_changes SELECT array_agg(id) FROM businesses');
     assert.deepEqual(kept, await readDerived());
   }

@@ -1,5 +1,5 @@
 import { isInIndex } from '../../search/sql/conditions.js';
-import { statement } from '../../search/sql/statement.js';
+import { createStatement } from '../../search/sql/statement.js';
 import { tagQueriesFor } from '../../search/tags.js';
 import { wordsOf } from '../../search/words/question.js';
 import { anyOf, lookUp, queryFor } from '../../search/words/vocabulary.js';
@@ -9,14 +9,14 @@ const LISTINGS_PER_BUSINESS = 3;
 
 // `wordQuery` is the word that names the thing. Of two listings that hold as many words, the
 // shorter is more likely to be about them.
-const findListings = statement(`
+const findListings = createStatement(`
   SELECT * FROM (
     SELECT business_id, product_id, names_it, held, row_number() OVER (
       PARTITION BY business_id ORDER BY names_it DESC, held DESC, size, seq) AS turn
     FROM (
       SELECT business_id, product_id, seq, length(words) AS size,
-             words @@ ask.wordQuery IS TRUE AS names_it,
-             (SELECT count(*) FROM unnest(ask.wordQueries) AS word WHERE words @@ word) AS held
+             words @@ params.wordQuery IS TRUE AS names_it,
+             (SELECT count(*) FROM unnest(params.wordQueries) AS word WHERE words @@ word) AS held
       FROM listings WHERE ${isInIndex({ wordCount: 1, tagCount: 2 })} OFFSET 0
     ) AS found
   ) AS ranked

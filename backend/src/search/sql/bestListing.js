@@ -1,12 +1,12 @@
 import { tagQueriesFor } from '../tags.js';
 import { IS_SOLD_IN_RANGE, isInIndex, MATCHES, sellerPasses } from './conditions.js';
-import { statementsBy } from './statement.js';
+import { createStatementCache } from './statement.js';
 
 export const MAX_WORDS = 16;
 
 const eachWord = (sql) =>
   Array.from({ length: MAX_WORDS }, (_, rank) =>
-    sql(`words @@ ask.wordQueries[${rank + 1}]`, rank),
+    sql(`words @@ params.wordQueries[${rank + 1}]`, rank),
   );
 
 const FIRST_HELD = `CASE ${eachWord((has, rank) => `WHEN ${has} THEN ${rank}`).join(' ')} END`;
@@ -15,15 +15,15 @@ const FIRST_HELD = `CASE ${eachWord((has, rank) => `WHEN ${has} THEN ${rank}`).j
 const weightOf = (rank) => 2 ** MAX_WORDS + 2 ** (MAX_WORDS - 1 - rank);
 const SCORE = eachWord((has, rank) => `CASE WHEN ${has} THEN ${weightOf(rank)} ELSE 0 END`);
 
-const statementFor = statementsBy(
+const statementFor = createStatementCache(
   ({ type, ...shape }) => `
     SELECT tsvector_to_array(words) AS terms,
       CASE WHEN seq > 0 THEN tsvector_to_array(seller_words) ELSE '{}' END AS borrowed_terms
     FROM (
       SELECT * FROM listings
-      WHERE ${isInIndex(shape) || 'business_id = ANY (ask.businessIds)'}
-        AND metres_between(area, ask.origin) <= ask.radiusM AND ${MATCHES[type]}
-      ORDER BY ${FIRST_HELD}, ${SCORE.join(' + ')} DESC, area <-> ask.origin OFFSET 0
+      WHERE ${isInIndex(shape) || 'business_id = ANY (params.businessIds)'}
+        AND metres_between(area, params.origin) <= params.radiusM AND ${MATCHES[type]}
+      ORDER BY ${FIRST_HELD}, ${SCORE.join(' + ')} DESC, area <-> params.origin OFFSET 0
     ) AS listings
     WHERE ${IS_SOLD_IN_RANGE}
       ${type === 'businesses' ? `AND ${sellerPasses('listings.business_id')}` : ''}

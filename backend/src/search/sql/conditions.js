@@ -1,10 +1,10 @@
 /** Metres from the buyer to a branch or spot. */
-export const METRES = 'metres_between(point, ask.origin)';
+export const METRES = 'metres_between(point, params.origin)';
 
 // Lets the index pass over most of a chain's branches.
 const isNearIn = (axis, metres) => `branches.${axis}
-  BETWEEN ask.${axis} - (${metres} + 1) * ask.${axis}PerMetre
-      AND ask.${axis} + (${metres} + 1) * ask.${axis}PerMetre`;
+  BETWEEN params.${axis} - (${metres} + 1) * params.${axis}PerMetre
+      AND params.${axis} + (${metres} + 1) * params.${axis}PerMetre`;
 
 /** `FROM …` a business's branches within some metres of the buyer. */
 export const branchesWithin = (businessId, metres) => `branches
@@ -14,45 +14,45 @@ export const branchesWithin = (businessId, metres) => `branches
 /** Whether a business passes the filters of a search for sellers. */
 export const sellerPasses = (businessId) => `EXISTS (
   SELECT FROM businesses WHERE businesses.id = ${businessId}
-    AND (ask.category IS NULL OR ask.category = ANY (categories))
-    AND (ask.verified IS NOT TRUE OR verification = 'verified') OFFSET 0)`;
+    AND (params.category IS NULL OR params.category = ANY (categories))
+    AND (params.verified IS NOT TRUE OR verification = 'verified') OFFSET 0)`;
 
 // The rest are conditions on a row of `listings`.
 
 // Over 100 km, the ground is under 2 m longer than the straight line.
 export const IS_ALL_IN_RANGE =
-  '(listings.middle <-> ask.origin) + listings.spread_m + 2 <= ask.radiusM';
+  '(listings.middle <-> params.origin) + listings.spread_m + 2 <= params.radiusM';
 
 export const IS_SOLD_IN_RANGE = `CASE WHEN ${IS_ALL_IN_RANGE} THEN listings.branch_count > 0
   WHEN listings.few_slots IS NULL THEN EXISTS (
-    SELECT FROM ${branchesWithin('listings.business_id', 'ask.radiusM')}
+    SELECT FROM ${branchesWithin('listings.business_id', 'params.radiusM')}
       AND is_sold_at(listings.sold_at, branches.slot) OFFSET 0)
   ELSE EXISTS (
     SELECT FROM branches WHERE branches.business_id = listings.business_id
-      AND branches.slot = ANY (listings.few_slots) AND ${METRES} <= ask.radiusM OFFSET 0) END`;
+      AND branches.slot = ANY (listings.few_slots) AND ${METRES} <= params.radiusM OFFSET 0) END`;
 
 const eachOf = (length, condition) => Array.from({ length }, (_, index) => condition(index + 1));
 
-/** What the text index is asked: so many of `ask.indexQueries`, and so many of `ask.tagQueries`. */
+/** What the text index is asked: so many of `params.indexQueries`, and so many of `params.tagQueries`. */
 export const isInIndex = ({ wordCount, tagCount }) =>
   [
-    ...eachOf(wordCount, (nth) => `words @@ ask.indexQueries[${nth}]`),
-    ...eachOf(tagCount, (nth) => `tags @@ ask.tagQueries[${nth}]`),
+    ...eachOf(wordCount, (nth) => `words @@ params.indexQueries[${nth}]`),
+    ...eachOf(tagCount, (nth) => `tags @@ params.tagQueries[${nth}]`),
   ].join(' AND ');
 
-const HAS_WORDS = '(ask.wordQuery IS NULL OR listings.words @@ ask.wordQuery)';
+const HAS_WORDS = '(params.wordQuery IS NULL OR listings.words @@ params.wordQuery)';
 
-export const ANY_PRICE = '(ask.minPrice IS NULL AND ask.maxPrice IS NULL)';
+export const ANY_PRICE = '(params.minPrice IS NULL AND params.maxPrice IS NULL)';
 
-const HAS_PRICE = `(ask.minPrice IS NULL OR listings.price >= ask.minPrice)
-  AND (ask.maxPrice IS NULL OR listings.price <= ask.maxPrice)`;
+const HAS_PRICE = `(params.minPrice IS NULL OR listings.price >= params.minPrice)
+  AND (params.maxPrice IS NULL OR listings.price <= params.maxPrice)`;
 
 export const ITEM_PASSES = `listings.seq > 0 AND ${HAS_PRICE} AND ${HAS_WORDS}
-  AND (ask.category IS NULL OR listings.category = ask.category)
-  AND (ask.verified IS NOT TRUE OR listings.verified)`;
+  AND (params.category IS NULL OR listings.category = params.category)
+  AND (params.verified IS NOT TRUE OR listings.verified)`;
 
 // A seller may have the words in one listing and the price in another.
-const SELLER_HAS_PRICE = `CASE WHEN ask.wordQuery IS NULL OR ${ANY_PRICE} THEN ${HAS_PRICE}
+const SELLER_HAS_PRICE = `CASE WHEN params.wordQuery IS NULL OR ${ANY_PRICE} THEN ${HAS_PRICE}
   ELSE EXISTS (
     SELECT FROM (SELECT listings.business_id AS id) AS own, listings
     WHERE listings.business_id = own.id AND ${HAS_PRICE} OFFSET 0) END`;
@@ -63,7 +63,6 @@ export const MATCHES = {
   businesses: `${HAS_WORDS} AND ${SELLER_HAS_PRICE}`,
 };
 
-export const IS_BOOSTED = '(listings.boosts IS NOT NULL AND listings.boosts @> ask.clock)';
-
-export const IS_ASSUMED_BOOSTED = `CASE WHEN listings.product_id = ask.assumedId
-  THEN ask.assumedBoosted ELSE ${IS_BOOSTED} END`;
+// `params.assumedId` names a product whose boost state is overridden, for the boost preview.
+export const IS_BOOSTED = `CASE WHEN listings.product_id = params.assumedId THEN params.assumedBoosted
+  ELSE listings.boosts IS NOT NULL AND listings.boosts @> params.clock END`;

@@ -1,24 +1,24 @@
 import { BAND_M, bandOf } from '@askaround/common/distance';
+import { LIMITS } from '@askaround/common/limits';
 
-/** Nearest first, with a fixed order for ties. */
-export const BY_DISTANCE = 'metres, business_id NULLS FIRST, slot, seq';
+export const MAX_RADIUS_M = LIMITS.radiusKm * 1000;
 
-/** The order of results: by band, then boosted first, then by distance. */
-export const BY_RANK = `metres / ${BAND_M}, NOT boosted, ${BY_DISTANCE}`;
+const OUT_OF_RANGE_GROUP = 1000;
+const KEYS_PER_GROUP = 1_000_000;
 
-/** A position that comes before every row at so many metres. */
-export const startAt = (metres) => ({
-  metres,
-  businessId: '00000000-0000-0000-0000-000000000000',
-  slot: -1,
-  seq: -1,
-});
+/**
+ * SQL for the order of results as one integer: by band, then boosted first, then by distance. Rows
+ * beyond `params.radiusM` come last, by distance alone.
+ */
+export const buildSortKey = (metres, boosted) => `(${metres} + ${KEYS_PER_GROUP} *
+  CASE WHEN ${metres} > params.radiusM THEN ${OUT_OF_RANGE_GROUP}
+    ELSE (${metres}) / ${BAND_M} * 2 + (NOT ${boosted})::int END)`;
 
-/** Where the plain and the boosted rows go on, once all up to the row `after` have been shown. */
-export function positionsAfter(after, radiusM) {
-  if (!after) return { plain: startAt(0), boosted: startAt(0) };
-  const bandStart = bandOf(after.metres) * BAND_M;
+/** The minimum distances of the unboosted and the boosted rows that sort after the row `after`. */
+export function getStartDistances(after, radiusM) {
+  if (!after) return { unboostedStartM: 0, boostedStartM: 0 };
+  const bandStartM = bandOf(after.metres) * BAND_M;
   return after.boosted
-    ? { plain: startAt(bandStart), boosted: after }
-    : { plain: after, boosted: startAt(Math.min(bandStart + BAND_M, radiusM + 1)) };
+    ? { unboostedStartM: bandStartM, boostedStartM: after.metres }
+    : { unboostedStartM: after.metres, boostedStartM: Math.min(bandStartM + BAND_M, radiusM + 1) };
 }

@@ -30,7 +30,7 @@ export const RAREST_WORDS = `
   )::tsquery AS query
   FROM (
     SELECT known.*, row_number() OVER by_uses AS nth, first_value(uses) OVER by_uses AS fewest
-    FROM json_to_recordset(ask.clues) AS clue (terms text[], prefixes text[], query text), LATERAL (
+    FROM json_to_recordset(params.clues) AS clue (terms text[], prefixes text[], query text), LATERAL (
       SELECT CASE WHEN count(*) > ${MAX_COMPLETIONS} THEN ${COUNTLESS}
                ELSE coalesce(sum(uses), 0) END AS uses,
              CASE WHEN count(*) > ${MAX_COMPLETIONS} THEN clue.query

@@ -2,91 +2,109 @@ import { EARTH_RADIUS_M } from '@askaround/common/distance';
 import { prepared } from '../../core/database.js';
 
 /**
- * When a first page judges boosts: as at the last moment that one started or ended, which gives the
- * same rows as now. A boost that is being bought, and so can't be seen yet, then starts after this
- * clock, and later pages leave it out too.
+ * The time at which page one evaluates boosts: the last start or end of any boost, which gives the
+ * same rows as now(). A boost whose transaction has not committed starts after this clock, so later
+ * pages exclude it too.
  */
 export const FIRST_PAGE_CLOCK = `greatest(now() - interval '1 minute',
-  (SELECT max(starts_at) FROM boosts WHERE starts_at <= now()),
-  (SELECT max(ends_at) FROM boosts WHERE ends_at <= now()))`;
+  (SELECT starts_at FROM boosts WHERE starts_at <= now() ORDER BY starts_at DESC LIMIT 1),
+  (SELECT ends_at FROM boosts WHERE ends_at <= now() ORDER BY ends_at DESC LIMIT 1))`;
 
 const DEGREES_PER_METRE = `degrees(1 / ${EARTH_RADIUS_M}::float8)`;
 
-const given = (type, names) =>
-  Object.fromEntries(names.split(/\s+/).map((name) => [name, `$${name}::${type}`]));
+const declareParams = (type, names) =>
+  Object.fromEntries(names.map((name) => [name, `$${name}::${type}`]));
 
-const INPUTS = {
-  ...given('float8', 'lat lng'),
-  ...given('int', 'radiusM widestM siftM wanted perSeller plainBatch boostedBatch'),
-  ...given('int', 'plainMetres plainSlot boostedMetres boostedSlot'),
-  ...given('int[]', 'placeReaches'),
-  ...given('bigint', 'minPrice maxPrice plainSeq boostedSeq'),
-  ...given('boolean', 'verified needsClosest assumedBoosted'),
-  ...given('uuid', 'businessId plainId boostedId assumedId assumedBusinessId'),
-  ...given('uuid[]', 'businessIds'),
-  ...given('text', 'category'),
-  ...given('text[]', 'terms prefixes'),
-  ...given('tsquery', 'wordQuery'),
-  ...given('tsquery[]', 'wordQueries indexQueries tagQueries placeQueries'),
-  ...given('json', 'clues shown'),
+// The SQL expression behind each `params.name`. `$name` is a value that the caller passes.
+const PARAMS = {
+  ...declareParams('float8', ['lat', 'lng']),
+  ...declareParams('int', ['radiusM', 'rowLimit', 'perSeller', 'afterMetres', 'afterSlot']),
+  ...declareParams('int', ['unboostedStartM', 'boostedStartM', 'scanRadiusM']),
+  ...declareParams('int', ['unboostedBatchSize', 'boostedBatchSize']),
+  ...declareParams('int[]', ['cellRadii']),
+  ...declareParams('bigint', ['minPrice', 'maxPrice', 'afterSeq']),
+  ...declareParams('boolean', ['verified', 'needsClosest', 'afterBoosted', 'assumedBoosted']),
+  ...declareParams('uuid', ['businessId', 'afterBusinessId', 'assumedId', 'assumedBusinessId']),
+  ...declareParams('uuid[]', ['businessIds']),
+  ...declareParams('text', ['category']),
+  ...declareParams('text[]', ['terms', 'prefixes', 'cellQueries']),
+  ...declareParams('tsquery', ['wordQuery']),
+  ...declareParams('tsquery[]', ['wordQueries', 'indexQueries', 'tagQueries']),
+  ...declareParams('json', ['clues']),
   origin: 'point_at($lat, $lng)',
   latPerMetre: DEGREES_PER_METRE,
-  // The most within a search's reach. Near a pole or the date line, any longitude may be close.
+  // An upper bound within the maximum radius. Near a pole or the date line, any longitude qualifies.
   lngPerMetre: `CASE WHEN abs($lat::float8) < 80 AND abs($lng::float8) < 170
     THEN ${DEGREES_PER_METRE} / cosd(abs($lat) + 1) ELSE 360 END`,
-  plainCentre: `map_point(coalesce($category::text, 'all'), $lat, $lng)`,
-  boostedCentre: `map_point('+' || coalesce($category::text, 'all'), $lat, $lng)`,
+  // The scale of `project_position` one degree south. It is unbounded near the South Pole.
+  maxScale: `CASE WHEN $lat::float8 > -88 THEN 2 / (1 + sind($lat - 1)) ELSE 1e10 END`,
+  unboostedCentre: `project_position(coalesce($category::text, 'all'), $lat, $lng)`,
+  boostedCentre: `project_position('+' || coalesce($category::text, 'all'), $lat, $lng)`,
   clock: `coalesce(timestamptz 'epoch' + $clock::bigint * interval '1 microsecond',
     ${FIRST_PAGE_CLOCK})`,
   skipPerSeller: 'coalesce($skipPerSeller::int, 0)',
 };
 
-const FILTERS = ['wordQuery', 'category', 'verified', 'minPrice', 'maxPrice'];
-const FIELD = /\bask\.(\w+)/g;
-const PARAMETER = /\$(\w+)/g;
+const OPTIONAL_PARAMS = [
+  'wordQuery',
+  'category',
+  'verified',
+  'minPrice',
+  'maxPrice',
+  'perSeller',
+  'afterMetres',
+  'assumedId',
+];
+const PARAM_PATTERN = /\bparams\.(\w+)/g;
+const VALUE_PATTERN = /\$(\w+)/g;
 
-const namesIn = (text, pattern) => [
+const findNames = (text, pattern) => [
   ...new Set(Array.from(text.matchAll(pattern), ([, name]) => name)),
 ];
 
-// `OFFSET 0` hides the values from the planner. It then settles on one plan for each statement,
-// which matters because planning these takes longer than running them. It does see which filters
-// are not set, and leaves their conditions out of the plan.
-function compile(template, unset) {
-  const body = template.replace(FIELD, (field, name) =>
-    unset.includes(name) ? `(${INPUTS[name].replace(PARAMETER, 'NULL')})` : field,
+// `OFFSET 0` hides the values from the planner, which then keeps one generic plan per statement.
+// Planning these takes longer than running them. Params in `nullParams` become constants, so the
+// planner removes their conditions.
+function compileTemplate(template, nullParams) {
+  const body = template.replace(PARAM_PATTERN, (param, name) =>
+    nullParams.includes(name) ? `(${PARAMS[name].replace(VALUE_PATTERN, 'NULL')})` : param,
   );
-  const ask = namesIn(body, FIELD)
-    .map((field) => `${INPUTS[field]} AS ${field}`)
+  const columns = findNames(body, PARAM_PATTERN)
+    .map((name) => `${PARAMS[name]} AS ${name}`)
     .join(', ');
-  const names = namesIn(ask, PARAMETER);
-  const numbered = ask.replace(PARAMETER, (_, name) => `$${names.indexOf(name) + 1}`);
-  const text = `SELECT answer.*
-    FROM (SELECT ${numbered} OFFSET 0) AS ask, LATERAL (${body}) AS answer`;
-  return { sql: prepared(text), names };
+  const valueNames = findNames(columns, VALUE_PATTERN);
+  const numbered = columns.replace(VALUE_PATTERN, (_, name) => `$${valueNames.indexOf(name) + 1}`);
+  const text = `SELECT result.*
+    FROM (SELECT ${numbered} OFFSET 0) AS params, LATERAL (${body}) AS result`;
+  return { sql: prepared(text), valueNames };
 }
 
-function remembered(cache, key, make) {
-  if (!cache.has(key)) cache.set(key, make());
+function getOrCreate(cache, key, create) {
+  if (!cache.has(key)) cache.set(key, create());
   return cache.get(key);
 }
 
 /**
- * Makes a function `(db, ...objects) => rows` from SQL that reads its inputs as `ask.name`. Each
- * value comes from the first of the objects that has it, and is otherwise null.
+ * Creates a function `(db, ...sources) => rows` from SQL that reads its inputs as `params.name`.
+ * Each value comes from the first object in `sources` that has the name, and is otherwise null.
  */
-export function statement(template) {
-  const compiled = new Map();
-  return (db, ...objects) => {
-    const valueOf = (name) => objects.find((each) => name in each)?.[name];
-    const unset = FILTERS.filter((name) => valueOf(name) == null);
-    const { sql, names } = remembered(compiled, unset.join(), () => compile(template, unset));
-    return db.rows(sql, names.map(valueOf));
+export function createStatement(template) {
+  const variants = new Map();
+  return (db, ...sources) => {
+    const getValue = (name) => sources.find((source) => name in source)?.[name];
+    const nullParams = OPTIONAL_PARAMS.filter((name) => getValue(name) == null);
+    const { sql, valueNames } = getOrCreate(variants, nullParams.join(), () =>
+      compileTemplate(template, nullParams),
+    );
+    return db.rows(sql, valueNames.map(getValue));
   };
 }
 
-/** A family of statements, each built when its `shape`, a few plain values, is first asked for. */
-export function statementsBy(build) {
-  const built = new Map();
-  return (shape) => remembered(built, Object.values(shape).join(), () => statement(build(shape)));
+/** Creates a memoized function `(options) => statement`. The option values must be primitives. */
+export function createStatementCache(buildTemplate) {
+  const statements = new Map();
+  return (options) =>
+    getOrCreate(statements, Object.values(options).join(), () =>
+      createStatement(buildTemplate(options)),
+    );
 }

@@ -1,6 +1,6 @@
 import { findBestListing } from '../sql/bestListing.js';
 import { RARE_USES } from '../sql/rarestWords.js';
-import { fewSellersOf } from '../sql/spots.js';
+import { listSellersIfFew } from '../sellers.js';
 import { holds } from './question.js';
 import { anyOf, queryFor } from './vocabulary.js';
 
@@ -68,7 +68,7 @@ async function* setsInRange(db, search, words, ranked) {
   const alone = common.spellings.map((spelling) => [spelling]);
   if (rest.length === 0) return yield* alone;
 
-  const businessIds = await fewSellersOf(db, search);
+  const businessIds = await listSellersIfFew(db, search);
   if (!businessIds) {
     yield* setsHeldBy(await bestWithCommon(db, search, left), words);
     yield* alone;

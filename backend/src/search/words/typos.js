@@ -1,5 +1,5 @@
 import { isUnspaced, wholeOf } from '@askaround/common/words';
-import { statement } from '../sql/statement.js';
+import { createStatement } from '../sql/statement.js';
 import { formsOf } from './forms.js';
 import { toWord } from './question.js';
 import { lookUp, queryFor } from './vocabulary.js';
@@ -10,8 +10,8 @@ const MAX_GUESSES = 5;
 const STRAY_USES = 2;
 const FAR_MORE = 20;
 
-const findSimilar = statement(`
-  SELECT typed, similar_term.* FROM unnest(ask.terms) AS typed, LATERAL (
+const findSimilar = createStatement(`
+  SELECT typed, similar_term.* FROM unnest(params.terms) AS typed, LATERAL (
     SELECT term, uses FROM vocabulary
     WHERE typo_keys && (SELECT typo_keys(typed)) AND abs(length(term) - length(typed)) <= 2
     ORDER BY uses DESC, term LIMIT 300

@@ -1,7 +1,7 @@
 import { MAX_COMPLETIONS, termsInUse } from '../sql/rarestWords.js';
-import { statement } from '../sql/statement.js';
+import { createStatement } from '../sql/statement.js';
 
-const findTerms = statement(termsInUse('ask.terms', 'ask.prefixes'));
+const findTerms = createStatement(termsInUse('params.terms', 'params.prefixes'));
 
 const withParts = (word) => [word, ...word.parts.flatMap(withParts)];
 
