@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
@@ -10,6 +14,7 @@ import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { WelcomeScreen } from '../screens/signIn/WelcomeScreen';
 import { forgetUnconfirmedWrites } from '../services/api';
 import { BackgroundWork } from './BackgroundWork';
+import { keepTabsAtStackRoot } from './keepTabsAtStackRoot';
 import { SCREENS } from './screens';
 import { TAB_NAMES, Tabs } from './Tabs';
 import { whileFocused } from './whileFocused';
@@ -46,21 +51,36 @@ function screensFor(me) {
 export function AppNavigator() {
   const me = useMe();
   const socket = useLiveSocket();
+  const navigationRef = useNavigationContainerRef();
   const { dark, colors } = useTheme();
   const theme = {
     ...DefaultTheme,
     dark,
     colors: { ...DefaultTheme.colors, background: colors.page },
   };
+
+  // Until the state is first set, a deferred initial link takes precedence over any later link.
+  function commitInitialState() {
+    if (!me.name) navigationRef.resetRoot(navigationRef.getRootState());
+  }
+
   return (
     <SocketContext value={socket}>
       <NavigationContainer
+        ref={navigationRef}
         linking={linking}
         theme={theme}
         documentTitle={documentTitle}
+        onReady={commitInitialState}
         onStateChange={forgetUnconfirmedWrites}
       >
-        <Stack.Navigator screenOptions={screenOptions} screenLayout={whileFocused}>
+        <Stack.Navigator
+          screenOptions={screenOptions}
+          screenLayout={whileFocused}
+          // Opens a link that arrived while signed out, once its screen is registered.
+          UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+          UNSTABLE_router={keepTabsAtStackRoot}
+        >
           {screensFor(me)}
         </Stack.Navigator>
         {Boolean(me.name) && <BackgroundWork />}

@@ -28,6 +28,7 @@ export const refuse = (status, error) => () =>
 /**
  * The whole app at a screen's link, over a scripted server. `replies` maps "GET /path" to a reply,
  * or to a function of `{params, body, headers}`. Any other call fails as if the API were away.
+ * A null `path` starts the app without a link.
  */
 export async function renderApp(path, options = {}) {
   const {
@@ -59,7 +60,7 @@ export async function renderApp(path, options = {}) {
   await AsyncStorage.multiSet(
     Object.entries(saved).map(([key, value]) => [key, JSON.stringify(value)]),
   );
-  Linking.getInitialURL.mockResolvedValue(`askaround://${path.slice(1)}`);
+  Linking.getInitialURL.mockResolvedValue(path && `askaround://${path.slice(1)}`);
 
   const server = { url: 'http://api.test', request, connect: () => socket };
   await renderAsync(
