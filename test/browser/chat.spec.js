@@ -52,6 +52,22 @@ for (const reloads of [false, true]) {
   });
 }
 
+test('an opened thread can be listed and read offline after a restart', async ({ api, person }) => {
+  const { page, owner, goOffline } = await openThread(api, person);
+  await send(page, 'Are you open today?');
+  await expect(tick(page, 'Are you open today?', 'Sent')).toBeVisible();
+  await owner.say('Until nine');
+  await expect(bubble(page, 'Until nine')).toBeVisible();
+  // The thread list reloads after a throttle delay.
+  await expect.poll(() => page.evaluate(() => localStorage.chatCache)).toContain('"items":[{');
+
+  await goOffline();
+  await page.goto('/chats');
+  await page.getByRole('button', { name: 'Ember Kitchen' }).click();
+  await expect(bubble(page, 'Are you open today?')).toBeVisible();
+  await expect(bubble(page, 'Until nine')).toBeVisible();
+});
+
 test('a photo survives a failed upload, and gets a reaction by long press', async ({
   api,
   person,

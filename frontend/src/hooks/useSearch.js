@@ -1,31 +1,27 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useMemo } from 'react';
 import { useSearchInfiniteQuery } from '../services/searchApi';
-import { resultsLoaded } from '../store/searchHistorySlice';
-import { useOnline } from './useOnline';
+import { searchCacheSlice } from '../store/offlineCacheSlices';
+import { useOfflineCache } from './useOfflineCache';
 import { usePosition } from './usePosition';
 
+const SAVED_PAGE_COUNT = 3;
+
 /**
- * A paged search from the buyer's position. When the API can't be reached, the last results of the
- * same search stand in, and `saved` says when and where they were loaded.
+ * A paged search from the buyer's position. When the API is unreachable, it returns the last results
+ * of the same search, and `saved` holds their time and origin. A `pinned` search is never evicted.
  */
-export function useSearch(params, { pinned = false } = {}) {
-  const dispatch = useDispatch();
-  const isOnline = useOnline();
+export function useSearch(params, { pinned } = {}) {
   const { origin } = usePosition();
   const query = useSearchInfiniteQuery(origin ? { ...params, ...origin } : skipToken);
-  const { currentData, fulfilledTimeStamp: at, error } = query;
+  const { currentData, fulfilledTimeStamp: at } = query;
 
   const key = JSON.stringify(params, Object.keys(params).sort());
-  const isCutOff = !isOnline || Boolean(error?.canRetry && !query.isFetchNextPageError);
-  const saved = useSelector(({ searchHistory }) =>
-    isCutOff ? searchHistory.saved.find((result) => result.key === key) : undefined,
+  const data = useMemo(
+    () => currentData && { origin, at, pages: currentData.pages.slice(0, SAVED_PAGE_COUNT) },
+    [origin, at, currentData],
   );
-
-  useEffect(() => {
-    if (currentData) dispatch(resultsLoaded({ key, pinned, origin, at, pages: currentData.pages }));
-  }, [dispatch, key, pinned, origin, at, currentData]);
+  const saved = useOfflineCache(searchCacheSlice, { query, key, data, pinned });
 
   return { ...query, origin, saved, currentData: currentData ?? saved };
 }

@@ -1,6 +1,5 @@
 import { LIMITS } from '@askaround/common/limits';
 import { keepMessages, mergeThread, reachOf, toThread } from '../utils/chatThread';
-import { itemsOf } from '../utils/pages';
 import { api, onceDone, pagedQuery } from './api';
 
 // Long enough that a thread can be read again while the connection is away.
@@ -74,9 +73,6 @@ export const {
 });
 
 const updateThread = (id, change) => api.util.updateQueryData('chatThread', id, change);
-
-export const selectListedConversation = (state, id) =>
-  itemsOf(api.endpoints.conversations.select()(state).data).find((row) => row.id === id);
 
 export const refreshChats = () => api.util.invalidateTags(['Conversation']);
 

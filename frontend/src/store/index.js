@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from '../services/api';
 import { i18n } from '../services/i18n';
+import { chatCacheSlice, searchCacheSlice } from './offlineCacheSlices';
 import { outboxSlice } from './outboxSlice';
 import { positionSlice } from './positionSlice';
 import { preferencesSlice } from './preferencesSlice';
@@ -9,7 +10,15 @@ import { searchHistorySlice } from './searchHistorySlice';
 import { sessionSlice, signedOut } from './sessionSlice';
 
 // Each of these is kept in AsyncStorage under its name, and so survives a restart.
-const SLICES = [sessionSlice, preferencesSlice, positionSlice, searchHistorySlice, outboxSlice];
+const SLICES = [
+  sessionSlice,
+  preferencesSlice,
+  positionSlice,
+  searchHistorySlice,
+  searchCacheSlice,
+  chatCacheSlice,
+  outboxSlice,
+];
 const NAMES = SLICES.map((slice) => slice.name);
 
 const saveChanges = (store) => (next) => (action) => {

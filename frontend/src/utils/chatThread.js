@@ -1,3 +1,4 @@
+import { LIMITS } from '@askaround/common/limits';
 import last from 'lodash/last';
 
 /**
@@ -29,6 +30,16 @@ export function mergeThread(thread, { messages, revision, readByOther, ...reach 
   });
 }
 
+/** The displayed messages of `thread`, oldest first. */
+const listMessages = (thread) =>
+  Object.values(thread?.messages ?? {}).filter(({ number }) => number >= thread.from);
+
+/** A copy of `thread` with only its latest page of messages, and no cursor to earlier ones. */
+export function trimToLatestPage(thread) {
+  const items = listMessages(thread).slice(-LIMITS.pageRows);
+  return { ...toThread({ ...thread, items }), from: thread.from };
+}
+
 const keyOf = ({ senderId, clientId }) => `${senderId} ${clientId}`;
 
 const toBubble = (message, status) => ({
@@ -44,9 +55,7 @@ export const statusOfQueued = ({ refusal }) => (refusal ? 'refused' : 'pending')
 
 /** Stored and queued messages as Gifted Chat takes them: newest first, and each only once. */
 export function toBubbles(thread, queued, userId) {
-  const stored = Object.values(thread?.messages ?? {}).filter(
-    ({ number }) => number >= thread.from,
-  );
+  const stored = listMessages(thread);
   const storedKeys = new Set(stored.map(keyOf));
   const statusOf = ({ senderId, number }) =>
     senderId === userId && (number <= thread.readByOther ? 'read' : 'sent');

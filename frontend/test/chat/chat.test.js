@@ -1,9 +1,12 @@
+import { LIMITS } from '@askaround/common/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
+import range from 'lodash/range';
 import { AppState } from 'react-native';
 import { TEST_ID } from 'react-native-gifted-chat';
 import { outboxSlice } from '../../src/store/outboxSlice';
 import { signedOut } from '../../src/store/sessionSlice';
+import { toBubbles, toThread, trimToLatestPage } from '../../src/utils/chatThread';
 import { press, settle, type } from '../helpers/gestures';
 import { createMemorySocket } from '../helpers/memorySocket';
 import { ME, page, refuse, renderApp } from '../helpers/renderApp';
@@ -168,6 +171,66 @@ describe('a message that was waiting when the session expired', () => {
     expect(screen.getByText('Private')).toBeVisible();
     expect(screen.queryByLabelText('Message')).toBeNull();
   });
+});
+
+describe('a thread that was opened before a restart', () => {
+  const UNREACHABLE = { 'GET /conversations/c1': null, [HISTORY]: null };
+  const readChatCache = async () => JSON.parse(await AsyncStorage.getItem('chatCache'));
+  let storage;
+
+  beforeEach(async () => {
+    const lastMessage = message(2, 'Received live');
+    const listed = { ...CONVERSATION, lastMessage, lastMessageAt: lastMessage.sentAt };
+    const { socket } = await openThread({
+      replies: {
+        [HISTORY]: history([message(1, 'Fetched')], 1),
+        'GET /conversations': page([listed]),
+      },
+    });
+    await settle(() => socket.receive('message:new', lastMessage));
+    storage = { chatCache: await readChatCache() };
+    await screen.unmountAsync();
+  });
+
+  test('is listed while the API is unreachable', async () => {
+    await renderApp('/chats', { storage });
+    expect(await screen.findByText('Ember Kitchen')).toBeOnTheScreen();
+  });
+
+  test('shows its messages while the API is unreachable', async () => {
+    await openThread({ storage, replies: UNREACHABLE });
+    expect(screen.getByText('Fetched')).toBeOnTheScreen();
+    expect(screen.getByText('Received live')).toBeOnTheScreen();
+  });
+
+  test('shows the server’s messages after a reconnect', async () => {
+    const socket = createMemorySocket({ isCut: true });
+    const { script } = await openThread({ storage, socket, replies: UNREACHABLE });
+    script[HISTORY] = history([message(3, 'Missed')], 3);
+    await settle(socket.mend);
+    expect(screen.getByText('Missed')).toBeOnTheScreen();
+  });
+
+  test('is removed from the device when the server has deleted it', async () => {
+    const notFound = refuse(404, { code: 'not_found', message: 'Gone.' });
+    await renderApp('/chat/c1', { storage, replies: { [HISTORY]: notFound } });
+    await screen.findByText('Gone.');
+    await settle();
+    expect((await readChatCache()).map(({ key }) => key)).toEqual(['list']);
+  });
+
+  test('is removed from the device at sign-out', async () => {
+    const { socket } = await openThread({ storage });
+    await settle(() => socket.receive('connect_error', { data: { code: 'signed_out' } }), 1000);
+    expect(await readChatCache()).toEqual([]);
+  });
+});
+
+test('the saved copy of a long thread holds only its latest page', () => {
+  const items = range(1, 121).map((number) => message(number, 'Hello'));
+  const thread = { ...toThread(history(items, 120)), from: 1 };
+  const numbers = toBubbles(trimToLatestPage(thread), [], ME.id).map(({ number }) => number);
+  expect(numbers).toEqual(range(120, 120 - LIMITS.pageRows));
 });
 
 test('a reconnect fetches the messages, reactions and reads that were missed', async () => {

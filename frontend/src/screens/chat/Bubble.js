@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Picture } from '../../components/Pictures';
 import { Tap } from '../../components/Tap';
@@ -71,7 +72,15 @@ export function Bubble({ message, otherName, endsRun, onHold, onOpenPhoto }) {
         style={[styles.bubble, isTeal && styles.teal, endsRun && styles[`${side}Corner`]]}
       >
         {Boolean(photoUrl) && (
-          <Picture isPrivate url={photoUrl} label={t('chat.photo')} style={styles.photo} />
+          <View style={styles.photo}>
+            <Icon name="image-outline" size={40} tone="muted" />
+            <Picture
+              isPrivate
+              url={photoUrl}
+              label={t('chat.photo')}
+              style={StyleSheet.absoluteFill}
+            />
+          </View>
         )}
         {Boolean(body) && (
           <Text tone={isTeal ? 'onBrand' : 'text'} style={styles.body}>
@@ -108,6 +117,9 @@ const useStyles = makeStyles(({ colors, tints, shadows }) => ({
     width: 280,
     maxWidth: '100%',
     height: 200,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
     borderRadius: radius.md,
     backgroundColor: tints.grey.ground,
   },

@@ -6,8 +6,8 @@ import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { useConversationList } from '../../hooks/useConversationList';
 import { useBusinessId } from '../../hooks/useSession';
-import { useConversationsInfiniteQuery } from '../../services/chatApi';
 import { selectOutbox } from '../../store/outboxSlice';
 import { itemsOf } from '../../utils/pages';
 import { ConversationRow } from './ConversationRow';
@@ -24,7 +24,7 @@ function withUnsent(listed, queue) {
 
 export function ChatsScreen() {
   const { t } = useTranslation();
-  const query = useConversationsInfiniteQuery();
+  const query = useConversationList();
   const queue = useSelector((state) => selectOutbox(state).queue);
   const { currentData } = query;
   const items = useMemo(() => withUnsent(itemsOf(currentData), queue), [currentData, queue]);
