@@ -160,6 +160,20 @@ test('with no token, the map draws the results to scale and every row can be rea
   expect([...hosts]).toEqual(['127.0.0.1']);
 });
 
+test('a pin just south of the buyer is drawn below the position dot', async ({ api, person }) => {
+  await loadShops(
+    api,
+    stall('Rice', 400, { bearing: 180, price: 280_000 }),
+    stall('Suya', 4000, { bearing: 0, price: 300_000 }),
+  );
+  const { page } = await person();
+  await page.goto('/search?category=food&view=map');
+
+  const pinBox = await buttonWith(page, /^Rice, ₦2,800, 400/).boundingBox();
+  const dotBox = await page.getByRole('img', { name: 'Distances are measured from' }).boundingBox();
+  expect(pinBox.y).toBeGreaterThan(dotBox.y + dotBox.height / 2);
+});
+
 test('a pasted map link places a branch, with the nearest town as a check', async ({
   api,
   person,

@@ -16,6 +16,8 @@ const FINE_STEPS_M = [100, 250, 500, 1000];
 const LEAST_VIEW_M = 150;
 const MAPBOX_TILE_PX = 512;
 
+export const ORIGIN_DOT_PX = 20;
+
 /** Keeps the true distance and bearing, so a pin is always inside the ring of its band. */
 export function offsetOf(origin, point) {
   const [from, to] = [origin.lat * RADIANS, point.lat * RADIANS];
@@ -62,6 +64,19 @@ export function ringsShape(origin, rings) {
 }
 
 /**
+ * The `anchor` of a pin, and its `centre` in pixels east and north of the origin. A pin is drawn
+ * above its point, or below it (anchor "top") where it would otherwise cover the origin dot.
+ */
+function layOutPin({ east, north }, width, scale) {
+  const [x, y] = [east / scale, north / scale];
+  const coversOrigin =
+    Math.abs(x) < (width + ORIGIN_DOT_PX) / 2 && y < 0 && -y < TOUCH_SIZE + ORIGIN_DOT_PX / 2;
+  return coversOrigin
+    ? { anchor: 'top', centre: { x, y: y - TOUCH_SIZE / 2 } }
+    : { anchor: 'bottom', centre: { x, y: y + TOUCH_SIZE / 2 } };
+}
+
+/**
  * Groups rows into pins that don't overlap at this scale. A pin stands on the branch of its
  * best-ranked row and keeps its rows in the list's order. `widthOf(rows)` is its width in pixels.
  */
@@ -69,11 +84,12 @@ export function groupPins(origin, rows, scale, widthOf) {
   const offsets = rows.map((row) => offsetOf(origin, row.branch));
   const pinOf = (ranks) => {
     const members = ranks.sort((a, b) => a - b).map((rank) => rows[rank]);
-    return { ranks, rows: members, offset: offsets[ranks[0]], width: widthOf(members) };
+    const width = widthOf(members);
+    return { ranks, rows: members, width, ...layOutPin(offsets[ranks[0]], width, scale) };
   };
   const overlap = (a, b) =>
-    Math.abs(a.offset.east - b.offset.east) / scale < (a.width + b.width) / 2 &&
-    Math.abs(a.offset.north - b.offset.north) / scale < TOUCH_SIZE;
+    Math.abs(a.centre.x - b.centre.x) < (a.width + b.width) / 2 &&
+    Math.abs(a.centre.y - b.centre.y) < TOUCH_SIZE;
 
   const pins = [];
   // Merging changes a pin's label, and the wider pin may then touch another.

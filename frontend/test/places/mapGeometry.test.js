@@ -5,6 +5,7 @@ import { fromLngLat } from '../../src/utils/coordinates';
 import {
   groupPins,
   offsetOf,
+  ORIGIN_DOT_PX,
   ringsFor,
   ringsShape,
   scaleOf,
@@ -22,6 +23,13 @@ const origins = fc.oneof(
 const trips = fc.tuple(fc.oneof(whole(0, 3000), whole(0, 100_000)), whole(0, 359));
 const manyTrips = fc.array(trips, { maxLength: 60, size: 'max' });
 const scales = whole(1, 2000);
+
+/** The centre of a pin's touch target, in pixels east and north of `origin`. */
+function getPinCentre(origin, pin, scale) {
+  const { east, north } = offsetOf(origin, pin.rows[0].branch);
+  const shift = pin.anchor === 'top' ? -TOUCH_SIZE / 2 : TOUCH_SIZE / 2;
+  return { x: east / scale, y: north / scale + shift };
+}
 
 test('a pin is drawn at its true distance and bearing', () => {
   check(origins, trips, (origin, [metres, bearing]) => {
@@ -54,12 +62,21 @@ test('each row is on exactly one pin, in list order, and no two pins overlap', (
     expect(pins.flatMap((pin) => pin.rows).sort((a, b) => a.rank - b.rank)).toEqual(rows);
     const boxes = pins.map((pin) => {
       expect(pin.rows).toEqual(rows.filter((row) => pin.rows.includes(row)));
-      const { east, north } = offsetOf(origin, pin.rows[0].branch);
-      return { x: east / scale, y: north / scale, half: widthOf(pin.rows) / 2 };
+      return { ...getPinCentre(origin, pin, scale), half: widthOf(pin.rows) / 2 };
     });
     const apart = (a, b) =>
       Math.abs(a.x - b.x) > a.half + b.half - 0.01 || Math.abs(a.y - b.y) > TOUCH_SIZE - 0.01;
     return boxes.every((box, index) => boxes.slice(0, index).every((other) => apart(box, other)));
+  });
+});
+
+test('no pin covers the horizontal diameter of the origin dot', () => {
+  check(origins, manyTrips, scales, (origin, list, scale) => {
+    const rows = list.map((trip) => ({ branch: pointAt(origin, ...trip) }));
+    return groupPins(origin, rows, scale, () => 80).every((pin) => {
+      const { x, y } = getPinCentre(origin, pin, scale);
+      return Math.abs(x) >= (pin.width + ORIGIN_DOT_PX) / 2 || Math.abs(y) >= TOUCH_SIZE / 2;
+    });
   });
 });
 

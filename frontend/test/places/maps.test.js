@@ -47,8 +47,8 @@ describe('the results map', () => {
     await settle(() => fireEvent(screen.getByLabelText('Map of the results'), 'layout', LAYOUT));
   }
 
-  async function showStreets() {
-    await show();
+  async function showStreets(rows) {
+    await show(rows);
     await settle(() => fireEvent(mapView().children[0], 'layout', LAYOUT));
   }
 
@@ -69,6 +69,15 @@ describe('the results map', () => {
     expect(places).toContainEqual([ROWS[0].branch.lng, ROWS[0].branch.lat]);
     expect(pins()).toEqual(PINS);
     expect(screen.queryByText(DRAWING)).toBeNull();
+  });
+
+  test('Mapbox anchors a pin just south of the buyer at its top, clear of the dot', async () => {
+    const southRow = row('Suya', 300_000, 400, 180);
+    await showStreets([ROWS[1], southRow]);
+    const marker = screen
+      .UNSAFE_getAllByType(MarkerView)
+      .find(({ props }) => props.coordinate[1] === southRow.branch.lat);
+    expect(marker.props.anchor).toEqual({ x: 0.5, y: 0 });
   });
 
   test('every row of a group can be reached, and zooming in parts the group', async () => {

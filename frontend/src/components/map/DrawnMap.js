@@ -147,6 +147,7 @@ const useStyles = makeStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   center: { marginTop: -BOX.height / 2, justifyContent: 'center' },
+  top: { justifyContent: 'flex-start' },
   bottom: { marginTop: -BOX.height, justifyContent: 'flex-end' },
   north: { position: 'absolute', top: space.sm, right: space.lg, alignItems: 'center' },
   foot: {

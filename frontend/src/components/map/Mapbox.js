@@ -12,7 +12,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { toLngLat } from '../../utils/coordinates';
 
-const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
+const ANCHORS = { center: { x: 0.5, y: 0.5 }, top: { x: 0.5, y: 0 }, bottom: { x: 0.5, y: 1 } };
 
 const setUp = once(async (token) => {
   await setAccessToken(token);

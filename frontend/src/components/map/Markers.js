@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { radius, space, TOUCH_SIZE } from '../../constants/theme';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { ORIGIN_DOT_PX } from '../../utils/mapGeometry';
 import { Icon } from '../Icon';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
@@ -20,27 +21,32 @@ export const pinWidth = ({ text, boosted }, fontScale) =>
       2 * PADDING_PX,
   );
 
-/** Its tip marks the place. */
-export function Pin({ text, label, boosted, selected, width, onPress }) {
+/** The tip marks the location, and is on the `anchor` side: "bottom" or "top". */
+export function Pin({ text, label, boosted, selected, width, anchor, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const face = colors[(boosted && 'boost') || (selected && 'brand') || 'paper'];
   const edge = selected ? colors.text : face;
   const tone = boosted || selected ? 'onBrand' : 'ink';
+  const isFlipped = anchor === 'top';
   return (
-    <Tap label={label} aria-expanded={selected} onPress={onPress} style={[styles.pin, { width }]}>
+    <Tap
+      label={label}
+      aria-expanded={selected}
+      onPress={onPress}
+      style={[styles.pin, isFlipped && styles.flippedPin, { width }]}
+    >
       <View style={[styles.pill, { backgroundColor: face, borderColor: edge }]}>
         {boosted && <Icon name="flash" size={BOLT_PX} tone={tone} />}
         <Text variant="tag" tone={tone} lines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {text}
         </Text>
       </View>
-      <View style={[styles.tip, { borderTopColor: edge }]} />
+      <View style={[styles.tip, isFlipped && styles.flippedTip, { borderTopColor: edge }]} />
     </Tap>
   );
 }
 
-/** Its halo still shows when the pin of a seller next door covers the dot. */
 export function OriginDot({ label }) {
   const styles = useStyles();
   return (
@@ -73,6 +79,8 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     boxShadow: shadows.raised,
   },
   tip: { marginTop: -1, borderWidth: 6, borderBottomWidth: 0, borderColor: 'transparent' },
+  flippedPin: { flexDirection: 'column-reverse' },
+  flippedTip: { marginTop: 0, marginBottom: -1, transform: [{ rotate: '180deg' }] },
   origin: { padding: space.lg },
   halo: {
     position: 'absolute',
@@ -82,8 +90,8 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     opacity: 0.2,
   },
   dot: {
-    width: 20,
-    height: 20,
+    width: ORIGIN_DOT_PX,
+    height: ORIGIN_DOT_PX,
     borderRadius: radius.pill,
     borderWidth: 3,
     borderColor: colors.paper,

@@ -28,7 +28,8 @@ export const hasStreetMap = () =>
 /**
  * A Mapbox map, to mount only if `hasStreetMap()`. It moves to `center` and `scale` when they
  * change. `lines` is GeoJSON, and each of `markers` is `{key, point, anchor, element}`, where the
- * anchor is "center" or "bottom". It calls `onScale(scale)`, `onPress(point)` and `onFail()`.
+ * anchor is "center", "top" or "bottom". It calls `onScale(scale)`, `onPress(point)` and
+ * `onFail()`.
  */
 export function StreetMap({ center, scale, onScale, onPress, ...rest }) {
   const { dark, colors } = useTheme();

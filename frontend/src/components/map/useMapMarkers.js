@@ -38,7 +38,7 @@ export function useMapMarkers({ origin, rows, scale, selected, onSelect }) {
     element: <RingLabel text={format.distance(metres)} />,
   });
 
-  function pinMarker({ rows: members, width }) {
+  function pinMarker({ rows: members, width, anchor }) {
     const [first] = members;
     const face = faceOf(members, t, format);
     const spoken = [
@@ -53,12 +53,13 @@ export function useMapMarkers({ origin, rows, scale, selected, onSelect }) {
       <Pin
         {...face}
         width={width}
+        anchor={anchor}
         label={spoken.filter(Boolean).join(', ')}
         selected={members.includes(selected)}
         onPress={() => onSelect(next)}
       />
     );
-    return { key: first.id, point: first.branch, anchor: 'bottom', element };
+    return { key: first.id, point: first.branch, anchor, element };
   }
 
   const dot = <OriginDot label={t('places.map.origin')} />;
