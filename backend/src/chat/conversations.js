@@ -2,6 +2,8 @@ import { blockedSql, setBlocked } from '../accounts/blocks.js';
 import { prepared } from '../core/database.js';
 import { readCursor, toPage } from '../core/paging.js';
 import { refusal } from '../core/refusal.js';
+import { announceStale } from '../core/sockets.js';
+import { endOffersBetween } from '../demand/blocking.js';
 import { announceThreads, lockThread } from './parties.js';
 
 /** SQL that describes some rows of `conversations` to the user in $1. */
@@ -60,6 +62,8 @@ export const countUnread = ({ db, user }) => db.row(UNREAD, [user.id]);
 export async function blockOther(ctx, conversationId, isBlocked) {
   const thread = await lockThread(ctx, conversationId);
   await setBlocked(ctx.db, ctx.user.id, thread.otherId, isBlocked);
+  if (isBlocked) await endOffersBetween(ctx.db, ctx.user.id, thread.otherId);
   announceThreads(ctx, thread.userIds);
+  announceStale(ctx, thread.userIds, 'Request', 'Demand');
   return readConversation(ctx, thread.id);
 }

@@ -1,3 +1,4 @@
+import { blockedSql } from '../accounts/blocks.js';
 import { refusal } from '../core/refusal.js';
 import { listOffers } from './offerRows.js';
 import { blurred, mayDeal, nearestOf } from './reach.js';
@@ -31,7 +32,8 @@ const SEEN_BY_OWNER = `requests, businesses, ${nearestOf('businesses.id')}
 export async function readAsBusiness(ctx, requestId, businessId) {
   const request = await ctx.db.row(
     `SELECT ${fieldsFor('businesses.id')}, businesses.id AS business_id,
-            verification = 'verified' AS business_verified
+            verification = 'verified' AS business_verified,
+            ${blockedSql('owner_id', 'buyer_id')} AS blocked
      FROM ${SEEN_BY_OWNER} AND requests.id = $2 AND ($3::uuid IS NULL OR businesses.id = $3)
      ORDER BY distance_m LIMIT 1`,
     [ctx.user.id, requestId, businessId],

@@ -1,13 +1,14 @@
 import { requireOwner } from '../catalogue/owners.js';
 import { announceStale } from '../core/sockets.js';
+import { mayDeal } from './reach.js';
 import { IS_OPEN } from './states.js';
 
 export async function countUnread(ctx, businessId) {
   await requireOwner(ctx, businessId);
   return ctx.db.row(
     `SELECT count(*) AS unread FROM request_matches JOIN requests ON requests.id = request_id
-     WHERE business_id = $1 AND unread AND ${IS_OPEN}`,
-    [businessId],
+     WHERE business_id = $1 AND unread AND ${IS_OPEN} AND ${mayDeal('$2', 'buyer_id')}`,
+    [businessId, ctx.user.id],
   );
 }
 

@@ -171,3 +171,12 @@ test('withdrawing an offer brings the form back', async () => {
   await press('Withdraw');
   expect(await screen.findByRole('button', { name: 'Send offer' })).toBeOnTheScreen();
 });
+
+test('a block replaces the offer form with the reason', async () => {
+  const declined = offer('Ember', { status: 'declined' });
+  await asOwner('/demand/r1', {
+    'GET /requests/r1': demand({ blocked: true, offer: declined, offers: [declined] }),
+  });
+  expect(await screen.findByText(/one of you has blocked the other/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send offer' })).toBeNull();
+});

@@ -57,10 +57,11 @@ function VerifyFirst({ businessId }) {
 }
 
 /** What the business can do in place of making an offer, or null when it can make one. */
-function insteadOfOffering({ offer, status, category, businessId, businessVerified }, t) {
+function insteadOfOffering({ offer, status, blocked, category, businessId, businessVerified }, t) {
   if (offer?.status === 'sent') return <Withdraw offer={offer} />;
   if (offer?.status === 'accepted') return <OrderButton offer={offer} />;
   if (status !== 'open') return <Notice tint="grey" text={t('demand.ended')} />;
+  if (blocked) return <Notice tint="grey" icon="ban" text={t('demand.blocked')} />;
   if (category === 'cash' && !businessVerified) return <VerifyFirst businessId={businessId} />;
   return null;
 }

@@ -21,6 +21,7 @@ export default {
   request: 'Request',
   yourOffer: 'Your offer',
   ended: 'This request is no longer open.',
+  blocked: 'You can’t make an offer while one of you has blocked the other.',
   verifyFirst: 'Only a verified business can offer a loan.',
   verify: 'Get verified',
   form: {

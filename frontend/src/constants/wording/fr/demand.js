@@ -21,6 +21,7 @@ export default {
   request: 'Demande',
   yourOffer: 'Votre offre',
   ended: 'Cette demande n’est plus ouverte.',
+  blocked: 'Vous ne pouvez pas faire d’offre tant que l’un de vous bloque l’autre.',
   verifyFirst: 'Seul un commerce vérifié peut proposer un prêt.',
   verify: 'Se faire vérifier',
   form: {
