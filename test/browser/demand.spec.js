@@ -49,7 +49,7 @@ test('acceptance 3: a 5 km request arrives live at a business 3 km away, and not
   await page.getByRole('radio', { name: 'Food' }).click();
   await page.getByRole('textbox', { name: 'What do you need?' }).fill(NEED);
   await page.getByLabel('Budget in NGN').fill('20,000');
-  await page.getByLabel('Radius in km').fill('5');
+  await page.getByRole('combobox', { name: 'Radius' }).selectOption('5');
   await expectAccessible(page);
   await buttonWith(page, 'Post request').click();
   await expect(shownExactly(page, 'Within 5 km')).toBeVisible();

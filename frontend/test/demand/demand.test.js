@@ -1,10 +1,11 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   addNotificationResponseReceivedListener,
   scheduleNotificationAsync,
 } from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { press, settle, type } from '../helpers/gestures';
 import { page, refuse, renderApp } from '../helpers/renderApp';
 import { demand, NOW, offer, request } from './samples';
@@ -52,6 +53,24 @@ test('the request form marks every fault, and sends only its category’s extras
   expect(body).toMatchObject({ category: 'stay', budget: 4_500_000, radiusKm: 10, expiryDays: 3 });
   expect(body.extras).toEqual({ checkIn: '2027-03-10', checkOut: '2027-03-12' });
   expect(await screen.findByText(/^No offers yet/)).toBeOnTheScreen();
+});
+
+test('the radius chosen in the picker is sent with the request', async () => {
+  const { callsTo } = await renderApp('/requests/new?category=food&text=Party%20jollof%20rice');
+  await screen.findByText('Radius');
+  if (Platform.OS === 'ios') await press(/^Radius, 10\skm/);
+  await settle(() => screen.UNSAFE_getByType(Picker).props.onValueChange('35'));
+  if (Platform.OS === 'ios') await press('Done');
+  await press('Post request');
+  expect(callsTo('POST /requests')[0].body.radiusKm).toBe(35);
+});
+
+test('opening the calendar dismisses the keyboard', async () => {
+  await renderApp('/requests/new');
+  await type('What do you need?', 'A flat');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await press(/^Open until/);
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('a request that fails to send keeps its text, and Retry repeats the same write', async () => {

@@ -2,14 +2,13 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
 import { dayOf } from '../../utils/days';
 import { Button } from '../Button';
-import { Input } from '../form/TextField';
+import { InputButton } from '../form/InputButton';
 import { Sheet } from '../Sheet';
-import { Tap } from '../Tap';
 
 /** Opens the phone's own calendar. Days are text, such as "2027-03-01". */
 export function DayInput({ label, value, first, last, invalid, onChange }) {
@@ -30,11 +29,7 @@ export function DayInput({ label, value, first, last, invalid, onChange }) {
 
   return (
     <>
-      <Tap label={`${label}, ${shown}`} onPress={open}>
-        <View aria-hidden style={styles.inert}>
-          <Input readOnly value={shown} invalid={invalid} />
-        </View>
-      </Tap>
+      <InputButton label={label} text={shown} invalid={invalid} onPress={open} />
       {isOpen && (
         <Sheet title={label} onClose={close}>
           <DateTimePicker
@@ -52,7 +47,4 @@ export function DayInput({ label, value, first, last, invalid, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({
-  inert: { pointerEvents: 'none' },
-  calendar: { alignSelf: 'center' },
-});
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

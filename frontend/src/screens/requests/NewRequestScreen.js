@@ -7,10 +7,11 @@ import {
 import { category } from '@askaround/common/schemas/fields';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
+import range from 'lodash/range';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountField, DayField } from '../../components/demand/Fields';
-import { ChoiceField } from '../../components/form/ChoiceField';
+import { ChoiceField, PickerField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PhotosField } from '../../components/form/PhotosField';
 import { TextField } from '../../components/form/TextField';
@@ -18,6 +19,7 @@ import { Header } from '../../components/Header';
 import { PositionBar } from '../../components/position/PositionBar';
 import { PositionNeeded } from '../../components/position/PositionNeeded';
 import { Screen } from '../../components/Screen';
+import { useFormat } from '../../hooks/useFormat';
 import { usePosition } from '../../hooks/usePosition';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useMe } from '../../hooks/useSession';
@@ -25,6 +27,28 @@ import { usePostRequestMutation } from '../../services/requestsApi';
 import { categoryOptions } from '../../utils/categories';
 import { dayIn } from '../../utils/days';
 import { blankExtras, ExtrasFields } from './ExtrasFields';
+
+function RadiusField({ form }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const options = useMemo(
+    () =>
+      range(1, LIMITS.radiusKm + 1).map((radiusKm) => ({
+        value: String(radiusKm),
+        label: format.distance(radiusKm * 1000),
+      })),
+    [format],
+  );
+  return (
+    <PickerField
+      form={form}
+      name="radiusKm"
+      label={t('requests.radius')}
+      hint={t('requests.form.radiusHint')}
+      options={options}
+    />
+  );
+}
 
 export function NewRequestScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
@@ -92,14 +116,7 @@ export function NewRequestScreen({ navigation, route: { params = {} } }) {
         label={t('requests.form.photos')}
       />
       <AmountField form={form} name="budget" optional label={t('requests.budget')} />
-      <TextField
-        form={form}
-        name="radiusKm"
-        inputMode="numeric"
-        label={t('requests.form.radius')}
-        hint={t('requests.form.radiusHint')}
-        placeholder={String(DEFAULT_RADIUS_KM)}
-      />
+      <RadiusField form={form} />
       <DayField
         form={form}
         name="lastDay"

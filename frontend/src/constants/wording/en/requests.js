@@ -50,7 +50,6 @@ export default {
     textHint: 'Businesses see this and roughly how far away you are, never your position.',
     photos: 'Photos',
     placeHint: 'Businesses in your radius see both places as you type them. An area is enough.',
-    radius: 'Radius in km',
     radiusHint: 'Businesses with a branch this close see your request.',
     expiryHint: 'From tomorrow to {{days}} days from now.',
     submit: 'Post request',

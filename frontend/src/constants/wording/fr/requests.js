@@ -54,7 +54,6 @@ export default {
       'Les commerces voient ce texte et votre distance approximative, jamais votre position.',
     photos: 'Photos',
     placeHint: 'Les commerces de votre rayon voient ces deux lieux tels quels. Un quartier suffit.',
-    radius: 'Rayon en km',
     radiusHint: 'Les commerces qui ont un point de vente dans ce rayon voient votre demande.',
     expiryHint: 'Au plus tôt demain, au plus tard dans {{days}} jours.',
     submit: 'Publier la demande',
