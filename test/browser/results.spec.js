@@ -118,7 +118,7 @@ test('filters and the scroll position survive opening a row and coming back', as
   await page.getByLabel('Lowest price').fill('₦1,500');
   await page.getByLabel('Highest price').fill('1 000');
   await button(page, 'Show results').click();
-  await expect(page.getByRole('alert')).toHaveText('This is below the lowest price.');
+  await expect(page.getByRole('alert')).toHaveText('The highest price can’t be below the lowest.');
   await expectAccessible(page);
   await page.getByLabel('Highest price').fill('');
   await button(page, 'Show results').click();

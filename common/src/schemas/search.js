@@ -25,11 +25,18 @@ const PRICE_ORDER = {
   fr: 'Le prix maximum ne peut pas être inférieur au prix minimum.',
 };
 
+/** Adds the rule `minPrice <= maxPrice` to an object schema. A nullish bound is unset. */
+export const requirePriceOrder = (schema) =>
+  schema.refine(({ minPrice, maxPrice }) => (minPrice ?? 0) <= (maxPrice ?? Infinity), {
+    path: ['maxPrice'],
+    params: PRICE_ORDER,
+  });
+
 // A filter that is left blank is not set.
 const unlessBlank = (schema) => z.preprocess((value) => (value === '' ? undefined : value), schema);
 
-export const searchSchema = z
-  .object({
+export const searchSchema = requirePriceOrder(
+  z.object({
     lat: latitude,
     lng: longitude,
     q: text(0, LIMITS.searchChars).optional(),
@@ -42,8 +49,5 @@ export const searchSchema = z
     businessId: unlessBlank(id.optional()),
     perSeller: numeric(z.int().min(1).max(LIMITS.pageRows).optional()),
     ...paging,
-  })
-  .refine(({ minPrice = 0, maxPrice = Infinity }) => minPrice <= maxPrice, {
-    path: ['maxPrice'],
-    params: PRICE_ORDER,
-  });
+  }),
+);

@@ -39,7 +39,6 @@ export default {
     radiusNow: 'Search radius: {{radius}}',
     minPrice: 'Lowest price',
     maxPrice: 'Highest price',
-    reversed: 'This is below the lowest price.',
     verified: 'Verified sellers only',
     apply: 'Show results',
     clear: 'Clear filters',

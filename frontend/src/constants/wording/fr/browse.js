@@ -39,7 +39,6 @@ export default {
     radiusNow: 'Rayon de recherche : {{radius}}',
     minPrice: 'Prix minimum',
     maxPrice: 'Prix maximum',
-    reversed: 'Ce prix est inférieur au minimum.',
     verified: 'Vendeurs vérifiés uniquement',
     apply: 'Voir les résultats',
     clear: 'Effacer les filtres',

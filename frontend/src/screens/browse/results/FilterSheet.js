@@ -1,4 +1,5 @@
 import { amountToText, optionalTypedAmount } from '@askaround/common/money';
+import { requirePriceOrder } from '@askaround/common/schemas/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -12,22 +13,19 @@ import { useMe } from '../../../hooks/useSession';
 import { categoryOptions } from '../../../utils/categories';
 import { NO_FILTERS } from './useResultParams';
 
-const filterSchema = (currency, message) =>
-  z
-    .looseObject({
+const createFilterSchema = (currency) =>
+  requirePriceOrder(
+    z.looseObject({
       minPrice: optionalTypedAmount(currency),
       maxPrice: optionalTypedAmount(currency),
-    })
-    .refine(({ minPrice, maxPrice }) => (minPrice ?? 0) <= (maxPrice ?? Infinity), {
-      path: ['maxPrice'],
-      message,
-    });
+    }),
+  );
 
 export function FilterSheet({ search, onApply, onClose }) {
   const { t, i18n } = useTranslation();
   const { currency } = useMe();
   const form = useSchemaForm({
-    schema: filterSchema(currency, t('browse.filters.reversed')),
+    schema: createFilterSchema(currency),
     defaultValues: {
       category: search.category ?? null,
       minPrice: amountToText(search.minPrice, currency, i18n.language),
