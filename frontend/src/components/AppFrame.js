@@ -5,6 +5,7 @@ import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'reac
 import { useSelector } from 'react-redux';
 import { COLUMN_WIDTH, darkTheme, fonts, lightTheme } from '../constants/theme';
 import { useDoubleClickGuard } from '../hooks/useDoubleClickGuard';
+import { useNativeColorScheme } from '../hooks/useNativeColorScheme';
 import { makeStyles, ThemeContext } from '../hooks/useTheme';
 import { CrashGuard } from './CrashGuard';
 import { Prompts } from './Prompts';
@@ -42,6 +43,7 @@ export function AppFrame({ children }) {
   const chosen = useSelector((state) => state.preferences.theme);
   const theme = (chosen === 'system' ? deviceScheme : chosen) === 'dark' ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
+  useNativeColorScheme(chosen);
   useDoubleClickGuard();
   return (
     <ThemeContext value={theme}>
