@@ -1,14 +1,13 @@
-import debounce from 'lodash/debounce';
-import { useEffect, useMemo } from 'react';
+import { useState } from 'react';
 import { Input } from '../../components/form/TextField';
+import { useDebouncedChange } from '../../hooks/useDebouncedChange';
 
-const PAUSE_MS = 250;
 export const SHORT_LIST = 8;
 
 /** Narrows a list of `total` rows as the owner types. A short list gets no box. */
 export function FindBox({ label, total, words, onFind }) {
-  const find = useMemo(() => debounce(onFind, PAUSE_MS), [onFind]);
-  useEffect(() => find.cancel, [find]);
+  const [text, setText] = useState(words);
+  useDebouncedChange(text, words, onFind);
   if (total <= SHORT_LIST && !words) return null;
   return (
     <Input
@@ -17,7 +16,8 @@ export function FindBox({ label, total, words, onFind }) {
       inputMode="search"
       autoCorrect={false}
       maxLength={100}
-      onChangeText={find}
+      value={text}
+      onChangeText={setText}
     />
   );
 }

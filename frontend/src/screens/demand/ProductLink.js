@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,11 +8,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { Field } from '../../components/form/Field';
 import { Input, TextField } from '../../components/form/TextField';
 import { Row, Stack } from '../../components/Layout';
-import { PagedList } from '../../components/PagedList';
 import { CategoryTile } from '../../components/Pictures';
 import { Sheet } from '../../components/Sheet';
+import { SheetList } from '../../components/SheetList';
 import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
+import { useDebouncedChange } from '../../hooks/useDebouncedChange';
 import { useFormat } from '../../hooks/useFormat';
 import { useOfferableProductsInfiniteQuery } from '../../services/demandApi';
 
@@ -37,7 +38,8 @@ function ProductCard({ product, end, ...card }) {
 function ProductSheet({ request: { businessId, category }, onChoose, onClose }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const q = useDeferredValue(typed);
+  const [q, setQ] = useState('');
+  useDebouncedChange(typed, q, setQ);
   return (
     <Sheet tall title={t('demand.products.title')} onClose={onClose}>
       <Input
@@ -46,19 +48,17 @@ function ProductSheet({ request: { businessId, category }, onChoose, onClose }) 
         value={typed}
         onChangeText={setTyped}
       />
-      <Stack grow style={styles.list}>
-        <PagedList
-          query={useOfferableProductsInfiniteQuery({ businessId, category, q })}
-          renderItem={({ item }) => <ProductCard product={item} onPress={() => onChoose(item)} />}
-          empty={
-            <EmptyState
-              icon="pricetags"
-              title={t('demand.products.none', { category: t(`common.categories.${category}`) })}
-              text={t('demand.products.noneText')}
-            />
-          }
-        />
-      </Stack>
+      <SheetList
+        query={useOfferableProductsInfiniteQuery({ businessId, category, q })}
+        renderItem={({ item }) => <ProductCard product={item} onPress={() => onChoose(item)} />}
+        empty={
+          <EmptyState
+            icon="pricetags"
+            title={t('demand.products.none', { category: t(`common.categories.${category}`) })}
+            text={t('demand.products.noneText')}
+          />
+        }
+      />
     </Sheet>
   );
 }
@@ -103,7 +103,4 @@ export function ProductLink({ form, request, onLinked }) {
   );
 }
 
-const styles = StyleSheet.create({
-  product: { padding: space.md },
-  list: { marginHorizontal: -space.lg, marginBottom: -space.lg },
-});
+const styles = StyleSheet.create({ product: { padding: space.md } });

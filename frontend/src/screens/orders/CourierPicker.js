@@ -4,15 +4,12 @@ import union from 'lodash/union';
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Stack } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
-import { PagedList } from '../../components/PagedList';
 import { Sheet } from '../../components/Sheet';
+import { SheetList } from '../../components/SheetList';
 import { Text } from '../../components/Text';
-import { space } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useMembersInfiniteQuery, useSetCouriersMutation } from '../../services/ordersApi';
 import { stopsOf } from '../../utils/orders';
@@ -71,30 +68,25 @@ export function CourierPicker({ order, onClose }) {
   );
   return (
     <Sheet tall title={t('orders.picker.title')} onClose={onClose} footer={footer}>
-      <Stack grow style={styles.list}>
-        <PagedList
-          query={query}
-          items={members}
-          renderItem={renderCourier}
-          header={
-            hasMembers && (
-              <Text tone="muted">{t('orders.picker.hint', { limit: COURIERS_PER_ORDER })}</Text>
-            )
-          }
-          empty={
-            <EmptyState
-              icon="bicycle"
-              title={t('orders.couriers.none')}
-              text={t('orders.picker.noneText')}
-            >
-              <Button label={t('orders.picker.invite')} onPress={invite} />
-            </EmptyState>
-          }
-        />
-      </Stack>
+      <SheetList
+        query={query}
+        items={members}
+        renderItem={renderCourier}
+        header={
+          hasMembers && (
+            <Text tone="muted">{t('orders.picker.hint', { limit: COURIERS_PER_ORDER })}</Text>
+          )
+        }
+        empty={
+          <EmptyState
+            icon="bicycle"
+            title={t('orders.couriers.none')}
+            text={t('orders.picker.noneText')}
+          >
+            <Button label={t('orders.picker.invite')} onPress={invite} />
+          </EmptyState>
+        }
+      />
     </Sheet>
   );
 }
-
-// The list brings its own padding, which leaves room for its cards' shadows.
-const styles = StyleSheet.create({ list: { margin: -space.lg, marginTop: -space.xs } });

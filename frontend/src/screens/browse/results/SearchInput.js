@@ -1,12 +1,11 @@
 import { LIMITS } from '@askaround/common/limits';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { fonts, TOUCH_SIZE } from '../../../constants/theme';
+import { useDebouncedChange } from '../../../hooks/useDebouncedChange';
 import { makeStyles, useTheme } from '../../../hooks/useTheme';
 import { SearchPill } from '../SearchPill';
-
-const TYPING_PAUSE_MS = 250;
 
 /** Keeps the text to itself while the buyer types, and hands it on at each pause. */
 export function SearchInput({ search, autoFocus, onChange, onSubmit }) {
@@ -15,12 +14,7 @@ export function SearchInput({ search, autoFocus, onChange, onSubmit }) {
   const { colors } = useTheme();
   const [text, setText] = useState(search.q ?? '');
   const words = text.trim() || undefined;
-
-  const handOn = useEffectEvent(() => words !== search.q && onChange(words));
-  useEffect(() => {
-    const timer = setTimeout(() => handOn(), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [words]);
+  useDebouncedChange(words, search.q, onChange);
 
   const scope = search.category && t(`common.categories.${search.category}`);
   return (

@@ -1,17 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { TextButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { Loaded } from '../../../components/Loaded';
-import { PagedList } from '../../../components/PagedList';
 import { Distance } from '../../../components/results/RowParts';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
+import { SheetList } from '../../../components/SheetList';
 import { Text } from '../../../components/Text';
-import { space } from '../../../constants/theme';
 import { usePosition } from '../../../hooks/usePosition';
 import { useBranchesNearInfiniteQuery } from '../../../services/searchApi';
 import { itemsOf } from '../../../utils/pages';
@@ -77,10 +75,9 @@ function OtherBranches({ title, subject, of, onChoose }) {
       </Loaded>
       {showsAll && (
         <Sheet tall title={all} onClose={() => setShowsAll(false)}>
-          <PagedList
+          <SheetList
             query={query}
             renderItem={({ item }) => <BranchCard branch={item} onChoose={choose} />}
-            style={styles.edgeToEdge}
           />
         </Sheet>
       )}
@@ -102,5 +99,3 @@ export function Branches({ title, othersTitle, subject, ...others }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ edgeToEdge: { margin: -space.lg, marginTop: -space.xs } });
