@@ -184,3 +184,22 @@ test('a chain of 3,000 branches lists them by distance, a page at a time', async
   await listed.nth(4).click();
   await expect(page.getByTestId('chosen-branch')).toHaveText(/Kiosk 5/);
 });
+
+test('a business’s branch sheet scrolls to its last page', async ({ api, person }) => {
+  const branches = Array.from({ length: 30 }, (_, index) =>
+    branch(100 * (index + 1), { name: `Kiosk ${index + 1}` }),
+  );
+  const [chain] = await loadShops(api, shop('Everywhere', { branches }));
+  const { page } = await person();
+  await page.goto(`/businesses/${chain.id}`);
+  await button(page, 'All 30 branches').click();
+
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('button', { name: /^Kiosk 2 / }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(sheet.getByRole('button', { name: /^Kiosk 30 / })).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass({ timeout: 20_000 });
+});

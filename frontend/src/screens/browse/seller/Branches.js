@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -44,24 +43,20 @@ function BranchCard({ branch, onChoose }) {
   );
 }
 
-function OtherBranches({ title, subject, of, onChoose }) {
+function OtherBranches({ title, subject, of, onChoose, onShowAll }) {
   const { t } = useTranslation();
   const { origin } = usePosition();
-  const [showsAll, setShowsAll] = useState(false);
   const query = useBranchesNearInfiniteQuery({ ...of, ...origin });
-  const all = t('browse.allBranches', { count: subject.branchCount });
-
-  function choose(branchId) {
-    setShowsAll(false);
-    onChoose(branchId);
-  }
 
   return (
     <Section
       title={title}
       action={
         subject.branchCount > OTHERS_SHOWN + 1 && (
-          <TextButton label={all} onPress={() => setShowsAll(true)} />
+          <TextButton
+            label={t('browse.allBranches', { count: subject.branchCount })}
+            onPress={onShowAll}
+          />
         )
       }
     >
@@ -70,17 +65,9 @@ function OtherBranches({ title, subject, of, onChoose }) {
           itemsOf(data)
             .filter((branch) => branch.id !== subject.branch.id)
             .slice(0, OTHERS_SHOWN)
-            .map((branch) => <BranchCard key={branch.id} branch={branch} onChoose={choose} />)
+            .map((branch) => <BranchCard key={branch.id} branch={branch} onChoose={onChoose} />)
         }
       </Loaded>
-      {showsAll && (
-        <Sheet tall title={all} onClose={() => setShowsAll(false)}>
-          <SheetList
-            query={query}
-            renderItem={({ item }) => <BranchCard branch={item} onChoose={choose} />}
-          />
-        </Sheet>
-      )}
     </Section>
   );
 }
@@ -97,5 +84,26 @@ export function Branches({ title, othersTitle, subject, ...others }) {
         <OtherBranches title={othersTitle} subject={subject} {...others} />
       )}
     </>
+  );
+}
+
+/** Every branch by distance. Render it outside any list: on web, a nested FlatList cannot scroll. */
+export function AllBranchesSheet({ subject, of, onChoose, onClose }) {
+  const { t } = useTranslation();
+  const { origin } = usePosition();
+  const query = useBranchesNearInfiniteQuery({ ...of, ...origin });
+
+  function chooseBranch(branchId) {
+    onClose();
+    onChoose(branchId);
+  }
+
+  return (
+    <Sheet tall title={t('browse.allBranches', { count: subject.branchCount })} onClose={onClose}>
+      <SheetList
+        query={query}
+        renderItem={({ item }) => <BranchCard branch={item} onChoose={chooseBranch} />}
+      />
+    </Sheet>
   );
 }

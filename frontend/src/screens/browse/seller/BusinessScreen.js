@@ -1,5 +1,6 @@
 import { LIMITS } from '@askaround/common/limits';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -19,11 +20,10 @@ import { useSearch } from '../../../hooks/useSearch';
 import { useBusinessNearQuery } from '../../../services/searchApi';
 import { categoryNames } from '../../../utils/categories';
 import { unlessGone } from '../../../utils/queries';
-import { Branches } from './Branches';
+import { AllBranchesSheet, Branches } from './Branches';
 
-function Overview({ business }) {
+function Overview({ business, branchProps, onShowAllBranches }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <Stack gap="lg">
       <Row gap="md">
@@ -39,9 +39,8 @@ function Overview({ business }) {
       <Branches
         title={t('browse.business.branch')}
         othersTitle={t('browse.business.otherBranches')}
-        subject={business}
-        of={{ businessId: business.id }}
-        onChoose={(branchId) => navigation.setParams({ branchId })}
+        onShowAll={onShowAllBranches}
+        {...branchProps}
       />
       <Section title={t('browse.business.items')} />
     </Stack>
@@ -53,20 +52,36 @@ function Range({ business }) {
   const { status } = usePosition();
   const radius = useFormat().distance(LIMITS.radiusKm * 1000);
   const items = useSearch({ businessId: business.id, radiusKm: LIMITS.radiusKm });
+  const navigation = useNavigation();
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const branchProps = {
+    subject: business,
+    of: { businessId: business.id },
+    onChoose: (branchId) => navigation.setParams({ branchId }),
+  };
   return (
-    <PagedList
-      query={items}
-      header={<Overview business={business} />}
-      renderItem={({ item }) => <ResultRow row={item} />}
-      waiting={status === 'needed' && <PositionNeeded />}
-      empty={
-        <EmptyState
-          icon="pricetags"
-          title={t('browse.business.nothing')}
-          text={t('browse.business.nothingText', { radius })}
-        />
-      }
-    />
+    <>
+      <PagedList
+        query={items}
+        header={
+          <Overview
+            business={business}
+            branchProps={branchProps}
+            onShowAllBranches={() => setSheetOpen(true)}
+          />
+        }
+        renderItem={({ item }) => <ResultRow row={item} />}
+        waiting={status === 'needed' && <PositionNeeded />}
+        empty={
+          <EmptyState
+            icon="pricetags"
+            title={t('browse.business.nothing')}
+            text={t('browse.business.nothingText', { radius })}
+          />
+        }
+      />
+      {isSheetOpen && <AllBranchesSheet {...branchProps} onClose={() => setSheetOpen(false)} />}
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
 import { DIRECT_ORDER_CATEGORIES } from '@askaround/common/categories';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -17,7 +18,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { usePosition } from '../../../hooks/usePosition';
 import { useProductNearQuery } from '../../../services/searchApi';
 import { unlessGone } from '../../../utils/queries';
-import { Branches } from './Branches';
+import { AllBranchesSheet, Branches } from './Branches';
 import { Gallery } from './Gallery';
 
 function Actions({ product }) {
@@ -86,6 +87,12 @@ export function ProductScreen({ navigation, route }) {
   const query = useProductNearQuery({ productId, branchId, ...origin });
   // Choosing another branch keeps the page in place while that one loads.
   const shown = unlessGone({ ...query, currentData: query.data });
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const branchProps = {
+    subject: shown,
+    of: { businessId: shown?.businessId, productId },
+    onChoose: (chosenId) => navigation.setParams({ branchId: chosenId }),
+  };
 
   return (
     <Screen
@@ -121,10 +128,12 @@ export function ProductScreen({ navigation, route }) {
             <Branches
               title={t('browse.product.soldAt')}
               othersTitle={t('browse.product.alsoSoldAt')}
-              subject={product}
-              of={{ businessId: product.businessId, productId }}
-              onChoose={(chosen) => navigation.setParams({ branchId: chosen })}
+              onShowAll={() => setSheetOpen(true)}
+              {...branchProps}
             />
+            {isSheetOpen && (
+              <AllBranchesSheet {...branchProps} onClose={() => setSheetOpen(false)} />
+            )}
             {product.boosted && <Notice tint="orange" icon="flash" text={t('common.boostRule')} />}
           </>
         )}
