@@ -4,7 +4,7 @@ import { readCursor, toPage } from '../core/paging.js';
 import { refusal } from '../core/refusal.js';
 import { announceStale } from '../core/sockets.js';
 import { endOffersBetween } from '../demand/blocking.js';
-import { announceThreads, lockThread } from './parties.js';
+import { lockThread } from './parties.js';
 
 /** SQL that describes some rows of `conversations` to the user in $1. */
 const describe = (threads) => `
@@ -63,7 +63,6 @@ export async function blockOther(ctx, conversationId, isBlocked) {
   const thread = await lockThread(ctx, conversationId);
   await setBlocked(ctx.db, ctx.user.id, thread.otherId, isBlocked);
   if (isBlocked) await endOffersBetween(ctx.db, ctx.user.id, thread.otherId);
-  announceThreads(ctx, thread.userIds);
-  announceStale(ctx, thread.userIds, 'Request', 'Demand');
+  announceStale(ctx, thread.userIds, 'Conversation', 'Request', 'Demand');
   return readConversation(ctx, thread.id);
 }

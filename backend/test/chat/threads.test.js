@@ -113,7 +113,8 @@ test('a block stops both sides until the person who made it lifts it', async () 
   const stateOf = ({ blocked, blockedByMe }) => [blocked, blockedByMe];
 
   assert.deepEqual(stateOf(await owner.block()), [true, true]);
-  await waitUntil(() => assert.deepEqual(buyer.heard('stale'), [{ tags: ['Conversation'] }]));
+  const expectedEvents = [{ tags: ['Conversation', 'Request', 'Demand'] }];
+  await waitUntil(() => assert.deepEqual(buyer.heard('stale'), expectedEvents));
   assert.deepEqual(stateOf(await buyer.unblock()), [true, false]);
   for (const person of [buyer, owner]) {
     await refused(person.say('During'), 'blocked');
