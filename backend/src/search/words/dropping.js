@@ -4,7 +4,7 @@ import { listSellersIfFew } from '../sellers.js';
 import { holds } from './question.js';
 import { anyOf, queryFor } from './vocabulary.js';
 
-const TRIAL_RADII_M = [1500, 4000];
+const SAMPLE_RADII_M = [1500, 4000, 10_000];
 
 const spellingIn = (terms, { spellings }) => spellings.find((word) => holds(terms, word));
 
@@ -20,21 +20,35 @@ function bestWith(db, search, ranked, groups) {
 }
 
 /**
- * The listing that has a common first word and the most of the others. One found close by sets the
- * number to beat, and a listing that beats n can't do it with only the n commonest words.
+ * Alternative queries, one of which matches every listing with more than `matchCount` of `words`:
+ * it has either all of the `matchCount + 1` most frequent words, or one of the others.
  */
-async function bestWithCommon(db, search, ranked) {
-  const [head, ...others] = ranked;
-  const countIn = (found) => others.filter((word) => found && spellingIn(found.terms, word)).length;
-  const needsTrial = Math.min(head.uses, anyOf(others).uses) > 4 * RARE_USES;
+function buildQueriesAbove(matchCount, words) {
+  const byFrequency = words.toSorted((a, b) => b.uses - a.uses);
+  const mostFrequent = byFrequency.slice(0, matchCount + 1).map((word) => word.wordQuery);
+  return [{ wordQuery: mostFrequent.join('&') }, ...byFrequency.slice(matchCount + 1)];
+}
 
-  let nearby;
-  for (const radiusM of TRIAL_RADII_M.filter((metres) => needsTrial && metres < search.radiusM)) {
-    nearby ??= await bestWith(db, { ...search, radiusM }, ranked, [[head], others]);
+/**
+ * Finds the listing with the first of the `ranked` words, which is frequent, and the most of the
+ * others. A sample from a small radius gives a lower bound that narrows the full query.
+ */
+async function findBestWithFrequentWord(db, search, ranked) {
+  const [head, ...others] = ranked;
+  const countMatches = (listing) =>
+    others.filter((word) => listing && spellingIn(listing.terms, word)).length;
+  const needsSample = Math.min(head.uses, anyOf(others).uses) > 4 * RARE_USES;
+  const sampleRadii = needsSample ? SAMPLE_RADII_M.filter((metres) => metres < search.radiusM) : [];
+
+  let sample;
+  for (const radiusM of sampleRadii) {
+    sample ??= await bestWith(db, { ...search, radiusM }, ranked, [[head], others]);
   }
-  const rarer = others.toSorted((a, b) => b.uses - a.uses).slice(countIn(nearby));
-  const rival = rarer.length > 0 && (await bestWith(db, search, ranked, [[head], rarer]));
-  return countIn(rival) > countIn(nearby) ? rival : nearby;
+  const sampleCount = countMatches(sample);
+  if (sampleCount === others.length) return sample;
+
+  const best = await bestWith(db, search, ranked, [[head], buildQueriesAbove(sampleCount, others)]);
+  return countMatches(best) > sampleCount ? best : sample;
 }
 
 /**
@@ -70,7 +84,7 @@ async function* setsInRange(db, search, words, ranked) {
 
   const businessIds = await listSellersIfFew(db, search);
   if (!businessIds) {
-    yield* setsHeldBy(await bestWithCommon(db, search, left), words);
+    yield* setsHeldBy(await findBestWithFrequentWord(db, search, left), words);
     yield* alone;
   }
   // With few sellers in range, or none that has even a common word, there is little to read.

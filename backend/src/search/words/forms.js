@@ -18,21 +18,34 @@ const ENDINGS = [
 
 const ARABIC_WORD = /^(?:ال)?(\p{sc=Arabic}{3,})$/u;
 
-function swapEnding(word, stemPattern, from, to) {
-  if (!word.endsWith(from)) return [];
-  const stem = word.slice(0, word.length - from.length);
-  return stemPattern.test(stem) ? [stem + to] : [];
-}
+const ENDING_RULES = [
+  ...ENDINGS.map(([stemPattern, singular, plural]) => ({
+    stemPattern,
+    from: plural,
+    to: singular,
+  })),
+  ...ENDINGS.map(([stemPattern, singular, plural]) => ({
+    stemPattern,
+    from: singular,
+    to: plural,
+  })),
+];
 
-function inflect(word) {
-  const singulars = ENDINGS.flatMap(([stem, one, many]) => swapEnding(word, stem, many, one));
-  const plurals = ENDINGS.flatMap(([stem, one, many]) => swapEnding(word, stem, one, many));
-  return [word, ...singulars, ...plurals];
+function inflectWord(word) {
+  const forms = [word];
+  for (const { stemPattern, from, to } of ENDING_RULES) {
+    if (!word.endsWith(from)) continue;
+    const stem = word.slice(0, word.length - from.length);
+    if (stemPattern.test(stem)) forms.push(stem + to);
+  }
+  return forms;
 }
 
 /** A term in the singular and the plural. A guess that is no word just matches nothing. */
 export function formsOf(term) {
   // Arabic joins its article to the word.
   const bare = ARABIC_WORD.exec(term)?.[1];
-  return [...new Set(bare ? inflect(bare).flatMap((form) => [form, `ال${form}`]) : inflect(term))];
+  return [
+    ...new Set(bare ? inflectWord(bare).flatMap((form) => [form, `ال${form}`]) : inflectWord(term)),
+  ];
 }
