@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { pointAt } from '@askaround/common/distance';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { branch, inDays, product } from '@askaround/test/helpers/catalogue.js';
+import { searchPage } from '../../src/search/page.js';
 import { openTown, readPages, rowsOf, times, titlesOf } from './pages.js';
 
 const api = await startTestApi();
@@ -144,6 +145,22 @@ test('items and shops on one pin each come once', async () => {
   assert.deepEqual(countIds(rowsOf(await readPages(oneShop.search))), [45, 45]);
   const mall = await town(times(250, () => stall('Stall', 100)));
   assert.deepEqual(countIds(rowsOf(await readPages(mall.search))), [250, 250]);
+});
+
+test('250 sellers at one position need a single statement', async () => {
+  const { from } = await town(times(250, () => stall('Stall', 500)));
+  let statementCount = 0;
+  const countingDb = {
+    rows(...args) {
+      statementCount += 1;
+      return api.db.rows(...args);
+    },
+  };
+
+  const page = JSON.parse(await searchPage(countingDb, { ...from, limit: 20 }));
+
+  assert.equal(page.items.length, 20);
+  assert.equal(statementCount, 1);
 });
 
 test('300 chains of four branches are 300 sellers', async () => {

@@ -15,7 +15,7 @@ const TITLES = `Water pump, Generator, Café table, Wi-Fi router, WiFi camera, M
   Women’s watches, Gâteaux d'anniversaire, Thé vert, Savon vert, Huile d’olive, Cement 50kg,
   Linen sofa, Storage ottoman, Red leather jacket, Nightstand, Bar stools, Trash can, Black bed,
   Hot pot, Touch lamp, Table basse, Guitare basse, Phone charger,
-  PlayStation 5, iPhone13, Bus hire`.split(/,\s+/);
+  PlayStation 5, iPhone13, Bus hire, Lekki flat`.split(/,\s+/);
 
 const { search } = await town([
   ['Mart', { products: TITLES }],
@@ -136,6 +136,23 @@ finds('dropping words keeps the thing, and as much else as matches with it', [
 finds('dropping words keeps none that matches only by chance', [
   ['blue velvet bed', ['Black bed', 'Bunk bed'], 'bed'],
   ['linen couch', 'Linen sofa', 'linen'],
+]);
+
+finds('a location name alone matches nothing when the item is absent', [
+  ['dentist in lekki', []],
+  ['dentist near Lekki', []],
+  ['un dentiste à Lekki', []],
+]);
+
+finds('a location name is kept when it matches together with the item', [
+  ['flat in lekki', 'Lekki flat'],
+  ['furnished flat in lekki', 'Lekki flat', 'flat lekki'],
+]);
+
+finds('"in" does not start a location name in a compound, a size or a request', [
+  ['plug in kettle', 'Boxed kettle 50% off (new)', 'kettle'],
+  ['48 in sofa', 'Linen sofa', 'sofa'],
+  ['interested in generators', 'Generator'],
 ]);
 
 test('nothing but filler or punctuation shows everything', async () => {

@@ -8,7 +8,7 @@ const OBTAIN = '(?:buy|get|find|order|hire|book|purchase|have)';
 /** What a shopper says just before naming the thing. */
 export const ASKING = phrases([
   '(?:looking|look|searching|search|shopping) for',
-  'in (?:need|search) of',
+  'in (?:need|search) of|interested in',
   `(?:needs?|wants?|would like|i'?d like|looking|trying|where|how) to ${OBTAIN}`,
   `(?:(?:can|could|do) (?:i|we)|(?:i|we) can|wanna|help me) ${OBTAIN}`,
   '(?:do|does) (?:you|anyone|anybody) (?:have|sell|know)',
@@ -38,6 +38,15 @@ export const LINKS = new Set(
         between including under over above behind beside
         avec sans pour dans sur en au aux chez qui que et ou`),
 );
+
+/** Prepositions that can precede a location name: "dentist in Lekki". "À" folds to "a". */
+export const LOCATION_PREPOSITIONS = {
+  en: new Set(list('in at near around from')),
+  fr: new Set(list('a chez')),
+};
+
+/** Words that form an adjective with a following "in": "built in wardrobe". */
+export const COMPOUNDS_WITH_IN = new Set(list('all built clip drop leave plug slide walk'));
 
 export const STOP_WORDS = new Set([
   ...LINKS,

@@ -2,9 +2,11 @@ import { isUnspaced, piecesOf, tokensOf, wholeOf } from '@askaround/common/words
 import { formsOf } from './forms.js';
 import {
   ASKING,
+  COMPOUNDS_WITH_IN,
   FILLER,
   FRENCH_NOUNS,
   LINKS,
+  LOCATION_PREPOSITIONS,
   MODIFIERS,
   SIGNS_OF_FRENCH,
   STOP_WORDS,
@@ -43,6 +45,15 @@ export const holds = (terms, { forms, prefix, parts }) =>
   terms.some((term) => forms.includes(term) || (prefix && term.startsWith(prefix))) ||
   (parts.length > 0 && parts.every((part) => holds(terms, part)));
 
+/** Whether the last stop word or marker before `texts[index]` is a location preposition. */
+function followsLocationPreposition(texts, index, isFrench) {
+  const boundaryIndex = texts
+    .slice(0, index)
+    .findLastIndex((text) => STOP_WORDS.has(text) || text === ASKED || text === BREAK);
+  const prepositions = LOCATION_PREPOSITIONS[isFrench ? 'fr' : 'en'];
+  return prepositions.has(texts[boundaryIndex]) && !COMPOUNDS_WITH_IN.has(texts[boundaryIndex - 1]);
+}
+
 /** The tokens that count, each with its clause and whether it came after "I need" or the like. */
 function withoutFiller(tokens, isFrench) {
   const marked = ` ${tokens.join(' ')} `.replace(ASKING, ASKED).replace(FILLER, BREAK);
@@ -57,7 +68,8 @@ function withoutFiller(tokens, isFrench) {
     else if (text === BREAK || (isStopWord && LINKS.has(text))) clause += 1;
     else if (!isStopWord) {
       kept.delete(text);
-      kept.set(text, { text, clause, isAsked });
+      const isLocation = followsLocationPreposition(texts, index, isFrench);
+      kept.set(text, { text, clause, isAsked, isLocation });
     }
   }
   return [...kept.values()];
@@ -70,9 +82,10 @@ const STOP_WORD_STARTS = new Set(
   [...STOP_WORDS].flatMap((word) => Array.from(word, (_, length) => word.slice(0, length))),
 );
 
-function isModifier({ text, clause, isPrefix }, all) {
+function isModifier({ text, clause, isPrefix, isLocation }, all) {
   if (describesOnly(text) || (isPrefix && STOP_WORD_STARTS.has(text))) return true;
   const namesThing = (other) => !describesOnly(other.text) && !WEAK_NOUNS.has(other.text);
+  if (isLocation && all.some((other) => !other.isLocation && namesThing(other))) return true;
   return WEAK_NOUNS.has(text) && all.some((other) => other.clause === clause && namesThing(other));
 }
 
