@@ -5,6 +5,7 @@ import { MAX_RADIUS_M } from './sql/order.js';
 import { FEW_USES } from './sql/rarestWords.js';
 
 const MAX_NEAREST_BATCH_SIZE = 180;
+const UNLIMITED_BATCH_SIZE = 2 ** 31 - 1;
 const TARGET_MATCH_COUNT = 300;
 const TOWN_RADIUS_M = 25_000;
 const COMMON_WORD_FREQUENCY = 5000;
@@ -46,7 +47,9 @@ export function chooseInitialPlan(search, { rowLimit, unboostedStartM, maxMetres
     boostedBatchSize: estimateBatchSize(rowLimit),
   });
 
-  if (search.businessId) return createPlan('oneBusiness');
+  if (search.businessId) {
+    return { ...createPlan('oneBusiness'), boostedBatchSize: UNLIMITED_BATCH_SIZE };
+  }
   // What remains of a long sentence seldom fills a page, so this scans beyond the radius too.
   if (search.dropsWords && search.words.length > 2) {
     return createPlan('textIndex', { rowsPerCandidate: 0.4 });
@@ -97,6 +100,9 @@ function enlargeUnboostedScan(search, plan, { rowLimit, maxMetres }, result) {
 export function chooseNextPlan(search, range, plan, result) {
   // The words are not rare, and `recordWordFrequency` has stored that.
   if (plan.strategy === 'rareWords') return chooseInitialPlan(search, range);
+  if (plan.strategy === 'oneBusiness') {
+    return { ...plan, unboostedBatchSize: UNLIMITED_BATCH_SIZE };
+  }
 
   const { rowLimit, maxMetres } = range;
   const hasEnoughUnboosted =

@@ -169,6 +169,20 @@ test('300 chains of four branches are 300 sellers', async () => {
   assert.deepEqual(countIds(rowsOf(await readPages(search, { type: 'businesses' }))), [300, 300]);
 });
 
+test('a search of one business finds an item sold only at its hundredth branch', async () => {
+  const { search, shops } = await town((from) => {
+    const branches = times(100, (index) => branch(100 * (index + 1), { from }));
+    return [['Chain', { branches, products: [product('Drum', { at: [branches.at(-1)] })] }]];
+  });
+
+  const { items } = await search({ businessId: shops[0].id });
+
+  assert.deepEqual(
+    items.map((row) => row.distanceM),
+    [10_000],
+  );
+});
+
 test('a buyer who moves 300 m while a boost ends sees no repeat and no gap', async () => {
   const plain = times(5, (index) => stall(`Plain ${index}`, 100 * index));
   const { search, from, shops } = await town([stall('Boost', 1500, boosted), ...plain]);

@@ -116,8 +116,11 @@ const reuseMatches = (kind, _options, maxMetres) => ({
   candidates: selectMatchedSellers(kind),
 });
 
+/** Reads the nearest branches of `params.businessId`. */
 const scanOneBusiness = (kind, _options, maxMetres) => ({
-  coveredM: maxMetres,
+  coveredM: `least(${maxMetres}, (
+    SELECT ${METRES} AS metres FROM ${branchesWithin('params.businessId', maxMetres)}
+    ORDER BY metres OFFSET params.${kind}BatchSize LIMIT 1))`,
   candidates: selectCandidatesById(kind, 'SELECT params.businessId'),
 });
 
