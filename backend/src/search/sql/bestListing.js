@@ -2,7 +2,7 @@ import { tagQueriesFor } from '../tags.js';
 import { IS_SOLD_IN_RANGE, isInIndex, MATCHES, sellerPasses } from './conditions.js';
 import { createStatementCache } from './statement.js';
 
-export const MAX_WORDS = 16;
+export const MAX_WORDS = 8;
 
 const eachWord = (sql) =>
   Array.from({ length: MAX_WORDS }, (_, rank) =>

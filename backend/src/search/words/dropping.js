@@ -82,12 +82,11 @@ async function* setsInRange(db, search, words, ranked) {
   const alone = common.spellings.map((spelling) => [spelling]);
   if (rest.length === 0) return yield* alone;
 
+  yield* setsHeldBy(await findBestWithFrequentWord(db, search, left), words);
+  yield* alone;
+
+  // No listing in range has a frequent word, so there are probably few sellers to read.
   const businessIds = await listSellersIfFew(db, search);
-  if (!businessIds) {
-    yield* setsHeldBy(await findBestWithFrequentWord(db, search, left), words);
-    yield* alone;
-  }
-  // With few sellers in range, or none that has even a common word, there is little to read.
   yield* setsHeldBy(await bestWith(db, { ...search, businessIds }, left, [left]), words);
 }
 

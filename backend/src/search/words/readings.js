@@ -6,6 +6,8 @@ import { askFor } from './tsquery.js';
 import { withSpellings } from './typos.js';
 import { lookUp } from './vocabulary.js';
 
+const MAX_CORRECTED_WORDS = 48;
+
 const literally = ({ text, prefix }) =>
   tokensOf(text).map((token, index, all) => toWord(token, prefix && index === all.length - 1));
 
@@ -31,7 +33,7 @@ function withSafeSpellings({ spellings, ...word }) {
 
 async function* amendments(db, search, typed) {
   const known = await lookUp(db, typed);
-  const spelled = await withSpellings(db, foremost(typed, 3 * MAX_WORDS), known);
+  const spelled = await withSpellings(db, foremost(typed, MAX_CORRECTED_WORDS), known);
   if (spelled.every(isSpelled)) yield spelled.map((word) => word.spellings[0]);
 
   const usable = spelled.map(withSafeSpellings).filter(isSpelled);
