@@ -37,17 +37,34 @@ CREATE INDEX listings_boosted_text ON listings USING gin (words, tags) WHERE boo
 ALTER TABLE listings ALTER business_id SET (n_distinct = -1);
 
 -- The index in `slots` of the first branch that sells a listing, or null.
-CREATE FUNCTION find_selling_branch(sold_at varbit, few_slots smallint[], slots smallint[])
-RETURNS integer LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+CREATE FUNCTION find_selling_branch(sold_at varbit, slots smallint[]) RETURNS integer
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
 BEGIN
-  IF few_slots IS NOT NULL THEN
-    RETURN (SELECT min(array_position(slots, slot)) FROM unnest(few_slots) AS slot);
-  END IF;
-
   FOR slot_index IN 1 .. cardinality(slots) LOOP
     IF is_sold_at(sold_at, slots[slot_index]) THEN RETURN slot_index; END IF;
   END LOOP;
   RETURN NULL;
+END $$;
+
+-- Maps each of `slots` to its index, for `find_min_index`.
+CREATE FUNCTION map_slots_to_indexes(slots smallint[]) RETURNS jsonb
+LANGUAGE sql STABLE PARALLEL SAFE
+RETURN (
+  SELECT jsonb_object_agg(slot, slot_index)
+  FROM unnest(slots) WITH ORDINALITY AS indexed (slot, slot_index)
+);
+
+-- The same result as `find_selling_branch` for a listing with `few_slots`, in one step per slot.
+CREATE FUNCTION find_min_index(few_slots smallint[], index_by_slot jsonb) RETURNS integer
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+DECLARE
+  slot text;
+  min_index integer;
+BEGIN
+  FOREACH slot IN ARRAY few_slots LOOP
+    min_index := least(min_index, (index_by_slot -> slot)::int);
+  END LOOP;
+  RETURN min_index;
 END $$;
 
 -- The stereographic projection of a position, in metres from the North Pole. Latitudes below -89

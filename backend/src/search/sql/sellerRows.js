@@ -19,7 +19,10 @@ const LISTING_COLUMNS = `seq, result_json, sold_at, branch_count,
 
 const IS_SOLD_AT_NEAREST = 'is_sold_at(sold_at, candidate.slots[1])';
 const HAS_FARTHER_BRANCH = 'cardinality(candidate.slots) > 1';
-const SELLING_BRANCH_INDEX = 'find_selling_branch(sold_at, few_slots, candidate.slots)';
+// The subquery runs at most once per candidate.
+const SELLING_BRANCH_INDEX = `CASE WHEN few_slots IS NULL
+  THEN find_selling_branch(sold_at, candidate.slots)
+  ELSE find_min_index(few_slots, (SELECT map_slots_to_indexes(candidate.slots))) END`;
 
 const BOOSTED_ROWS = `
   SELECT ${LISTING_COLUMNS}, CASE WHEN ${IS_SOLD_AT_NEAREST} THEN 1
