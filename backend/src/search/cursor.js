@@ -2,7 +2,7 @@ import { id, latitude, longitude, text } from '@askaround/common/schemas/fields'
 import { z } from 'zod';
 import { readCursor, writeCursor } from '../core/paging.js';
 
-/** What a cursor must keep of a bare row to go on after it. */
+/** The fields of a row that a cursor needs to continue after it. */
 export const rowPosition = z.object({
   boosted: z.boolean(),
   metres: z.int().min(0).max(1e6),

@@ -34,7 +34,7 @@ async function buildPage(db, search, result, limit) {
 
 /** One page, as JSON text, for the parameters of `GET /search` and the buyer's `language`. */
 export async function searchPage(db, { cursor, limit, ...params }) {
-  const query = { after: undefined, ...params, ...readSearchCursor(cursor) };
+  const query = { ...params, ...readSearchCursor(cursor) };
   const emptySearches = [];
   const wordSets = query.q ? readingsOf(db, createSearch(query)) : [{ words: [] }];
   for await (const { words, amended, dropsWords } of wordSets) {

@@ -21,7 +21,10 @@ function isComplete({ rows, exactCount, coveredM }, { rowLimit, maxMetres, needs
   return !needsClosest || findClosestRow(rows).metres <= coveredM;
 }
 
-/** Runs larger and larger plans until the result is complete. */
+/**
+ * Runs larger plans until the result is complete. `range` asks for `rowLimit` rows, from
+ * `unboostedStartM` and `boostedStartM` up to `maxMetres`.
+ */
 async function scanRange(db, search, range) {
   let plan = chooseInitialPlan(search, range);
   for (;;) {

@@ -22,7 +22,8 @@ const joinBranches = (kind, sellers) => `
     SELECT coalesce(array_agg(slot), ARRAY[only_slot]) AS slots,
       coalesce(array_agg(metres), ARRAY[min_metres]) AS distances
     FROM (
-      SELECT slot, ${METRES} AS metres FROM ${branchesWithin('seller.business_id', `${kind}_scan.covered_m`)}
+      SELECT slot, ${METRES} AS metres
+      FROM ${branchesWithin('seller.business_id', `${kind}_scan.covered_m`)}
       ORDER BY metres, slot OFFSET 0
     ) AS branch
     WHERE only_slot IS NULL HAVING only_slot IS NOT NULL OR count(*) > 0
@@ -54,8 +55,9 @@ function scanNearest(kind, { type, startsAtOrigin }, maxMetres) {
   return {
     cte: `${kind}_points AS MATERIALIZED (${points})`,
     // Unread points may tie with the last point of a full batch, so its distance is not covered.
-    coveredM: `least(${maxMetres},
-      (SELECT ${MIN_LATER_METRES} - 1 FROM ${kind}_points WHERE position_rank = ${batchSize} LIMIT 1))`,
+    coveredM: `least(${maxMetres}, (
+      SELECT ${MIN_LATER_METRES} - 1 FROM ${kind}_points
+      WHERE position_rank = ${batchSize} LIMIT 1))`,
     // A scan from the origin has read every covered branch of each seller.
     candidates: startsAtOrigin
       ? `SELECT business_id, ${ALL_LISTINGS},

@@ -1,4 +1,4 @@
-/** Metres from the buyer to a branch or spot. */
+/** Metres from `params.origin` to a row of `branches` or `branch_points`. */
 export const METRES = 'metres_between(point, params.origin)';
 
 // Lets the index pass over most of a chain's branches.
@@ -33,7 +33,7 @@ export const IS_SOLD_IN_RANGE = `CASE WHEN ${IS_ALL_IN_RANGE} THEN listings.bran
 
 const eachOf = (length, condition) => Array.from({ length }, (_, index) => condition(index + 1));
 
-/** What the text index is asked: so many of `params.indexQueries`, and so many of `params.tagQueries`. */
+/** Matches the first `wordCount` of `params.indexQueries` and `tagCount` of `params.tagQueries`. */
 export const isInIndex = ({ wordCount, tagCount }) =>
   [
     ...eachOf(wordCount, (nth) => `words @@ params.indexQueries[${nth}]`),
