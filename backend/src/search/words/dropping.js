@@ -85,7 +85,7 @@ async function* setsInRange(db, search, words, ranked) {
   yield* setsHeldBy(await findBestWithFrequentWord(db, search, left), words);
   yield* alone;
 
-  // No listing in range has a frequent word, so there are probably few sellers to read.
+  // No listing in range has this frequent word, so there are probably few sellers to read.
   const businessIds = await listSellersIfFew(db, search);
   yield* setsHeldBy(await bestWith(db, { ...search, businessIds }, left, [left]), words);
 }
