@@ -191,6 +191,14 @@ test('withdrawing an offer brings the form back', async () => {
   expect(await screen.findByRole('button', { name: 'Send offer' })).toBeOnTheScreen();
 });
 
+test('a loan from an unverified lender shows the reason instead of Accept', async () => {
+  const business = { id: 'b1', name: 'Union', verified: false };
+  const loan = offer('Union', { category: 'cash', business });
+  await renderApp('/offers/Union', { replies: { 'GET /offers/Union': loan } });
+  expect(await screen.findByText(/once the lender is verified again/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Accept offer' })).toBeNull();
+});
+
 test('a block replaces the offer form with the reason', async () => {
   const declined = offer('Ember', { status: 'declined' });
   await asOwner('/demand/r1', {

@@ -7,6 +7,7 @@ import { OfferCard } from '../../components/demand/OfferCard';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
+import { Notice } from '../../components/Notice';
 import { Avatar } from '../../components/Pictures';
 import { Distance, SellerName } from '../../components/results/RowParts';
 import { Screen } from '../../components/Screen';
@@ -46,6 +47,9 @@ function NextStep({ offer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (offer.status === 'accepted') return <OrderButton offer={offer} />;
+  if (offer.category === 'cash' && !offer.business.verified) {
+    return <Notice tint="grey" text={t('requests.offer.unverifiedLender')} />;
+  }
   return (
     <>
       <Text variant="small" tone="muted" center>

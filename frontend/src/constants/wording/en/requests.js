@@ -91,6 +91,7 @@ export default {
     seller: 'Seller',
     accept: 'Accept offer',
     acceptHint: 'Accepting declines the other offers.',
+    unverifiedLender: 'You can accept this loan once the lender is verified again.',
     order: 'View order',
   },
   photo: {

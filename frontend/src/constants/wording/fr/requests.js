@@ -96,6 +96,7 @@ export default {
     seller: 'Vendeur',
     accept: 'Accepter l’offre',
     acceptHint: 'Accepter cette offre refuse les autres.',
+    unverifiedLender: 'Vous pourrez accepter ce prêt quand le prêteur sera de nouveau vérifié.',
     order: 'Voir la commande',
   },
   photo: {
