@@ -50,21 +50,31 @@ const PARTS = [RAISED, MATCHES, THE_REST];
 const TOP = [1, Number.MAX_SAFE_INTEGER];
 const cursorSchema = z.tuple([z.int().min(0), z.number(), z.int()]);
 
+async function readFeedRows(db, { id, ownerId, categories }, { limit, cursor }) {
+  const [firstPart, ...cursorKey] = readCursor(cursor, cursorSchema) ?? [0, ...TOP];
+  const { box } = await db.row(BOX, [id]);
+  const rows = [];
+  for (let index = firstPart; index < PARTS.length && rows.length <= limit; index += 1) {
+    const startKey = index === firstPart ? cursorKey : TOP;
+    const values = [id, ownerId, categories, ...startKey, limit + 1, ...box];
+    for (const row of await db.rows(PARTS[index], values)) {
+      // A raise that expires between two statements puts its request in both results.
+      if (!rows.some((earlier) => earlier.id === row.id)) rows.push({ index, ...row });
+    }
+  }
+  return rows;
+}
+
 /** Open requests that reach a business: raised, then matches by score, then the rest by newest. */
 export async function readFeed(ctx, { businessId, limit, cursor }) {
-  const { id, ownerId, categories } = await requireOwner(ctx, businessId);
-  const [firstPart, ...below] = readCursor(cursor, cursorSchema) ?? [0, ...TOP];
-  const { box } = await ctx.db.row(BOX, [id]);
-  const rows = new Map();
-  for (let index = firstPart; index < PARTS.length && rows.size <= limit; index += 1) {
-    const start = index === firstPart ? below : TOP;
-    const values = [id, ownerId, categories, ...start, limit + 1, ...box];
-    const found = await ctx.db.rows(PARTS[index], values);
-    // By id, since a raise that ends between two reads puts its request in both.
-    for (const row of found) rows.set(row.id, rows.get(row.id) ?? { ...row, index });
-  }
+  const business = await requireOwner(ctx, businessId);
+  const rows = await ctx.db.transaction(async (db) => {
+    // One snapshot: a request that is matched or raised between two statements would be in neither.
+    await db.rows('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ');
+    return readFeedRows(db, business, { limit, cursor });
+  });
   return toPage(
-    [...rows.values()],
+    rows,
     limit,
     ({ index, score, requestSeq }) => [index, score, requestSeq],
     ({ index, requestSeq, ...row }) => presentToBusiness(row),

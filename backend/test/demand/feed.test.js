@@ -8,6 +8,7 @@ import { expire, newTown, untilScored } from '@askaround/test/helpers/demand.js'
 import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import fc from 'fast-check';
 import { setBlocked } from '../../src/accounts/blocks.js';
+import { readFeed } from '../../src/demand/feed.js';
 import { retireExpiredRequests } from '../../src/demand/settle.js';
 
 const api = await startTestApi();
@@ -101,6 +102,39 @@ test('a chain’s feed agrees with measuring every branch, also at the date line
       expected,
     );
   }
+});
+
+/** Wraps `db` so that `callback` runs after the feed's statement that reads the matches. */
+const interceptMatchesRead = (db, callback) => ({
+  ...db,
+  transaction: (work) => db.transaction((inner) => work(interceptMatchesRead(inner, callback))),
+  async rows(sql, values) {
+    const rows = await db.rows(sql, values);
+    if (sql.text?.includes('FROM request_matches JOIN requests')) await callback();
+    return rows;
+  },
+});
+
+test('a request that is matched while the feed is being read stays in the feed', async (t) => {
+  const town = newTown(api);
+  const { business, user } = await town.seller('Ember', { products: ['Bicycle'] });
+  const request = await untilScored(api, await town.ask(buyer));
+  const insertMatch = t.mock.fn(() =>
+    api.db.rows(
+      `INSERT INTO request_matches (request_id, request_seq, business_id, score, unread)
+       SELECT id, seq, $2, 0.9, false FROM requests WHERE id = $1`,
+      [request.id, business.id],
+    ),
+  );
+  const ctx = { db: interceptMatchesRead(api.db, insertMatch), user };
+
+  const { items } = await readFeed(ctx, { businessId: business.id, limit: 20 });
+
+  assert.equal(insertMatch.mock.callCount(), 1);
+  assert.deepEqual(
+    items.map(({ id }) => id),
+    [request.id],
+  );
 });
 
 test('a business learns of a request live, and never where or who its buyer is', async (t) => {
