@@ -16,7 +16,7 @@ import * as verification from './verification/index.js';
 /**
  * Every domain, in the order in which they may import one another. Each exports any of:
  *
- * - `routes`: HTTP calls, and `events`: socket events by name (see core/perform.js)
+ * - `routes`: HTTP calls, and `events`: socket events by name (see core/actions.js)
  * - `tasks`: job handlers by name, `(services, payload) => …`, and `schedule`: crontab lines
  * - `mayRead(ctx, file)`: whether the caller may see a private upload
  * - `erase(ctx)`: what must happen before the caller's account is deleted

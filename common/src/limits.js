@@ -18,5 +18,4 @@ export const LIMITS = {
   messageChars: 2000,
 };
 
-/** How long anyone waits, in milliseconds. */
-export const WAIT_MS = { api: 15_000, upload: 60_000, ai: 12_000, sql: 5000, position: 5000 };
+export const TIMEOUT_MS = { api: 15_000, upload: 60_000, ai: 12_000, sql: 5000, position: 5000 };

@@ -66,18 +66,18 @@ test.describe('in euros and French', () => {
 
 test('a failed upload keeps the draft and can be retried', async ({ api, person }) => {
   const [ember] = await loadShops(api, shop('Ember'));
-  const { page, client, cable } = await ownerOf(person, ember);
+  const { page, client, proxy } = await ownerOf(person, ember);
   await button(page, 'Add a product').click();
   await field(page, 'Title').fill('Suya');
   await field(page, 'Price in NGN').fill('1,500');
 
-  cable.cut();
+  proxy.cut();
   await attach(page, button(page, 'Choose a photo'), 'suya.jpg', await jpeg(2000, 1500));
   await expect(button(page, 'Retry')).toBeVisible();
   await button(page, 'Save').click();
   await expect(shown(page, /A photo has not been uploaded yet/)).toBeVisible();
 
-  cable.mend();
+  proxy.restoreConnection();
   await button(page, 'Retry').click();
   await expect(button(page, 'Choose a photo')).toBeVisible();
   await button(page, 'Save').click();

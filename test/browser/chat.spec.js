@@ -24,13 +24,13 @@ async function openThread(api, person, options) {
 for (const reloads of [false, true]) {
   const title = 'acceptance 9: a message sent offline is pending, then sent, then read';
   test(reloads ? `${title}, across a reload` : title, async ({ api, person }) => {
-    const { page, owner, cable, context } = await openThread(api, person);
+    const { page, owner, proxy, context } = await openThread(api, person);
     const seller = await person({ client: owner, name: 'Tunde Bello' });
     await seller.page.goto('/chats');
     const texts = ['Are you open today?', 'I need two trays'];
 
     // Only the API is cut off for a reload, since a phone always has the app's own files.
-    cable.cut();
+    proxy.cut();
     await context.setOffline(!reloads);
     for (const text of texts) await send(page, text);
     if (reloads) await page.reload();
@@ -38,7 +38,7 @@ for (const reloads of [false, true]) {
     for (const text of texts) await expect(tick(page, text, 'Pending')).toBeVisible();
     expect((await owner.history()).items).toEqual([]);
 
-    cable.mend();
+    proxy.restoreConnection();
     await context.setOffline(false);
     await expect(seller.page.getByRole('tab', { name: 'Chats, 2 new' })).toBeVisible();
     await expect(seller.page.getByRole('img', { name: '2 unread messages' })).toBeVisible();
@@ -72,16 +72,16 @@ test('a photo survives a failed upload, and gets a reaction by long press', asyn
   api,
   person,
 }) => {
-  const { id, page, owner, cable } = await openThread(api, person);
+  const { id, page, owner, proxy } = await openThread(api, person);
   const seller = await person({ client: owner, name: 'Tunde Bello', hasTouch: true });
   await seller.page.goto(`/chat/${id}`);
 
-  cable.cut();
+  proxy.cut();
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose a photo').click();
   await (await chooser).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await jpeg() });
   await expect(page.getByText('Photo not uploaded')).toBeVisible();
-  cable.mend();
+  proxy.restoreConnection();
   await button(page, 'Retry').click();
   await send(page, 'Like this');
 
@@ -105,11 +105,11 @@ test('a block refuses a waiting message, which can be sent once it is lifted', a
   api,
   person,
 }) => {
-  const { page, owner, cable } = await openThread(api, person);
-  cable.cut();
+  const { page, owner, proxy } = await openThread(api, person);
+  proxy.cut();
   await send(page, 'Any discount?');
   await owner.block();
-  cable.mend();
+  proxy.restoreConnection();
   await expect(tick(page, 'Any discount?', 'Not sent')).toBeVisible();
   await expect(page.getByText(/one of you has blocked the other/)).toBeVisible();
   await expect(box(page)).toBeHidden();

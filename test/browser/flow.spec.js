@@ -52,7 +52,7 @@ test('Flow moves one card by swipe, wheel, key or button', async ({ api, person 
 test('Flow reads on after a lost connection, and says when it ends', async ({ api, person }) => {
   const titles = Array.from({ length: 22 }, (_, index) => `Dish ${index + 1}`);
   await loadShops(api, shop('Ember', { products: titles }));
-  const { page, cable } = await person({ reducedMotion: 'reduce' });
+  const { page, proxy } = await person({ reducedMotion: 'reduce' });
   async function swipeThrough(cards) {
     for (const title of cards) {
       await expectCard(page, new RegExp(`^${title},`));
@@ -62,11 +62,11 @@ test('Flow reads on after a lost connection, and says when it ends', async ({ ap
 
   await page.goto('/flow');
   await swipeThrough(titles.slice(0, 1));
-  cable.cut();
+  proxy.cut();
   await swipeThrough(titles.slice(1, 20));
   await expect(page.getByRole('alert')).toHaveText(/can’t be reached/);
 
-  cable.mend();
+  proxy.restoreConnection();
   await page.getByRole('button', { name: 'Retry' }).click();
   await swipeThrough(titles.slice(20));
   await page.getByRole('button', { name: 'Start again' }).click();

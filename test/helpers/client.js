@@ -68,8 +68,8 @@ export async function signIn(url, email = newEmail()) {
   return { ...createClient(url, token), user };
 }
 
-/** Asserts that a call is refused with this code, and returns the refusal. */
-export async function refused(call, code) {
+/** Asserts that `call` rejects with the API error `code`, and returns the error. */
+export async function assertApiError(call, code) {
   const error = await call.then(
     (reply) => assert.fail(`expected ${code}, got ${JSON.stringify(reply)}`),
     (thrown) => thrown,

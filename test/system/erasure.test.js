@@ -5,7 +5,7 @@ import { readdir } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { startTestApi } from '../helpers/api.js';
 import { joinThread } from '../helpers/chat.js';
-import { refused } from '../helpers/client.js';
+import { assertApiError } from '../helpers/client.js';
 import { openMarket } from '../helpers/market.js';
 import { handOver, orderFrom } from '../helpers/orders.js';
 
@@ -80,7 +80,7 @@ for (const role of ['buyer', 'owner', 'courier', 'reviewer']) {
     await leaver.delete('/me', undefined, asTheAppDoes());
 
     await closed;
-    await refused(leaver.get('/me'), 'signed_out');
+    await assertApiError(leaver.get('/me'), 'signed_out');
     assert.deepEqual(await tablesHolding([name, phone, email]), []);
     assert.ok(!(await readdir(api.env.MEDIA_DIR)).includes(id));
 

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { openDatabase } from '@askaround/backend/src/core/database.js';
-import { layCable } from '../helpers/cable.js';
+import { createTcpProxy } from '../helpers/tcpProxy.js';
 import { ORIGIN } from '../helpers/catalogue.js';
 import { ask } from '../helpers/chat.js';
 import { createClient } from '../helpers/client.js';
@@ -69,17 +69,21 @@ async function breakableFolder(parent) {
     await rename(inside('next'), inside('media'));
   }
   await pointAt('disk');
-  return { path: inside('media'), cut: () => pointAt('broken'), mend: () => pointAt('disk') };
+  return {
+    path: inside('media'),
+    cut: () => pointAt('broken'),
+    restoreConnection: () => pointAt('disk'),
+  };
 }
 
 test('under load, nothing acknowledged is lost to a fault, and service returns by itself', async (t) => {
   const { env, mail, start } = await createDeployment(t);
   const { hostname, port } = new URL(env.DATABASE_URL);
-  const cable = await layCable(Number(port || 5432), hostname);
-  t.after(cable.close);
+  const proxy = await createTcpProxy(Number(port || 5432), hostname);
+  t.after(proxy.close);
   const folder = await breakableFolder(env.MEDIA_DIR);
   const settings = {
-    DATABASE_URL: Object.assign(new URL(env.DATABASE_URL), { host: `127.0.0.1:${cable.port}` })
+    DATABASE_URL: Object.assign(new URL(env.DATABASE_URL), { host: `127.0.0.1:${proxy.port}` })
       .href,
     MEDIA_DIR: folder.path,
     BILLING_PROVIDER: './test/helpers/billingPlugin.js',
@@ -117,12 +121,12 @@ test('under load, nothing acknowledged is lost to a fault, and service returns b
     urls,
   );
 
-  async function survive(cut, mend, isNoticed) {
+  async function survive(cut, restoreConnection, isNoticed) {
     await load.allSucceedAgain();
     const seen = load.failures.length;
     await cut();
     await waitUntil(() => assert.ok(load.failures.slice(seen).filter(isNoticed).length >= 3));
-    await mend();
+    await restoreConnection();
   }
   const refusedWith =
     (expected) =>
@@ -134,9 +138,9 @@ test('under load, nothing acknowledged is lost to a fault, and service returns b
     () => start({ ...settings, PORT: String(apis[0].port) }),
     ({ status }) => !status,
   );
-  await survive(cable.cut, cable.mend, refusedWith('unavailable'));
+  await survive(proxy.cut, proxy.restoreConnection, refusedWith('unavailable'));
   await survive(mail.stop, mail.start, refusedWith('mail_unavailable'));
-  await survive(folder.cut, folder.mend, refusedWith('storage_unavailable'));
+  await survive(folder.cut, folder.restoreConnection, refusedWith('storage_unavailable'));
   await load.allSucceedAgain();
   await load.stop();
 

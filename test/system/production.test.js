@@ -3,7 +3,7 @@ import { execFile } from 'node:child_process';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { connect } from '@askaround/backend/src/core/migrate.js';
-import { createClient, refused } from '../helpers/client.js';
+import { createClient, assertApiError } from '../helpers/client.js';
 import { topUp } from '../helpers/credits.js';
 import { createDeployment } from '../helpers/deployment.js';
 import { waitUntil } from '../helpers/waitUntil.js';
@@ -68,7 +68,7 @@ test('it signs in through SMTP, works without plug-ins, and logs nothing private
   const { url: photoUrl } = await buyer.upload('request', await jpeg());
   await assert.rejects(buyer.post('/photo-description', { photoUrl }), { status: 503 });
   await assert.rejects(topUp(buyer), { status: 503 });
-  await refused(buyer.get('/dev/mail'), 'not_found');
+  await assertApiError(buyer.get('/dev/mail'), 'not_found');
 
   for (const [action, isReviewer] of [
     ['add', true],

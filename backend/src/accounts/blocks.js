@@ -1,4 +1,4 @@
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 
 /** SQL that is true when either of two user ids, given as SQL, has blocked the other. */
 export const blockedSql = (one, other) => `EXISTS (
@@ -6,12 +6,12 @@ export const blockedSql = (one, other) => `EXISTS (
 
 /** Refuses a message, offer or order between two people who may not deal with each other. */
 export async function requireCanDeal(db, userId, otherId) {
-  if (userId === otherId) throw refusal('own_business');
+  if (userId === otherId) throw new ApiError('own_business');
   const { blocked } = await db.row(`SELECT ${blockedSql('$1', '$2')} AS blocked`, [
     userId,
     otherId,
   ]);
-  if (blocked) throw refusal('blocked');
+  if (blocked) throw new ApiError('blocked');
 }
 
 export const setBlocked = (db, blockerId, blockedId, isBlocked) =>

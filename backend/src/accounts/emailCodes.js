@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { keyedDigest } from '../core/secrets.js';
 
 const VALID_MINUTES = 10;
@@ -23,15 +23,15 @@ const MAIL = {
 
 export async function sendCode({ db, settings, mail, rateLimits, language }, email) {
   const emailDigest = keyedDigest(settings, 'email', email);
-  await rateLimits.spend('too_many_codes', emailDigest);
+  await rateLimits.consumeQuota('too_many_codes', emailDigest);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   // Sent before it is stored, so that a failure leaves the previous code working.
   try {
     await mail.send({ to: email, ...MAIL[language](code) });
   } catch (cause) {
-    await rateLimits.giveBack('too_many_codes', emailDigest);
-    throw refusal('mail_unavailable', {}, { cause });
+    await rateLimits.refundQuota('too_many_codes', emailDigest);
+    throw new ApiError('mail_unavailable', {}, { cause });
   }
   await db.rows(
     `INSERT INTO sign_in_codes (email_digest, code_digest, expires_at)
@@ -51,7 +51,8 @@ export async function redeemCode({ db, settings }, email, code) {
     [keyedDigest(settings, 'email', email), keyedDigest(settings, 'code', email, code), TRIES],
   );
   if (attempt?.isRight) return;
-  throw refusal(attempt ? 'wrong_code' : 'code_expired', {}, { field: 'code' });
+  throw new ApiError(attempt ? 'wrong_code' : 'code_expired', {}, { field: 'code' });
 }
 
-export const forgetOldCodes = (db) => db.rows('DELETE FROM sign_in_codes WHERE expires_at < now()');
+export const deleteExpiredCodes = (db) =>
+  db.rows('DELETE FROM sign_in_codes WHERE expires_at < now()');

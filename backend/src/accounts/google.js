@@ -1,7 +1,7 @@
 import { email } from '@askaround/common/schemas/fields';
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import { z } from 'zod';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 
 const ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 
@@ -18,7 +18,7 @@ const claimsSchema = z.object({
 
 /** Checks an id token, and returns who it names. */
 export async function readGoogleToken({ settings, googleKeys }, idToken) {
-  if (settings.GOOGLE_CLIENT_IDS.length === 0) throw refusal('social_unavailable');
+  if (settings.GOOGLE_CLIENT_IDS.length === 0) throw new ApiError('social_unavailable');
 
   let outage;
   const findKey = (header) =>
@@ -26,7 +26,7 @@ export async function readGoogleToken({ settings, googleKeys }, idToken) {
       const isTokensFault =
         cause instanceof errors.JWKSNoMatchingKey ||
         cause instanceof errors.JWKSMultipleMatchingKeys;
-      if (!isTokensFault) outage = refusal('social_unavailable', {}, { cause });
+      if (!isTokensFault) outage = new ApiError('social_unavailable', {}, { cause });
       throw cause;
     });
 
@@ -46,6 +46,6 @@ export async function readGoogleToken({ settings, googleKeys }, idToken) {
       provesEmail: claims.email.endsWith('@gmail.com') || Boolean(claims.hd),
     };
   } catch {
-    throw outage ?? refusal('bad_id_token');
+    throw outage ?? new ApiError('bad_id_token');
   }
 }

@@ -1,4 +1,4 @@
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { digest, randomToken } from '../core/secrets.js';
 import { disconnect } from '../core/sockets.js';
 import { findOrCreateUser } from './users.js';
@@ -15,10 +15,10 @@ async function spendNonce(db, nonce) {
     'DELETE FROM sign_in_nonces WHERE digest = $1 AND expires_at > now() RETURNING digest',
     [digest(nonce)],
   );
-  if (!spent) throw refusal('bad_id_token');
+  if (!spent) throw new ApiError('bad_id_token');
 }
 
-export const forgetOldNonces = (db) =>
+export const deleteExpiredNonces = (db) =>
   db.rows('DELETE FROM sign_in_nonces WHERE expires_at < now()');
 
 /** The account of a social identity. It joins an existing one only if it proves the email. */
@@ -33,7 +33,7 @@ export async function accountOfIdentity(ctx, { authId, email, nonce, provesEmail
   const { isNew } = await db.row('SELECT created_at = now() AS is_new FROM users WHERE id = $1', [
     id,
   ]);
-  if (!isNew && !provesEmail) throw refusal('use_email_code');
+  if (!isNew && !provesEmail) throw new ApiError('use_email_code');
   await dropUnprovenIdentity(ctx, id);
   await db.rows('UPDATE users SET auth_id = $2, email_is_proven = $3 WHERE id = $1', [
     id,

@@ -1,12 +1,12 @@
-import { forgetOldCodes } from './emailCodes.js';
-import { forgetOldNonces } from './identities.js';
-import { forgetOldSessions } from './sessions.js';
+import { deleteExpiredCodes } from './emailCodes.js';
+import { deleteExpiredNonces } from './identities.js';
+import { deleteExpiredSessions } from './sessions.js';
 
 export { routes } from './routes.js';
 
 export const tasks = {
-  tidy_accounts: ({ db }) =>
-    Promise.all([forgetOldCodes(db), forgetOldNonces(db), forgetOldSessions(db)]),
+  cleanup_accounts: ({ db }) =>
+    Promise.all([deleteExpiredCodes(db), deleteExpiredNonces(db), deleteExpiredSessions(db)]),
 };
 
-export const schedule = ['17 * * * * tidy_accounts'];
+export const schedule = ['17 * * * * cleanup_accounts'];

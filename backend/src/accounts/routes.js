@@ -13,9 +13,9 @@ import { readProfile, updateProfile } from './users.js';
 // No transaction, because a wrong guess must stay counted when the call is refused.
 const signInStep = {
   method: 'post',
-  open: true,
+  isPublic: true,
   transaction: false,
-  prepare: ({ rateLimits, ip }) => rateLimits.spend('too_many_sign_ins', ip),
+  prepare: ({ rateLimits, ip }) => rateLimits.consumeQuota('too_many_sign_ins', ip),
 };
 
 export const routes = [

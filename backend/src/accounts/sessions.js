@@ -1,6 +1,6 @@
 import { prepared } from '../core/database.js';
 import { countCall, rateValues } from '../core/rateLimits.js';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { digest, randomToken } from '../core/secrets.js';
 import { disconnect } from '../core/sockets.js';
 import { readProfile } from './users.js';
@@ -19,12 +19,12 @@ const FIND_AND_COUNT = prepared(`
 
 /**
  * Who holds this token: `{id, isReviewer, sessionId}`. Given the name of a `rate` limit, it counts
- * the call in the same trip, and adds the `tally` for `rateLimits.spend`.
+ * the call in the same trip, and adds the `tally` for `rateLimits.consumeQuota`.
  */
 export async function authenticate(db, token, rate) {
   const [sql, values] = rate ? [FIND_AND_COUNT, rateValues(rate)] : [FIND, []];
   const found = typeof token === 'string' && (await db.row(sql, [digest(token), ...values]));
-  if (!found) throw refusal('signed_out');
+  if (!found) throw new ApiError('signed_out');
   const { needsRenewal, ...user } = found;
   // Renewed only now and then, so that reads stay reads.
   if (needsRenewal) {
@@ -47,4 +47,4 @@ export async function endSession(ctx) {
   disconnect(ctx, ctx.user.sessionId);
 }
 
-export const forgetOldSessions = (db) => db.rows(`DELETE FROM sessions WHERE NOT ${IS_LIVE}`);
+export const deleteExpiredSessions = (db) => db.rows(`DELETE FROM sessions WHERE NOT ${IS_LIVE}`);

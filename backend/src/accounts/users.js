@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 
 // No 0, O, 1, I or L, since people read these codes aloud and copy them by hand.
 const CODE_LETTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -15,7 +15,7 @@ export async function readProfile({ db, settings }, userId) {
      FROM users WHERE id = $1`,
     [userId],
   );
-  if (!user) throw refusal('signed_out');
+  if (!user) throw new ApiError('signed_out');
   return { ...user, currency: settings.CURRENCY };
 }
 

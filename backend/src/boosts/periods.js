@@ -1,6 +1,6 @@
 import { BOOST_CREDITS_PER_DAY, boostCost } from '@askaround/common/credits';
 import { readProduct } from '../catalogue/productViews.js';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { spendCredits } from '../credits/ledger.js';
 
 /** Charges the owner for a boost that starts now, or when the product's last one ends. */
@@ -9,8 +9,8 @@ export async function buyBoost(ctx, { productId, days }) {
   // Edits, deletion and other boosts of this product wait their turn.
   await db.rows('SELECT FROM products WHERE id = $1 FOR NO KEY UPDATE', [productId]);
   const product = await readProduct(ctx, productId);
-  if (!product.isOwn) throw refusal('forbidden');
-  if (!product.available) throw refusal('hidden_product_boost');
+  if (!product.isOwn) throw new ApiError('forbidden');
+  if (!product.available) throw new ApiError('hidden_product_boost');
 
   const line = await spendCredits(ctx, 'boost', boostCost(days), productId);
   // In hours, because a day by the calendar can have 23 or 25.

@@ -2,7 +2,7 @@ import { PREVIEW_RANKS } from '@askaround/common/credits';
 import { BAND_M, bandOf, pointAt } from '@askaround/common/distance';
 import { ITEMS_PER_SELLER } from '@askaround/common/schemas/search';
 import { readProduct } from '../catalogue/productViews.js';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { rankRows } from '../search/ranking.js';
 
 const BRANCHES_SHOWN = 5;
@@ -51,7 +51,7 @@ async function ranksAround(db, { id, name, ...pin }, product) {
 /** What a boost would do for the caller's product, around its first few branches. */
 export async function previewBoost(ctx, productId) {
   const { branchIds, ...product } = await readProduct(ctx, productId);
-  if (!product.isOwn) throw refusal('forbidden');
+  if (!product.isOwn) throw new ApiError('forbidden');
   if (!product.available) return { product, branches: [] };
 
   const selling = await ctx.db.rows(

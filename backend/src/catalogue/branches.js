@@ -1,13 +1,13 @@
 import { LIMITS } from '@askaround/common/limits';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { BRANCH } from './nearest.js';
 import { lockBusinessOf, requireOwner } from './owners.js';
-import { sellEverythingAt, sellNothingAt } from './range.js';
+import { sellEverythingAt, sellNothingAt } from './branchAvailability.js';
 import { updateRow } from './sql.js';
 
 export async function readBranch(db, branchId) {
   const branch = await db.row(`SELECT ${BRANCH} FROM branches WHERE id = $1`, [branchId]);
-  if (!branch) throw refusal('not_found');
+  if (!branch) throw new ApiError('not_found');
   return branch;
 }
 
@@ -18,7 +18,7 @@ async function freeSlot(db, businessId) {
     'SELECT ARRAY(SELECT slot FROM branches WHERE business_id = $1 ORDER BY slot) AS slots',
     [businessId],
   );
-  if (slots.length >= limit) throw refusal('too_many_branches', { limit });
+  if (slots.length >= limit) throw new ApiError('too_many_branches', { limit });
   const gap = slots.findIndex((slot, index) => slot !== index);
   return gap === -1 ? slots.length : gap;
 }
@@ -46,7 +46,7 @@ export async function removeBranch(ctx, branchId) {
   const { db } = ctx;
   await lockBusinessOf(ctx, 'branches', branchId);
   const branch = await db.row('SELECT business_id, slot FROM branches WHERE id = $1', [branchId]);
-  if (!branch) throw refusal('not_found');
+  if (!branch) throw new ApiError('not_found');
   await sellNothingAt(db, branch);
   return db.row(`DELETE FROM branches WHERE id = $1 RETURNING ${BRANCH}`, [branchId]);
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '@askaround/common/limits';
 import { termsOf } from '@askaround/common/words';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { requireOwnUploads } from '../media/uploads.js';
 import { shownBranch } from './nearest.js';
 import { updateRow } from './sql.js';
@@ -38,7 +38,7 @@ const sellsBoostedAt = (db, branchId) =>
 /** A business as the caller may see it. `from` may hold `lat`, `lng` and `branchId`. */
 export async function readBusiness({ db, user }, businessId, from = {}) {
   const business = await db.row(`${BUSINESSES} WHERE id = $2`, [user.id, businessId]);
-  if (!business) throw refusal('not_found');
+  if (!business) throw new ApiError('not_found');
   const place = await shownBranch(db, { ...from, businessId });
   const boosted = Boolean(place.branch && (await sellsBoostedAt(db, place.branch.id)));
   return { ...present(business), ...place, boosted };
@@ -51,10 +51,10 @@ export async function createBusiness(ctx, { name, description, categories, logoU
   const { db, user } = ctx;
   // Held so that parallel calls count one after another.
   const owner = await db.row('SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE', [user.id]);
-  if (!owner) throw refusal('signed_out');
+  if (!owner) throw new ApiError('signed_out');
   const limit = LIMITS.businessesPerOwner;
   const { count } = await db.row('SELECT count(*) FROM businesses WHERE owner_id = $1', [user.id]);
-  if (count >= limit) throw refusal('too_many_businesses', { limit });
+  if (count >= limit) throw new ApiError('too_many_businesses', { limit });
   if (logoUrl) await requireOwnUploads(ctx, [logoUrl], 'listing', 'logoUrl');
 
   const { id } = await db.row(

@@ -1,7 +1,7 @@
 import { id, latitude, longitude, text } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
 import { readCursor, toPage } from '../core/paging.js';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { holdsWords } from './sql.js';
 
 /** SQL for the whole metres from a point to a row of `branches`. */
@@ -56,7 +56,7 @@ export async function listBranches(db, businessId, query) {
      AND ($2::uuid IS NULL OR EXISTS (SELECT 1 FROM products WHERE id = $2 AND business_id = $1))`,
     [businessId, productId],
   );
-  if (!known) throw refusal('not_found');
+  if (!known) throw new ApiError('not_found');
 
   const { lat, lng, after = [null, null, null] } = readCursor(cursor, cursorSchema) ?? query;
   const order = 'coalesce(distance_m, 0), name, id';

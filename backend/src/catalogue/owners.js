@@ -1,4 +1,4 @@
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 
 /**
  * The caller's own business, `{id, ownerId, name, categories, verification}`, or a refusal.
@@ -10,8 +10,8 @@ export async function requireOwner({ db, user }, businessId, { lock = false } = 
      ${lock ? 'FOR NO KEY UPDATE' : ''}`,
     [businessId],
   );
-  if (!business) throw refusal('not_found');
-  if (business.ownerId !== user.id) throw refusal('forbidden');
+  if (!business) throw new ApiError('not_found');
+  if (business.ownerId !== user.id) throw new ApiError('forbidden');
   return business;
 }
 

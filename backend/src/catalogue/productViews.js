@@ -1,7 +1,7 @@
 import { readCursor, toSeqPage } from '../core/paging.js';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { shownBranch } from './nearest.js';
-import { branchesSelling, branchIdsOf } from './range.js';
+import { branchesSelling, branchIdsOf } from './branchAvailability.js';
 import { holdsWords } from './sql.js';
 import { HIDDEN_BECAUSE } from './visibility.js';
 
@@ -34,7 +34,7 @@ export async function readProduct({ db, user }, productId, from = {}) {
      ${WITH_BUSINESS} WHERE products.id = $1`,
     [productId, user.id],
   );
-  if (!row) throw refusal('not_found');
+  if (!row) throw new ApiError('not_found');
   const { hiddenBecause, ...product } = present(row);
   const place = await shownBranch(db, { ...from, businessId: product.businessId, productId });
   // A chain's ids run to 200 kB, so buyers page through its branches instead.

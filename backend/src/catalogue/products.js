@@ -1,11 +1,11 @@
 import { LIMITS } from '@askaround/common/limits';
 import { termsOf } from '@askaround/common/words';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { addCredits } from '../credits/ledger.js';
 import { requireOwnUploads } from '../media/uploads.js';
 import { lockBusinessOf, requireOwner } from './owners.js';
 import { readProduct } from './productViews.js';
-import { bitsFor } from './range.js';
+import { bitsFor } from './branchAvailability.js';
 import { updateRow } from './sql.js';
 
 const searchTerms = ({ title, description }) => termsOf(`${title}\n${description}`);
@@ -16,7 +16,7 @@ export async function addProduct(ctx, businessId, product) {
   await requireOwner(ctx, businessId, { lock: true });
   const limit = LIMITS.productsPerBusiness;
   const listed = await db.row('SELECT count(*) FROM products WHERE business_id = $1', [businessId]);
-  if (listed.count >= limit) throw refusal('too_many_products', { limit });
+  if (listed.count >= limit) throw new ApiError('too_many_products', { limit });
   await requireOwnUploads(ctx, photos, 'listing', 'photos');
 
   // A new product that names no branch is sold at every one.
@@ -38,7 +38,7 @@ async function lockProduct(ctx, productId) {
     'SELECT business_id, title, description, photos FROM products WHERE id = $1 FOR UPDATE',
     [productId],
   );
-  if (!product) throw refusal('not_found');
+  if (!product) throw new ApiError('not_found');
   return product;
 }
 

@@ -13,7 +13,7 @@ import { findBranchIds, listBranches } from './nearest.js';
 import { requireOwner } from './owners.js';
 import { addProduct, deleteProduct, updateProduct } from './products.js';
 import { listProducts, readProduct } from './productViews.js';
-import { listSoldOnlyAt } from './range.js';
+import { listSoldOnlyAt } from './branchAvailability.js';
 
 const WHOLE_POSITION = {
   en: 'Send both lat and lng, or neither.',

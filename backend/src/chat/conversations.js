@@ -1,8 +1,8 @@
 import { blockedSql, setBlocked } from '../accounts/blocks.js';
 import { prepared } from '../core/database.js';
 import { readCursor, toPage } from '../core/paging.js';
-import { refusal } from '../core/refusal.js';
-import { announceStale } from '../core/sockets.js';
+import { ApiError } from '../core/apiError.js';
+import { emitCacheInvalidation } from '../core/sockets.js';
 import { endOffersBetween } from '../demand/blocking.js';
 import { lockThread } from './parties.js';
 
@@ -53,7 +53,7 @@ export async function listConversations({ db, user, query }) {
 
 export async function readConversation({ db, user }, conversationId) {
   const row = await db.row(ONE, [user.id, conversationId]);
-  if (!row) throw refusal('not_found');
+  if (!row) throw new ApiError('not_found');
   return present(row);
 }
 
@@ -63,6 +63,6 @@ export async function blockOther(ctx, conversationId, isBlocked) {
   const thread = await lockThread(ctx, conversationId);
   await setBlocked(ctx.db, ctx.user.id, thread.otherId, isBlocked);
   if (isBlocked) await endOffersBetween(ctx.db, ctx.user.id, thread.otherId);
-  announceStale(ctx, thread.userIds, 'Conversation', 'Request', 'Demand');
+  emitCacheInvalidation(ctx, thread.userIds, 'Conversation', 'Request', 'Demand');
   return readConversation(ctx, thread.id);
 }

@@ -1,4 +1,4 @@
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { readConversation } from './conversations.js';
 
 function findPair({ db, user }, { businessId, offerId, orderId }) {
@@ -21,8 +21,8 @@ export async function openConversation(ctx, subject) {
      WHERE businesses.id = $1 AND users.id = $2 AND $3 IN (owner_id, users.id) FOR KEY SHARE`,
     [businessId, buyerId, user.id],
   );
-  if (!business) throw refusal('not_found');
-  if (business.ownerId === buyerId) throw refusal('own_business');
+  if (!business) throw new ApiError('not_found');
+  if (business.ownerId === buyerId) throw new ApiError('own_business');
 
   await db.rows(
     `INSERT INTO conversations (business_id, buyer_id, owner_id) VALUES ($1, $2, $3)

@@ -1,7 +1,7 @@
 import { blockedSql } from '../accounts/blocks.js';
 import { prepared } from '../core/database.js';
-import { refusal } from '../core/refusal.js';
-import { announceStale } from '../core/sockets.js';
+import { ApiError } from '../core/apiError.js';
+import { emitCacheInvalidation } from '../core/sockets.js';
 
 const THREAD = `
   SELECT id, last_number, revision, buyer_id = $1 AS is_buyer,
@@ -13,7 +13,7 @@ const THREAD = `
 
 const threadFrom = (sql) => async (ctx, conversationId) => {
   const thread = await ctx.db.row(sql, [ctx.user.id, conversationId]);
-  if (!thread) throw refusal('not_found');
+  if (!thread) throw new ApiError('not_found');
   return { ...thread, userIds: [ctx.user.id, thread.otherId] };
 };
 
@@ -23,7 +23,8 @@ export const requireThread = threadFrom(prepared(THREAD));
 /** The same, held until the transaction ends, so that a thread changes one step at a time. */
 export const lockThread = threadFrom(prepared(`${THREAD} FOR NO KEY UPDATE`));
 
-export const announceThreads = (ctx, userIds) => announceStale(ctx, userIds, 'Conversation');
+export const announceThreads = (ctx, userIds) =>
+  emitCacheInvalidation(ctx, userIds, 'Conversation');
 
 /** A chat photo is for the two people of a thread that it was sent in. */
 export async function mayRead({ db, user }, file) {

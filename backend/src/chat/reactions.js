@@ -1,5 +1,5 @@
-import { refusal } from '../core/refusal.js';
-import { announce } from '../core/sockets.js';
+import { ApiError } from '../core/apiError.js';
+import { emitToUsers } from '../core/sockets.js';
 import { MESSAGE } from './history.js';
 import { lockThread } from './parties.js';
 
@@ -9,7 +9,7 @@ export async function react(ctx, { messageId, emoji: given }) {
   const emoji = given || null;
   const target = await db.row('SELECT conversation_id FROM messages WHERE id = $1', [messageId]);
   const thread = await lockThread(ctx, target?.conversationId);
-  if (thread.blocked) throw refusal('blocked');
+  if (thread.blocked) throw new ApiError('blocked');
 
   const message = await db.row(
     `WITH thread AS (UPDATE conversations SET revision = $2 WHERE id = $1)
@@ -20,6 +20,6 @@ export async function react(ctx, { messageId, emoji: given }) {
     [thread.id, thread.revision + 1, messageId, user.id, emoji],
   );
   const reaction = { conversationId: thread.id, messageId, userId: user.id, emoji, message };
-  announce(ctx, thread.userIds, 'message:react', reaction);
+  emitToUsers(ctx, thread.userIds, 'message:react', reaction);
   return reaction;
 }

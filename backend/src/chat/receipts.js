@@ -1,6 +1,6 @@
 import { prepared } from '../core/database.js';
-import { refusal } from '../core/refusal.js';
-import { announce } from '../core/sockets.js';
+import { ApiError } from '../core/apiError.js';
+import { emitToUsers } from '../core/sockets.js';
 import { lockThread } from './parties.js';
 
 const markFor = (side) =>
@@ -25,13 +25,13 @@ export async function markRead(ctx, { conversationId, messageId }) {
     'SELECT number, read_at FROM messages WHERE id = $1 AND conversation_id = $2',
     [messageId, thread.id],
   );
-  if (!message) throw refusal('not_found');
+  if (!message) throw new ApiError('not_found');
 
   const receipt = { conversationId, messageId, readerId: user.id, ...message };
   if (message.number <= thread.readByMe) return receipt;
 
   const mark = thread.isBuyer ? MARK_FOR_BUYER : MARK_FOR_OWNER;
   const marked = await db.row(mark, [thread.id, thread.readByMe, message.number, user.id]);
-  if (marked) announce(ctx, thread.userIds, 'message:read', { ...receipt, ...marked });
+  if (marked) emitToUsers(ctx, thread.userIds, 'message:read', { ...receipt, ...marked });
   return { ...receipt, ...marked };
 }

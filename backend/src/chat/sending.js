@@ -1,6 +1,6 @@
 import { prepared } from '../core/database.js';
-import { refusal } from '../core/refusal.js';
-import { announce } from '../core/sockets.js';
+import { ApiError } from '../core/apiError.js';
+import { emitToUsers } from '../core/sockets.js';
 import { requireOwnUploads } from '../media/uploads.js';
 import { MESSAGE } from './history.js';
 import { announceThreads, lockThread, requireThread } from './parties.js';
@@ -31,7 +31,7 @@ const findStored = ({ db, user }, { conversationId, clientId }) =>
 async function append(ctx, draft) {
   const { conversationId, clientId, body, photoUrl } = draft;
   const thread = await lockThread(ctx, conversationId);
-  if (thread.blocked) throw refusal('blocked');
+  if (thread.blocked) throw new ApiError('blocked');
   if (photoUrl) await requireOwnUploads(ctx, [photoUrl], 'chat', 'photoUrl');
 
   const message = await ctx.db.row(APPEND, [
@@ -45,7 +45,7 @@ async function append(ctx, draft) {
   ]);
   // Its twin, sent on another connection, got the lock first.
   if (!message) return findStored(ctx, draft);
-  announce(ctx, thread.userIds, 'message:new', message);
+  emitToUsers(ctx, thread.userIds, 'message:new', message);
   return message;
 }
 
@@ -57,6 +57,6 @@ export async function sendMessage(ctx, draft) {
     announceThreads(ctx, (await requireThread(ctx, stored.conversationId)).userIds);
     return stored;
   }
-  await ctx.rateLimits.spend('too_many_messages', ctx.user.id);
+  await ctx.rateLimits.consumeQuota('too_many_messages', ctx.user.id);
   return ctx.db.transaction((db) => append({ ...ctx, db }, draft));
 }

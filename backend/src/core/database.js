@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { WAIT_MS } from '@askaround/common/limits';
+import { TIMEOUT_MS } from '@askaround/common/limits';
 import pg from 'pg';
 
 const DEADLOCK = '40P01';
@@ -64,8 +64,8 @@ async function runEffect(effect, log) {
 export function openDatabase(connectionString, { log, ...options } = {}) {
   const pool = new pg.Pool({
     connectionString,
-    connectionTimeoutMillis: WAIT_MS.sql,
-    statement_timeout: WAIT_MS.sql,
+    connectionTimeoutMillis: TIMEOUT_MS.sql,
+    statement_timeout: TIMEOUT_MS.sql,
     // Idle connections stay, since each holds prepared plans that are slow to make again.
     idleTimeoutMillis: 10 * 60_000,
     // So that each side notices when the other has gone silent, and lets go of what it holds.

@@ -4,8 +4,8 @@ import { LIMITS } from '@askaround/common/limits';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
-import { perform } from './perform.js';
-import { explain, refusal } from './refusal.js';
+import { executeAction } from './actions.js';
+import { ApiError, toErrorResponse } from './apiError.js';
 import { sharedRead } from './sharedReads.js';
 
 const parseJson = promisify(express.json({ limit: LIMITS.jsonBytes }));
@@ -13,7 +13,9 @@ const parseJson = promisify(express.json({ limit: LIMITS.jsonBytes }));
 const readJson = (request, response) =>
   parseJson(request, response).catch(({ status }) => {
     const limit = LIMITS.jsonBytes / 2 ** 20;
-    throw status === 413 ? refusal('body_too_large', { limit }) : refusal('unreadable_call');
+    throw status === 413
+      ? new ApiError('body_too_large', { limit })
+      : new ApiError('unreadable_call');
   });
 
 const languageOf = (request) => request.acceptsLanguages(LANGUAGES) || LANGUAGES[0];
@@ -39,10 +41,10 @@ function answerShared(route, services) {
 const answerPersonal = (route, services) => async (request, response) => {
   const identify = () => services.authenticate(services.db, tokenOf(request));
   // Who is calling is settled first, so that strangers can't make us read large bodies.
-  const user = route.open ? undefined : await identify();
+  const user = route.isPublic ? undefined : await identify();
   if (route.body) await (route.read ?? readJson)(request, response);
 
-  return perform(route, services, {
+  return executeAction(route, services, {
     ...callOf(request),
     user,
     identify,
@@ -76,8 +78,8 @@ const logCalls = (log) => (request, response, next) => {
 
 const answerFailure = (log) => (thrown, request, response, _next) => {
   // The router throws URIError for a path that it can't decode.
-  const failure = thrown instanceof URIError ? refusal('unreadable_call') : thrown;
-  const { status, retryAfter, error } = explain(failure, languageOf(request), log);
+  const failure = thrown instanceof URIError ? new ApiError('unreadable_call') : thrown;
+  const { status, retryAfter, error } = toErrorResponse(failure, languageOf(request), log);
   if (response.headersSent) return response.destroy();
   if (retryAfter) response.set('Retry-After', retryAfter);
   response.status(status).type('json').set('Cache-Control', 'no-store').json({ error });
@@ -97,7 +99,7 @@ export function createHttpApp(services, routes) {
   // Express tests routes in order, and the shared reads get the most requests.
   const sortedRoutes = routes.toSorted((a, b) => Boolean(b.shared) - Boolean(a.shared));
   for (const route of sortedRoutes) app[route.method](route.path, serve(route, services));
-  app.use((_request, _response, next) => next(refusal('not_found')));
+  app.use((_request, _response, next) => next(new ApiError('not_found')));
   app.use(answerFailure(log));
   return app;
 }

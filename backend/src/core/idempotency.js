@@ -1,4 +1,4 @@
-import { refusal } from './refusal.js';
+import { ApiError } from './apiError.js';
 import { digest } from './secrets.js';
 
 /** Identifies one attempt at a write: whose it is, its Idempotency-Key, and what it asked for. */
@@ -9,12 +9,12 @@ export const describeAttempt = (userId, key, content) => ({
 });
 
 /** `{reply}` if this attempt has succeeded before. */
-export async function recall(db, { userId, key, content }) {
+export async function findStoredResponse(db, { userId, key, content }) {
   const earlier = await db.row(
     'SELECT content, reply FROM stored_replies WHERE user_id = $1 AND key = $2',
     [userId, key],
   );
-  if (earlier && earlier.content !== content) throw refusal('key_reused');
+  if (earlier && earlier.content !== content) throw new ApiError('key_reused');
   return earlier;
 }
 
@@ -27,7 +27,7 @@ export async function writeOnce(db, attempt, write) {
      ON CONFLICT DO NOTHING RETURNING key`,
     [userId, key, content],
   );
-  if (!claimed) return (await recall(db, attempt)).reply;
+  if (!claimed) return (await findStoredResponse(db, attempt)).reply;
 
   const reply = await write();
   await db.rows('UPDATE stored_replies SET reply = $3 WHERE user_id = $1 AND key = $2', [
@@ -38,5 +38,5 @@ export async function writeOnce(db, attempt, write) {
   return reply;
 }
 
-export const forgetOldReplies = (db) =>
+export const deleteExpiredReplies = (db) =>
   db.rows(`DELETE FROM stored_replies WHERE created_at < now() - interval '2 days'`);

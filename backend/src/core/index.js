@@ -1,13 +1,18 @@
-import { forgetOldReplies } from './idempotency.js';
-import { forgetOldCounts } from './rateLimits.js';
+import { deleteExpiredReplies } from './idempotency.js';
+import { deleteExpiredCounts } from './rateLimits.js';
 
 export const routes = [
   // For load balancers: 200 while the database answers.
-  { method: 'get', path: '/health', open: true, handle: ({ db }) => db.row('SELECT true AS ok') },
+  {
+    method: 'get',
+    path: '/health',
+    isPublic: true,
+    handle: ({ db }) => db.row('SELECT true AS ok'),
+  },
 ];
 
 export const tasks = {
-  tidy_core: ({ db }) => Promise.all([forgetOldReplies(db), forgetOldCounts(db)]),
+  cleanup_core: ({ db }) => Promise.all([deleteExpiredReplies(db), deleteExpiredCounts(db)]),
 };
 
-export const schedule = ['*/10 * * * * tidy_core'];
+export const schedule = ['*/10 * * * * cleanup_core'];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { refusal } from './refusal.js';
+import { ApiError } from './apiError.js';
 
 export const writeCursor = (value) => Buffer.from(JSON.stringify(value)).toString('base64url');
 
@@ -9,7 +9,7 @@ export function readCursor(cursor, schema = z.int()) {
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url')));
   } catch {
-    throw refusal('bad_cursor');
+    throw new ApiError('bad_cursor');
   }
 }
 

@@ -1,5 +1,5 @@
 import { prepared } from './database.js';
-import { refusal } from './refusal.js';
+import { ApiError } from './apiError.js';
 
 const [MINUTE, HOUR, DAY] = [60, 3600, 86_400];
 
@@ -36,13 +36,14 @@ const COUNT = prepared(countCall('(SELECT $1::text AS id) AS caller'));
 /** Counts live in PostgreSQL, so they hold across API processes. */
 export const createRateLimits = (db) => ({
   /** Refuses a call that is over the limit. One that is already counted brings its `tally`. */
-  async spend(name, key, tally) {
+  async consumeQuota(name, key, tally) {
     const { calls, seconds } = tally ?? (await db.row(COUNT, [key, ...rateValues(name)]));
     const [limit] = RATES[name];
-    if (calls > limit) throw refusal(name, { limit }, { retryAfter: seconds });
+    if (calls > limit) throw new ApiError(name, { limit }, { retryAfter: seconds });
   },
-  giveBack: (name, key) =>
+  refundQuota: (name, key) =>
     db.rows('UPDATE rate_limits SET points = points - 1 WHERE key = $1', [`${name}:${key}`]),
 });
 
-export const forgetOldCounts = (db) => db.rows(`DELETE FROM rate_limits WHERE expire < ${NOW_MS}`);
+export const deleteExpiredCounts = (db) =>
+  db.rows(`DELETE FROM rate_limits WHERE expire < ${NOW_MS}`);

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { WAIT_MS } from '@askaround/common/limits';
+import { TIMEOUT_MS } from '@askaround/common/limits';
 import { createAdapter } from '@socket.io/postgres-adapter';
 
 // NOTIFY refuses a payload of exactly 8,000 bytes, which the adapter's default would give it.
@@ -28,7 +28,7 @@ export function createRelay(pool, log, onListening) {
   // The adapter would drop an event at the first failure.
   async function persist(text, values, [wait, ...laterWaits] = RETRY_AFTER_MS) {
     try {
-      return await pool.query({ text, values, query_timeout: WAIT_MS.sql });
+      return await pool.query({ text, values, query_timeout: TIMEOUT_MS.sql });
     } catch (error) {
       if (!wait || pool.ending) throw error;
       await sleep(wait);

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { perform } from './perform.js';
+import { executeAction } from './actions.js';
 
 const TOKENS_REMEMBERED = 10_000;
 
@@ -16,14 +16,14 @@ export function sharedRead({ rate, ...action }, services) {
 
   async function admit(token) {
     const { id, tally } = await authenticate(db, token, rate);
-    await rateLimits.spend(rate, id, tally);
+    await rateLimits.consumeQuota(rate, id, tally);
     if (passed.size === TOKENS_REMEMBERED) passed.clear();
     passed.add(token);
     return id;
   }
 
   return async (token, call) => {
-    const read = () => Promise.allSettled([perform(action, services, call)]);
+    const read = () => Promise.allSettled([executeAction(action, services, call)]);
     const early = passed.delete(token) && read();
     // The read takes longer than the check, so its statement is sent first.
     await setImmediate();
@@ -31,7 +31,7 @@ export function sharedRead({ rate, ...action }, services) {
 
     const [{ value, reason }] = await (early || read());
     if (!reason) return value;
-    if (reason.code === 'invalid_input') await rateLimits.giveBack(rate, userId);
+    if (reason.code === 'invalid_input') await rateLimits.refundQuota(rate, userId);
     throw reason;
   };
 }

@@ -1,8 +1,8 @@
 import { LANGUAGES } from '@askaround/common/languages';
 import { LIMITS } from '@askaround/common/limits';
 import { Server } from 'socket.io';
-import { perform, validate } from './perform.js';
-import { explain, refusal } from './refusal.js';
+import { executeAction, validate } from './actions.js';
+import { ApiError, toErrorResponse } from './apiError.js';
 import { createRelay } from './relay.js';
 
 const WAITING_EVENTS = 1000;
@@ -13,14 +13,15 @@ const languageOf = ({ handshake }) =>
 const identify = ({ db, authenticate }, socket) => authenticate(db, socket.handshake.auth.token);
 
 /** Sends an event to every device of these people, once the transaction has committed. */
-export function announce({ db, io }, userIds, event, payload) {
+export function emitToUsers({ db, io }, userIds, event, payload) {
   const rooms = userIds.filter(Boolean);
   // With no rooms, Socket.IO would send to everyone.
   if (rooms.length > 0) db.afterCommit(() => io.to(rooms).emit(event, payload));
 }
 
 /** Tells these people's apps to fetch the data under these tags again. */
-export const announceStale = (ctx, userIds, ...tags) => announce(ctx, userIds, 'stale', { tags });
+export const emitCacheInvalidation = (ctx, userIds, ...tags) =>
+  emitToUsers(ctx, userIds, 'stale', { tags });
 
 /** Closes the sockets of a user or of one session, on every API process. */
 export const disconnect = ({ db, io }, userOrSessionId) =>
@@ -34,15 +35,15 @@ function serve(services, events, socket) {
   async function run(action, body) {
     // Asked each time, because a session can end while its socket is open.
     const user = await identify(services, socket);
-    return perform(action, services, { user, language, body });
+    return executeAction(action, services, { user, language, body });
   }
 
   // One event at a time, so that a device's messages are stored in the order it sent them.
   async function enqueue(name, sent) {
     const action = events.get(name);
-    if (!action) throw refusal('not_found');
+    if (!action) throw new ApiError('not_found');
     if (waiting >= WAITING_EVENTS) {
-      throw refusal('too_many_events', { limit: WAITING_EVENTS }, { retryAfter: 1 });
+      throw new ApiError('too_many_events', { limit: WAITING_EVENTS }, { retryAfter: 1 });
     }
     // Checked before it waits, so that the queue holds only small bodies.
     const body = validate(action.body, sent ?? {}, language);
@@ -53,7 +54,7 @@ function serve(services, events, socket) {
   }
 
   function refuse(thrown, acknowledge) {
-    const { status, retryAfter, error } = explain(thrown, language, services.log);
+    const { status, retryAfter, error } = toErrorResponse(thrown, language, services.log);
     acknowledge?.({ error: { ...error, status, retryAfter } });
     if (error.code === 'signed_out') socket.disconnect(true);
   }
@@ -92,7 +93,7 @@ export function createSocketServer(services, httpServer, pool) {
       socket.data.user = await identify(services, socket);
       next();
     } catch (thrown) {
-      const { error } = explain(thrown, languageOf(socket), log);
+      const { error } = toErrorResponse(thrown, languageOf(socket), log);
       next(Object.assign(new Error(error.message), { data: error }));
     }
   });

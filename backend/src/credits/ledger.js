@@ -1,6 +1,6 @@
 import { readCursor, toSeqPage } from '../core/paging.js';
-import { refusal } from '../core/refusal.js';
-import { announceStale } from '../core/sockets.js';
+import { ApiError } from '../core/apiError.js';
+import { emitCacheInvalidation } from '../core/sockets.js';
 
 const LINE = 'id, user_id, amount, kind, ref_id, created_at';
 
@@ -16,8 +16,8 @@ async function writeLine(ctx, userId, kind, amount, refId) {
      RETURNING ${LINE}, (SELECT credit_balance FROM account) AS balance`,
     [userId, kind, amount, refId],
   );
-  if (!line) throw refusal(amount < 0 ? 'not_enough_credits' : 'not_found');
-  announceStale(ctx, [userId], 'Me', 'Credits');
+  if (!line) throw new ApiError(amount < 0 ? 'not_enough_credits' : 'not_found');
+  emitCacheInvalidation(ctx, [userId], 'Me', 'Credits');
   return line;
 }
 

@@ -1,5 +1,5 @@
 import { REFERRAL_CREDITS } from '@askaround/common/credits';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { keyedDigest } from '../core/secrets.js';
 import { addCredits } from './ledger.js';
 
@@ -11,7 +11,7 @@ async function lockAccount({ db, user }) {
     'SELECT email, referred_by FROM users WHERE id = $1 FOR NO KEY UPDATE',
     [user.id],
   );
-  if (!account) throw refusal('signed_out');
+  if (!account) throw new ApiError('signed_out');
   return account;
 }
 
@@ -36,7 +36,7 @@ const joinedThrough = (db, userId, ancestorId) =>
 
 export async function enterReferral(ctx, code) {
   const { db, user } = ctx;
-  const refuse = (reason) => refusal(reason, {}, { field: 'code' });
+  const refuse = (reason) => new ApiError(reason, {}, { field: 'code' });
   // One at a time, or people who enter each other's codes at once would each see no loop.
   await db.rows(`SELECT pg_advisory_xact_lock(hashtext('askaround referrals'))`);
 

@@ -1,6 +1,6 @@
 import { PACKS } from '@askaround/common/credits';
 import { enqueue } from '../core/jobs.js';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { digest } from '../core/secrets.js';
 import { addCredits, findLine } from './ledger.js';
 import { payReferral } from './referrals.js';
@@ -13,8 +13,8 @@ import { payReferral } from './referrals.js';
  * - optionally `finish({packId, receipt})`, which tells the store that the credits were given
  */
 function storeNamed({ billing }, name) {
-  if (!billing) throw refusal('top_ups_unavailable');
-  if (!billing.has(name)) throw refusal('unknown_store', {}, { field: 'store' });
+  if (!billing) throw new ApiError('top_ups_unavailable');
+  if (!billing.has(name)) throw new ApiError('unknown_store', {}, { field: 'store' });
   return billing.get(name);
 }
 
@@ -22,10 +22,10 @@ export async function verifyPurchase(ctx, { store, ...purchase }) {
   const verdict = await storeNamed(ctx, store)
     .verify(purchase)
     .catch((cause) => {
-      throw refusal('top_ups_unavailable', {}, { cause });
+      throw new ApiError('top_ups_unavailable', {}, { cause });
     });
   if (verdict.status === 'paid') return verdict;
-  throw refusal(verdict.status === 'pending' ? 'payment_pending' : 'bad_receipt');
+  throw new ApiError(verdict.status === 'pending' ? 'payment_pending' : 'bad_receipt');
 }
 
 async function earlierLine(ctx, key) {
@@ -34,7 +34,7 @@ async function earlierLine(ctx, key) {
     key,
   );
   const line = await findLine(ctx, lineId);
-  if (!line) throw refusal('already_credited');
+  if (!line) throw new ApiError('already_credited');
   return line;
 }
 
@@ -48,7 +48,7 @@ export async function creditPurchase(ctx, purchase, { transactionId, quantity, a
     key,
   );
   if (!isNew) return earlierLine(ctx, key);
-  if (accountId && accountId !== user.id) throw refusal('bought_by_other_account');
+  if (accountId && accountId !== user.id) throw new ApiError('bought_by_other_account');
 
   const pack = PACKS.find(({ id }) => id === purchase.packId);
   const { id } = await addCredits(ctx, user.id, 'topup', pack.credits * quantity, pack.id);

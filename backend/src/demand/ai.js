@@ -7,12 +7,12 @@
  * Calls go through this file, which gives up on a slow answer and rejects a senseless one.
  */
 import { once } from 'node:events';
-import { WAIT_MS } from '@askaround/common/limits';
+import { TIMEOUT_MS } from '@askaround/common/limits';
 import { REQUEST_CHARS } from '@askaround/common/schemas/demand';
 import { category, text } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
-import { refusal } from '../core/refusal.js';
-import { readBytes } from '../media/folder.js';
+import { ApiError } from '../core/apiError.js';
+import { readBytes } from '../media/fileStorage.js';
 import { requireOwnUploads } from '../media/uploads.js';
 
 const descriptionSchema = z.object({ text: text(1, REQUEST_CHARS.max), category });
@@ -21,7 +21,10 @@ const descriptionSchema = z.object({ text: text(1, REQUEST_CHARS.max), category 
 async function inTime(ask) {
   const controller = new AbortController();
   const { signal } = controller;
-  const timer = setTimeout(() => controller.abort(new Error('The AI took too long')), WAIT_MS.ai);
+  const timer = setTimeout(
+    () => controller.abort(new Error('The AI took too long')),
+    TIMEOUT_MS.ai,
+  );
   const timeOut = once(signal, 'abort').then(() => signal.throwIfAborted());
   try {
     return await Promise.race([ask({ signal }), timeOut]);
@@ -49,11 +52,11 @@ export async function embed(ai, texts) {
 export async function describePhoto(ctx, photoUrl) {
   const { ai, settings, language } = ctx;
   const [file] = await requireOwnUploads(ctx, [photoUrl], 'request', 'photoUrl');
-  if (!ai?.describePhoto) throw refusal('ai_unavailable');
+  if (!ai?.describePhoto) throw new ApiError('ai_unavailable');
   const photo = { bytes: await readBytes(settings, file), contentType: file.contentType, language };
   try {
     return descriptionSchema.parse(await inTime((options) => ai.describePhoto(photo, options)));
   } catch (cause) {
-    throw refusal('ai_unavailable', {}, { cause });
+    throw new ApiError('ai_unavailable', {}, { cause });
   }
 }

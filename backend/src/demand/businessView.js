@@ -1,5 +1,5 @@
 import { blockedSql } from '../accounts/blocks.js';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { listOffers } from './offerRows.js';
 import { blurred, mayDeal, nearestOf } from './reach.js';
 import { IS_OPEN, OFFER_STATUS, REQUEST_FIELDS } from './states.js';
@@ -38,7 +38,7 @@ export async function readAsBusiness(ctx, requestId, businessId) {
      ORDER BY distance_m LIMIT 1`,
     [ctx.user.id, requestId, businessId],
   );
-  if (!request) throw refusal('not_found');
+  if (!request) throw new ApiError('not_found');
   const offers = await listOffers(ctx, requestId, request.businessId);
   return { ...presentToBusiness(request), offers };
 }

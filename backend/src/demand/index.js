@@ -1,5 +1,5 @@
 import { emailMatchedOwners } from './matching/emails.js';
-import { forgetOldVectors } from './matching/embeddings.js';
+import { deleteExpiredVectors } from './matching/embeddings.js';
 import { matchRequest, requeueOverdueMatches } from './matching/jobs.js';
 import { retireExpiredRequests } from './settle.js';
 
@@ -10,7 +10,7 @@ export const tasks = {
   match_request: matchRequest,
   requeue_overdue_matches: requeueOverdueMatches,
   email_matched_owners: emailMatchedOwners,
-  tidy_demand: ({ db }) => Promise.all([retireExpiredRequests(db), forgetOldVectors(db)]),
+  cleanup_demand: ({ db }) => Promise.all([retireExpiredRequests(db), deleteExpiredVectors(db)]),
 };
 
-export const schedule = ['* * * * * requeue_overdue_matches', '*/5 * * * * tidy_demand'];
+export const schedule = ['* * * * * requeue_overdue_matches', '*/5 * * * * cleanup_demand'];

@@ -1,5 +1,5 @@
 import { metresToBranch } from '../catalogue/nearest.js';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { blurred } from './reach.js';
 import { IS_LIVE, OFFER_STATUS } from './states.js';
 
@@ -31,7 +31,7 @@ const present = ({ isBuyer, requestText, ...offer }) =>
 
 export async function readOffer({ db, user }, offerId) {
   const offer = await db.row(`${VISIBLE_OFFERS} AND offers.id = $2`, [user.id, offerId]);
-  if (!offer) throw refusal('not_found');
+  if (!offer) throw new ApiError('not_found');
   return present(offer);
 }
 

@@ -2,7 +2,7 @@ import { requireOwner } from '../catalogue/owners.js';
 import { holdsWords } from '../catalogue/sql.js';
 import { IS_VISIBLE } from '../catalogue/visibility.js';
 import { readCursor, toSeqPage } from '../core/paging.js';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 
 // The products that business $1 can link to an offer in category $2.
 const OFFERABLE = `
@@ -16,7 +16,7 @@ export async function requireOfferable(db, { businessId, productId }, category) 
     category,
     productId,
   ]);
-  if (!product) throw refusal('product_not_offerable', {}, { field: 'productId' });
+  if (!product) throw new ApiError('product_not_offerable', {}, { field: 'productId' });
   return product;
 }
 

@@ -1,8 +1,8 @@
 import { requireCanDeal } from '../accounts/blocks.js';
 import { nearestBranch } from '../catalogue/nearest.js';
 import { requireOwner } from '../catalogue/owners.js';
-import { refusal } from '../core/refusal.js';
-import { announceStale } from '../core/sockets.js';
+import { ApiError } from '../core/apiError.js';
+import { emitCacheInvalidation } from '../core/sockets.js';
 import { requireOfferable } from './offerable.js';
 import { readOffer } from './offerRows.js';
 import { nearestOf } from './reach.js';
@@ -16,36 +16,36 @@ async function lockAnswerableRequest({ db }, business, requestId) {
      WHERE id = $1 AND category = ANY ($3) AND distance_m IS NOT NULL`,
     [requestId, business.id, business.categories],
   );
-  if (!request) throw refusal('not_found');
+  if (!request) throw new ApiError('not_found');
   await requireCanDeal(db, business.ownerId, request.buyerId);
-  if (!request.isOpen) throw refusal('request_not_open');
+  if (!request.isOpen) throw new ApiError('request_not_open');
   return request;
 }
 
 function requireLoanTerms(business, { termMonths, totalRepayable }) {
-  if (business.verification !== 'verified') throw refusal('unverified_lender');
+  if (business.verification !== 'verified') throw new ApiError('unverified_lender');
   const terms = { termMonths, totalRepayable };
   const missing = Object.keys(terms).filter((name) => terms[name] == null);
-  if (missing.length > 0) throw refusal('loan_terms_missing', { fields: missing.join(', ') });
+  if (missing.length > 0) throw new ApiError('loan_terms_missing', { fields: missing.join(', ') });
   return terms;
 }
 
 async function requireBranch(db, { lat, lng, radiusKm }, { businessId, productId, branchId }) {
   const branch = await nearestBranch(db, { businessId, productId, branchId, lat, lng });
   if (!branch || branch.distanceM > radiusKm * 1000 || (branchId && branch.id !== branchId)) {
-    throw refusal('branch_out_of_reach');
+    throw new ApiError('branch_out_of_reach');
   }
   return branch;
 }
 
 async function requireFuture(db, validUntil) {
   const { now } = await db.row('SELECT statement_timestamp() AS now');
-  if (validUntil <= now) throw refusal('date_passed', {}, { field: 'validUntil' });
+  if (validUntil <= now) throw new ApiError('date_passed', {}, { field: 'validUntil' });
 }
 
 function announceOffer(ctx, buyerId) {
-  announceStale(ctx, [buyerId], 'Request');
-  announceStale(ctx, [ctx.user.id], 'Demand');
+  emitCacheInvalidation(ctx, [buyerId], 'Request');
+  emitCacheInvalidation(ctx, [ctx.user.id], 'Demand');
 }
 
 export async function makeOffer(ctx, given) {
@@ -85,7 +85,7 @@ export async function makeOffer(ctx, given) {
       validUntil,
     ],
   );
-  if (!offer) throw refusal('already_offered');
+  if (!offer) throw new ApiError('already_offered');
   announceOffer(ctx, request.buyerId);
   return readOffer(ctx, offer.id);
 }
@@ -99,7 +99,7 @@ export async function withdrawOffer(ctx, offerId) {
      WHERE offers.id = $1 AND requests.id = request_id AND ${IS_LIVE} RETURNING buyer_id`,
     [offerId],
   );
-  if (!withdrawn) throw refusal('offer_not_live');
+  if (!withdrawn) throw new ApiError('offer_not_live');
   announceOffer(ctx, withdrawn.buyerId);
   return readOffer(ctx, offerId);
 }

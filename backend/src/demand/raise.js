@@ -1,5 +1,5 @@
 import { RAISE_HOURS } from '@askaround/common/credits';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { announceChange } from './reach.js';
 import { readOwnRequest } from './requests.js';
 import { lockOwnOpenRequest } from './states.js';
@@ -7,7 +7,7 @@ import { lockOwnOpenRequest } from './states.js';
 /** Pins the caller's request first in feeds, and returns it. Spending takes the payment. */
 export async function raiseRequest(ctx, requestId) {
   const request = await lockOwnOpenRequest(ctx, requestId);
-  if (request.raised) throw refusal('already_raised');
+  if (request.raised) throw new ApiError('already_raised');
   await ctx.db.rows(
     'UPDATE requests SET raised_until = now() + make_interval(hours => $2) WHERE id = $1',
     [requestId, RAISE_HOURS],

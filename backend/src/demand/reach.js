@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_M } from '@askaround/common/distance';
 import { blockedSql } from '../accounts/blocks.js';
-import { announceStale } from '../core/sockets.js';
+import { emitCacheInvalidation } from '../core/sockets.js';
 import { sellersWithin } from '../search/sellers.js';
 
 const BLUR_M = 500;
@@ -55,6 +55,6 @@ export async function businessesInReach(db, { lat, lng, radiusKm, category, buye
 export async function announceChange(ctx, request) {
   const businesses = await businessesInReach(ctx.db, request);
   const ownerIds = businesses.map(({ ownerId }) => ownerId);
-  announceStale(ctx, [request.buyerId], 'Request');
-  announceStale(ctx, ownerIds, 'Demand');
+  emitCacheInvalidation(ctx, [request.buyerId], 'Request');
+  emitCacheInvalidation(ctx, ownerIds, 'Demand');
 }

@@ -1,8 +1,8 @@
 import { EXTRAS } from '@askaround/common/schemas/demand';
 import { z } from 'zod';
 import { readCursor, toPage } from '../core/paging.js';
-import { validate } from '../core/perform.js';
-import { refusal } from '../core/refusal.js';
+import { validate } from '../core/actions.js';
+import { ApiError } from '../core/apiError.js';
 import { payReferral } from '../credits/referrals.js';
 import { requireOwnUploads } from '../media/uploads.js';
 import { queueMatching } from './matching/jobs.js';
@@ -22,7 +22,8 @@ async function checkExtras({ db, language }, { category, extras }) {
   if (checked.checkIn) {
     // The buyer's today may still be the database's yesterday.
     const { earliest } = await db.row(`SELECT to_char(current_date - 1, 'YYYY-MM-DD') AS earliest`);
-    if (checked.checkIn < earliest) throw refusal('date_passed', {}, { field: 'extras.checkIn' });
+    if (checked.checkIn < earliest)
+      throw new ApiError('date_passed', {}, { field: 'extras.checkIn' });
   }
   return checked;
 }

@@ -1,4 +1,4 @@
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { announceChange } from './reach.js';
 import { IS_LIVE, IS_OPEN, lockOwnOpenRequest } from './states.js';
 
@@ -25,9 +25,9 @@ export async function acceptOffer(ctx, offerId) {
                price, currency, term_months, total_repayable`,
     [offerId],
   );
-  if (!offer) throw refusal('offer_not_live');
+  if (!offer) throw new ApiError('offer_not_live');
   if (request.category === 'cash' && offer.verification !== 'verified') {
-    throw refusal('unverified_lender');
+    throw new ApiError('unverified_lender');
   }
   await endRequest(ctx, request, 'matched');
   return { offer, request };

@@ -1,4 +1,4 @@
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 
 // Not now(), which stands still while a transaction waits for a lock.
 const CLOCK = 'statement_timestamp()';
@@ -31,7 +31,7 @@ export async function lockOwnOpenRequest({ db, user }, requestId) {
      FROM requests WHERE id = $1 AND buyer_id = $2`,
     [requestId, user.id],
   );
-  if (!request) throw refusal('not_found');
-  if (!request.isOpen) throw refusal('request_not_open');
+  if (!request) throw new ApiError('not_found');
+  if (!request.isOpen) throw new ApiError('request_not_open');
   return request;
 }

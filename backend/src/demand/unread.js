@@ -1,5 +1,5 @@
 import { requireOwner } from '../catalogue/owners.js';
-import { announceStale } from '../core/sockets.js';
+import { emitCacheInvalidation } from '../core/sockets.js';
 import { mayDeal } from './reach.js';
 import { IS_OPEN } from './states.js';
 
@@ -17,6 +17,6 @@ export async function markRead(ctx, businessId) {
   await ctx.db.rows('UPDATE request_matches SET unread = false WHERE business_id = $1 AND unread', [
     businessId,
   ]);
-  announceStale(ctx, [ctx.user.id], 'Demand');
+  emitCacheInvalidation(ctx, [ctx.user.id], 'Demand');
   return { unread: 0 };
 }

@@ -1,4 +1,4 @@
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { disconnect } from '../core/sockets.js';
 
 export async function deleteAccount(ctx) {
@@ -11,7 +11,7 @@ export async function deleteAccount(ctx) {
      FROM users WHERE id = $1 FOR UPDATE`,
     [user.id],
   );
-  if (!account) throw refusal('signed_out');
+  if (!account) throw new ApiError('signed_out');
 
   for (const domain of domains.toReversed()) await domain.erase?.(ctx);
   await db.rows('DELETE FROM users WHERE id = $1', [user.id]);

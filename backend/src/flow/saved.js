@@ -1,14 +1,14 @@
 import { metresToBranch } from '../catalogue/nearest.js';
 import { IS_VISIBLE } from '../catalogue/visibility.js';
 import { readCursor, toSeqPage } from '../core/paging.js';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 
 const IS_OWN = 'user_id = $1 AND product_id = $2';
 
 export async function saveProduct({ db, user }, productId) {
   // The lock keeps the product from being deleted between these two statements.
   const product = await db.row('SELECT id FROM products WHERE id = $1 FOR KEY SHARE', [productId]);
-  if (!product) throw refusal('not_found');
+  if (!product) throw new ApiError('not_found');
   await db.rows(
     'INSERT INTO saved_products (user_id, product_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
     [user.id, productId],

@@ -1,4 +1,4 @@
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { digest, keyedDigest } from '../core/secrets.js';
 
 const LINK_LASTS_MS = 5 * 60_000;
@@ -9,7 +9,7 @@ export const isPublic = (file) => file.purpose === 'listing';
 export async function requireReader(ctx, file) {
   if (isPublic(file) || file.ownerId === ctx.user.id) return;
   for (const domain of ctx.domains) if (await domain.mayRead?.(ctx, file)) return;
-  throw refusal('not_found');
+  throw new ApiError('not_found');
 }
 
 const signatureOf = (settings, file, until) => keyedDigest(settings, 'media', file.id, until);

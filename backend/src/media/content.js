@@ -1,6 +1,6 @@
 import { LIMITS } from '@askaround/common/limits';
 import sharp from 'sharp';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 
 const THUMBNAIL_PX = 320;
 
@@ -15,7 +15,7 @@ const SIGNATURES = Object.entries({
 const within = (side) => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
 
 const damaged = () => {
-  throw refusal('file_damaged');
+  throw new ApiError('file_damaged');
 };
 
 /** What to store for an upload: pictures come out upright, resized and without metadata. */
@@ -23,13 +23,13 @@ export async function cleanContent(bytes, purpose) {
   const start = bytes.toString('latin1', 0, 12);
   const [contentType] = SIGNATURES.find(([, signature]) => signature.test(start)) ?? [];
   const isPdf = contentType === 'application/pdf';
-  if (!contentType || (isPdf && purpose !== 'document')) throw refusal('file_type');
+  if (!contentType || (isPdf && purpose !== 'document')) throw new ApiError('file_type');
   if (isPdf) return { contentType, sizes: { full: bytes } };
 
   const picture = sharp(bytes, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
   const { width, height } = await picture.metadata().catch(damaged);
   if (width * height > LIMITS.filePixels) {
-    throw refusal('too_many_pixels', { limit: LIMITS.filePixels / 1e6 });
+    throw new ApiError('too_many_pixels', { limit: LIMITS.filePixels / 1e6 });
   }
   const full = await picture.resize(within(LIMITS.photoSidePx)).toBuffer().catch(damaged);
   const thumb = await sharp(full).resize(within(THUMBNAIL_PX)).toBuffer();

@@ -1,5 +1,5 @@
 import { enqueue } from '../core/jobs.js';
-import { removeFilesOf } from './folder.js';
+import { removeFilesOf } from './fileStorage.js';
 
 export { routes } from './routes.js';
 

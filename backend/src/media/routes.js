@@ -3,10 +3,10 @@ import { LIMITS } from '@askaround/common/limits';
 import { choice, numeric, text } from '@askaround/common/schemas/fields';
 import multer from 'multer';
 import { z } from 'zod';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { isPublic, isSigned, requireReader, signedUrl } from './access.js';
 import { cleanContent } from './content.js';
-import { readBytes } from './folder.js';
+import { readBytes } from './fileStorage.js';
 import { findUploads, storeUpload } from './uploads.js';
 
 const limits = { fileSize: LIMITS.fileBytes, files: 1, fields: 4, fieldSize: 100 };
@@ -16,15 +16,15 @@ async function readForm(request, response) {
   await parseForm(request, response).catch(({ code }) => {
     const limit = LIMITS.fileBytes / 2 ** 20;
     throw code === 'LIMIT_FILE_SIZE'
-      ? refusal('file_too_large', { limit })
-      : refusal('file_missing');
+      ? new ApiError('file_too_large', { limit })
+      : new ApiError('file_missing');
   });
-  if (!request.file) throw refusal('file_missing');
+  if (!request.file) throw new ApiError('file_missing');
 }
 
 async function requireFile({ db, params }) {
   const [file] = await findUploads(db, [`/media/${params.id}`]);
-  if (!file) throw refusal('not_found');
+  if (!file) throw new ApiError('not_found');
   return file;
 }
 
@@ -43,7 +43,7 @@ export const routes = [
   {
     method: 'get',
     path: '/media/:id',
-    open: true,
+    isPublic: true,
     query: z.object({
       size: choice(['full', 'thumb']).default('full'),
       until: numeric(z.int().optional()),

@@ -1,5 +1,5 @@
-import { refusal } from '../core/refusal.js';
-import { writeSizes } from './folder.js';
+import { ApiError } from '../core/apiError.js';
+import { writeSizes } from './fileStorage.js';
 
 const URL_FORM = /^\/media\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
 const FILE = `id, owner_id, purpose, content_type, '/media/' || id AS url`;
@@ -25,6 +25,6 @@ export async function requireOwnUploads({ db, user }, urls, purpose, field) {
   const own = (await findUploads(db, urls)).filter(
     (file) => file.ownerId === user.id && file.purpose === purpose,
   );
-  if (own.length < new Set(urls).size) throw refusal('not_your_upload', {}, { field });
+  if (own.length < new Set(urls).size) throw new ApiError('not_your_upload', {}, { field });
   return own;
 }

@@ -1,4 +1,4 @@
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 
 /** SQL for the part that user $1 has in a row of orders joined to businesses; null for none. */
 export const ROLE = `CASE
@@ -19,7 +19,7 @@ const findOrder = ({ db, user }, orderId) =>
 /** The order and the caller's `role` in it. To anyone else, it is as if it did not exist. */
 async function requireOrderParty(ctx, orderId, outsiderRefusal = 'not_found') {
   const order = await findOrder(ctx, orderId);
-  if (!order?.role) throw refusal(outsiderRefusal);
+  if (!order?.role) throw new ApiError(outsiderRefusal);
   return order;
 }
 
@@ -32,6 +32,6 @@ export async function lockOrder(ctx, orderId, outsiderRefusal) {
 
 export async function lockOpenOrder(ctx, orderId) {
   const order = await lockOrder(ctx, orderId);
-  if (!order.isOpen) throw refusal('order_finished');
+  if (!order.isOpen) throw new ApiError('order_finished');
   return order;
 }

@@ -1,4 +1,4 @@
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { lockOpenOrder } from './access.js';
 import { announceOrder, currentLeg, holdersOf, legsOf, planLegs } from './legs.js';
 import { readOrder } from './reading.js';
@@ -9,19 +9,20 @@ const receiversOf = (legs) => legs.filter((leg) => leg.confirmedAt).map((leg) =>
 export async function setCouriers(ctx, orderId, courierIds) {
   const { db } = ctx;
   const order = await lockOpenOrder(ctx, orderId);
-  if (order.role !== 'owner') throw refusal('forbidden');
-  if (courierIds.includes(order.buyerId)) throw refusal('courier_is_buyer');
+  if (order.role !== 'owner') throw new ApiError('forbidden');
+  if (courierIds.includes(order.buyerId)) throw new ApiError('courier_is_buyer');
 
   const legs = await legsOf(db, orderId);
   const carried = receiversOf(legs);
-  if (carried.some((id, index) => courierIds[index] !== id)) throw refusal('courier_has_carried');
+  if (carried.some((id, index) => courierIds[index] !== id))
+    throw new ApiError('courier_has_carried');
   const toCome = courierIds.slice(carried.length);
   // Locked, so that none of them is removed before these legs can be seen.
   const members = await db.rows(
     'SELECT FROM members WHERE business_id = $1 AND user_id = ANY ($2) FOR KEY SHARE',
     [order.businessId, toCome],
   );
-  if (members.length < toCome.length) throw refusal('not_a_courier');
+  if (members.length < toCome.length) throw new ApiError('not_a_courier');
 
   await planLegs(db, orderId, [order.ownerId, ...courierIds, order.buyerId]);
   announceOrder(ctx, [...holdersOf(legs), ...courierIds]);
@@ -40,7 +41,7 @@ export async function releaseCourier(ctx, { businessId, userId }) {
   );
   for (const order of orders) {
     const legs = await legsOf(db, order.id);
-    if (currentLeg(legs).fromUserId === userId) throw refusal('courier_holds_order');
+    if (currentLeg(legs).fromUserId === userId) throw new ApiError('courier_holds_order');
     if (receiversOf(legs).includes(userId)) continue;
     const others = holdersOf(legs).filter((id) => id !== userId);
     await planLegs(db, order.id, others);

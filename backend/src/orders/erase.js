@@ -1,4 +1,4 @@
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { announceOrder } from './legs.js';
 
 // Buyer, owner and couriers are each at one end of a leg.
@@ -10,7 +10,7 @@ export async function erase(ctx) {
 
   await run('DELETE FROM members WHERE email = (SELECT email FROM users WHERE id = $1)');
   const [open] = await run(`SELECT FROM orders WHERE is_open AND id IN ${OWN_ORDERS} LIMIT 1`);
-  if (open) throw refusal('open_orders');
+  if (open) throw new ApiError('open_orders');
 
   // The links are cut here too. Left to ON DELETE, a row that this transaction has changed would
   // have all its keys checked halfway through the cascade, and fail.

@@ -1,4 +1,4 @@
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { digest, randomToken } from '../core/secrets.js';
 import { lockOpenOrder, lockOrder } from './access.js';
 import { announceOrder, currentLeg, holdersOf, legsOf } from './legs.js';
@@ -12,7 +12,7 @@ export async function makeCode(ctx, orderId) {
   const { db, user } = ctx;
   await lockOpenOrder(ctx, orderId);
   const leg = currentLeg(await legsOf(db, orderId));
-  if (leg.fromUserId !== user.id) throw refusal('not_holder');
+  if (leg.fromUserId !== user.id) throw new ApiError('not_holder');
 
   const token = randomToken(TOKEN_BYTES);
   const code = await db.row(
@@ -29,10 +29,10 @@ export async function scanCode(ctx, { orderId, token }) {
   const order = await lockOrder(ctx, orderId, 'wrong_handoff_code');
   const legs = await legsOf(db, orderId);
   const leg = currentLeg(legs);
-  if (leg?.tokenDigest !== digest(token)) throw refusal('wrong_handoff_code');
-  if (!order.isOpen) throw refusal('order_finished');
-  if (leg.toUserId !== user.id) throw refusal('not_next_holder');
-  if (leg.hasExpired) throw refusal('handoff_code_expired', { hours: VALID_HOURS });
+  if (leg?.tokenDigest !== digest(token)) throw new ApiError('wrong_handoff_code');
+  if (!order.isOpen) throw new ApiError('order_finished');
+  if (leg.toUserId !== user.id) throw new ApiError('not_next_holder');
+  if (leg.hasExpired) throw new ApiError('handoff_code_expired', { hours: VALID_HOURS });
 
   await db.rows('UPDATE handoffs SET confirmed_at = now() WHERE id = $1', [leg.id]);
   const status = leg === legs.at(-1) ? 'delivered' : 'in_transit';

@@ -1,4 +1,4 @@
-import { announceStale } from '../core/sockets.js';
+import { emitCacheInvalidation } from '../core/sockets.js';
 
 export const legsOf = (db, orderId) =>
   db.rows(
@@ -31,4 +31,4 @@ export async function planLegs(db, orderId, holderIds) {
 export const holdersOf = (legs) => [legs[0].fromUserId, ...legs.map((leg) => leg.toUserId)];
 
 export const announceOrder = (ctx, userIds, ...otherTags) =>
-  announceStale(ctx, userIds, 'Order', ...otherTags);
+  emitCacheInvalidation(ctx, userIds, 'Order', ...otherTags);

@@ -2,8 +2,8 @@ import { LIMITS } from '@askaround/common/limits';
 import { requireOwner } from '../catalogue/owners.js';
 import { enqueue } from '../core/jobs.js';
 import { readCursor, toSeqPage } from '../core/paging.js';
-import { refusal } from '../core/refusal.js';
-import { announceStale } from '../core/sockets.js';
+import { ApiError } from '../core/apiError.js';
+import { emitCacheInvalidation } from '../core/sockets.js';
 import { releaseCourier } from './couriers.js';
 
 const STATUS = `CASE WHEN user_id IS NULL THEN 'invited' ELSE 'accepted' END`;
@@ -31,7 +31,7 @@ async function announceMember(ctx, { businessId, email }) {
     [businessId, email],
   );
   const userIds = people.map((person) => person.id);
-  announceStale(ctx, userIds, 'Member');
+  emitCacheInvalidation(ctx, userIds, 'Member');
 }
 
 export async function invite(ctx, businessId, email) {
@@ -45,9 +45,9 @@ export async function invite(ctx, businessId, email) {
      FROM users WHERE id = $1`,
     [user.id, businessId, email],
   );
-  if (isOwn) throw refusal('own_invitation', {}, { field: 'email' });
+  if (isOwn) throw new ApiError('own_invitation', {}, { field: 'email' });
   const limit = LIMITS.membersPerBusiness;
-  if (count >= limit) throw refusal('too_many_members', { limit });
+  if (count >= limit) throw new ApiError('too_many_members', { limit });
 
   await db.rows('INSERT INTO members (business_id, email) VALUES ($1, $2)', [businessId, email]);
   const member = await findMember(db, { businessId, email });
@@ -62,7 +62,7 @@ export async function acceptInvitation(ctx, businessId) {
      RETURNING business_id, email`,
     [ctx.user.id, businessId],
   );
-  if (!accepted) throw refusal('not_found');
+  if (!accepted) throw new ApiError('not_found');
   await announceMember(ctx, accepted);
   return present(await findMember(ctx.db, accepted));
 }
@@ -76,7 +76,7 @@ export async function removeMember(ctx, businessId, memberId) {
      RETURNING business_id, email, user_id`,
     [ctx.user.id, businessId, memberId],
   );
-  if (!member) throw refusal('not_found');
+  if (!member) throw new ApiError('not_found');
   if (member.userId) await releaseCourier(ctx, member);
   await announceMember(ctx, member);
   return { id: memberId };

@@ -1,7 +1,7 @@
 import { DIRECT_ORDER_CATEGORIES } from '@askaround/common/categories';
 import { LIMITS } from '@askaround/common/limits';
 import { requireCanDeal } from '../accounts/blocks.js';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { acceptOffer } from '../demand/settle.js';
 import { announceOrder, planLegs } from './legs.js';
 import { readOrder } from './reading.js';
@@ -20,7 +20,7 @@ async function holdSeller({ db, user }, branchId) {
      FOR KEY SHARE OF buyer, seller`,
     [user.id, branchId],
   );
-  if (!seller) throw refusal('not_on_sale');
+  if (!seller) throw new ApiError('not_on_sale');
   await requireCanDeal(db, user.id, seller.ownerId);
   return seller;
 }
@@ -49,12 +49,12 @@ async function createOrder(ctx, seller, product, terms) {
 export async function orderProduct(ctx, { productId, branchId, quantity, unitPrice, note }) {
   const seller = await holdSeller(ctx, branchId);
   const product = await lockProduct(ctx.db, productId, branchId);
-  if (!product?.isOnSale) throw refusal('not_on_sale');
+  if (!product?.isOnSale) throw new ApiError('not_on_sale');
   const { category, title, price, currency } = product;
-  if (!DIRECT_ORDER_CATEGORIES.includes(category)) throw refusal('needs_request');
-  if (price !== unitPrice) throw refusal('price_changed');
+  if (!DIRECT_ORDER_CATEGORIES.includes(category)) throw new ApiError('needs_request');
+  if (price !== unitPrice) throw new ApiError('price_changed');
   const limit = Math.floor(LIMITS.amount / price);
-  if (quantity > limit) throw refusal('total_too_large', { limit }, { field: 'quantity' });
+  if (quantity > limit) throw new ApiError('total_too_large', { limit }, { field: 'quantity' });
 
   const terms = { category, title, quantity, unitPrice, currency, note };
   return createOrder(ctx, seller, product, terms);

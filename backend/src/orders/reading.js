@@ -1,6 +1,6 @@
 import { requireOwner } from '../catalogue/owners.js';
 import { readCursor, toSeqPage } from '../core/paging.js';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { ROLE } from './access.js';
 
 const LEGS = `(
@@ -51,7 +51,7 @@ const readerBy =
   (column) =>
   async ({ db, user }, id) => {
     const order = await db.row(`${ORDERS} WHERE ${column} = $2`, [user.id, id]);
-    if (!order?.role) throw refusal('not_found');
+    if (!order?.role) throw new ApiError('not_found');
     return present(order);
   };
 

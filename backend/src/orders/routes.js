@@ -57,7 +57,7 @@ export const routes = [
   {
     method: 'post',
     path: '/orders/:id/code',
-    secret: true,
+    skipIdempotency: true,
     handle: (ctx) => makeCode(ctx, ctx.params.id),
   },
   // The next holder confirms receiving it. The buyer's scan delivers it.

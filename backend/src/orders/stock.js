@@ -1,4 +1,4 @@
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 
 const LARGEST_INTEGER = 2 ** 31 - 1;
 
@@ -17,9 +17,9 @@ export const lockProduct = (db, productId, branchId) =>
 /** Takes from a locked product's stock, and returns whether it had any to track. */
 export async function takeStock(db, product, quantity) {
   if (product.stock === null) return false;
-  if (product.stock === 0) throw refusal('sold_out');
+  if (product.stock === 0) throw new ApiError('sold_out');
   if (product.stock < quantity) {
-    throw refusal('not_enough_stock', { stock: product.stock }, { field: 'quantity' });
+    throw new ApiError('not_enough_stock', { stock: product.stock }, { field: 'quantity' });
   }
   await db.rows('UPDATE products SET stock = stock - $2 WHERE id = $1', [product.id, quantity]);
   return true;

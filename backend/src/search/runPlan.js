@@ -1,4 +1,4 @@
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { getRankedRowsStatement } from './sql/rankedRows.js';
 import { buildCellQueries, filterQueriesFor } from './tags.js';
 
@@ -51,7 +51,7 @@ export async function runPlan(db, search, range, plan) {
   };
 
   const [{ summary, jsonLines }] = await runStatement(db, values, range, plan, search);
-  if (summary.isClockExpired) throw refusal('bad_cursor');
+  if (summary.isClockExpired) throw new ApiError('bad_cursor');
   const { unboostedCoveredCount, unboostedCoveredM } = summary;
   return {
     rows: parseRows(summary.rowKeys, jsonLines),

@@ -1,7 +1,7 @@
 import { readBusiness, updateBusiness } from '../catalogue/businesses.js';
 import { requireOwner } from '../catalogue/owners.js';
-import { refusal } from '../core/refusal.js';
-import { announceStale } from '../core/sockets.js';
+import { ApiError } from '../core/apiError.js';
+import { emitCacheInvalidation } from '../core/sockets.js';
 import { requireOwnUploads } from '../media/uploads.js';
 
 export const APPLICATION = `id, business_id, business_name, previous_name, doc_urls, status, reason,
@@ -16,8 +16,8 @@ export async function setStanding(ctx, business, verification, reason = null) {
     reason,
   ]);
   const reviewers = await db.row('SELECT ARRAY(SELECT id FROM users WHERE is_reviewer) AS ids');
-  announceStale(ctx, reviewers.ids, 'Verification');
-  announceStale(ctx, [business.ownerId], 'Business', 'Product');
+  emitCacheInvalidation(ctx, reviewers.ids, 'Verification');
+  emitCacheInvalidation(ctx, [business.ownerId], 'Business', 'Product');
 }
 
 async function joinQueue(ctx, business, docUrls, previousName = null) {
@@ -37,7 +37,7 @@ async function joinQueue(ctx, business, docUrls, previousName = null) {
 
 export async function apply(ctx, businessId, docUrls) {
   const business = await requireOwner(ctx, businessId, { lock: true });
-  if (business.verification === 'verified') throw refusal('already_verified');
+  if (business.verification === 'verified') throw new ApiError('already_verified');
   await requireOwnUploads(ctx, docUrls, 'document', 'docUrls');
   return joinQueue(ctx, business, docUrls);
 }

@@ -1,10 +1,10 @@
 import { readCursor, toSeqPage } from '../core/paging.js';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 import { findUploads } from '../media/uploads.js';
 import { APPLICATION, setStanding } from './applications.js';
 
 function requireReviewer({ user }) {
-  if (!user.isReviewer) throw refusal('forbidden');
+  if (!user.isReviewer) throw new ApiError('forbidden');
 }
 
 /** Waiting applications, oldest first, leaving out the reviewer's own. */
@@ -25,7 +25,7 @@ async function requireApplication(db, applicationId) {
     `SELECT ${APPLICATION} FROM verification_applications WHERE id = $1`,
     [applicationId],
   );
-  if (!application) throw refusal('not_found');
+  if (!application) throw new ApiError('not_found');
   return application;
 }
 
@@ -58,9 +58,9 @@ export async function decide(ctx, applicationId, { approve, reason }) {
     [applicationId],
   );
   const { status } = await requireApplication(db, applicationId);
-  if (business.ownerId === user.id) throw refusal('own_application');
-  if (status === 'replaced') throw refusal('application_replaced');
-  if (status !== 'pending') throw refusal('already_decided');
+  if (business.ownerId === user.id) throw new ApiError('own_application');
+  if (status === 'replaced') throw new ApiError('application_replaced');
+  if (status !== 'pending') throw new ApiError('already_decided');
 
   const outcome = approve ? ['verified', null] : ['rejected', reason];
   await setStanding(ctx, business, ...outcome);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
-import { newEmail, refused } from '@askaround/test/helpers/client.js';
+import { newEmail, assertApiError } from '@askaround/test/helpers/client.js';
 
 const api = await startTestApi({ env: { DEV_RATE_LIMITS: 'on' } });
 after(api.close);
@@ -35,12 +35,12 @@ test('a code signs in once, even when sent twice at the same moment', async () =
 test('a code ends after five tries or ten minutes', async () => {
   const guessed = await askForCode();
   for (let tries = 0; tries < 5; tries++)
-    await refused(verify(guessed.email, otherThan(guessed.code)), 'wrong_code');
-  await refused(verify(guessed.email, guessed.code), 'code_expired');
+    await assertApiError(verify(guessed.email, otherThan(guessed.code)), 'wrong_code');
+  await assertApiError(verify(guessed.email, guessed.code), 'code_expired');
 
   const late = await askForCode();
   await api.db.rows(`UPDATE sign_in_codes SET expires_at = expires_at - interval '10 minutes'`);
-  await refused(verify(late.email, late.code), 'code_expired');
+  await assertApiError(verify(late.email, late.code), 'code_expired');
 });
 
 test('an address gets five codes an hour, and hears so in its own language', async () => {
@@ -49,7 +49,7 @@ test('an address gets five codes an hour, and hears so in its own language', asy
   assert.match(mail.subject, /code de connexion/);
   for (let codes = 1; codes < 5; codes++) await askForCode(email);
   assert.match(
-    (await refused(askForCode(email, french), 'too_many_codes')).message,
+    (await assertApiError(askForCode(email, french), 'too_many_codes')).message,
     /5 codes par heure/,
   );
 });
@@ -68,11 +68,11 @@ test('a session lasts 30 days from its last use, and ends at sign-out', async ()
 
   const laptop = await api.signIn(phone.user.email);
   await laptop.post('/auth/sign-out');
-  await refused(laptop.get('/me'), 'signed_out');
+  await assertApiError(laptop.get('/me'), 'signed_out');
   await phone.get('/me');
 
   await idle(phone, 30);
-  await refused(phone.get('/me'), 'signed_out');
+  await assertApiError(phone.get('/me'), 'signed_out');
 });
 
 test('a profile change touches only what was sent', async () => {
@@ -84,6 +84,9 @@ test('a profile change touches only what was sent', async () => {
     ['Ada', '+2348035550100', 0, false, { badge: true, phone: true, email: false }],
   );
   assert.equal((await client.patch('/me', { phone: '' })).phone, null);
-  const { fields } = await refused(client.patch('/me', { phone: 'call me' }), 'invalid_input');
+  const { fields } = await assertApiError(
+    client.patch('/me', { phone: 'call me' }),
+    'invalid_input',
+  );
   assert.match(fields.phone, /6 to 15 digits/);
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
-import { createClient, newEmail, refused } from '@askaround/test/helpers/client.js';
+import { createClient, newEmail, assertApiError } from '@askaround/test/helpers/client.js';
 import { startIdentityProvider } from '@askaround/test/helpers/identityProvider.js';
 import { generateKeyPair } from 'jose';
 
@@ -44,15 +44,15 @@ test('a token is refused unless everything about it is right', async () => {
     { nonce: undefined },
     { email_verified: false },
   ];
-  for (const fault of faults) await refused(signInAs(fault), 'bad_id_token');
-  await refused(signInAs({}, (await generateKeyPair('RS256')).privateKey), 'bad_id_token');
-  await refused(present('not.a.token'), 'bad_id_token');
+  for (const fault of faults) await assertApiError(signInAs(fault), 'bad_id_token');
+  await assertApiError(signInAs({}, (await generateKeyPair('RS256')).privateKey), 'bad_id_token');
+  await assertApiError(present('not.a.token'), 'bad_id_token');
 });
 
 test('a token signs in once', async () => {
   const idToken = await tokenFor();
   await present(idToken);
-  await refused(present(idToken), 'bad_id_token');
+  await assertApiError(present(idToken), 'bad_id_token');
 });
 
 test('an identity joins an existing account only when Google runs its mailbox', async () => {
@@ -60,7 +60,7 @@ test('an identity joins an existing account only when Google runs its mailbox', 
   assert.equal((await signInAs({ email: 'Ada@Gmail.com' })).user.id, gmail.user.id);
 
   const { user } = await api.signIn();
-  await refused(signInAs({ email: user.email }), 'use_email_code');
+  await assertApiError(signInAs({ email: user.email }), 'use_email_code');
   assert.equal((await signInAs({ email: user.email, hd: 'example.test' })).user.id, user.id);
 });
 
@@ -68,8 +68,8 @@ test('whoever claimed an email without proof is shut out once its owner signs in
   const claim = { sub: 'former holder', email: newEmail() };
   const { token } = await signInAs(claim);
   await api.signIn(claim.email);
-  await refused(createClient(api.url, token).get('/me'), 'signed_out');
-  await refused(signInAs(claim), 'use_email_code');
+  await assertApiError(createClient(api.url, token).get('/me'), 'signed_out');
+  await assertApiError(signInAs(claim), 'use_email_code');
 });
 
 test('it is unavailable with no client ids, or while the keys cannot be fetched', async (t) => {
@@ -79,7 +79,7 @@ test('it is unavailable with no client ids, or while the keys cannot be fetched'
     const other = await startTestApi(options);
     t.after(other.close);
     assert.equal(
-      (await refused(present(await tokenFor(), other), 'social_unavailable')).status,
+      (await assertApiError(present(await tokenFor(), other), 'social_unavailable')).status,
       503,
     );
   }

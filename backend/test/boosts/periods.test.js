@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { inDays, loadShops, product, shop } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { balanceOf, boost, topUp } from '@askaround/test/helpers/credits.js';
 
 const api = await startTestApi();
@@ -49,7 +49,7 @@ test('too small a balance buys nothing and loses nothing', async () => {
   const rice = product('Rice');
   const owner = await sellerOf(rice);
 
-  const { message } = await refused(boost(owner, rice.id, 7), 'not_enough_credits');
+  const { message } = await assertApiError(boost(owner, rice.id, 7), 'not_enough_credits');
   assert.equal(message, 'Not enough credits');
   assert.equal(await balanceOf(owner), 50);
   assert.deepEqual(await periodsOf(rice), []);
@@ -94,10 +94,10 @@ test('a product that buyers cannot see cannot be boosted', async () => {
   );
   const rice = product('Rice');
   const owner = await sellerOf(rice, ...hidden);
-  for (const { id } of hidden) await refused(boost(owner, id), 'hidden_product_boost');
+  for (const { id } of hidden) await assertApiError(boost(owner, id), 'hidden_product_boost');
 
   await owner.delete(`/branches/${owner.business.branches[0].id}`);
-  await refused(boost(owner, rice.id), 'hidden_product_boost');
+  await assertApiError(boost(owner, rice.id), 'hidden_product_boost');
   assert.equal(await balanceOf(owner), 50);
 });
 
@@ -105,11 +105,11 @@ test('only the owner boosts, and only for 1, 3 or 7 days', async () => {
   const rice = product('Rice');
   const [owner, rival] = [await sellerOf(rice), await sellerOf()];
 
-  await refused(boost(rival, rice.id), 'forbidden');
-  await refused(boost(owner, randomUUID()), 'not_found');
+  await assertApiError(boost(rival, rice.id), 'forbidden');
+  await assertApiError(boost(owner, randomUUID()), 'not_found');
   for (const days of [0, -1, 2, 1.5, 1e12, 'week']) {
-    const { fields } = await refused(boost(owner, rice.id, days), 'invalid_input');
+    const { fields } = await assertApiError(boost(owner, rice.id, days), 'invalid_input');
     assert.equal(fields.days, 'Choose one of: 1, 3, 7.');
   }
-  await refused(owner.post('/credits/spend', { kind: 'refund' }), 'invalid_input');
+  await assertApiError(owner.post('/credits/spend', { kind: 'refund' }), 'invalid_input');
 });

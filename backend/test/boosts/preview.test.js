@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { pointAt } from '@askaround/common/distance';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { branch, loadShops, product, shop } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { boost, topUp } from '@askaround/test/helpers/credits.js';
 
 const api = await startTestApi();
@@ -111,5 +111,5 @@ test('it covers five of the branches that sell the product', async () => {
 test('a hidden product says why, and only its owner may look', async () => {
   const preview = await previewOf({ from: newTown(), products: [product('Tray', { stock: 0 })] });
   assert.deepEqual([preview.product.hiddenBecause, preview.branches], ['out_of_stock', []]);
-  await refused((await api.signIn()).get(preview.path), 'forbidden');
+  await assertApiError((await api.signIn()).get(preview.path), 'forbidden');
 });

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { pointAt } from '@askaround/common/distance';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { ORIGIN } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import fc from 'fast-check';
 import { newSeller } from './seller.js';
 
@@ -27,7 +27,7 @@ test('adding, moving and removing a branch show in the very next search', async 
 
   await seller.delete(`/branches/${id}`);
   assert.deepEqual(await distancesOf(seller), { Rice: 9000 });
-  await refused(seller.delete(`/branches/${id}`), 'not_found');
+  await assertApiError(seller.delete(`/branches/${id}`), 'not_found');
 });
 
 test('a new branch inherits nothing from a removed one, but can take the whole range', async () => {
@@ -65,7 +65,7 @@ test('zero is a position, and a blank or impossible one is refused at its field'
   const { lat, lng } = await seller.addBranch(0, { lat: 0, lng: '0' });
   assert.deepEqual([lat, lng], [0, 0]);
   for (const wrong of ['', null, undefined, 91, 'north']) {
-    const { fields } = await refused(seller.addBranch(0, { lat: wrong }), 'invalid_input');
+    const { fields } = await assertApiError(seller.addBranch(0, { lat: wrong }), 'invalid_input');
     assert.deepEqual(Object.keys(fields), ['lat']);
   }
 });

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { LIMITS } from '@askaround/common/limits';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { loadShops, ORIGIN, shop } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { jpeg } from '@askaround/test/helpers/pictures.js';
 import { newSeller } from './seller.js';
 
@@ -57,8 +57,8 @@ test('another account can neither change a business nor read its own lists', asy
     ['delete', `/products/${product.id}`],
   ];
   for (const [method, ...call] of calls) {
-    await refused(other[method](...call), 'forbidden');
-    await refused(api.stranger[method](...call), 'signed_out');
+    await assertApiError(other[method](...call), 'forbidden');
+    await assertApiError(api.stranger[method](...call), 'signed_out');
   }
   assert.deepEqual(await seller.get(`/products/${product.id}`), product);
 });
@@ -67,11 +67,11 @@ test('a business can’t use another’s branches or pictures', async () => {
   const [seller, other] = [await newSeller(api), await newSeller(api)];
   const { id } = await other.addBranch(100);
   const { url } = await other.upload('listing', await jpeg());
-  await refused(seller.addProduct('Rice', { branchIds: [id] }), 'unknown_branch');
-  await refused(seller.addProduct('Rice', { photos: [url] }), 'not_your_upload');
-  await refused(seller.patch(seller.path, { logoUrl: url }), 'not_your_upload');
+  await assertApiError(seller.addProduct('Rice', { branchIds: [id] }), 'unknown_branch');
+  await assertApiError(seller.addProduct('Rice', { photos: [url] }), 'not_your_upload');
+  await assertApiError(seller.patch(seller.path, { logoUrl: url }), 'not_your_upload');
   const rice = await seller.addProduct('Rice');
-  await refused(seller.patch(`/products/${rice.id}`, { photos: [url] }), 'not_your_upload');
+  await assertApiError(seller.patch(`/products/${rice.id}`, { photos: [url] }), 'not_your_upload');
 });
 
 test('a retried write makes one branch', async () => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { jpeg } from '@askaround/test/helpers/pictures.js';
 import { newSeller } from './seller.js';
 
@@ -50,7 +50,7 @@ test('acceptance 12: a deleted product disappears from search', async () => {
 
   assert.deepEqual(await seller.delete(`/products/${id}`), { id, refunded: 0 });
   assert.deepEqual(titlesOf(await seller.search()), ['Rice']);
-  await refused(seller.get(`/products/${id}`), 'not_found');
+  await assertApiError(seller.get(`/products/${id}`), 'not_found');
 });
 
 test('the owner’s list is paged newest first, with hidden products and running boosts', async () => {
@@ -120,7 +120,9 @@ test('bad input is refused at its field, and nothing is listed', async () => {
   for (const [field, values] of Object.entries(wrong)) {
     for (const value of values) {
       const adding = seller.addProduct('Rice', { [field]: value });
-      assert.deepEqual(Object.keys((await refused(adding, 'invalid_input')).fields), [field]);
+      assert.deepEqual(Object.keys((await assertApiError(adding, 'invalid_input')).fields), [
+        field,
+      ]);
     }
   }
   assert.equal((await seller.get(seller.path)).productCount, 0);

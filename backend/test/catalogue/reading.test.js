@@ -11,7 +11,7 @@ import {
   product,
   shop,
 } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 
 const api = await startTestApi();
 after(api.close);
@@ -106,11 +106,11 @@ test('a buyer who walks on between pages meets each branch once, nearest first',
 
 test('half a position, a bad cursor and unknown ids are refused', async () => {
   const branches = `/businesses/${ember.id}/branches`;
-  await refused(buyer.get(branches, { lat: 0 }), 'invalid_input');
-  await refused(buyer.get(branches, { lat: '', lng: 3 }), 'invalid_input');
-  await refused(buyer.get(branches, { cursor: 'MQ' }), 'bad_cursor');
-  await refused(buyer.get(branches, { productId: randomUUID() }), 'not_found');
+  await assertApiError(buyer.get(branches, { lat: 0 }), 'invalid_input');
+  await assertApiError(buyer.get(branches, { lat: '', lng: 3 }), 'invalid_input');
+  await assertApiError(buyer.get(branches, { cursor: 'MQ' }), 'bad_cursor');
+  await assertApiError(buyer.get(branches, { productId: randomUUID() }), 'not_found');
   for (const kind of ['businesses', 'branches', 'products']) {
-    await refused(buyer.get(`/${kind}/${randomUUID()}`), 'not_found');
+    await assertApiError(buyer.get(`/${kind}/${randomUUID()}`), 'not_found');
   }
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { joinThread, readAll, startThread } from '@askaround/test/helpers/chat.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import fc from 'fast-check';
 
@@ -30,8 +30,14 @@ test('a message reaches both people as it was typed', async () => {
 
 test('an empty or overlong message is refused with the reason', async () => {
   const { buyer } = await newThread();
-  assert.match((await refused(buyer.say(' \n'), 'invalid_input')).message, /Write a message/);
-  assert.match((await refused(buyer.say('a'.repeat(2001)), 'invalid_input')).message, /2,000/);
+  assert.match(
+    (await assertApiError(buyer.say(' \n'), 'invalid_input')).message,
+    /Write a message/,
+  );
+  assert.match(
+    (await assertApiError(buyer.say('a'.repeat(2001)), 'invalid_input')).message,
+    /2,000/,
+  );
   assert.equal((await buyer.say('a'.repeat(2000), { photoUrl: null })).number, 1);
 });
 
@@ -53,7 +59,7 @@ test('a repeat gets its stored message when over the limit or since blocked', as
   const [first] = await Promise.all(count(120).map((n) => buyer.say(`${n}`)));
   const resend = () => buyer.say('1', { clientId: first.clientId });
 
-  const { message, retryAfter } = await refused(buyer.say('121'), 'too_many_messages');
+  const { message, retryAfter } = await assertApiError(buyer.say('121'), 'too_many_messages');
   assert.match(message, /120 messages a minute/);
   assert.ok(retryAfter > 0);
   assert.deepEqual(await resend(), first);
@@ -74,7 +80,7 @@ test('messages sent at once get gapless numbers, in each sender’s order', asyn
     const own = thread.filter(({ senderId }) => senderId === user.id);
     assert.deepEqual(bodies(own).map(Number), count(25));
   }
-  await refused(buyer.history({ cursor: 'nonsense' }), 'bad_cursor');
+  await assertApiError(buyer.history({ cursor: 'nonsense' }), 'bad_cursor');
 });
 
 test('only a receipt marks messages read, and only up to the one that it names', async () => {
@@ -119,7 +125,7 @@ test('each person has one reaction, which can be changed or taken back', async (
   await buyer.react(message, '🙏');
   for (const emoji of ['👍🏽', '🇳🇬', '1️⃣', '👩🏾‍🍳', '❤️']) await owner.react(message, emoji);
   for (const wrong of ['ok', '👍👍', '1']) {
-    await refused(owner.react(message, wrong), 'invalid_input');
+    await assertApiError(owner.react(message, wrong), 'invalid_input');
   }
   const both = { [buyer.user.id]: '🙏', [owner.user.id]: '❤️' };
   await waitUntil(() =>

@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { ask, startThread } from '@askaround/test/helpers/chat.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 
 // A message waits here on its way in, for as long as a test wants.
 let gate;
-const api = await startTestApi({ rateLimits: { spend: async () => gate } });
+const api = await startTestApi({ rateLimits: { consumeQuota: async () => gate } });
 after(api.close);
 
 test('a handshake needs a live session', async () => {
@@ -23,11 +23,14 @@ test('a handshake needs a live session', async () => {
 test('every event is answered, in the device’s language', async () => {
   const { connect, token } = await api.signIn();
   const socket = await connect({ auth: { token, language: 'fr' } });
-  assert.match((await refused(ask(socket, 'no:such', {}), 'not_found')).message, /n’existe pas/);
+  assert.match(
+    (await assertApiError(ask(socket, 'no:such', {}), 'not_found')).message,
+    /n’existe pas/,
+  );
   for (const event of ['message:send', 'message:read', 'message:react']) {
     socket.emit(event);
     for (const payload of [null, 7, 'text', [], { messageId: 1 }, Buffer.alloc(4)]) {
-      await refused(ask(socket, event, payload), 'invalid_input');
+      await assertApiError(ask(socket, event, payload), 'invalid_input');
     }
   }
 });
@@ -37,7 +40,7 @@ test('a session that expires is refused and its socket closed', async () => {
   await api.db.rows(`UPDATE sessions SET used_at = now() - interval '31 days' WHERE user_id = $1`, [
     buyer.user.id,
   ]);
-  await refused(buyer.say('Hello'), 'signed_out');
+  await assertApiError(buyer.say('Hello'), 'signed_out');
   await waitUntil(() => assert.ok(buyer.socket.disconnected));
 });
 
@@ -47,10 +50,10 @@ test('a full queue refuses at once, and works again when it has drained', async 
   gate = new Promise((resolve) => (open = resolve));
   const first = buyer.say('First');
   const waiting = Array.from({ length: 999 }, () =>
-    refused(buyer.react({ id: randomUUID() }, null), 'not_found'),
+    assertApiError(buyer.react({ id: randomUUID() }, null), 'not_found'),
   );
 
-  assert.match((await refused(buyer.say('Too many'), 'too_many_events')).message, /1,000/);
+  assert.match((await assertApiError(buyer.say('Too many'), 'too_many_events')).message, /1,000/);
   open();
   await Promise.all([first, ...waiting]);
   assert.equal((await buyer.say('Second')).number, 2);

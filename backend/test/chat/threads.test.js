@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { ORIGIN } from '@askaround/test/helpers/catalogue.js';
 import { joinThread, readAll, startThread } from '@askaround/test/helpers/chat.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import { jpeg } from '@askaround/test/helpers/pictures.js';
 
@@ -22,9 +22,9 @@ test('a buyer and a business have one thread, listed once it holds a message', a
 
   const [first, ...others] = await Promise.all([buyer, buyer, buyer].map((each) => open(each)));
   for (const other of others) assert.equal(other.id, first.id);
-  await refused(open(owner), 'own_business');
-  await refused(open(buyer, randomUUID()), 'not_found');
-  await refused(buyer.post('/conversations', {}), 'invalid_input');
+  await assertApiError(open(owner), 'own_business');
+  await assertApiError(open(buyer, randomUUID()), 'not_found');
+  await assertApiError(buyer.post('/conversations', {}), 'invalid_input');
   assert.deepEqual(await listOf(owner), []);
 
   await (await joinThread(buyer, first.id)).say('Open today?');
@@ -52,7 +52,7 @@ test('either party to an offer or order opens its thread, and nobody else', asyn
   for (const subject of [{ offerId: offer.id }, { orderId: order.id }]) {
     assert.equal((await owner.post('/conversations', subject)).id, thread.id);
     assert.equal((await buyer.post('/conversations', subject)).id, thread.id);
-    await refused(outsider.post('/conversations', subject), 'not_found');
+    await assertApiError(outsider.post('/conversations', subject), 'not_found');
   }
 });
 
@@ -100,8 +100,8 @@ test('nobody outside a thread can read it, write in it or fetch its photos', asy
     outsider.get(`${photoUrl}/link`),
     elsewhere.read(message),
   ];
-  await Promise.all(attempts.map((attempt) => refused(attempt, 'not_found')));
-  await refused(elsewhere.say('', { photoUrl }), 'not_your_upload');
+  await Promise.all(attempts.map((attempt) => assertApiError(attempt, 'not_found')));
+  await assertApiError(elsewhere.say('', { photoUrl }), 'not_your_upload');
 
   const own = await elsewhere.say('Hello');
   await waitUntil(() => assert.deepEqual(outsider.heard('message:new'), [own]));
@@ -117,8 +117,8 @@ test('a block stops both sides until the person who made it lifts it', async () 
   await waitUntil(() => assert.deepEqual(buyer.heard('stale'), expectedEvents));
   assert.deepEqual(stateOf(await buyer.unblock()), [true, false]);
   for (const person of [buyer, owner]) {
-    await refused(person.say('During'), 'blocked');
-    await refused(person.react(message, '👍'), 'blocked');
+    await assertApiError(person.say('During'), 'blocked');
+    await assertApiError(person.react(message, '👍'), 'blocked');
     assert.deepEqual((await person.history()).items, [message]);
   }
 

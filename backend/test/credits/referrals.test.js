@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { ORIGIN } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { balanceOf, topUp } from '@askaround/test/helpers/credits.js';
 
 const api = await startTestApi();
@@ -66,17 +66,17 @@ test('a code pasted with spaces or in another case is accepted', async () => {
 
 test('an own, unknown or second code is refused beside the field', async () => {
   const [host, other, guest] = await people(3);
-  assert.ok((await refused(refer(guest, guest), 'own_referral_code')).fields.code);
-  await refused(guest.post('/me/referral', { code: 'NOBODY' }), 'unknown_referral_code');
+  assert.ok((await assertApiError(refer(guest, guest), 'own_referral_code')).fields.code);
+  await assertApiError(guest.post('/me/referral', { code: 'NOBODY' }), 'unknown_referral_code');
   await refer(host, guest);
-  await refused(refer(other, guest), 'already_referred');
+  await assertApiError(refer(other, guest), 'already_referred');
 });
 
 test('a code comes too late after the first top-up or request', async () => {
   const [host, payer, asker] = await people(3);
   await Promise.all([topUp(payer), postRequest(asker)]);
-  await refused(refer(host, payer), 'referral_too_late');
-  await refused(refer(host, asker), 'referral_too_late');
+  await assertApiError(refer(host, payer), 'referral_too_late');
+  await assertApiError(refer(host, asker), 'referral_too_late');
 });
 
 test('people cannot refer one another in a ring, even at the same moment', async () => {
@@ -95,7 +95,7 @@ test('deleting an account and signing up again earns no second award', async () 
   await guest.delete('/me');
 
   const again = await api.signIn(guest.user.email);
-  await refused(refer(host, again), 'referral_too_late');
+  await assertApiError(refer(host, again), 'referral_too_late');
   await topUp(again);
   assert.deepEqual(await awardsOf(host, again), [[20], []]);
 });

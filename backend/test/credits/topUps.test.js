@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { balanceOf, topUp } from '@askaround/test/helpers/credits.js';
 
 const api = await startTestApi();
@@ -48,14 +48,16 @@ test('a receipt stays used after its account is deleted', async () => {
   await topUp(buyer, { receipt });
   await buyer.delete('/me');
 
-  await refused(topUp(await api.signIn(buyer.user.email), { receipt }), 'already_credited');
+  await assertApiError(topUp(await api.signIn(buyer.user.email), { receipt }), 'already_credited');
 });
 
 test('an unknown pack or store, or no receipt, is refused', async () => {
   const buyer = await api.signIn();
-  assert.ok((await refused(topUp(buyer, { packId: 'free' }), 'invalid_input')).fields.packId);
-  assert.ok((await refused(topUp(buyer, { receipt: ' ' }), 'invalid_input')).fields.receipt);
-  await refused(topUp(buyer, { store: 'constructor' }), 'unknown_store');
+  assert.ok(
+    (await assertApiError(topUp(buyer, { packId: 'free' }), 'invalid_input')).fields.packId,
+  );
+  assert.ok((await assertApiError(topUp(buyer, { receipt: ' ' }), 'invalid_input')).fields.receipt);
+  await assertApiError(topUp(buyer, { store: 'constructor' }), 'unknown_store');
   assert.equal(await balanceOf(buyer), 0);
 });
 
@@ -65,5 +67,5 @@ test('without a billing plug-in, top-ups are unavailable', async (t) => {
   const buyer = await bare.signIn();
 
   assert.deepEqual((await buyer.get('/credits/packs')).stores, []);
-  assert.equal((await refused(topUp(buyer), 'top_ups_unavailable')).status, 503);
+  assert.equal((await assertApiError(topUp(buyer), 'top_ups_unavailable')).status, 503);
 });

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { metresBetween, pointAt } from '@askaround/common/distance';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { branch } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { expire, newTown, untilScored } from '@askaround/test/helpers/demand.js';
 import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import fc from 'fast-check';
@@ -37,7 +37,7 @@ test('acceptance 3: a 5 km Food request reaches a Food business at 3 km, not one
   assert.deepEqual([row.id, row.distanceM], [request.id, 3000]);
   assert.deepEqual(idsOf((await edge.feed()).items), [request.id]);
   for (const seller of outsiders) assert.deepEqual((await seller.feed()).items, []);
-  await refused(edge.feed({ businessId: near.business.id }), 'forbidden');
+  await assertApiError(edge.feed({ businessId: near.business.id }), 'forbidden');
 });
 
 test('raised requests come first, then matches by score, then the rest by newest', async () => {
@@ -60,7 +60,7 @@ test('raised requests come first, then matches by score, then the rest by newest
   }
   await api.db.rows('UPDATE requests SET raised_until = now() WHERE id = $1', [raised.id]);
   assert.equal((await seller.feed()).items.at(-1).id, raised.id);
-  await refused(seller.feed({ cursor: 'nonsense' }), 'bad_cursor');
+  await assertApiError(seller.feed({ cursor: 'nonsense' }), 'bad_cursor');
 });
 
 test('a feed leaves out expired requests, the owner’s own and those of blocked people', async () => {

@@ -3,7 +3,7 @@ import { after, beforeEach, test } from 'node:test';
 import { aiStandIn } from '@askaround/dev-server/standIns/ai.js';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { loadShops, product, shop } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { newTown, untilScored } from '@askaround/test/helpers/demand.js';
 import { jpeg } from '@askaround/test/helpers/pictures.js';
 
@@ -126,10 +126,10 @@ test('acceptance 7: a photo is described in words and given a category', async (
   const { url: photoUrl } = await buyer.upload('request', await jpeg());
   const describe = (client = buyer) => client.post('/photo-description', { photoUrl });
   assert.deepEqual(await describe(), { text: 'White running shoes', category: 'stuffs' });
-  await refused(describe(await api.signIn()), 'not_your_upload');
+  await assertApiError(describe(await api.signIn()), 'not_your_upload');
 
   const nonsense = async () => ({ text: '', category: 'footwear' });
   for (ai.describePhoto of [undefined, BROKEN.fails, nonsense]) {
-    assert.equal((await refused(describe(), 'ai_unavailable')).status, 503);
+    assert.equal((await assertApiError(describe(), 'ai_unavailable')).status, 503);
   }
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { loadShops, shop } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { newTown } from '@askaround/test/helpers/demand.js';
 import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import { matchRequest } from '../../src/demand/matching/jobs.js';
@@ -71,7 +71,7 @@ test('a connected owner gets one event and a badge, however often the job runs',
     ]),
   );
   assert.deepEqual([await unreadOf(seller), emailsTo(seller)], [1, []]);
-  await refused(buyer.post('/requests/feed/read', { businessId }), 'forbidden');
+  await assertApiError(buyer.post('/requests/feed/read', { businessId }), 'forbidden');
   await seller.post('/requests/feed/read', { businessId });
   assert.equal(await unreadOf(seller), 0);
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { branch, inDays, product } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { expire, newTown, untilScored } from '@askaround/test/helpers/demand.js';
 import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import { setBlocked } from '../../src/accounts/blocks.js';
@@ -29,7 +29,7 @@ async function market(given) {
 test('acceptance 6: accepting one offer declines the other and matches the request', async () => {
   const { seller, rival, request } = await market();
   const [first, second] = [await seller.offer(request), await rival.offer(request, { price: 10 })];
-  await refused(accept(first, seller), 'not_found');
+  await assertApiError(accept(first, seller), 'not_found');
   await accept(first);
 
   const { status, offers } = await buyer.get(`/requests/${request.id}`);
@@ -38,18 +38,18 @@ test('acceptance 6: accepting one offer declines the other and matches the reque
     offers.map((offer) => `${offer.business.name} ${offer.status}`),
     ['Ember accepted', 'Ladle declined'],
   );
-  await refused(accept(second), 'request_not_open');
-  await refused(seller.post(`/offers/${first.id}/withdraw`), 'offer_not_live');
+  await assertApiError(accept(second), 'request_not_open');
+  await assertApiError(seller.post(`/offers/${first.id}/withdraw`), 'offer_not_live');
 });
 
 test('a business sees only its own offers', async () => {
   const { seller, rival, request } = await market();
   const offer = await seller.offer(request);
   assert.deepEqual((await rival.get(`/requests/${request.id}`)).offers, []);
-  await refused(rival.get(`/offers/${offer.id}`), 'not_found');
-  await refused(rival.post(`/offers/${offer.id}/withdraw`), 'not_found');
-  await refused(buyer.post(`/offers/${offer.id}/withdraw`), 'forbidden');
-  await refused(rival.offer(request, { businessId: seller.business.id }), 'forbidden');
+  await assertApiError(rival.get(`/offers/${offer.id}`), 'not_found');
+  await assertApiError(rival.post(`/offers/${offer.id}/withdraw`), 'not_found');
+  await assertApiError(buyer.post(`/offers/${offer.id}/withdraw`), 'forbidden');
+  await assertApiError(rival.offer(request, { businessId: seller.business.id }), 'forbidden');
 });
 
 test('a business has one live offer on a request, and may replace one that has ended', async () => {
@@ -59,33 +59,42 @@ test('a business has one live offer on a request, and may replace one that has e
   assert.equal((await seller.post(`/offers/${first.id}/withdraw`)).status, 'withdrawn');
 
   const second = await seller.offer(request);
-  await refused(seller.offer(request), 'already_offered');
+  await assertApiError(seller.offer(request), 'already_offered');
   await api.db.rows('UPDATE offers SET valid_until = now() WHERE id = $1', [second.id]);
   assert.equal(await statusOf(second), 'expired');
-  await refused(accept(second), 'offer_not_live');
+  await assertApiError(accept(second), 'offer_not_live');
   assert.equal((await seller.offer(request)).status, 'sent');
 });
 
 test('an offer is valid no longer than its request', async () => {
   const { seller, rival, request } = await market();
-  await refused(seller.offer(request, { validUntil: '0000-01-01T00:00:00Z' }), 'date_passed');
+  await assertApiError(
+    seller.offer(request, { validUntil: '0000-01-01T00:00:00Z' }),
+    'date_passed',
+  );
   const tomorrow = inDays(1);
   assert.equal((await seller.offer(request, { validUntil: tomorrow })).validUntil, tomorrow);
   const offer = await rival.offer(request, { validUntil: inDays(90) });
   assert.equal(offer.validUntil, request.expiresAt);
 
   await expire(api, request);
-  await refused(accept(offer), 'request_not_open');
-  await refused(seller.offer(request), 'request_not_open');
+  await assertApiError(accept(offer), 'request_not_open');
+  await assertApiError(seller.offer(request), 'request_not_open');
 });
 
 test('an offer needs the category, a branch in reach, and a buyer who may be dealt with', async () => {
   const { town, seller, request } = await market();
-  await refused((await town.seller('Far', { branches: [10_001] })).offer(request), 'not_found');
-  await refused((await town.seller('Inn', { categories: ['stay'] })).offer(request), 'not_found');
-  await refused(seller.offer(await town.ask(seller)), 'own_business');
+  await assertApiError(
+    (await town.seller('Far', { branches: [10_001] })).offer(request),
+    'not_found',
+  );
+  await assertApiError(
+    (await town.seller('Inn', { categories: ['stay'] })).offer(request),
+    'not_found',
+  );
+  await assertApiError(seller.offer(await town.ask(seller)), 'own_business');
   await setBlocked(api.db, buyer.user.id, seller.user.id, true);
-  await refused(seller.offer(request), 'blocked');
+  await assertApiError(seller.offer(request), 'blocked');
 });
 
 test('a linked product comes from the nearest branch in reach that sells it', async () => {
@@ -106,12 +115,12 @@ test('a linked product comes from the nearest branch in reach that sells it', as
     items.map(({ title }) => title),
     ['Beans', 'Rice tray'],
   );
-  await refused(rival.get('/offers/products', choices), 'forbidden');
+  await assertApiError(rival.get('/offers/products', choices), 'forbidden');
 
-  await refused(link(products[1]), 'branch_out_of_reach');
-  await refused(link(products[0], branches[0]), 'branch_out_of_reach');
-  await refused(link(products[2]), 'product_not_offerable');
-  await refused(link(rival.business.products[0]), 'product_not_offerable');
+  await assertApiError(link(products[1]), 'branch_out_of_reach');
+  await assertApiError(link(products[0], branches[0]), 'branch_out_of_reach');
+  await assertApiError(link(products[2]), 'product_not_offerable');
+  await assertApiError(link(rival.business.products[0]), 'product_not_offerable');
   const offer = await link(products[0]);
   assert.deepEqual([offer.title, offer.branchId], ['Rice tray', branches[1].id]);
 });
@@ -123,16 +132,19 @@ test('a loan comes from a verified business and states its terms', async () => {
   const request = await town.ask(buyer, { category: 'cash' });
   const terms = { price: 100_000, termMonths: 6, totalRepayable: 112_000 };
 
-  await refused(stranger.offer(request, terms), 'unverified_lender');
-  const { message } = await refused(lender.offer(request), 'loan_terms_missing');
+  await assertApiError(stranger.offer(request, terms), 'unverified_lender');
+  const { message } = await assertApiError(lender.offer(request), 'loan_terms_missing');
   assert.match(message, /termMonths, totalRepayable/);
-  await refused(lender.offer(request, { ...terms, totalRepayable: 99_999 }), 'invalid_input');
+  await assertApiError(
+    lender.offer(request, { ...terms, totalRepayable: 99_999 }),
+    'invalid_input',
+  );
 
   await lender.offer(request, terms);
   const [offer] = (await buyer.get(`/requests/${request.id}`)).offers;
   assert.deepEqual(offer, { ...offer, ...terms });
   await lender.patch(`/businesses/${lender.business.id}`, { name: 'Another name' });
-  await refused(accept(offer), 'unverified_lender');
+  await assertApiError(accept(offer), 'unverified_lender');
 });
 
 test('of an accept and another accept, a withdrawal or a cancellation, one wins', async () => {
@@ -160,7 +172,7 @@ test('an offer that expires while its accept waits for a lock is not accepted', 
   let refusal;
   await api.db.transaction(async (db) => {
     await lockRequest(db, request.id);
-    refusal = refused(accept(offer), 'offer_not_live');
+    refusal = assertApiError(accept(offer), 'offer_not_live');
     const { pid } = await db.row('SELECT pg_backend_pid() AS pid');
     const waiting = 'SELECT FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid))';
     await waitUntil(async () => assert.ok(await api.db.row(waiting, [pid])));

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { inDays } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { expire, newTown, untilScored } from '@askaround/test/helpers/demand.js';
 import { jpeg } from '@askaround/test/helpers/pictures.js';
 
@@ -23,7 +23,7 @@ test('a request gets its defaults, and its position is kept to three decimals', 
   );
   assert.equal(daysOpen(request), 7);
   assert.deepEqual(await buyer.get(`/requests/${request.id}`), request);
-  await refused(other.get(`/requests/${request.id}`), 'not_found');
+  await assertApiError(other.get(`/requests/${request.id}`), 'not_found');
 });
 
 test('input past a limit is refused beside its field', async () => {
@@ -37,7 +37,7 @@ test('input past a limit is refused beside its field', async () => {
     [{ lat: '' }, /required/],
   ];
   for (const [given, limit] of faults) {
-    const { fields } = await refused(ask(buyer, given), 'invalid_input');
+    const { fields } = await assertApiError(ask(buyer, given), 'invalid_input');
     assert.match(fields[Object.keys(given)[0]], limit);
   }
 });
@@ -53,7 +53,10 @@ test('extras may be left out, and are checked when given', async () => {
     assert.deepEqual((await ask(buyer, { category })).extras, {});
     const request = await ask(buyer, { category, extras: { ...extras, lat: 6.6 } });
     assert.deepEqual(request.extras, extras);
-    const { fields } = await refused(ask(buyer, { category, extras: { a: 1 } }), 'invalid_input');
+    const { fields } = await assertApiError(
+      ask(buyer, { category, extras: { a: 1 } }),
+      'invalid_input',
+    );
     assert.deepEqual(
       Object.keys(fields),
       Object.keys(extras).map((name) => `extras.${name}`),
@@ -61,8 +64,8 @@ test('extras may be left out, and are checked when given', async () => {
   }
   const stay = (checkIn, checkOut) =>
     ask(buyer, { category: 'stay', extras: { checkIn, checkOut } });
-  await refused(stay(day(3), day(3)), 'invalid_input');
-  await refused(stay(day(-5), day(3)), 'date_passed');
+  await assertApiError(stay(day(3), day(3)), 'invalid_input');
+  await assertApiError(stay(day(-5), day(3)), 'date_passed');
 });
 
 test('the list has open requests first, each once across pages', async () => {
@@ -88,10 +91,10 @@ test('closing or cancelling declines the offers, once, and only the buyer may', 
     const request = await town.ask(buyer);
     await seller.offer(request);
     const path = `/requests/${request.id}/${action}`;
-    await refused(seller.post(path), 'not_found');
+    await assertApiError(seller.post(path), 'not_found');
     const ended = await buyer.post(path);
     assert.deepEqual([ended.status, ended.offers[0].status], [status, 'declined']);
-    await refused(buyer.post(path), 'request_not_open');
+    await assertApiError(buyer.post(path), 'request_not_open');
   }
   assert.deepEqual((await seller.feed()).items, []);
 });
@@ -108,14 +111,14 @@ test('a raise lasts 48 hours and needs credits and an open request that is not r
   const client = await api.signIn();
   const [request, expired] = [await ask(client), await ask(client)];
   await expire(api, expired);
-  await refused(raise(client, request), 'not_enough_credits');
+  await assertApiError(raise(client, request), 'not_enough_credits');
   assert.equal((await client.get(`/requests/${request.id}`)).raised, false);
 
   await client.post('/credits/topup', { packId: 'credits_50', store: 'dev', receipt: request.id });
-  await refused(raise(client, expired), 'request_not_open');
-  await refused(raise(client, await ask(buyer)), 'not_found');
+  await assertApiError(raise(client, expired), 'request_not_open');
+  await assertApiError(raise(client, await ask(buyer)), 'not_found');
   await Promise.allSettled([raise(client, request), raise(client, request)]);
-  await refused(raise(client, request), 'already_raised');
+  await assertApiError(raise(client, request), 'already_raised');
 
   const { raised, raisedUntil, createdAt } = await client.get(`/requests/${request.id}`);
   assert.equal(raised, true);
@@ -133,7 +136,7 @@ test('a photo is for those who may see the request', async () => {
     Promise.all(clients.map(async (client) => (await client.send('get', url)).status));
 
   assert.deepEqual(await statuses(near), [404]);
-  await refused(town.ask(other, { photos: [url] }), 'not_your_upload');
+  await assertApiError(town.ask(other, { photos: [url] }), 'not_your_upload');
   const request = await town.ask(buyer, { photos: [url] });
   assert.deepEqual(await statuses(near, far, tailor, other), [200, 404, 404, 404]);
 
@@ -153,5 +156,5 @@ test('deleting an account takes its requests, their vectors and the offers on th
 
   await leaver.delete('/me');
   assert.deepEqual([(await seller.feed()).items, await vectors()], [[], []]);
-  await refused(seller.get(`/offers/${offer.id}`), 'not_found');
+  await assertApiError(seller.get(`/offers/${offer.id}`), 'not_found');
 });

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { bruteForce } from '@askaround/test/helpers/bruteForce.js';
 import { branch, loadShops, product, shop } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { boost, topUp } from '@askaround/test/helpers/credits.js';
 import fc from 'fast-check';
 
@@ -66,9 +66,9 @@ test('a buyer who moves, and a boost that starts, cause no repeat and no gap', a
 test('an empty place gives an empty page, and bad input a refusal', async () => {
   const from = newTown();
   assert.deepEqual(await buyer.get('/flow', from), { items: [], nextCursor: null });
-  await refused(buyer.get('/flow', { lat: '', lng: 3 }), 'invalid_input');
-  await refused(buyer.get('/flow', { ...from, limit: 51 }), 'invalid_input');
-  await refused(buyer.get('/flow', { ...from, cursor: 'e30' }), 'bad_cursor');
+  await assertApiError(buyer.get('/flow', { lat: '', lng: 3 }), 'invalid_input');
+  await assertApiError(buyer.get('/flow', { ...from, limit: 51 }), 'invalid_input');
+  await assertApiError(buyer.get('/flow', { ...from, cursor: 'e30' }), 'bad_cursor');
 });
 
 /** Search rows, reordered so that every seller's nth item comes before anyone's next. */

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { branch, loadShops, ORIGIN, product, shop } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 
 const api = await startTestApi();
 after(api.close);
@@ -53,5 +53,5 @@ test('a hidden product stays in the list as unavailable, and a deleted one leave
     items.map(({ title, available }) => [title, available]),
     [['Rice', false]],
   );
-  await refused(buyer.put(`/saved/${randomUUID()}`), 'not_found');
+  await assertApiError(buyer.put(`/saved/${randomUUID()}`), 'not_found');
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import { canvas, jpeg } from '@askaround/test/helpers/pictures.js';
 import sharp from 'sharp';
@@ -32,10 +32,13 @@ test('the type comes from the content', async () => {
   const webp = await owner.upload('listing', await canvas().webp().toBuffer());
   assert.equal(webp.contentType, 'image/webp');
   assert.equal((await owner.upload('document', PDF)).contentType, 'application/pdf');
-  await refused(owner.upload('listing', PDF), 'file_type');
-  await refused(owner.upload('listing', '<svg xmlns="http://www.w3.org/2000/svg"/>'), 'file_type');
-  await refused(owner.upload('listing', (await jpeg()).subarray(0, 40)), 'file_damaged');
-  await refused(owner.post('/media', { purpose: 'listing' }), 'file_missing');
+  await assertApiError(owner.upload('listing', PDF), 'file_type');
+  await assertApiError(
+    owner.upload('listing', '<svg xmlns="http://www.w3.org/2000/svg"/>'),
+    'file_type',
+  );
+  await assertApiError(owner.upload('listing', (await jpeg()).subarray(0, 40)), 'file_damaged');
+  await assertApiError(owner.post('/media', { purpose: 'listing' }), 'file_missing');
 });
 
 test('a private file needs its reader’s token or a signed address', async () => {
@@ -43,7 +46,7 @@ test('a private file needs its reader’s token or a signed address', async () =
   assert.equal(await statusOf(owner, url), 200);
   assert.equal(await statusOf(other, url), 404);
   assert.equal(await statusOf(api.stranger, url), 401);
-  await refused(other.get(`${url}/link`), 'not_found');
+  await assertApiError(other.get(`${url}/link`), 'not_found');
 
   const link = await owner.get(`${url}/link`);
   assert.equal(await statusOf(api.stranger, link.url), 200);
@@ -54,7 +57,7 @@ test('a retried upload is stored once', async () => {
   const headers = { 'Idempotency-Key': 'one-upload' };
   const first = await owner.upload('chat', await jpeg(), headers);
   assert.deepEqual(await owner.upload('chat', await jpeg(), headers), first);
-  await refused(owner.upload('chat', await jpeg(10, 10), headers), 'key_reused');
+  await assertApiError(owner.upload('chat', await jpeg(10, 10), headers), 'key_reused');
 });
 
 test('an upload that loses a race with deleting the account is refused', async () => {
@@ -62,7 +65,7 @@ test('an upload that loses a race with deleting the account is refused', async (
   let outcome;
   await api.db.transaction(async (db) => {
     await db.rows('DELETE FROM users WHERE id = $1', [leaver.user.id]);
-    outcome = refused(leaver.upload('document', PDF), 'not_found');
+    outcome = assertApiError(leaver.upload('document', PDF), 'not_found');
     await waitUntil(async () =>
       assert.ok(
         await db.row('SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))'),

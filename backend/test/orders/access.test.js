@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import {
   askFor,
   handOver,
@@ -59,18 +59,18 @@ test('nobody outside an order can read or move it, not even the business’s oth
   const code = await showCode(order, owner);
 
   for (const outsider of [courier, (await openShop(api)).owner]) {
-    await refused(outsider.get(`/orders/${order.id}`), 'not_found');
-    await refused(outsider.get(`/offers/${offer.id}/order`), 'not_found');
-    await refused(outsider.get('/orders', { businessId: seller.id }), 'forbidden');
-    await refused(outsider.post(`/orders/${order.id}/cancel`), 'not_found');
-    await refused(routeThrough({ owner: outsider }, order, courier), 'not_found');
-    await refused(showCode(order, outsider), 'not_found');
-    await refused(scan(order, outsider, code), 'wrong_handoff_code');
+    await assertApiError(outsider.get(`/orders/${order.id}`), 'not_found');
+    await assertApiError(outsider.get(`/offers/${offer.id}/order`), 'not_found');
+    await assertApiError(outsider.get('/orders', { businessId: seller.id }), 'forbidden');
+    await assertApiError(outsider.post(`/orders/${order.id}/cancel`), 'not_found');
+    await assertApiError(routeThrough({ owner: outsider }, order, courier), 'not_found');
+    await assertApiError(showCode(order, outsider), 'not_found');
+    await assertApiError(scan(order, outsider, code), 'wrong_handoff_code');
     for (const role of ['buyer', 'owner', 'courier']) {
       assert.deepEqual(await listed(outsider, { role }), []);
     }
   }
-  await refused(api.stranger.get(`/orders/${order.id}`), 'signed_out');
+  await assertApiError(api.stranger.get(`/orders/${order.id}`), 'signed_out');
   assert.deepEqual(await buyer.get(`/orders/${order.id}`), order);
 });
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { branch } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import {
   askFor,
   handOver,
@@ -53,7 +53,7 @@ for (const role of ['buyer', 'owner', 'courier']) {
   test(`the ${role} can leave once the order ends, and the others keep it anonymised`, async () => {
     const { order, people } = await orderInTransit();
     const { [role]: leaver, ...others } = people;
-    await refused(leaver.delete('/me'), 'open_orders');
+    await assertApiError(leaver.delete('/me'), 'open_orders');
 
     await handOver(order, people.courier, people.buyer);
     assert.equal(await isMentioned(leaver), true);

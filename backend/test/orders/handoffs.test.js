@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import {
   handOver,
   hire,
@@ -33,10 +33,10 @@ test('acceptance 8: two scans deliver an order, and a used code is refused', asy
   const order = await carriedBy(ada);
   const firstCode = await showCode(order, owner);
   assert.equal((await scan(order, ada, firstCode)).status, 'in_transit');
-  await refused(scan(order, buyer, firstCode), 'wrong_handoff_code');
+  await assertApiError(scan(order, buyer, firstCode), 'wrong_handoff_code');
   assert.equal((await handOver(order, ada, buyer)).status, 'delivered');
 
-  const { message } = await refused(scan(order, ada, firstCode), 'wrong_handoff_code');
+  const { message } = await assertApiError(scan(order, ada, firstCode), 'wrong_handoff_code');
   assert.equal(message, 'This code is not for this order');
 });
 
@@ -44,7 +44,7 @@ test('another order’s code, or any other QR code, is not for this order', asyn
   const [order, other] = [await carriedBy(), await carriedBy()];
   const code = await showCode(order, owner);
   for (const stray of [await showCode(other, owner), 'WIFI:S:Café;;', '7'.repeat(7089)]) {
-    await refused(scan(order, buyer, stray), 'wrong_handoff_code');
+    await assertApiError(scan(order, buyer, stray), 'wrong_handoff_code');
   }
   assert.equal((await scan(order, buyer, ` ${code.toUpperCase()}\n`)).status, 'delivered');
 });
@@ -59,7 +59,7 @@ test('a code has 128 bits, is stored nowhere as it is, and gives way to a new on
   );
   assert.ok(!JSON.stringify(stored).includes(fresh.token));
 
-  await refused(scan(order, buyer, old.token), 'wrong_handoff_code');
+  await assertApiError(scan(order, buyer, old.token), 'wrong_handoff_code');
   assert.equal((await scan(order, buyer, fresh.token)).status, 'delivered');
 });
 
@@ -73,7 +73,7 @@ test('a code lasts 24 hours', async () => {
     );
     return code;
   }
-  await refused(scan(order, buyer, await codeAged('24:00')), 'handoff_code_expired');
+  await assertApiError(scan(order, buyer, await codeAged('24:00')), 'handoff_code_expired');
   assert.equal((await scan(order, buyer, await codeAged('23:55'))).status, 'delivered');
 });
 
@@ -87,8 +87,8 @@ test('on any route, only the holder shows and only the next holder scans', async
     for (const [index, receiver] of holders.slice(1).entries()) {
       const code = await showCode(order, holders[index]);
       for (const other of holders) {
-        if (other !== holders[index]) await refused(showCode(order, other), 'not_holder');
-        if (other !== receiver) await refused(scan(order, other, code), 'not_next_holder');
+        if (other !== holders[index]) await assertApiError(showCode(order, other), 'not_holder');
+        if (other !== receiver) await assertApiError(scan(order, other, code), 'not_next_holder');
       }
       const { status, legs } = await scan(order, receiver, code);
       assert.equal(status, receiver === buyer ? 'delivered' : 'in_transit');
@@ -104,27 +104,30 @@ test('couriers are accepted members, each once, on at most six legs', async () =
   await owner.post(`/businesses/${seller.id}/members`, { email: invited.user.email });
   const rival = await hire(await openShop(api), await api.signIn());
   for (const person of [invited, rival, owner]) {
-    await refused(routeThrough(seller, order, person), 'not_a_courier');
+    await assertApiError(routeThrough(seller, order, person), 'not_a_courier');
   }
-  await refused(routeThrough(seller, await orderFrom(seller, ada), ada), 'courier_is_buyer');
-  await refused(routeThrough(seller, order, ada, ada), 'invalid_input');
-  const { message } = await refused(routeThrough(seller, order, ...couriers), 'invalid_input');
+  await assertApiError(routeThrough(seller, await orderFrom(seller, ada), ada), 'courier_is_buyer');
+  await assertApiError(routeThrough(seller, order, ada, ada), 'invalid_input');
+  const { message } = await assertApiError(
+    routeThrough(seller, order, ...couriers),
+    'invalid_input',
+  );
   assert.match(message, /at most 6 legs/);
-  await refused(routeThrough({ owner: buyer }, order, ada), 'forbidden');
+  await assertApiError(routeThrough({ owner: buyer }, order, ada), 'forbidden');
 });
 
 test('changing couriers voids the code of a changed leg, and leaves finished legs alone', async () => {
   const order = await carriedBy(bayo);
   const forBayo = await showCode(order, owner);
   await routeThrough(seller, order, ada);
-  await refused(scan(order, ada, forBayo), 'wrong_handoff_code');
-  await refused(bayo.get(`/orders/${order.id}`), 'not_found');
+  await assertApiError(scan(order, ada, forBayo), 'wrong_handoff_code');
+  await assertApiError(bayo.get(`/orders/${order.id}`), 'not_found');
 
   const forAda = await showCode(order, owner);
   await routeThrough(seller, order, ada, bayo);
   const { legs } = await scan(order, ada, forAda);
-  await refused(routeThrough(seller, order, bayo, ada), 'courier_has_carried');
-  await refused(routeThrough(seller, order), 'courier_has_carried');
+  await assertApiError(routeThrough(seller, order, bayo, ada), 'courier_has_carried');
+  await assertApiError(routeThrough(seller, order), 'courier_has_carried');
   assert.deepEqual((await routeThrough(seller, order, ada)).legs[0], legs[0]);
   assert.equal((await handOver(order, ada, buyer)).status, 'delivered');
 });
@@ -135,9 +138,9 @@ test('either side cancels a placed order, and its stock returns once', async () 
     const order = await orderFrom(seller, buyer, { quantity: 4 });
     const code = await showCode(order, owner);
     assert.equal((await cancel(order, side)).status, 'cancelled');
-    await refused(cancel(order, side), 'order_finished');
-    await refused(scan(order, buyer, code), 'order_finished');
-    await refused(showCode(order, owner), 'order_finished');
+    await assertApiError(cancel(order, side), 'order_finished');
+    await assertApiError(scan(order, buyer, code), 'order_finished');
+    await assertApiError(showCode(order, owner), 'order_finished');
     assert.equal(await stockOf(api, seller), before);
   }
 });
@@ -160,10 +163,13 @@ test('an order can still be cancelled when its product’s stock is as high as i
 
 test('only the owner cancels in transit, and nobody once delivered', async () => {
   const order = await handOver(await carriedBy(ada), owner, ada);
-  await refused(cancel(order, buyer), 'order_in_transit');
-  await refused(cancel(order, ada), 'forbidden');
+  await assertApiError(cancel(order, buyer), 'order_in_transit');
+  await assertApiError(cancel(order, ada), 'forbidden');
   assert.equal((await cancel(order, owner)).status, 'cancelled');
-  await refused(cancel(await handOver(await carriedBy(), owner, buyer), owner), 'order_finished');
+  await assertApiError(
+    cancel(await handOver(await carriedBy(), owner, buyer), owner),
+    'order_finished',
+  );
 });
 
 test('the holder hears when their code is scanned', { timeout: 30_000 }, async (t) => {

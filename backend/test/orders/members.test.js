@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
-import { newEmail, refused } from '@askaround/test/helpers/client.js';
+import { newEmail, assertApiError } from '@askaround/test/helpers/client.js';
 import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import {
   handOver,
@@ -51,12 +51,15 @@ test('only the owner invites and lists, and only the two sides end a membership'
   const courier = await hire(seller, await api.signIn());
   const colleague = await hire(seller, await api.signIn());
   const rival = await openShop(api);
-  await refused(courier.post(members, { email: newEmail() }), 'forbidden');
-  await refused(courier.get(members), 'forbidden');
-  await refused(rival.owner.post(`${members}/accept`), 'not_found');
-  await refused(colleague.delete(courier.memberPath), 'not_found');
-  await refused(rival.owner.delete(courier.memberPath.replace(seller.id, rival.id)), 'not_found');
-  await refused(owner.post(members, { email: owner.user.email }), 'own_invitation');
+  await assertApiError(courier.post(members, { email: newEmail() }), 'forbidden');
+  await assertApiError(courier.get(members), 'forbidden');
+  await assertApiError(rival.owner.post(`${members}/accept`), 'not_found');
+  await assertApiError(colleague.delete(courier.memberPath), 'not_found');
+  await assertApiError(
+    rival.owner.delete(courier.memberPath.replace(seller.id, rival.id)),
+    'not_found',
+  );
+  await assertApiError(owner.post(members, { email: owner.user.email }), 'own_invitation');
 });
 
 test('an account that has not proven its address does not get its invitations', async () => {
@@ -64,7 +67,7 @@ test('an account that has not proven its address does not get its invitations', 
   await owner.post(members, { email: person.user.email });
   await api.db.rows('UPDATE users SET email_is_proven = false WHERE id = $1', [person.user.id]);
   assert.deepEqual((await person.get('/me/memberships')).items, []);
-  await refused(person.post(`${members}/accept`), 'not_found');
+  await assertApiError(person.post(`${members}/accept`), 'not_found');
 });
 
 test('a declined invitation cannot be accepted', async () => {
@@ -72,7 +75,7 @@ test('a declined invitation cannot be accepted', async () => {
   const { id } = await owner.post(members, { email: person.user.email });
   await person.delete(`${members}/${id}`);
   assert.deepEqual((await person.get('/me/memberships')).items, []);
-  await refused(person.post(`${members}/accept`), 'not_found');
+  await assertApiError(person.post(`${members}/accept`), 'not_found');
 });
 
 test('removing a courier takes them off legs to come, but waits while they hold an order', async () => {
@@ -82,10 +85,10 @@ test('removing a courier takes them off legs to come, but waits while they hold 
   const order = await routeThrough(seller, await orderFrom(seller, buyer), first, second);
   await handOver(order, owner, first);
 
-  await refused(owner.delete(first.memberPath), 'courier_holds_order');
+  await assertApiError(owner.delete(first.memberPath), 'courier_holds_order');
   await owner.delete(second.memberPath);
-  await refused(second.get(`/orders/${order.id}`), 'not_found');
-  await refused(routeThrough(seller, order, first, second), 'not_a_courier');
+  await assertApiError(second.get(`/orders/${order.id}`), 'not_found');
+  await assertApiError(routeThrough(seller, order, first, second), 'not_a_courier');
   assert.equal((await handOver(order, first, buyer)).status, 'delivered');
   await first.delete(first.memberPath);
 });
@@ -100,7 +103,7 @@ test('a business has at most 200 members, even when invitations arrive together'
   const invite = () => full.owner.post(`/businesses/${full.id}/members`, { email: newEmail() });
   const outcomes = await Promise.allSettled([invite(), invite(), invite()]);
   assert.equal(outcomes.filter((outcome) => outcome.value).length, 1);
-  assert.match((await refused(invite(), 'too_many_members')).message, /200/);
+  assert.match((await assertApiError(invite(), 'too_many_members')).message, /200/);
 });
 
 test('someone who has blocked the owner gets no invitation mail', async () => {

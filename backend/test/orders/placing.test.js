@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { CATEGORIES, DIRECT_ORDER_CATEGORIES } from '@askaround/common/categories';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { branch, inDays } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import {
   askFor,
   handOver,
@@ -51,7 +51,7 @@ test('acceptance 6: accepting one of two offers declines the other and matches t
   const request = await askFor(buyer);
   const first = await offerOn(request, await openShop(api));
   const second = await offerOn(request, await openShop(api));
-  await refused((await api.signIn()).post(`/offers/${first.id}/accept`), 'not_found');
+  await assertApiError((await api.signIn()).post(`/offers/${first.id}/accept`), 'not_found');
   await buyer.post(`/offers/${first.id}/accept`);
 
   const { status, offers } = await buyer.get(`/requests/${request.id}`);
@@ -70,7 +70,7 @@ test('an offer of a product takes one unit, and a sold-out one leaves the reques
   );
   assert.equal((await buyer.post(`/offers/${first.id}/accept`)).title, 'Jollof tray');
   assert.equal(await stockOf(api, seller), 0);
-  await refused(buyer.post(`/offers/${second.id}/accept`), 'sold_out');
+  await assertApiError(buyer.post(`/offers/${second.id}/accept`), 'sold_out');
   assert.equal((await buyer.get(`/requests/${requests[1].id}`)).status, 'open');
 });
 
@@ -79,7 +79,7 @@ test('only Stuffs, Bulk and Food can be ordered directly', async () => {
     const seller = await openShop(api, {}, { categories: [category] });
     const placing = orderFrom(seller, buyer);
     if (DIRECT_ORDER_CATEGORIES.includes(category)) assert.equal((await placing).status, 'placed');
-    else await refused(placing, 'needs_request');
+    else await assertApiError(placing, 'needs_request');
   }
 });
 
@@ -104,13 +104,16 @@ test('a retried order takes its stock once', async () => {
 
 test('an order that cannot be met is refused and takes nothing', async () => {
   const seller = await openShop(api, { stock: 2 });
-  await refused(orderFrom(seller, buyer, { unitPrice: 999 }), 'price_changed');
-  await refused(orderFrom(seller, buyer, { unitPrice: 1001 }), 'price_changed');
-  await refused(orderFrom(seller, seller.owner), 'own_business');
+  await assertApiError(orderFrom(seller, buyer, { unitPrice: 999 }), 'price_changed');
+  await assertApiError(orderFrom(seller, buyer, { unitPrice: 1001 }), 'price_changed');
+  await assertApiError(orderFrom(seller, seller.owner), 'own_business');
   for (const quantity of [0, -1, 1.5, '', 'two', 2 ** 31]) {
-    await refused(orderFrom(seller, buyer, { quantity }), 'invalid_input');
+    await assertApiError(orderFrom(seller, buyer, { quantity }), 'invalid_input');
   }
-  const { fields } = await refused(orderFrom(seller, buyer, { quantity: 3 }), 'not_enough_stock');
+  const { fields } = await assertApiError(
+    orderFrom(seller, buyer, { quantity: 3 }),
+    'not_enough_stock',
+  );
   assert.equal(fields.quantity, 'Only 2 left in stock.');
   assert.equal(await stockOf(api, seller), 2);
 });
@@ -118,7 +121,7 @@ test('an order that cannot be met is refused and takes nothing', async () => {
 test('a total may reach the limit on amounts but not pass it', async () => {
   const seller = await openShop(api, { price: 10 ** 11 });
   assert.equal((await orderFrom(seller, buyer, { quantity: 10 })).total, 10 ** 12);
-  await refused(orderFrom(seller, buyer, { quantity: 11 }), 'total_too_large');
+  await assertApiError(orderFrom(seller, buyer, { quantity: 11 }), 'total_too_large');
   assert.equal((await orderFrom(await openShop(api, { price: 0 }), buyer)).total, 0);
 });
 
@@ -126,10 +129,10 @@ test('a product must be active and sold at the branch', async () => {
   const branches = [branch(100), branch(900)];
   const elsewhere = await openShop(api, { at: [branches[1]] }, { branches });
   const other = await openShop(api);
-  await refused(orderFrom(elsewhere, buyer), 'not_on_sale');
-  await refused(orderFrom(other, buyer, { branchId: branches[0].id }), 'not_on_sale');
-  await refused(orderFrom(other, buyer, { productId: randomUUID() }), 'not_on_sale');
-  await refused(orderFrom(await openShop(api, { active: false }), buyer), 'not_on_sale');
+  await assertApiError(orderFrom(elsewhere, buyer), 'not_on_sale');
+  await assertApiError(orderFrom(other, buyer, { branchId: branches[0].id }), 'not_on_sale');
+  await assertApiError(orderFrom(other, buyer, { productId: randomUUID() }), 'not_on_sale');
+  await assertApiError(orderFrom(await openShop(api, { active: false }), buyer), 'not_on_sale');
 });
 
 test('a block stops new orders, while one under way is still handed over', async () => {
@@ -138,8 +141,8 @@ test('a block stops new orders, while one under way is still handed over', async
   const offer = await offerOn(await askFor(buyer), seller);
   await setBlocked(api.db, seller.owner.user.id, buyer.user.id, true);
 
-  await refused(orderFrom(seller, buyer), 'blocked');
-  await refused(buyer.post(`/offers/${offer.id}/accept`), 'blocked');
+  await assertApiError(orderFrom(seller, buyer), 'blocked');
+  await assertApiError(buyer.post(`/offers/${offer.id}/accept`), 'blocked');
   assert.equal((await handOver(order, seller.owner, buyer)).status, 'delivered');
 });
 
@@ -154,7 +157,7 @@ test('removing a branch withdraws its open offers and keeps the accepted ones', 
 
   const { status, branch: from, distanceM } = await seller.owner.get(`/offers/${open.id}`);
   assert.deepEqual([status, from, distanceM], ['withdrawn', null, null]);
-  await refused(buyer.post(`/offers/${open.id}/accept`), 'offer_not_live');
+  await assertApiError(buyer.post(`/offers/${open.id}/accept`), 'offer_not_live');
   assert.equal((await buyer.get(`/requests/${accepted.requestId}`)).offers[0].status, 'accepted');
   assert.equal((await buyer.get(`/offers/${accepted.id}/order`)).id, order.id);
 });

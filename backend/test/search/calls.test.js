@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { CATEGORIES } from '@askaround/common/categories';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { product } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import fc from 'fast-check';
 import { writeCursor } from '../../src/core/paging.js';
 import { sellersWithin } from '../../src/search/sellers.js';
@@ -93,14 +93,14 @@ test('bad input is refused, naming the field and its limit', async () => {
     [{ category: 'pets' }, /^category: .*food/],
     [{ minPrice: 2, maxPrice: 1 }, /^maxPrice: .*lowest/],
   ]) {
-    assert.match((await refused(search(query), 'invalid_input')).message, message);
+    assert.match((await assertApiError(search(query), 'invalid_input')).message, message);
   }
-  await refused(api.stranger.get('/search', from), 'signed_out');
+  await assertApiError(api.stranger.get('/search', from), 'signed_out');
 });
 
 test('a cursor that is cut short, or over a day old, is refused', async () => {
   const { nextCursor } = await search({ limit: 1 });
-  await refused(search({ cursor: nextCursor.slice(0, -8) }), 'bad_cursor');
+  await assertApiError(search({ cursor: nextCursor.slice(0, -8) }), 'bad_cursor');
 
   const fields = JSON.parse(Buffer.from(nextCursor, 'base64url'));
   const hoursOld = (hours) => ({
@@ -108,7 +108,7 @@ test('a cursor that is cut short, or over a day old, is refused', async () => {
     cursor: writeCursor({ ...fields, clock: fields.clock - hours * 3600e6 }),
   });
   assert.deepEqual(titlesOf(await search(hoursOld(23))), ['Suya']);
-  await refused(search(hoursOld(25)), 'bad_cursor');
+  await assertApiError(search(hoursOld(25)), 'bad_cursor');
 });
 
 test('someone who has just searched is refused once signed out, whatever they ask', async () => {
@@ -116,7 +116,7 @@ test('someone who has just searched is refused once signed out, whatever they as
     const leaver = await api.signIn();
     await leaver.get('/search', from);
     await leaver.post('/auth/sign-out');
-    await refused(leaver.get('/search', query), 'signed_out');
+    await assertApiError(leaver.get('/search', query), 'signed_out');
   }
 });
 

@@ -127,6 +127,6 @@ test('tidying forgets boosts that ended over a day ago, and keeps the rest', asy
     `UPDATE listings SET boosts = '{[2020-01-01, 2020-01-02)}' WHERE product_id = $1`,
     [shops[0].products[0].id],
   );
-  await tasks.tidy_search(api);
+  await tasks.cleanup_search(api);
   assert.deepEqual(await readDerived(), tidy);
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { loadShops, shop } from '@askaround/test/helpers/catalogue.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { jpeg } from '@askaround/test/helpers/pictures.js';
 import { setReviewer } from '../../src/accounts/users.js';
 import { newSeller } from '../catalogue/seller.js';
@@ -53,7 +53,7 @@ test('acceptance 11: approval puts the verified tag on results, and shows Cash p
 test('a rejection needs a reason, which the owner sees until they apply again', async () => {
   const seller = await newApplicant();
   const blank = decide(seller.application, { approve: false, reason: ' ' });
-  assert.match((await refused(blank, 'invalid_input')).fields.reason, /Say why/);
+  assert.match((await assertApiError(blank, 'invalid_input')).fields.reason, /Say why/);
 
   await decide(seller.application, { approve: false, reason: 'The ID is blurred.' });
   const renamed = await seller.patch(seller.path, { name: 'Lagoon' });
@@ -69,7 +69,7 @@ test('a rejection needs a reason, which the owner sees until they apply again', 
 test('only a new name sends a verified business back to the queue, with its documents', async () => {
   const seller = await newApplicant();
   await decide(seller.application);
-  await refused(seller.apply(), 'already_verified');
+  await assertApiError(seller.apply(), 'already_verified');
   await seller.patch(seller.path, { name: ' Ember ', description: 'Open late' });
   assert.equal(await standingOf(seller), 'verified');
 
@@ -95,9 +95,9 @@ test('a business that was loaded as verified is reviewed when it is renamed', as
 test('a reviewer who saw an earlier name or earlier documents can’t approve', async () => {
   const seller = await newApplicant();
   const second = await seller.apply();
-  await refused(decide(seller.application), 'application_replaced');
+  await assertApiError(decide(seller.application), 'application_replaced');
   await seller.patch(seller.path, { name: 'Central Bank' });
-  await refused(decide(second), 'application_replaced');
+  await assertApiError(decide(second), 'application_replaced');
   assert.equal(await standingOf(seller), 'pending');
 });
 
@@ -129,14 +129,14 @@ test('of two decisions at once, one stands', async () => {
 test('only reviewers decide, and never on their own business', async () => {
   const seller = await newApplicant();
   const approveOwn = () => decide(seller.application, { approve: true }, seller);
-  await refused(approveOwn(), 'forbidden');
-  await refused(seller.get('/verifications'), 'forbidden');
-  await refused(seller.get(`/verifications/${seller.application.id}`), 'forbidden');
+  await assertApiError(approveOwn(), 'forbidden');
+  await assertApiError(seller.get('/verifications'), 'forbidden');
+  await assertApiError(seller.get(`/verifications/${seller.application.id}`), 'forbidden');
 
   await setReviewer(api.db, seller.user.email, true);
   assert.deepEqual(await queuedFor(seller.business, seller), []);
-  await refused(approveOwn(), 'own_application');
-  await refused(decide({ id: randomUUID() }), 'not_found');
+  await assertApiError(approveOwn(), 'own_application');
+  await assertApiError(decide({ id: randomUUID() }), 'not_found');
 });
 
 test('documents are read only by the applicant and, once sent, by reviewers', async () => {
@@ -157,5 +157,5 @@ test('documents are read only by the applicant and, once sent, by reviewers', as
     ['application/pdf', 'image/jpeg'],
   );
   const borrowing = other.post(`${other.path}/verification`, { docUrls: seller.docUrls });
-  await refused(borrowing, 'not_your_upload');
+  await assertApiError(borrowing, 'not_your_upload');
 });

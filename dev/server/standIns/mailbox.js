@@ -16,7 +16,7 @@ export function createMailbox() {
     route: {
       method: 'get',
       path: '/dev/mail',
-      open: true,
+      isPublic: true,
       query: z.object({ to: email.optional() }),
       handle: ({ query }) => ({ items: sentTo(query.to) }),
     },

@@ -90,13 +90,13 @@ export const pagedQuery = (build, { query, ...definition }) =>
   });
 
 /** For `invalidatesTags`: reloads these once a write has succeeded. */
-export const onceDone =
+export const invalidateOnSuccess =
   (...tags) =>
   (_reply, error) =>
     error ? [] : tags;
 
 /** Reloads after a refusal too, which often means that the screen is behind: a new price, say. */
-export const onceAnswered =
+export const invalidateOnResponse =
   (...tags) =>
   (_reply, error) =>
     error?.canRetry ? [] : tags;

@@ -1,9 +1,10 @@
-import { api, onceDone, pagedQuery } from './api';
+import { api, invalidateOnSuccess, pagedQuery } from './api';
 
 // Each of these shows a count of the others, or a name from them.
 const CATALOGUE = ['Business', 'Branch', 'Product', 'Search', 'Demand'];
 
-const change = (build, query) => build.mutation({ query, invalidatesTags: onceDone(...CATALOGUE) });
+const change = (build, query) =>
+  build.mutation({ query, invalidatesTags: invalidateOnSuccess(...CATALOGUE) });
 
 /** Edits the thing that has an `id`, and otherwise adds one to the business. */
 const saveInBusiness =

@@ -1,6 +1,6 @@
 import { LIMITS } from '@askaround/common/limits';
 import { keepMessages, mergeThread, reachOf, toThread } from '../utils/chatThread';
-import { api, onceDone, pagedQuery } from './api';
+import { api, invalidateOnSuccess, pagedQuery } from './api';
 
 // Long enough that a thread can be read again while the connection is away.
 const KEEP_SECONDS = 3600;
@@ -67,7 +67,7 @@ export const {
         method: blocked ? 'put' : 'delete',
         url: `/conversations/${id}/block`,
       }),
-      invalidatesTags: onceDone('Conversation'),
+      invalidatesTags: invalidateOnSuccess('Conversation'),
     }),
   }),
 });

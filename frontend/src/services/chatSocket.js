@@ -1,4 +1,4 @@
-import { WAIT_MS } from '@askaround/common/limits';
+import { TIMEOUT_MS } from '@askaround/common/limits';
 import { i18n } from './i18n';
 
 const RETRY_SECONDS = 3;
@@ -12,7 +12,7 @@ export async function ask(socket, event, payload) {
   const unanswered = () => ({ error: unreachable });
   // While offline, Socket.IO would hold the event and send it later by itself.
   const { error, ...answer } = socket.connected
-    ? await socket.timeout(WAIT_MS.api).emitWithAck(event, payload).catch(unanswered)
+    ? await socket.timeout(TIMEOUT_MS.api).emitWithAck(event, payload).catch(unanswered)
     : unanswered();
   if (error) throw Object.assign(new Error(), error, { canRetry: mayPass(error) });
   return answer;

@@ -1,4 +1,4 @@
-import { api, onceAnswered, onceDone, pagedQuery } from './api';
+import { api, invalidateOnResponse, invalidateOnSuccess, pagedQuery } from './api';
 
 export const {
   useLedgerInfiniteQuery,
@@ -26,7 +26,7 @@ export const {
     }),
     topUp: build.mutation({
       query: (body) => ({ method: 'post', url: '/credits/topup', body }),
-      invalidatesTags: onceDone('Credits'),
+      invalidatesTags: invalidateOnSuccess('Credits'),
     }),
     boostPreview: build.query({
       query: (productId) => ({ url: `/products/${productId}/boost-preview` }),
@@ -41,7 +41,7 @@ export const {
         body: { kind: 'boost', ...boost },
       }),
       // A refusal means that the balance or the product is not what the screen showed.
-      invalidatesTags: onceAnswered('Credits', 'Product', 'Business', 'Search'),
+      invalidatesTags: invalidateOnResponse('Credits', 'Product', 'Business', 'Search'),
     }),
   }),
 });

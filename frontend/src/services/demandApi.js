@@ -1,9 +1,9 @@
-import { api, onceDone, pagedQuery } from './api';
+import { api, invalidateOnSuccess, pagedQuery } from './api';
 
 const change = (build, call) =>
   build.mutation({
     query: (given) => ({ method: 'post', ...call(given) }),
-    invalidatesTags: onceDone('Demand'),
+    invalidatesTags: invalidateOnSuccess('Demand'),
   });
 
 export const {

@@ -1,4 +1,4 @@
-import { WAIT_MS } from '@askaround/common/limits';
+import { TIMEOUT_MS } from '@askaround/common/limits';
 
 const LAST_KNOWN_WAIT_MS = 250;
 
@@ -20,7 +20,7 @@ export function findPosition(service, options, onReport) {
 
   async function find() {
     const answer = service.locate(options);
-    if (!(await within(WAIT_MS.position, answer))) await fallBack('slow');
+    if (!(await within(TIMEOUT_MS.position, answer))) await fallBack('slow');
     const outcome = await answer;
     if (outcome.problem === 'unavailable') await fallBack(outcome.problem);
     else report(outcome);

@@ -1,4 +1,4 @@
-import { WAIT_MS } from '@askaround/common/limits';
+import { TIMEOUT_MS } from '@askaround/common/limits';
 import { api } from './api';
 import { formPartOf } from './formPart';
 
@@ -15,7 +15,7 @@ export const { useUploadMutation } = api.injectEndpoints({
           body,
           subject: uri,
           headers: { 'Content-Type': 'multipart/form-data' },
-          timeout: WAIT_MS.upload,
+          timeout: TIMEOUT_MS.upload,
         });
       },
     }),

@@ -1,5 +1,5 @@
 import { LIMITS } from '@askaround/common/limits';
-import { api, onceAnswered, pagedQuery } from './api';
+import { api, invalidateOnResponse, pagedQuery } from './api';
 
 const membersOf = (businessId) => `/businesses/${businessId}/members`;
 
@@ -31,15 +31,15 @@ export const {
     }),
     placeOrder: build.mutation({
       query: (body) => ({ method: 'post', url: '/orders', body }),
-      invalidatesTags: onceAnswered('Order', 'Product'),
+      invalidatesTags: invalidateOnResponse('Order', 'Product'),
     }),
     acceptOffer: build.mutation({
       query: ({ offerId, ...body }) => ({ method: 'post', url: `/offers/${offerId}/accept`, body }),
-      invalidatesTags: onceAnswered('Order', 'Request'),
+      invalidatesTags: invalidateOnResponse('Order', 'Request'),
     }),
     cancelOrder: build.mutation({
       query: (orderId) => ({ method: 'post', url: `/orders/${orderId}/cancel` }),
-      invalidatesTags: onceAnswered('Order'),
+      invalidatesTags: invalidateOnResponse('Order'),
     }),
     setCouriers: build.mutation({
       query: ({ orderId, ...body }) => ({
@@ -47,15 +47,15 @@ export const {
         url: `/orders/${orderId}/couriers`,
         body,
       }),
-      invalidatesTags: onceAnswered('Order'),
+      invalidatesTags: invalidateOnResponse('Order'),
     }),
     makeHandoffCode: build.mutation({
       query: (orderId) => ({ method: 'post', url: `/orders/${orderId}/code` }),
-      invalidatesTags: onceAnswered('Order'),
+      invalidatesTags: invalidateOnResponse('Order'),
     }),
     scanHandoffCode: build.mutation({
       query: (body) => ({ method: 'post', url: '/handoffs/scan', body }),
-      invalidatesTags: onceAnswered('Order'),
+      invalidatesTags: invalidateOnResponse('Order'),
     }),
     members: pagedQuery(build, {
       query: ({ businessId, ...params }) => ({ url: membersOf(businessId), params }),
@@ -67,15 +67,15 @@ export const {
     }),
     inviteCourier: build.mutation({
       query: ({ businessId, ...body }) => ({ method: 'post', url: membersOf(businessId), body }),
-      invalidatesTags: onceAnswered('Member'),
+      invalidatesTags: invalidateOnResponse('Member'),
     }),
     acceptInvitation: build.mutation({
       query: ({ businessId }) => ({ method: 'post', url: `${membersOf(businessId)}/accept` }),
-      invalidatesTags: onceAnswered('Member'),
+      invalidatesTags: invalidateOnResponse('Member'),
     }),
     removeMember: build.mutation({
       query: ({ businessId, id }) => ({ method: 'delete', url: `${membersOf(businessId)}/${id}` }),
-      invalidatesTags: onceAnswered('Member', 'Order'),
+      invalidatesTags: invalidateOnResponse('Member', 'Order'),
     }),
   }),
 });

@@ -1,4 +1,4 @@
-import { api, onceDone, pagedQuery } from './api';
+import { api, invalidateOnSuccess, pagedQuery } from './api';
 
 export const {
   useMyRequestsInfiniteQuery,
@@ -22,11 +22,11 @@ export const {
     postRequest: build.mutation({
       query: (body) => ({ method: 'post', url: '/requests', body }),
       // A first request pays a referral.
-      invalidatesTags: onceDone('Request', 'Me'),
+      invalidatesTags: invalidateOnSuccess('Request', 'Me'),
     }),
     endRequest: build.mutation({
       query: ({ id, how }) => ({ method: 'post', url: `/requests/${id}/${how}` }),
-      invalidatesTags: onceDone('Request'),
+      invalidatesTags: invalidateOnSuccess('Request'),
     }),
     raiseRequest: build.mutation({
       query: (requestId) => ({
@@ -34,7 +34,7 @@ export const {
         url: '/credits/spend',
         body: { kind: 'raise', requestId },
       }),
-      invalidatesTags: onceDone('Request', 'Me', 'Credits'),
+      invalidatesTags: invalidateOnSuccess('Request', 'Me', 'Credits'),
     }),
     describePhoto: build.mutation({
       query: (photoUrl) => ({ method: 'post', url: '/photo-description', body: { photoUrl } }),

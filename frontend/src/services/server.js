@@ -1,4 +1,4 @@
-import { WAIT_MS } from '@askaround/common/limits';
+import { TIMEOUT_MS } from '@askaround/common/limits';
 import { create } from 'axios';
 import { io } from 'socket.io-client';
 
@@ -7,7 +7,7 @@ export function createServer(address = 'http://localhost:4000') {
   const url = address.replace(/\/+$/, '');
   return {
     url,
-    request: create({ baseURL: url, timeout: WAIT_MS.api }).request,
+    request: create({ baseURL: url, timeout: TIMEOUT_MS.api }).request,
     // WebSocket only, so that several API processes need no sticky sessions.
     connect: (auth) =>
       io(url, { auth, transports: ['websocket'], autoConnect: false, forceNew: true }),

@@ -72,7 +72,7 @@ test('acceptance 9: messages wait offline, go in order, and are ticked once read
   await send('Second');
   expect(ticks('Pending')).toHaveLength(2);
 
-  await settle(socket.mend);
+  await settle(socket.restoreConnection);
   expect(sentBodies(socket)).toEqual(['First']);
   for (const number of [1, 2]) {
     await settle(() => lastSend(socket).acknowledge({ message: stored(number, lastSend(socket)) }));
@@ -154,7 +154,7 @@ describe('a message that was waiting when the session expired', () => {
     const socket = createMemorySocket({ isCut: true });
     await renderApp('/chats', { storage, socket });
     expect(await screen.findByText('You: Private')).toBeVisible();
-    await settle(socket.mend);
+    await settle(socket.restoreConnection);
     expect(sentBodies(socket)).toEqual(['Private']);
   });
 
@@ -207,7 +207,7 @@ describe('a thread that was opened before a restart', () => {
     const socket = createMemorySocket({ isCut: true });
     const { script } = await openThread({ storage, socket, replies: UNREACHABLE });
     script[HISTORY] = history([message(3, 'Missed')], 3);
-    await settle(socket.mend);
+    await settle(socket.restoreConnection);
     expect(screen.getByText('Missed')).toBeOnTheScreen();
   });
 
@@ -242,7 +242,7 @@ test('a reconnect fetches the messages, reactions and reads that were missed', a
   const reacted = { ...mine, revision: 3, reactions: { owner: '👍' } };
   script[HISTORY] = history([message(2, 'Ten'), reacted], 3, { readByOther: 1 });
   const earlierCalls = callsTo(HISTORY).length;
-  await settle(socket.mend);
+  await settle(socket.restoreConnection);
 
   expect(callsTo(HISTORY)[earlierCalls].params.since).toBe(1);
   expect(screen.getByText('Ten')).toBeVisible();

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 
 /**
  * Stands in for a Socket.IO client, with the test as the server. `receive` delivers an event.
- * `emitted(name)` lists what the app sent, each as `{payload, acknowledge}`. `cut` and `mend` take
+ * `emitted(name)` lists what the app sent, each as `{payload, acknowledge}`. `cut` and `restoreConnection` take
  * the network away and bring it back.
  */
 export function createMemorySocket({ isCut = false } = {}) {
@@ -46,7 +46,7 @@ export function createMemorySocket({ isCut = false } = {}) {
       isCut = true;
       socket.disconnect();
     },
-    mend() {
+    restoreConnection() {
       isCut = false;
       socket.connect();
     },

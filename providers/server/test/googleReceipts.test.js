@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
-import { refused } from '@askaround/test/helpers/client.js';
+import { assertApiError } from '@askaround/test/helpers/client.js';
 import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import { createGoogleStore } from '../src/billing/google.js';
 import { startPlayServer } from './helpers/playServer.js';
@@ -36,7 +36,7 @@ test('a purchase waits, unconsumed, for the account that made it', async () => {
   const [buyer, other] = await Promise.all([api.signIn(), api.signIn()]);
   const sale = saleTo(buyer);
 
-  await refused(topUp(other, sale), 'bought_by_other_account');
+  await assertApiError(topUp(other, sale), 'bought_by_other_account');
   assert.equal(sale.record.consumptionState, 0);
   assert.equal((await topUp(buyer, sale)).balance, 50);
 });
@@ -45,7 +45,7 @@ test('a pending purchase is credited once it is paid', async () => {
   const buyer = await api.signIn();
   const sale = saleTo(buyer, { purchaseState: 2 });
 
-  await refused(topUp(buyer, sale), 'payment_pending');
+  await assertApiError(topUp(buyer, sale), 'payment_pending');
   sale.record.purchaseState = 0;
   assert.equal((await topUp(buyer, sale)).balance, 50);
 });
@@ -59,7 +59,7 @@ test('cancelled, unknown and relabelled purchases are refused', async () => {
     { ...saleTo(buyer), receipt: 'unknown' },
     { ...saleTo(buyer), receipt: '..' },
   ]) {
-    await refused(topUp(buyer, sale), 'bad_receipt');
+    await assertApiError(topUp(buyer, sale), 'bad_receipt');
   }
   assert.equal((await buyer.get('/credits')).balance, 0);
 });
@@ -68,7 +68,7 @@ test('a test purchase counts only for a listed account', async () => {
   const tester = await api.signIn();
   const sale = saleTo(tester, { purchaseType: 0 });
 
-  await refused(topUp(tester, sale), 'bad_receipt');
+  await assertApiError(topUp(tester, sale), 'bad_receipt');
   testAccounts.push(tester.user.id);
   assert.equal((await topUp(tester, sale)).balance, 50);
 });
@@ -78,7 +78,7 @@ test('while Google is down the answer is 503, and the receipt stays good', async
   const sale = saleTo(buyer);
 
   play.outage = true;
-  assert.equal((await refused(topUp(buyer, sale), 'top_ups_unavailable')).status, 503);
+  assert.equal((await assertApiError(topUp(buyer, sale), 'top_ups_unavailable')).status, 503);
   play.outage = false;
   assert.equal((await topUp(buyer, sale)).balance, 50);
 });

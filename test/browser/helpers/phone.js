@@ -1,4 +1,4 @@
-import { layCable } from '../../helpers/cable.js';
+import { createTcpProxy } from '../../helpers/tcpProxy.js';
 
 /**
  * The app in a browser context of its own, at phone size. `storage` fills AsyncStorage,
@@ -8,7 +8,7 @@ export async function openPhone(
   { browser, site, apiUrl },
   { storage = {}, services, ...options } = {},
 ) {
-  const cable = await layCable(Number(new URL(apiUrl).port));
+  const proxy = await createTcpProxy(Number(new URL(apiUrl).port));
   const localStorage = Object.entries(storage).map(([name, value]) => ({
     name,
     value: typeof value === 'string' ? value : JSON.stringify(value),
@@ -21,7 +21,7 @@ export async function openPhone(
     ...options,
   });
   await context.addInitScript((settings) => (globalThis.askaroundSettings = settings), {
-    apiUrl: `http://127.0.0.1:${cable.port}`,
+    apiUrl: `http://127.0.0.1:${proxy.port}`,
     ...services,
   });
   const page = await context.newPage();
@@ -39,23 +39,23 @@ export async function openPhone(
     context,
     errors,
     /** The phone's own line to the API: `cut()` it for a weak signal that the device can't see. */
-    cable,
+    proxy,
     /** As on a phone, the app's own files still load. */
     async goOffline() {
       await context.route(`${site.url}/**`, (route) =>
         route.fulfill({ path: site.fileFor(new URL(route.request().url()).pathname) }),
       );
-      cable.cut();
+      proxy.cut();
       await context.setOffline(true);
     },
     async goOnline() {
-      cable.mend();
+      proxy.restoreConnection();
       await context.unrouteAll();
       await context.setOffline(false);
     },
     async close() {
       await context.close();
-      cable.close();
+      proxy.close();
     },
   };
 }

@@ -35,7 +35,7 @@ export async function vectorsFor(services, texts, requestId) {
 }
 
 /** Drops vectors of edited texts and former models. One that is still wanted is made again. */
-export const forgetOldVectors = (db) =>
+export const deleteExpiredVectors = (db) =>
   db.rows(
     `DELETE FROM embeddings WHERE (model, text_digest) IN (
        SELECT model, text_digest FROM embeddings

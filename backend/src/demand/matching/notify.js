@@ -1,5 +1,5 @@
 import { enqueue } from '../../core/jobs.js';
-import { announce, announceStale } from '../../core/sockets.js';
+import { emitToUsers, emitCacheInvalidation } from '../../core/sockets.js';
 import { blurred } from '../reach.js';
 import { IS_OPEN } from '../states.js';
 
@@ -32,11 +32,11 @@ export async function storeMatches(ctx, request, matches) {
     [request.id, claimed.seq, column('id'), column('score'), BUSINESSES_NOTIFIED],
   );
 
-  announceStale(ctx, column('ownerId'), 'Demand');
+  emitCacheInvalidation(ctx, column('ownerId'), 'Demand');
   for (const { place, notifications } of notified) {
     if (!notifications.badge && !notifications.phone) continue;
     const { id, ownerId, score, distanceM } = matches[place - 1];
-    announce(ctx, [ownerId], 'request:match', {
+    emitToUsers(ctx, [ownerId], 'request:match', {
       requestId: request.id,
       businessId: id,
       category: request.category,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { startSession } from '@askaround/backend/src/accounts/sessions.js';
 import { findOrCreateUser } from '@askaround/backend/src/accounts/users.js';
 import { events } from '@askaround/backend/src/chat/index.js';
-import { perform } from '@askaround/backend/src/core/perform.js';
+import { executeAction } from '@askaround/backend/src/core/actions.js';
 
 /** Someone who uses the running API. No code is mailed, so their hourly allowance is untouched. */
 export async function actAs({ url, ...services }, email) {
@@ -14,7 +14,8 @@ export async function actAs({ url, ...services }, email) {
     if (response.ok) return response.json();
     throw new Error(`The demo's ${method} ${path} was refused: ${await response.text()}`);
   }
-  const emit = (event, body) => perform(events[event], services, { user, language: 'en', body });
+  const emit = (event, body) =>
+    executeAction(events[event], services, { user, language: 'en', body });
   const json = (body = {}) => new Blob([JSON.stringify(body)], { type: 'application/json' });
 
   return {

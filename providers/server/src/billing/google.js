@@ -7,7 +7,7 @@ const GOOGLE = {
 };
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 // Signing in and asking must both fit in the 15 seconds that the app waits.
-const WAIT_MS = 6000;
+const TIMEOUT_MS = 6000;
 const RENEW_EARLY_MS = 60_000;
 
 const STATE = { bought: 0, pending: 2 };
@@ -26,7 +26,7 @@ const purchaseSchema = z.object({
   obfuscatedExternalAccountId: z.string().optional(),
 });
 
-const send = (url, options) => fetch(url, { ...options, signal: AbortSignal.timeout(WAIT_MS) });
+const send = (url, options) => fetch(url, { ...options, signal: AbortSignal.timeout(TIMEOUT_MS) });
 
 async function bodyOf(response) {
   const body = await response.text();

@@ -8,8 +8,8 @@ import media from './media.js';
 import orders from './orders.js';
 import search from './search.js';
 
-/** Every refusal that the API can give: its code, HTTP status and sentence in each language. */
-export const REFUSALS = {
+/** Every API error: its code, HTTP status and message in each language. */
+export const API_ERRORS = {
   ...core,
   ...accounts,
   ...media,

@@ -1,7 +1,7 @@
 import { id } from '@askaround/common/schemas/fields';
 import { inLanguage } from '@askaround/common/schemas/problems';
-import { describeAttempt, recall, writeOnce } from './idempotency.js';
-import { refusal } from './refusal.js';
+import { describeAttempt, findStoredResponse, writeOnce } from './idempotency.js';
+import { ApiError } from './apiError.js';
 import { digest } from './secrets.js';
 
 /** Checks a value, or refuses with a sentence for each field that is wrong. */
@@ -13,12 +13,12 @@ export function validate(schema, value, language) {
     fields[path.join('.') || 'body'] ??= message;
   }
   const [[field, problem]] = Object.entries(fields);
-  throw refusal('invalid_input', { field, problem }, { fields });
+  throw new ApiError('invalid_input', { field, problem }, { fields });
 }
 
 function readIds(params = {}) {
   const ids = Object.entries(params).map(([name, value]) => [name, id.safeParse(value).data]);
-  if (ids.some(([, value]) => !value)) throw refusal('not_found');
+  if (ids.some(([, value]) => !value)) throw new ApiError('not_found');
   return Object.fromEntries(ids);
 }
 
@@ -26,16 +26,16 @@ function readIds(params = {}) {
  * Runs one route or socket event. An action is plain data:
  *
  * - `method`, `path`: routes only. Every `:name` in a path is a UUID.
- * - `open`: needs no sign-in.
+ * - `isPublic`: needs no sign-in.
  * - `query`, `body`: zod schemas. The handler sees only what they let through.
  * - `rate`: a limit from rateLimits.js, counted per person.
  * - `shared`: a rate-limited read that is the same for everyone (see sharedReads.js).
  * - `prepare(ctx)`: slow outside work, done before any transaction; its result is `ctx.prepared`.
  * - `handle(ctx)`: returns the reply. In a write, `ctx.db` is one transaction.
- * - `secret`: the reply is never stored for retries.
+ * - `skipIdempotency`: the reply is never stored for retries.
  * - `transaction: false`: a write that must keep its changes even when it refuses, or makes none.
  */
-export async function perform(action, services, { idempotencyKey, ...call }) {
+export async function executeAction(action, services, { idempotencyKey, ...call }) {
   const { db } = services;
   // An object literal that starts with a spread gets a new hidden class on each call in Node 20.
   const ctx = Object.assign({}, services, call, {
@@ -46,15 +46,15 @@ export async function perform(action, services, { idempotencyKey, ...call }) {
   const isWrite = action.transaction ?? action.method !== 'get';
 
   let attempt;
-  if (isWrite && idempotencyKey && ctx.user && !action.secret) {
+  if (isWrite && idempotencyKey && ctx.user && !action.skipIdempotency) {
     const file = call.file && digest(call.file.buffer);
     const content = [action.method, action.path, ctx.params, ctx.body, file];
     attempt = describeAttempt(ctx.user.id, idempotencyKey, content);
-    const earlier = await recall(db, attempt);
+    const earlier = await findStoredResponse(db, attempt);
     if (earlier) return earlier.reply;
   }
 
-  if (action.rate) await services.rateLimits.spend(action.rate, ctx.user.id);
+  if (action.rate) await services.rateLimits.consumeQuota(action.rate, ctx.user.id);
   if (action.prepare) ctx.prepared = await action.prepare(ctx);
   if (!isWrite) return action.handle(ctx);
 

@@ -1,7 +1,7 @@
 // Which branches sell which products: the bits of `products.sold_at`. Only a branch that exists may
 // have its bit set, so every change here is made under the business's lock.
 import { readCursor, toSeqPage } from '../core/paging.js';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 
 /** SQL for how many branches sell a row of `products`, whose business is `businessId`. */
 export const branchesSelling = (businessId) => `coalesce(
@@ -14,7 +14,7 @@ export async function bitsFor(db, businessId, branchIds) {
     [businessId, branchIds],
   );
   if (branches.length < branchIds.length) {
-    throw refusal('unknown_branch', {}, { field: 'branchIds' });
+    throw new ApiError('unknown_branch', {}, { field: 'branchIds' });
   }
   const bits = [0];
   for (const { slot } of branches) bits[slot] = 1;

@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 
-/** A loopback relay to a server of the test's own, which can be cut and mended. */
-export async function layCable(port, host = '127.0.0.1') {
+/** A loopback TCP proxy to a test server, whose connection can be cut and restored. */
+export async function createTcpProxy(port, host = '127.0.0.1') {
   const sockets = new Set();
   let isCut = false;
   const server = createServer({ noDelay: true }, (near) => {
@@ -20,7 +20,7 @@ export async function layCable(port, host = '127.0.0.1') {
   return {
     port: server.address().port,
     cut,
-    mend: () => void (isCut = false),
+    restoreConnection: () => void (isCut = false),
     close() {
       cut();
       server.close();

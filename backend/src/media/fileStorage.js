@@ -1,6 +1,6 @@
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { refusal } from '../core/refusal.js';
+import { ApiError } from '../core/apiError.js';
 
 // A folder per uploader, so that deleting an account leaves no file behind.
 const folderOf = (settings, ownerId) => path.resolve(settings.MEDIA_DIR, ownerId);
@@ -9,7 +9,7 @@ const pathOf = (settings, { ownerId, id }, size) =>
   path.join(folderOf(settings, ownerId), `${id}.${size}`);
 
 const unavailable = (cause) => {
-  throw refusal('storage_unavailable', {}, { cause });
+  throw new ApiError('storage_unavailable', {}, { cause });
 };
 
 export async function writeSizes(settings, file, sizes) {

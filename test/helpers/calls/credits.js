@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import { createRule, owner, signedIn, targetEntity } from './rules.js';
+
+export default {
+  'GET /credits': signedIn(),
+  'GET /credits/packs': signedIn(),
+  'POST /credits/topup': signedIn(() => ({
+    packId: 'credits_50',
+    store: 'dev',
+    receipt: randomUUID(),
+  })),
+  'POST /credits/spend': owner(({ seller }) => ({
+    kind: 'boost',
+    productId: seller.product.id,
+    days: 1,
+  })),
+  'POST /me/referral': createRule(
+    'signed in',
+    'reviewer',
+  )(({ owner: { user } }) => ({ code: user.referralCode })),
+  'GET /products/:id/boost-preview': owner(targetEntity('product')),
+};
