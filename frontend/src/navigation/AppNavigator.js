@@ -10,8 +10,6 @@ import pick from 'lodash/pick';
 import { useMe } from '../hooks/useSession';
 import { SocketContext, useLiveSocket } from '../hooks/useSocket';
 import { useTheme } from '../hooks/useTheme';
-import { SignInScreen } from '../screens/signIn/SignInScreen';
-import { WelcomeScreen } from '../screens/signIn/WelcomeScreen';
 import { forgetUnconfirmedWrites } from '../services/api';
 import { BackgroundWork } from './BackgroundWork';
 import { keepTabsAtStackRoot } from './keepTabsAtStackRoot';
@@ -19,7 +17,7 @@ import { SCREENS } from './screens';
 import { TAB_NAMES, Tabs } from './Tabs';
 import { whileFocused } from './whileFocused';
 
-const STACKED = omit(SCREENS, TAB_NAMES);
+const STACK_SCREENS = omit(SCREENS, TAB_NAMES);
 
 const linking = {
   prefixes: ['askaround://'],
@@ -30,7 +28,7 @@ const linking = {
       SignIn: 'sign-in',
       Welcome: 'welcome',
       Tabs: { screens: mapValues(pick(SCREENS, TAB_NAMES), 'path') },
-      ...mapValues(STACKED, 'path'),
+      ...mapValues(STACK_SCREENS, 'path'),
     },
   },
 };
@@ -40,12 +38,20 @@ const documentTitle = { formatter: () => 'Askaround' };
 
 const Stack = createStackNavigator();
 
-function screensFor(me) {
-  if (!me.id) return <Stack.Screen name="SignIn" component={SignInScreen} />;
-  if (!me.name) return <Stack.Screen name="Welcome" component={WelcomeScreen} />;
-  return Object.entries({ Tabs: { component: Tabs }, ...STACKED }).map(([name, { component }]) => (
-    <Stack.Screen key={name} name={name} component={component} />
-  ));
+const getSignInScreen = () => require('../screens/signIn/SignInScreen').SignInScreen;
+const getWelcomeScreen = () => require('../screens/signIn/WelcomeScreen').WelcomeScreen;
+
+function renderScreens(me) {
+  if (!me.id) return <Stack.Screen name="SignIn" getComponent={getSignInScreen} />;
+  if (!me.name) return <Stack.Screen name="Welcome" getComponent={getWelcomeScreen} />;
+  return (
+    <>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {Object.entries(STACK_SCREENS).map(([name, { getComponent }]) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} />
+      ))}
+    </>
+  );
 }
 
 export function AppNavigator() {
@@ -81,7 +87,7 @@ export function AppNavigator() {
           UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
           UNSTABLE_router={keepTabsAtStackRoot}
         >
-          {screensFor(me)}
+          {renderScreens(me)}
         </Stack.Navigator>
         {Boolean(me.name) && <BackgroundWork />}
       </NavigationContainer>

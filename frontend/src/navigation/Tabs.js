@@ -21,7 +21,7 @@ export function Tabs() {
       tabBar={(props) => <TabBar {...props} />}
     >
       {(businessId ? SELLING : BUYING).map((name) => (
-        <Tab.Screen key={name} name={name} component={SCREENS[name].component} />
+        <Tab.Screen key={name} name={name} getComponent={SCREENS[name].getComponent} />
       ))}
     </Tab.Navigator>
   );
