@@ -16,3 +16,6 @@ export const boostCost = (days) => days * BOOST_CREDITS_PER_DAY;
 
 /** The boost preview looks this far down a search, and calls any lower rank "100+". */
 export const PREVIEW_RANKS = 100;
+
+/** The most events that one `POST /product-events` may carry. */
+export const EVENTS_PER_BATCH = 200;
