@@ -10,6 +10,7 @@ const APP_CODE = ['frontend/**/*.js', 'dev/app/**/*.js', 'providers/app/**/*.js'
 const DOMAINS = [
   'core',
   'accounts',
+  'notifications',
   'media',
   'credits',
   'catalogue',
@@ -21,6 +22,7 @@ const DOMAINS = [
   'orders',
   'chat',
   'spending',
+  'moderation',
   'erasure',
 ];
 

@@ -5,7 +5,11 @@ import { aiStandIn } from './standIns/ai.js';
 import { billingStandIn } from './standIns/billing.js';
 import { createMailbox } from './standIns/mailbox.js';
 
-const NO_RATE_LIMITS = { async consumeQuota() {}, async refundQuota() {} };
+export const NO_RATE_LIMITS = {
+  assertWithinLimit() {},
+  async consumeQuota() {},
+  async refundQuota() {},
+};
 
 /** The production app with stand-ins handed in. Tests replace any of them through `services`. */
 export async function startDevApi(env, services) {

@@ -1,5 +1,5 @@
 import { prepared } from '../core/database.js';
-import { countCall, rateValues } from '../core/rateLimits.js';
+import { COUNT_CALL, getCountCallValues } from '../core/rateLimits.js';
 import { ApiError } from '../core/apiError.js';
 import { digest, randomToken } from '../core/secrets.js';
 import { disconnect } from '../core/sockets.js';
@@ -7,30 +7,33 @@ import { readProfile } from './users.js';
 
 const IS_LIVE = `used_at > now() - interval '30 days'`;
 
-const FIND = prepared(`
-  SELECT users.id, users.is_reviewer, sessions.id AS session_id,
-         used_at < now() - interval '10 minutes' AS needs_renewal
+const FIND_SESSION = prepared(`
+  SELECT users.id, is_reviewer, suspended_at IS NOT NULL AS is_suspended, suspension_reason,
+         sessions.id AS session_id, used_at < now() - interval '10 minutes' AS needs_renewal
   FROM sessions JOIN users ON users.id = user_id
   WHERE token_digest = $1 AND ${IS_LIVE}`);
 
-const FIND_AND_COUNT = prepared(`
-  WITH caller AS (${FIND.text}), tally AS (${countCall('caller')})
-  SELECT caller.*, to_json(tally) AS tally FROM caller, tally`);
+const FIND_SESSION_AND_COUNT_CALL = prepared(`
+  WITH caller AS (${FIND_SESSION.text}), usage AS (${COUNT_CALL})
+  SELECT caller.*, to_json(usage) AS usage FROM caller, usage`);
 
 /**
- * Who holds this token: `{id, isReviewer, sessionId}`. Given the name of a `rate` limit, it counts
- * the call in the same trip, and adds the `tally` for `rateLimits.consumeQuota`.
+ * Finds the `user` who holds `token`, or throws `signed_out`. Given a `rateLimitCode`, it counts
+ * the call in the same round trip, and also returns the `usage` for `assertWithinLimit`.
  */
-export async function authenticate(db, token, rate) {
-  const [sql, values] = rate ? [FIND_AND_COUNT, rateValues(rate)] : [FIND, []];
-  const found = typeof token === 'string' && (await db.row(sql, [digest(token), ...values]));
-  if (!found) throw new ApiError('signed_out');
-  const { needsRenewal, ...user } = found;
-  // Renewed only now and then, so that reads stay reads.
+export async function authenticate(db, token, rateLimitCode) {
+  if (typeof token !== 'string') throw new ApiError('signed_out');
+  const session = await (rateLimitCode
+    ? db.row(FIND_SESSION_AND_COUNT_CALL, [digest(token), ...getCountCallValues(rateLimitCode)])
+    : db.row(FIND_SESSION, [digest(token)]));
+  if (!session) throw new ApiError('signed_out');
+
+  const { needsRenewal, usage, ...user } = session;
+  // Renewed at most every ten minutes, so that most reads write nothing to disk.
   if (needsRenewal) {
     await db.rows('UPDATE sessions SET used_at = now() WHERE id = $1', [user.sessionId]);
   }
-  return user;
+  return { user, usage };
 }
 
 export async function startSession(ctx, userId) {

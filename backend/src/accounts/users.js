@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { ApiError } from '../core/apiError.js';
+import { emitCacheInvalidation } from '../core/sockets.js';
 
 // No 0, O, 1, I or L, since people read these codes aloud and copy them by hand.
 const CODE_LETTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -11,7 +12,7 @@ export const newReferralCode = () =>
 export async function readProfile({ db, settings }, userId) {
   const user = await db.row(
     `SELECT id, auth_id, name, phone, email, language, notifications, is_reviewer, referral_code,
-            referred_by, credit_balance, created_at
+            referred_by, credit_balance, created_at, suspended_at, suspension_reason
      FROM users WHERE id = $1`,
     [userId],
   );
@@ -40,3 +41,14 @@ export const updateProfile = (db, userId, { name, phone, language, notifications
 
 export const setReviewer = (db, email, isReviewer) =>
   db.row('UPDATE users SET is_reviewer = $2 WHERE email = $1 RETURNING id', [email, isReviewer]);
+
+/** Suspends an account with a `reason` that its owner sees, or restores it if `reason` is null. */
+export async function setSuspension(ctx, userId, reason) {
+  await ctx.db.rows(
+    `UPDATE users
+     SET suspension_reason = $2, suspended_at = CASE WHEN $2::text IS NOT NULL THEN now() END
+     WHERE id = $1`,
+    [userId, reason],
+  );
+  emitCacheInvalidation(ctx, [userId], 'Me');
+}

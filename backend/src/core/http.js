@@ -1,12 +1,12 @@
 import { promisify } from 'node:util';
 import { LANGUAGES } from '@askaround/common/languages';
 import { LIMITS } from '@askaround/common/limits';
+import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
-import { executeAction } from './actions.js';
+import { authenticateCall, executeAction } from './actions.js';
 import { ApiError, toErrorResponse } from './apiError.js';
-import { sharedRead } from './sharedReads.js';
 
 const parseJson = promisify(express.json({ limit: LIMITS.jsonBytes }));
 
@@ -18,8 +18,8 @@ const readJson = (request, response) =>
       : new ApiError('unreadable_call');
   });
 
-const languageOf = (request) => request.acceptsLanguages(LANGUAGES) || LANGUAGES[0];
-const tokenOf = (request) => /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
+const getLanguage = (request) => request.acceptsLanguages(LANGUAGES) || LANGUAGES[0];
+const getToken = (request) => /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
 
 export function sendJsonText(response, text) {
   response.setHeader('Cache-Control', 'no-store');
@@ -27,59 +27,45 @@ export function sendJsonText(response, text) {
   response.end(text);
 }
 
-const callOf = (request) => ({
-  language: languageOf(request),
-  params: request.params,
-  query: request.query,
-});
-
-function answerShared(route, services) {
-  const read = sharedRead(route, services);
-  return (request) => read(tokenOf(request), callOf(request));
-}
-
-const answerPersonal = (route, services) => async (request, response) => {
-  const identify = () => services.authenticate(services.db, tokenOf(request));
-  // Who is calling is settled first, so that strangers can't make us read large bodies.
-  const user = route.isPublic ? undefined : await identify();
+// A route may define its own `read` and `send`, for bodies that are not JSON.
+const createRouteHandler = (route, services) => async (request, response) => {
+  const authenticate = () => authenticateCall(route, services, getToken(request));
+  // Authentication comes first, so that anonymous clients cannot make the server read large bodies.
+  const caller = route.isPublic ? undefined : await authenticate();
   if (route.body) await (route.read ?? readJson)(request, response);
 
-  return executeAction(route, services, {
-    ...callOf(request),
-    user,
-    identify,
+  const reply = await executeAction(route, services, {
+    user: caller?.user,
+    usage: caller?.usage,
+    // For a public route that needs a session only in some cases.
+    identify: async () => (await authenticate()).user,
+    language: getLanguage(request),
     ip: request.ip,
+    params: request.params,
+    query: request.query,
     body: request.body,
     file: request.file,
     idempotencyKey: request.get('Idempotency-Key'),
   });
+  if (route.send) return route.send(response, reply);
+  sendJsonText(response, JSON.stringify(reply ?? {}));
 };
 
-// A route may bring its own `read` and `send`, for bodies that are not plain values.
-function serve(route, services) {
-  const answer = (route.shared ? answerShared : answerPersonal)(route, services);
-  return async (request, response) => {
-    const reply = await answer(request, response);
-    if (route.send) return route.send(response, reply);
-    sendJsonText(response, JSON.stringify(reply ?? {}));
-  };
-}
-
-// Only the route's pattern is logged: addresses hold positions, search words and signatures.
-const logCalls = (log) => (request, response, next) => {
-  const started = performance.now();
+// Only the route's pattern is logged: URLs hold positions, search words and signatures.
+const logRequests = (log) => (request, response, next) => {
+  const startedAt = performance.now();
   response.on('finish', () => {
-    const ms = Math.round(performance.now() - started);
+    const ms = Math.round(performance.now() - startedAt);
     const { method, route } = request;
     log.info({ method, route: route?.path, status: response.statusCode, ms }, 'call');
   });
   next();
 };
 
-const answerFailure = (log) => (thrown, request, response, _next) => {
-  // The router throws URIError for a path that it can't decode.
+const handleErrors = (log) => (thrown, request, response, _next) => {
+  // The router throws URIError for a path that it cannot decode.
   const failure = thrown instanceof URIError ? new ApiError('unreadable_call') : thrown;
-  const { status, retryAfter, error } = toErrorResponse(failure, languageOf(request), log);
+  const { status, retryAfter, error } = toErrorResponse(failure, getLanguage(request), log);
   if (response.headersSent) return response.destroy();
   if (retryAfter) response.set('Retry-After', retryAfter);
   response.status(status).type('json').set('Cache-Control', 'no-store').json({ error });
@@ -91,15 +77,14 @@ export function createHttpApp(services, routes) {
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   app.set('etag', false);
   app.use(
-    logCalls(log),
+    logRequests(log),
     // The web app shows our pictures from another origin.
     helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }),
     cors({ origin: settings.ALLOWED_ORIGINS, maxAge: 7200 }),
+    compression(),
   );
-  // Express tests routes in order, and the shared reads get the most requests.
-  const sortedRoutes = routes.toSorted((a, b) => Boolean(b.shared) - Boolean(a.shared));
-  for (const route of sortedRoutes) app[route.method](route.path, serve(route, services));
+  for (const route of routes) app[route.method](route.path, createRouteHandler(route, services));
   app.use((_request, _response, next) => next(new ApiError('not_found')));
-  app.use(answerFailure(log));
+  app.use(handleErrors(log));
   return app;
 }

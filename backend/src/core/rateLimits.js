@@ -1,48 +1,46 @@
-import { prepared } from './database.js';
 import { ApiError } from './apiError.js';
+import { prepared } from './database.js';
+import { API_ERRORS } from './errors/index.js';
 
-const [MINUTE, HOUR, DAY] = [60, 3600, 86_400];
-
-// Each name is also the code of the refusal that states the limit.
-const RATES = {
-  too_many_searches: [300, MINUTE],
-  too_many_codes: [5, HOUR],
-  too_many_sign_ins: [600, HOUR],
-  too_many_uploads: [500, DAY],
-  too_many_requests: [50, DAY],
-  too_many_descriptions: [50, DAY],
-  too_many_invitations: [200, DAY],
-  too_many_messages: [120, MINUTE],
-};
+// A rate limit is declared on the error that reports it, as `rateLimit: {limit, per}`.
+const WINDOW_SECONDS = { minute: 60, hour: 3600, day: 86_400 };
 
 const NOW_MS = `(date_part('epoch', now()) * 1000)::bigint`;
 
 /**
- * SQL that counts a call against the limit in `$2` and `$3` (see `rateValues`), for each `id` in
- * `callers`. It returns the tally: `calls` so far, and the `seconds` until they are forgotten.
+ * SQL that counts one call by `caller.id`, with `getCountCallValues(code)` as `$2` and `$3`. It
+ * returns the usage: the `code`, the `calls` in this window, and the `seconds` until it ends.
  */
-export const countCall = (callers) => `
-  INSERT INTO rate_limits AS earlier
-  SELECT $2 || ':' || id, 1, ${NOW_MS} + $3::bigint * 1000 FROM ${callers}
+export const COUNT_CALL = `
+  INSERT INTO rate_limits AS stored
+  SELECT $2 || ':' || id, 1, ${NOW_MS} + $3::bigint * 1000 FROM caller
   ON CONFLICT (key) DO UPDATE SET
-    points = CASE WHEN earlier.expire > ${NOW_MS} THEN earlier.points + 1 ELSE 1 END,
-    expire = CASE WHEN earlier.expire > ${NOW_MS} THEN earlier.expire ELSE excluded.expire END
-  RETURNING points AS calls, (expire - ${NOW_MS} + 999) / 1000 AS seconds`;
+    points = CASE WHEN stored.expire > ${NOW_MS} THEN stored.points + 1 ELSE 1 END,
+    expire = CASE WHEN stored.expire > ${NOW_MS} THEN stored.expire ELSE excluded.expire END
+  RETURNING $2::text AS code, points AS calls, (expire - ${NOW_MS} + 999) / 1000 AS seconds`;
 
-export const rateValues = (name) => [name, RATES[name][1]];
+export const getCountCallValues = (code) => [code, WINDOW_SECONDS[API_ERRORS[code].rateLimit.per]];
 
-const COUNT = prepared(countCall('(SELECT $1::text AS id) AS caller'));
+const COUNT_CALL_BY_KEY = prepared(`WITH caller AS (SELECT $1::text AS id) ${COUNT_CALL}`);
 
-/** Counts live in PostgreSQL, so they hold across API processes. */
+/** Counts one call by `key` against the limit of `code`, and returns the usage. */
+export const countCall = (db, code, key) =>
+  db.row(COUNT_CALL_BY_KEY, [key, ...getCountCallValues(code)]);
+
+function assertWithinLimit({ code, calls, seconds }) {
+  const { limit } = API_ERRORS[code].rateLimit;
+  if (calls > limit) throw new ApiError(code, { limit }, { retryAfter: seconds });
+}
+
+/**
+ * Counts live in PostgreSQL, so they hold across API processes. `consumeQuota` and `refundQuota`
+ * take a pooled connection: inside a transaction, use `countCall` and `assertWithinLimit`.
+ */
 export const createRateLimits = (db) => ({
-  /** Refuses a call that is over the limit. One that is already counted brings its `tally`. */
-  async consumeQuota(name, key, tally) {
-    const { calls, seconds } = tally ?? (await db.row(COUNT, [key, ...rateValues(name)]));
-    const [limit] = RATES[name];
-    if (calls > limit) throw new ApiError(name, { limit }, { retryAfter: seconds });
-  },
-  refundQuota: (name, key) =>
-    db.rows('UPDATE rate_limits SET points = points - 1 WHERE key = $1', [`${name}:${key}`]),
+  assertWithinLimit,
+  consumeQuota: async (code, key) => assertWithinLimit(await countCall(db, code, key)),
+  refundQuota: (code, key) =>
+    db.rows('UPDATE rate_limits SET points = points - 1 WHERE key = $1', [`${code}:${key}`]),
 });
 
 export const deleteExpiredCounts = (db) =>

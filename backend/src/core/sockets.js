@@ -1,16 +1,18 @@
 import { LANGUAGES } from '@askaround/common/languages';
 import { LIMITS } from '@askaround/common/limits';
 import { Server } from 'socket.io';
-import { executeAction, validate } from './actions.js';
+import { authenticateCall, executeAction, validate } from './actions.js';
 import { ApiError, toErrorResponse } from './apiError.js';
 import { createRelay } from './relay.js';
 
-const WAITING_EVENTS = 1000;
+const MAX_QUEUED_EVENTS = 1000;
 
-const languageOf = ({ handshake }) =>
+const getLanguage = ({ handshake }) =>
   LANGUAGES.find((language) => language === handshake.auth.language) ?? LANGUAGES[0];
 
-const identify = ({ db, authenticate }, socket) => authenticate(db, socket.handshake.auth.token);
+// A suspended account stays connected, to be told when it is restored. Its events are refused.
+const authenticateConnection = (services, { handshake }) =>
+  authenticateCall({ allowSuspended: true }, services, handshake.auth.token);
 
 /** Sends an event to every device of these people, once the transaction has committed. */
 export function emitToUsers({ db, io }, userIds, event, payload) {
@@ -27,33 +29,33 @@ export const emitCacheInvalidation = (ctx, userIds, ...tags) =>
 export const disconnect = ({ db, io }, userOrSessionId) =>
   db.afterCommit(() => io.in(userOrSessionId).disconnectSockets(true));
 
-function serve(services, events, socket) {
-  const language = languageOf(socket);
+function handleConnection(services, events, socket) {
+  const language = getLanguage(socket);
   let previous = Promise.resolve();
-  let waiting = 0;
+  let queuedCount = 0;
 
-  async function run(action, body) {
-    // Asked each time, because a session can end while its socket is open.
-    const user = await identify(services, socket);
-    return executeAction(action, services, { user, language, body });
+  async function executeEvent(action, body) {
+    // Authenticated for each event, because a session can end while its socket is open.
+    const caller = await authenticateCall(action, services, socket.handshake.auth.token);
+    return executeAction(action, services, { ...caller, language, body });
   }
 
   // One event at a time, so that a device's messages are stored in the order it sent them.
-  async function enqueue(name, sent) {
+  async function enqueueEvent(name, payload) {
     const action = events.get(name);
     if (!action) throw new ApiError('not_found');
-    if (waiting >= WAITING_EVENTS) {
-      throw new ApiError('too_many_events', { limit: WAITING_EVENTS }, { retryAfter: 1 });
+    if (queuedCount >= MAX_QUEUED_EVENTS) {
+      throw new ApiError('too_many_events', { limit: MAX_QUEUED_EVENTS }, { retryAfter: 1 });
     }
     // Checked before it waits, so that the queue holds only small bodies.
-    const body = validate(action.body, sent ?? {}, language);
-    const turn = () => run(action, body).finally(() => (waiting -= 1));
-    waiting += 1;
-    previous = previous.then(turn, turn);
+    const body = validate(action.body, payload ?? {}, language);
+    const execute = () => executeEvent(action, body).finally(() => (queuedCount -= 1));
+    queuedCount += 1;
+    previous = previous.then(execute, execute);
     return previous;
   }
 
-  function refuse(thrown, acknowledge) {
+  function sendError(thrown, acknowledge) {
     const { status, retryAfter, error } = toErrorResponse(thrown, language, services.log);
     acknowledge?.({ error: { ...error, status, retryAfter } });
     if (error.code === 'signed_out') socket.disconnect(true);
@@ -61,15 +63,15 @@ function serve(services, events, socket) {
 
   socket.onAny((name, ...args) => {
     const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
-    enqueue(name, args[0]).then(
+    enqueueEvent(name, args[0]).then(
       (reply) => acknowledge?.(reply ?? {}),
-      (thrown) => refuse(thrown, acknowledge),
+      (thrown) => sendError(thrown, acknowledge),
     );
   });
 
   socket.join([socket.data.user.id, socket.data.user.sessionId]);
   // A sign-out during the handshake found no socket in those rooms to close.
-  identify(services, socket).catch(refuse);
+  authenticateConnection(services, socket).catch(sendError);
 }
 
 export function createSocketServer(services, httpServer, pool) {
@@ -90,14 +92,14 @@ export function createSocketServer(services, httpServer, pool) {
 
   io.use(async (socket, next) => {
     try {
-      socket.data.user = await identify(services, socket);
+      socket.data.user = (await authenticateConnection(services, socket)).user;
       next();
     } catch (thrown) {
-      const { error } = toErrorResponse(thrown, languageOf(socket), log);
+      const { error } = toErrorResponse(thrown, getLanguage(socket), log);
       next(Object.assign(new Error(error.message), { data: error }));
     }
   });
 
-  io.on('connection', (socket) => serve(services, events, socket));
+  io.on('connection', (socket) => handleConnection(services, events, socket));
   return io;
 }
