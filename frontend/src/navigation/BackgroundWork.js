@@ -1,6 +1,7 @@
 import { useChatSync } from '../hooks/useChatSync';
 import { useMatchAlerts } from '../hooks/useMatchAlerts';
 import { usePositionTracking } from '../hooks/usePositionTracking';
+import { useProductEventDelivery } from '../hooks/useProductEvents';
 import { useProfileSync } from '../hooks/useProfileSync';
 import { useUnfinishedPurchases } from '../hooks/usePurchases';
 
@@ -11,5 +12,6 @@ export function BackgroundWork() {
   useChatSync();
   useMatchAlerts();
   useUnfinishedPurchases();
+  useProductEventDelivery();
   return null;
 }
