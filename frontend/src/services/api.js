@@ -17,6 +17,7 @@ export const TAGS = [
   'Member',
   'Conversation',
   'Saved',
+  'Report',
 ];
 
 // The last unconfirmed write to each address. Sending it again is a retry, and keeps its key.
