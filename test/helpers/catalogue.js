@@ -19,7 +19,7 @@ export const branch = (metres = 100, { from = ORIGIN, bearing = 0, ...given } = 
 });
 
 /** A product, which takes its shop's first category unless given one. */
-export const product = (title = 'Item', { boosted = false, at, ...given } = {}) => ({
+export const product = (title = 'Item', { boosted = false, at, soldOutAt, ...given } = {}) => ({
   id: randomUUID(),
   title,
   description: '',
@@ -28,6 +28,7 @@ export const product = (title = 'Item', { boosted = false, at, ...given } = {}) 
   active: true,
   boostedUntil: boosted ? inDays(7) : null,
   ...(at && { branchIds: at.map(({ id }) => id) }),
+  ...(soldOutAt && { soldOutBranchIds: soldOutAt.map(({ id }) => id) }),
   ...given,
 });
 

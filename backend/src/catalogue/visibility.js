@@ -2,3 +2,11 @@
 export const HIDDEN_BECAUSE = 'hidden_because(products, businesses)';
 
 export const IS_VISIBLE = `(${HIDDEN_BECAUSE} IS NULL)`;
+
+/** SQL: a row of `branches` takes orders. Outside its weekly hours it still does. */
+export const TAKES_ORDERS =
+  '(NOT is_temporarily_closed(branches.closed_until, branches.time_zone, now()))';
+
+/** SQL: a row of `branches` takes orders for a row of `products` of the same business. */
+export const TAKES_ORDERS_FOR_PRODUCT = `(${TAKES_ORDERS}
+  AND is_available_at(products.sold_at, products.sold_out_at, branches.slot))`;

@@ -1,4 +1,5 @@
 import { newReferralCode } from '@askaround/backend/src/accounts/users.js';
+import { toBranchColumns } from '@askaround/backend/src/catalogue/branchColumns.js';
 import { termsOf } from '@askaround/common/words';
 
 const BATCH_ROWS = 20_000;
@@ -16,18 +17,22 @@ const INSERT_BUSINESSES = `
      verification text, "nameTerms" text[], "descriptionTerms" text[])`;
 
 const INSERT_BRANCHES = `
-  INSERT INTO branches (id, business_id, slot, lat, lng, name, address, hours)
+  INSERT INTO branches
+    (id, business_id, slot, lat, lng, name, address, phone, hours, schedule, open_minutes,
+     time_zone, closed_until)
   SELECT * FROM json_to_recordset($1) AS given
     (id uuid, "businessId" uuid, slot smallint, lat float8, lng float8, name text, address text,
-     hours text)`;
+     phone text, hours text, schedule jsonb, open_minutes int4multirange, time_zone text,
+     closed_until date)`;
 
 const INSERT_PRODUCTS = `
   INSERT INTO products
     (id, business_id, price, stock, active, category, sold_at, terms, title, description, photos,
-     currency)
+     sold_out_at, currency)
   SELECT *, $2 FROM json_to_recordset($1) AS given
     (id uuid, "businessId" uuid, price bigint, stock integer, active boolean, category text,
-     "soldAt" varbit, terms text[], title text, description text, photos text[])`;
+     "soldAt" varbit, terms text[], title text, description text, photos text[],
+     "soldOutAt" varbit)`;
 
 const INSERT_BOOSTS = `
   INSERT INTO boosts (product_id, starts_at, ends_at)
@@ -71,14 +76,20 @@ async function insertBatch(db, batch, currency) {
     descriptionTerms: termsOf(business.description),
   }));
   const branches = batch.flatMap((business) =>
-    business.branches.map((branch, slot) => ({ ...branch, slot, businessId: business.id })),
+    business.branches.map((branch, slot) => ({
+      ...toBranchColumns(branch),
+      id: branch.id,
+      slot,
+      businessId: business.id,
+    })),
   );
   const products = batch.flatMap((business) =>
-    business.products.map(({ branchIds, ...product }) => ({
+    business.products.map(({ branchIds, soldOutBranchIds, ...product }) => ({
       photos: [],
       ...product,
       businessId: business.id,
       soldAt: soldAtBits(business.branches, branchIds),
+      soldOutAt: soldOutBranchIds?.length ? soldAtBits(business.branches, soldOutBranchIds) : null,
       terms: termsOf(`${product.title}\n${product.description}`),
     })),
   );
