@@ -8,7 +8,9 @@ import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 
 // A message waits here on its way in, for as long as a test wants.
 let gate;
-const api = await startTestApi({ rateLimits: { consumeQuota: async () => gate } });
+const api = await startTestApi({
+  rateLimits: { assertWithinLimit() {}, consumeQuota: async () => gate },
+});
 after(api.close);
 
 test('a handshake needs a live session', async () => {
