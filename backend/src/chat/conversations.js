@@ -62,7 +62,7 @@ export const countUnread = ({ db, user }) => db.row(UNREAD, [user.id]);
 export async function blockOther(ctx, conversationId, isBlocked) {
   const thread = await lockThread(ctx, conversationId);
   await setBlocked(ctx.db, ctx.user.id, thread.otherId, isBlocked);
-  if (isBlocked) await endOffersBetween(ctx.db, ctx.user.id, thread.otherId);
+  if (isBlocked) await endOffersBetween(ctx, ctx.user.id, thread.otherId);
   emitCacheInvalidation(ctx, thread.userIds, 'Conversation', 'Request', 'Demand');
   return readConversation(ctx, thread.id);
 }
