@@ -8,6 +8,7 @@ import * as demand from './demand/index.js';
 import * as erasure from './erasure/index.js';
 import * as flow from './flow/index.js';
 import * as media from './media/index.js';
+import * as notifications from './notifications/index.js';
 import * as orders from './orders/index.js';
 import * as search from './search/index.js';
 import * as spending from './spending/index.js';
@@ -24,6 +25,7 @@ import * as verification from './verification/index.js';
 export const domains = [
   core,
   accounts,
+  notifications,
   media,
   credits,
   catalogue,

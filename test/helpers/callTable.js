@@ -6,6 +6,7 @@ import chat from './calls/chat.js';
 import credits from './calls/credits.js';
 import demand from './calls/demand.js';
 import media from './calls/media.js';
+import notifications from './calls/notifications.js';
 import orders from './calls/orders.js';
 import search from './calls/search.js';
 import verification from './calls/verification.js';
@@ -22,6 +23,7 @@ export const ACTIONS = Object.fromEntries(
 /** Who may make each call, and a call that they could rightly make in a market (see market.js). */
 export const CALLS = {
   ...accounts,
+  ...notifications,
   ...media,
   ...credits,
   ...catalogue,

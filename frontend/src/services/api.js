@@ -18,6 +18,7 @@ export const TAGS = [
   'Conversation',
   'Saved',
   'Report',
+  'Notification',
 ];
 
 // The last unconfirmed write to each address. Sending it again is a retry, and keeps its key.
