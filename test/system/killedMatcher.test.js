@@ -24,7 +24,8 @@ test('a request whose server is killed while matching is matched by another, onc
   const jobsLeft = () =>
     db.rows(
       `SELECT locked_by FROM graphile_worker.jobs
-       WHERE task_identifier IN ('match_request', 'email_matched_owners') AND attempts < max_attempts`,
+       WHERE task_identifier IN ('match_request', 'batch_notification_mail', 'send_notification_mail')
+         AND attempts < max_attempts`,
     );
 
   const first = await start(env);

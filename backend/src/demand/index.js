@@ -1,4 +1,3 @@
-import { emailMatchedOwners } from './matching/emails.js';
 import { deleteExpiredVectors } from './matching/embeddings.js';
 import { matchRequest, requeueOverdueMatches } from './matching/jobs.js';
 import { retireExpiredRequests } from './settle.js';
@@ -9,7 +8,6 @@ export { routes } from './routes.js';
 export const tasks = {
   match_request: matchRequest,
   requeue_overdue_matches: requeueOverdueMatches,
-  email_matched_owners: emailMatchedOwners,
   cleanup_demand: ({ db }) => Promise.all([retireExpiredRequests(db), deleteExpiredVectors(db)]),
 };
 

@@ -8,7 +8,7 @@ import { listOfferable } from './offerable.js';
 import { readOffer } from './offerRows.js';
 import { makeOffer, withdrawOffer } from './offers.js';
 import { endOwnRequest, listOwnRequests, postRequest, readOwnRequest } from './requests.js';
-import { countUnread, markRead } from './unread.js';
+import { countUnreadRequests, markFeedRead } from './unread.js';
 
 export const routes = [
   // Words and a category for one of the caller's request photos.
@@ -47,14 +47,14 @@ export const routes = [
     method: 'get',
     path: '/requests/feed/unread',
     query: z.object({ businessId: id }),
-    handle: (ctx) => countUnread(ctx, ctx.query.businessId),
+    handle: (ctx) => countUnreadRequests(ctx, ctx.query.businessId),
   },
   // Clears that count.
   {
     method: 'post',
     path: '/requests/feed/read',
     body: z.object({ businessId: id }),
-    handle: (ctx) => markRead(ctx, ctx.body.businessId),
+    handle: (ctx) => markFeedRead(ctx, ctx.body.businessId),
   },
   // The buyer gets every offer. A business gets its own, and a distance in place of the position.
   {

@@ -1,6 +1,9 @@
 import { ApiError } from '../core/apiError.js';
+import { emitCacheInvalidation } from '../core/sockets.js';
+import { deleteNotifications } from '../notifications/index.js';
 import { announceChange } from './reach.js';
 import { IS_LIVE, IS_OPEN, lockOwnOpenRequest } from './states.js';
+import { FEED_NOTIFICATION_KINDS } from './unread.js';
 
 /** Gives a locked, open request its last status and declines the offers that still stand. */
 export async function endRequest(ctx, request, status) {
@@ -10,6 +13,7 @@ export async function endRequest(ctx, request, status) {
     request.id,
   ]);
   await db.rows('DELETE FROM request_matches WHERE request_id = $1', [request.id]);
+  await deleteNotifications(ctx, { subjectIds: [request.id], kinds: FEED_NOTIFICATION_KINDS });
   await announceChange(ctx, request);
 }
 
@@ -44,3 +48,13 @@ export const retireExpiredRequests = (db) =>
      )
      DELETE FROM request_matches USING retired WHERE request_id = retired.id`,
   );
+
+/** Records on its request that an accepted offer's order was cancelled, by `buyer` or `owner`. */
+export async function releaseAcceptedOffer(ctx, offerId, { cancelledBy }) {
+  const request = await ctx.db.row(
+    `UPDATE requests SET order_cancelled_by = $2 FROM offers
+     WHERE offers.id = $1 AND requests.id = request_id RETURNING buyer_id`,
+    [offerId, cancelledBy],
+  );
+  emitCacheInvalidation(ctx, [request?.buyerId], 'Request');
+}

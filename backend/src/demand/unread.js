@@ -1,22 +1,17 @@
 import { requireOwner } from '../catalogue/owners.js';
-import { emitCacheInvalidation } from '../core/sockets.js';
-import { mayDeal } from './reach.js';
-import { IS_OPEN } from './states.js';
+import { countUnreadNotifications, markNotificationsRead } from '../notifications/index.js';
 
-export async function countUnread(ctx, businessId) {
+/** The notifications that point to a request in a business's feed. */
+export const FEED_NOTIFICATION_KINDS = ['request_matched', 'request_directed'];
+
+export async function countUnreadRequests(ctx, businessId) {
   await requireOwner(ctx, businessId);
-  return ctx.db.row(
-    `SELECT count(*) AS unread FROM request_matches JOIN requests ON requests.id = request_id
-     WHERE business_id = $1 AND unread AND ${IS_OPEN} AND ${mayDeal('$2', 'buyer_id')}`,
-    [businessId, ctx.user.id],
-  );
+  const { businesses } = await countUnreadNotifications(ctx, FEED_NOTIFICATION_KINDS);
+  return { unread: businesses[businessId] ?? 0 };
 }
 
-export async function markRead(ctx, businessId) {
+export async function markFeedRead(ctx, businessId) {
   await requireOwner(ctx, businessId);
-  await ctx.db.rows('UPDATE request_matches SET unread = false WHERE business_id = $1 AND unread', [
-    businessId,
-  ]);
-  emitCacheInvalidation(ctx, [ctx.user.id], 'Demand');
+  await markNotificationsRead(ctx, { businessId, kinds: FEED_NOTIFICATION_KINDS });
   return { unread: 0 };
 }

@@ -121,8 +121,8 @@ test('a request that is matched while the feed is being read stays in the feed',
   const request = await untilScored(api, await town.ask(buyer));
   const insertMatch = t.mock.fn(() =>
     api.db.rows(
-      `INSERT INTO request_matches (request_id, request_seq, business_id, score, unread)
-       SELECT id, seq, $2, 0.9, false FROM requests WHERE id = $1`,
+      `INSERT INTO request_matches (request_id, request_seq, business_id, score)
+       SELECT id, seq, $2, 0.9 FROM requests WHERE id = $1`,
       [request.id, business.id],
     ),
   );

@@ -17,7 +17,8 @@ const untilNotified = () =>
   waitUntil(async () => {
     const jobs = await api.db.rows(
       `SELECT FROM graphile_worker.jobs
-       WHERE task_identifier IN ('match_request', 'email_matched_owners')`,
+       WHERE task_identifier IN ('match_request', 'batch_notification_mail', 'send_notification_mail')
+         AND run_at < now() + interval '1 minute'`,
     );
     assert.equal(jobs.length, 0);
   });
@@ -83,9 +84,9 @@ test('an owner who is away gets at most one email an hour, in their language', a
   await Promise.all([town.ask(buyer), town.ask(buyer), town.ask(buyer)]);
   await untilNotified();
   assert.deepEqual([await unreadOf(seller), emailsTo(seller).length], [3, 1]);
-  assert.match(emailsTo(seller)[0].text, /nouvelle demande/);
+  assert.match(emailsTo(seller)[0].text, /acheteur proche/);
 
-  await api.db.rows(`UPDATE demand_emails SET sent_at = now() - interval '61 minutes'`);
+  await api.db.rows(`UPDATE notification_mails SET sent_at = now() - interval '61 minutes'`);
   await town.ask(buyer);
   await untilNotified();
   assert.equal(emailsTo(seller).length, 2);

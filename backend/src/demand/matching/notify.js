@@ -1,5 +1,5 @@
-import { enqueue } from '../../core/jobs.js';
 import { emitToUsers, emitCacheInvalidation } from '../../core/sockets.js';
+import { notifyUser } from '../../notifications/index.js';
 import { blurred } from '../reach.js';
 import { IS_OPEN } from '../states.js';
 
@@ -10,7 +10,7 @@ export async function storeMatches(ctx, request, matches) {
   const { db } = ctx;
   const claimed = await db.row(
     `UPDATE requests SET scored_at = now() WHERE id = $1 AND scored_at IS NULL
-     RETURNING seq, ${IS_OPEN} AS is_open`,
+     RETURNING seq, expires_at, ${IS_OPEN} AS is_open`,
     [request.id],
   );
   if (!claimed?.isOpen || matches.length === 0) return;
@@ -18,24 +18,30 @@ export async function storeMatches(ctx, request, matches) {
   const column = (name) => matches.map((match) => match[name]);
   const notified = await db.rows(
     `WITH ranked AS (
-       SELECT business_id, score, place, place <= $5 AS is_notified, notifications
-       FROM unnest($3::uuid[], $4::float8[]) WITH ORDINALITY AS given (business_id, score, place)
+       SELECT business_id, score, rank, rank <= $5 AS is_notified, notifications AS channels
+       FROM unnest($3::uuid[], $4::float8[]) WITH ORDINALITY AS given (business_id, score, rank)
        JOIN businesses ON businesses.id = business_id JOIN users ON users.id = owner_id
        FOR KEY SHARE OF businesses
      ), stored AS (
-       INSERT INTO request_matches (request_id, request_seq, business_id, score, notified_at, unread)
-       SELECT $1, $2, business_id, score, CASE WHEN is_notified THEN now() END,
-              is_notified AND notifications @> '{"badge": true}'
-       FROM ranked
+       INSERT INTO request_matches (request_id, request_seq, business_id, score, notified_at)
+       SELECT $1, $2, business_id, score, CASE WHEN is_notified THEN now() END FROM ranked
      )
-     SELECT place, notifications FROM ranked WHERE is_notified`,
+     SELECT rank, channels FROM ranked WHERE is_notified`,
     [request.id, claimed.seq, column('id'), column('score'), BUSINESSES_NOTIFIED],
   );
 
   emitCacheInvalidation(ctx, column('ownerId'), 'Demand');
-  for (const { place, notifications } of notified) {
-    if (!notifications.badge && !notifications.phone) continue;
-    const { id, ownerId, score, distanceM } = matches[place - 1];
+  for (const { rank, channels } of notified) {
+    const { id, ownerId, score, distanceM } = matches[rank - 1];
+    await notifyUser(ctx, {
+      userId: ownerId,
+      kind: 'request_matched',
+      role: 'owner',
+      businessId: id,
+      subjectId: request.id,
+      expiresAt: claimed.expiresAt,
+    });
+    if (!channels.badge && !channels.phone) continue;
     emitToUsers(ctx, [ownerId], 'request:match', {
       requestId: request.id,
       businessId: id,
@@ -43,8 +49,7 @@ export async function storeMatches(ctx, request, matches) {
       text: request.text,
       score,
       distanceM: blurred(distanceM),
-      alert: notifications.phone,
+      alert: channels.phone,
     });
   }
-  await enqueue(db, 'email_matched_owners', { requestId: request.id });
 }

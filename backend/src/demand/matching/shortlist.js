@@ -1,3 +1,5 @@
+import { IS_VISIBLE } from '../../catalogue/visibility.js';
+
 const TEXTS_COMPARED = 2000;
 // Small embedding models refuse more than a few hundred tokens.
 const TEXT_CHARS = 500;
@@ -5,16 +7,19 @@ const TEXT_CHARS = 500;
 const textOf = (heading) =>
   `left(concat_ws('. ', ${heading}, nullif(description, '')), ${TEXT_CHARS})`;
 
-// Each business is read a few times its fair share deep, to fill the places that small ones leave.
-const anyListings = (db, category, businesses) =>
+// Reads several times each business's equal share, to use the capacity that small ones leave.
+const sampleListings = (db, category, businesses) =>
   db.rows(
-    `SELECT business_id, product_id
-     FROM unnest($1::uuid[]) WITH ORDINALITY AS given (id, nearness), LATERAL (
-       SELECT business_id, product_id, row_number() OVER (ORDER BY seq) AS turn
-       FROM listings WHERE business_id = given.id AND (product_id IS NULL OR category = $2)
-       ORDER BY seq LIMIT $3
-     ) AS own
-     ORDER BY turn, nearness LIMIT ${TEXTS_COMPARED}`,
+    `SELECT businesses.id AS business_id, product_id
+     FROM unnest($1::uuid[]) WITH ORDINALITY AS given (id, distance_rank)
+     JOIN businesses USING (id), LATERAL (
+       SELECT NULL::uuid AS product_id, 0 AS rank
+       UNION ALL (
+         SELECT products.id, row_number() OVER (ORDER BY seq) FROM products
+         WHERE business_id = businesses.id AND category = $2 AND ${IS_VISIBLE}
+         ORDER BY seq LIMIT $3)
+     ) AS listing
+     ORDER BY rank, distance_rank LIMIT ${TEXTS_COMPARED}`,
     [businesses.map(({ id }) => id), category, Math.ceil((4 * TEXTS_COMPARED) / businesses.length)],
   );
 
@@ -34,7 +39,7 @@ export async function shortlist(db, category, businesses, withWords) {
   );
   const listings = [
     ...leading,
-    ...(await anyListings(db, category, businesses.slice(0, TEXTS_COMPARED))),
+    ...(await sampleListings(db, category, businesses.slice(0, TEXTS_COMPARED))),
   ];
   const distinct = new Map(listings.map((each) => [each.productId ?? each.businessId, each]));
   const chosen = [...distinct.values()].slice(0, TEXTS_COMPARED);

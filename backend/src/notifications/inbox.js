@@ -1,0 +1,62 @@
+import { readCursor, toSeqPage } from '../core/paging.js';
+import { emitCacheInvalidation } from '../core/sockets.js';
+import { IS_CURRENT, IS_UNREAD, NOTIFICATION_COLUMNS, toNotificationView } from './views.js';
+
+/** The caller's notifications, newest first. */
+export async function listNotifications({ db, user, language }, { limit, cursor }) {
+  const rows = await db.rows(
+    `SELECT ${NOTIFICATION_COLUMNS}, seq FROM notifications
+     WHERE user_id = $1 AND ${IS_CURRENT} AND ($2::bigint IS NULL OR seq < $2)
+     ORDER BY seq DESC LIMIT $3`,
+    [user.id, readCursor(cursor), limit + 1],
+  );
+  return toSeqPage(rows, limit, (row) => toNotificationView(row, language));
+}
+
+/**
+ * The caller's unread counts, of all kinds or only `kinds`: `{buyer, businesses: {[id]: count}}`.
+ * A courier's notifications count under `buyer`. All are zero while the `badge` setting is off.
+ */
+export async function countUnreadNotifications({ db, user }, kinds) {
+  const rows = await db.rows(
+    `SELECT CASE WHEN role = 'owner' THEN business_id::text ELSE 'buyer' END AS key, count(*)
+     FROM notifications JOIN users ON users.id = user_id
+     WHERE user_id = $1 AND ${IS_UNREAD} AND ($2::text[] IS NULL OR kind = ANY ($2))
+       AND users.notifications @> '{"badge": true}'
+     GROUP BY key`,
+    [user.id, kinds],
+  );
+  const { buyer = 0, ...businesses } = Object.fromEntries(rows.map((row) => [row.key, row.count]));
+  return { buyer, businesses };
+}
+
+/** Marks the caller's notifications as read. Each filter that is given narrows the set. */
+export async function markNotificationsRead(ctx, { subjectId, businessId, kinds }) {
+  const updated = await ctx.db.rows(
+    `UPDATE notifications SET is_read = true
+     WHERE user_id = $1 AND NOT is_read AND ($2::uuid IS NULL OR subject_id = $2)
+       AND ($3::uuid IS NULL OR business_id = $3) AND ($4::text[] IS NULL OR kind = ANY ($4))
+     RETURNING id`,
+    [ctx.user.id, subjectId, businessId, kinds],
+  );
+  if (updated.length > 0) emitCacheInvalidation(ctx, [ctx.user.id], 'Notification');
+}
+
+/** Deletes the notifications about `subjectIds`, optionally only of `kinds` or for `userIds`. */
+export async function deleteNotifications(ctx, { subjectIds, kinds, userIds }) {
+  const deleted = await ctx.db.rows(
+    `DELETE FROM notifications
+     WHERE subject_id = ANY ($1) AND ($2::text[] IS NULL OR kind = ANY ($2))
+       AND ($3::uuid[] IS NULL OR user_id = ANY ($3))
+     RETURNING user_id`,
+    [subjectIds, kinds, userIds],
+  );
+  const recipientIds = deleted.map(({ userId }) => userId);
+  emitCacheInvalidation(ctx, recipientIds, 'Notification');
+}
+
+export const deleteExpiredNotifications = ({ db }) =>
+  db.rows(
+    `DELETE FROM notifications WHERE id IN (
+       SELECT id FROM notifications WHERE NOT ${IS_CURRENT} LIMIT 10000)`,
+  );

@@ -1,0 +1,14 @@
+import { deleteExpiredNotifications } from './inbox.js';
+import { batchNotificationMail } from './mail.js';
+
+export { countUnreadNotifications, deleteNotifications, markNotificationsRead } from './inbox.js';
+export { notifyUser } from './notifyUser.js';
+export { routes } from './routes.js';
+
+export const tasks = {
+  batch_notification_mail: batchNotificationMail,
+  send_notification_mail: ({ mail }, message) => mail.send(message),
+  cleanup_notifications: deleteExpiredNotifications,
+};
+
+export const schedule = ['*/10 * * * * cleanup_notifications'];
