@@ -10,6 +10,8 @@ export const LIMITS = {
   photosPerProduct: 6,
   photosPerRequest: 4,
   legsPerOrder: 6,
+  openOrdersPerBuyer: 50,
+  handoffTimeoutHours: 24,
   jsonBytes: 1024 * 1024,
   fileBytes: 10 * 1024 * 1024,
   filePixels: 50_000_000,
