@@ -42,6 +42,10 @@ CREATE FUNCTION is_temporarily_closed(closed_until date, time_zone text, instant
 RETURNS boolean LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN closed_until IS NOT NULL AND closed_until > (instant AT TIME ZONE time_zone)::date;
 
+-- Releases the function's dependency on both row types. It is defined again below.
+CREATE OR REPLACE FUNCTION hidden_because(product products, business businesses) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS 'SELECT NULL::text';
+
 ALTER TABLE products
   -- One bit for each branch slot where the product is sold out, or null for none.
   ADD COLUMN sold_out_at varbit,
@@ -58,11 +62,14 @@ CREATE FUNCTION is_available_at(sold_at varbit, sold_out_at varbit, slot integer
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN is_sold_at(sold_at, slot) AND (sold_out_at IS NULL OR NOT is_sold_at(sold_out_at, slot));
 
+-- Why buyers don't see a product, or null if they do. The body is a string because a parsed body
+-- depends on both row types, which prevents later changes to the tables. It is still inlined.
 CREATE OR REPLACE FUNCTION hidden_because(product products, business businesses) RETURNS text
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN CASE
-  WHEN product.hidden_by_staff OR business.hidden_by_staff THEN 'hidden_by_staff'
-  WHEN NOT product.active THEN 'inactive'
-  WHEN product.stock = 0 THEN 'out_of_stock'
-  WHEN product.category = 'cash' AND business.verification <> 'verified' THEN 'unverified'
-END;
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT CASE
+    WHEN product.hidden_by_staff OR business.hidden_by_staff THEN 'hidden_by_staff'
+    WHEN NOT product.active THEN 'inactive'
+    WHEN product.stock = 0 THEN 'out_of_stock'
+    WHEN product.category = 'cash' AND business.verification <> 'verified' THEN 'unverified'
+  END
+$$;
