@@ -19,6 +19,7 @@ import * as verification from './verification/index.js';
  *
  * - `routes`: HTTP calls, and `events`: socket events by name (see core/actions.js)
  * - `tasks`: job handlers by name, `(services, payload) => …`, and `schedule`: crontab lines
+ * - `mailTasks`: job handlers that send one mail each. A permanent rejection is not retried
  * - `mayRead(ctx, file)`: whether the caller may see a private upload
  * - `erase(ctx)`: what must happen before the caller's account is deleted
  */

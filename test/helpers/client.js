@@ -63,7 +63,7 @@ export async function signIn(url, email = newEmail()) {
   const stranger = createClient(url);
   await stranger.post('/auth/email-code', { email });
   const { items } = await stranger.get('/dev/mail', { to: email });
-  const [code] = items[0].text.match(/\d{6}/);
+  const [code] = items.find(({ subject }) => subject.includes('sign-in code')).text.match(/\d{6}/);
   const { token, user } = await stranger.post('/auth/verify', { email, code });
   return { ...createClient(url, token), user };
 }

@@ -62,7 +62,7 @@ export async function authenticateCall(action, { db, authenticate }, token) {
  * - `transaction: false`: a write that must keep its changes even when it throws, or makes none.
  */
 export async function executeAction(action, services, { idempotencyKey, usage, ...call }) {
-  const { db, rateLimits } = services;
+  const { db, rateLimits, queueWrite } = services;
   const refundCall = () => usage && rateLimits.refundQuota(usage.code, call.user.id);
 
   let ctx;
@@ -90,8 +90,10 @@ export async function executeAction(action, services, { idempotencyKey, usage, .
   if (action.prepare) ctx.prepared = await action.prepare(ctx);
   if (!isWrite) return action.handle(ctx);
 
-  return db.transaction((transaction) => {
-    const write = () => action.handle({ ...ctx, db: transaction });
-    return attempt ? writeOnce(transaction, attempt, write) : write();
-  });
+  const runTransaction = () =>
+    db.transaction((transaction) => {
+      const write = () => action.handle({ ...ctx, db: transaction });
+      return attempt ? writeOnce(transaction, attempt, write) : write();
+    });
+  return queueWrite(ctx.user?.id ?? ctx.ip, runTransaction);
 }

@@ -1,41 +1,59 @@
 import { ApiError } from './apiError.js';
 import { digest } from './secrets.js';
 
-/** Identifies one attempt at a write: whose it is, its Idempotency-Key, and what it asked for. */
-export const describeAttempt = (userId, key, content) => ({
+// Stored in place of a request's digest, so that it matches no request.
+const CANCELLED = 'cancelled';
+
+/** Identifies one attempt at a write, by its user, its Idempotency-Key and its request content. */
+export const describeAttempt = (userId, idempotencyKey, content) => ({
   userId,
-  key: digest(key),
+  key: digest(idempotencyKey),
   content: digest(JSON.stringify(content)),
 });
 
-/** `{reply}` if this attempt has succeeded before. */
-export async function findStoredResponse(db, { userId, key, content }) {
-  const earlier = await db.row(
-    'SELECT content, reply FROM stored_replies WHERE user_id = $1 AND key = $2',
-    [userId, key],
-  );
-  if (earlier && earlier.content !== content) throw new ApiError('key_reused');
-  return earlier;
-}
+const findByKey = (db, { userId, key }) =>
+  db.row('SELECT content, reply FROM stored_replies WHERE user_id = $1 AND key = $2', [
+    userId,
+    key,
+  ]);
 
-/** Stores the reply in the write's own transaction, so a retry finds both or neither. */
-export async function writeOnce(db, attempt, write) {
-  const { userId, key, content } = attempt;
-  // A twin that is still under way makes this insert wait for its outcome.
-  const claimed = await db.row(
+// An open transaction that has claimed the same key makes this insert wait for its outcome.
+const claimKey = (db, { userId, key, content }) =>
+  db.row(
     `INSERT INTO stored_replies (user_id, key, content) VALUES ($1, $2, $3)
      ON CONFLICT DO NOTHING RETURNING key`,
     [userId, key, content],
   );
-  if (!claimed) return (await findStoredResponse(db, attempt)).reply;
+
+/** `{reply}` if `attempt` has already succeeded. */
+export async function findStoredResponse(db, attempt) {
+  const stored = await findByKey(db, attempt);
+  if (stored && stored.content !== attempt.content) throw new ApiError('key_reused');
+  return stored;
+}
+
+/** Stores the response in the write's own transaction, so a retry finds both or neither. */
+export async function writeOnce(db, attempt, write) {
+  if (!(await claimKey(db, attempt))) return (await findStoredResponse(db, attempt)).reply;
 
   const reply = await write();
   await db.rows('UPDATE stored_replies SET reply = $3 WHERE user_id = $1 AND key = $2', [
-    userId,
-    key,
+    attempt.userId,
+    attempt.key,
     JSON.stringify(reply ?? {}),
   ]);
   return reply;
+}
+
+/**
+ * Reports whether the write with `idempotencyKey` has committed. If it has not, the key is
+ * cancelled, so that the answer stays true when the write arrives late.
+ */
+export async function settleWrite(db, userId, idempotencyKey) {
+  const cancellation = { userId, key: digest(idempotencyKey), content: CANCELLED };
+  await claimKey(db, cancellation);
+  const { content, reply } = await findByKey(db, cancellation);
+  return { committed: content !== CANCELLED, reply };
 }
 
 export const deleteExpiredReplies = (db) =>

@@ -1,5 +1,3 @@
-import { Logger, run } from 'graphile-worker';
-
 /** Adds a job. Inside a transaction, the job exists only if that commits. */
 export const enqueue = (db, task, payload, { key = null, runAt = null } = {}) =>
   db.rows('SELECT 1 FROM graphile_worker.add_job($1, $2, job_key => $3, run_at => $4)', [
@@ -9,19 +7,11 @@ export const enqueue = (db, task, payload, { key = null, runAt = null } = {}) =>
     runAt,
   ]);
 
-export function startWorker(services, pgPool) {
-  const { domains, log } = services;
-  const tasks = domains.flatMap((domain) => Object.entries(domain.tasks ?? {}));
-  return run({
-    pgPool,
-    concurrency: 3,
-    noHandleSignals: true,
-    taskList: Object.fromEntries(
-      tasks.map(([name, task]) => [name, async (payload) => void (await task(services, payload))]),
-    ),
-    crontab: domains.flatMap((domain) => domain.schedule ?? []).join('\n'),
-    logger: new Logger(() => (level, message) => {
-      log[['error', 'warning'].includes(level) ? 'warn' : 'debug'](message);
-    }),
-  });
-}
+/**
+ * Releases the jobs of a worker that was killed or lost its connection, which graphile-worker
+ * would leave locked for four hours. A job that runs for longer than this timeout runs again.
+ */
+export const unlockAbandonedJobs = (db) =>
+  db.rows(`
+    SELECT graphile_worker.force_unlock_workers(ARRAY(
+      SELECT locked_by FROM graphile_worker.jobs WHERE locked_at < now() - interval '5 minutes'))`);

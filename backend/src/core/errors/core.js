@@ -42,6 +42,11 @@ export default {
     en: 'You can make {limit} changes a minute. Wait a moment.',
     fr: 'Vous pouvez faire {limit} modifications par minute. Patientez un instant.',
   },
+  write_queue_timeout: {
+    status: 429,
+    en: 'This change waited over {limit} seconds behind your others, and was not saved. Try again.',
+    fr: 'Cette modification a attendu plus de {limit} secondes derrière vos autres modifications et n’a pas été enregistrée. Réessayez.',
+  },
   too_many_searches: {
     status: 429,
     rateLimit: { limit: 300, per: 'minute' },
