@@ -3,13 +3,8 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { LANGUAGES } from '../src/languages.js';
 import { LIMITS } from '../src/limits.js';
-import {
-  amountToText,
-  formatMoney,
-  optionalTypedAmount,
-  optionalTypedCount,
-  typedAmount,
-} from '../src/money.js';
+import { amountToText, formatMoney, formatPrice } from '../src/money.js';
+import { optionalTypedAmount, optionalTypedCount, typedAmount } from '../src/schemas/money.js';
 import { inLanguage } from '../src/schemas/problems.js';
 
 /** The minor units, or the message shown at the field. */
@@ -43,6 +38,53 @@ test('a price is read however people write it', () => {
   }
 });
 
+test('a magnitude after the number scales it', () => {
+  const spellings = [
+    ['NGN', 500_000, ['5k', '5K', '5 k', '₦5k', 'N5k', '5k naira', '5 thousand']],
+    ['NGN', 150_000_000, ['1.5m', '1,5M', '1.5 million', '1500k', '1.5mn']],
+    ['NGN', 123_456, ['1.23456k']],
+    ['NGN', 200_000_000_000, ['2bn', '2 milliards']],
+    ['XOF', 2500, ['2,5k', '2,5 k FCFA', '2.5 mille']],
+    ['EUR', 1_200_000, ['12k€']],
+  ];
+  for (const [currency, minor, texts] of spellings) {
+    for (const typed of texts) assert.equal(read(typed, currency), minor, `${typed} ${currency}`);
+  }
+});
+
+test('a scaled amount is exact, whatever its decimals', () => {
+  const isExact = (hundredths) =>
+    read(`${(hundredths / 100).toFixed(2)}k`, 'NGN') === hundredths * 1000;
+  fc.assert(fc.property(fc.nat(10_000_000), isExact), SEEDED);
+});
+
+test('a scaled amount that could mean two things is refused', () => {
+  assert.match(read('1,250k', 'NGN'), /could mean 1250000 or 1250\./);
+});
+
+test('a currency whose sign is K is not scaled by its sign', () => {
+  assert.deepEqual([read('5 K', 'ZMW'), read('K5k', 'ZMW')], [500, 500_000]);
+});
+
+test('the no-cents mark after an amount is accepted', () => {
+  for (const typed of ['500/=', '500/-', 'Ksh 500 /=', '500 bob']) {
+    assert.equal(read(typed, 'KES'), 50_000, typed);
+  }
+});
+
+test('a price of zero is put in words for its category', () => {
+  const formatZero = (category) => formatPrice({ price: 0, currency: 'NGN', category }, 'en');
+  assert.deepEqual(['swap', 'services', 'food'].map(formatZero), [
+    'Straight swap',
+    'Price to be agreed',
+    'Free',
+  ]);
+});
+
+test('a swap with a top-up shows its amount', () => {
+  assert.equal(formatPrice({ price: 50_000, currency: 'NGN', category: 'swap' }, 'en'), '₦500');
+});
+
 test('a price that could mean two amounts gets a message that names both', () => {
   assert.match(read('1,500', 'KWD'), /could mean 1500 or 1\.5\./);
   assert.match(read('12.500', 'EUR'), /could mean 12500 or 12\.5\./);
@@ -50,7 +92,18 @@ test('a price that could mean two amounts gets a message that names both', () =>
 });
 
 test('what is not a price in this currency is refused with its cause', () => {
-  for (const typed of ['free', '-5', '1.5k', '$20', '12 50', '1,5,0', '1e3', '10-20', '1,500,0']) {
+  for (const typed of [
+    'free',
+    '-5',
+    '5kg',
+    '5 mil',
+    '$20',
+    '12 50',
+    '1,5,0',
+    '1e3',
+    '10-20',
+    '1,500,0',
+  ]) {
     assert.match(read(typed, 'NGN'), /Enter an amount in NGN/, typed);
   }
   assert.equal(read('  ', 'NGN'), 'This is required.');

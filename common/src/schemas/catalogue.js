@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { optionalTypedCount, typedAmount } from '../money.js';
+import { optionalTypedCount, typedAmount } from './money.js';
 import { amount, category, id, latitude, longitude, mediaUrl, text } from './fields.js';
 
 const MAX_DOCUMENTS = 6;
