@@ -1,0 +1,41 @@
+import { getOpenStatus } from '@askaround/common/openStatus';
+import { useTranslation } from 'react-i18next';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
+import { formatDate } from '../../utils/format';
+import { Text } from '../Text';
+
+const TONES = {
+  open: 'accent',
+  openAllDay: 'accent',
+  closingSoon: 'text',
+  closed: 'danger',
+  temporarilyClosed: 'danger',
+};
+
+function formatStatus({ state, date, day, time }, { t, i18n }) {
+  if (state === 'temporarilyClosed') {
+    return t('hours.status.temporarilyClosed', { date: formatDate(date, 'd MMM', i18n.language) });
+  }
+  if (day) return t('hours.status.opensOnDay', { day: t(`hours.shortDays.${day}`), time });
+  const key = state === 'closed' && time ? 'opensToday' : state;
+  return t(`hours.status.${key}`, { time: time === '00:00' ? t('hours.midnight') : time });
+}
+
+/** `getOpenStatus(branch)` with its `label`, kept current. Null when the hours are unknown. */
+export function useOpenStatus(branch) {
+  const translation = useTranslation();
+  const now = useCurrentMinute();
+  const status = branch && getOpenStatus(branch, now);
+  return status ? { ...status, label: formatStatus(status, translation) } : null;
+}
+
+/** "Open until 20:00" or "Closed, opens Mon 08:00". Other props go to the Text. */
+export function OpenStatus({ branch, ...textProps }) {
+  const status = useOpenStatus(branch);
+  if (!status) return null;
+  return (
+    <Text variant="tag" tone={TONES[status.state]} {...textProps}>
+      {status.label}
+    </Text>
+  );
+}

@@ -1,0 +1,32 @@
+export default {
+  days: {
+    mon: 'Monday',
+    tue: 'Tuesday',
+    wed: 'Wednesday',
+    thu: 'Thursday',
+    fri: 'Friday',
+    sat: 'Saturday',
+    sun: 'Sunday',
+  },
+  shortDays: { mon: 'Mon', tue: 'Tue', wed: 'Wed', thu: 'Thu', fri: 'Fri', sat: 'Sat', sun: 'Sun' },
+  everyDay: 'Every day',
+  allDay: '24 hours',
+  midnight: 'midnight',
+  status: {
+    open: 'Open until {{time}}',
+    openAllDay: 'Open 24 hours',
+    closingSoon: 'Closes soon, at {{time}}',
+    closed: 'Closed',
+    opensToday: 'Closed, opens {{time}}',
+    opensOnDay: 'Closed, opens {{day}} {{time}}',
+    temporarilyClosed: 'Closed until {{date}}',
+  },
+  actions: {
+    maps: 'Open in Maps',
+    call: 'Call',
+    share: 'Share',
+    cannotOpenMaps: 'This device has no app that opens maps.',
+    cannotCall: 'The call didn’t start. The number is {{phone}}.',
+    cannotShare: 'Sharing isn’t available here.',
+  },
+};

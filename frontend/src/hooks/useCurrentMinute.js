@@ -1,0 +1,38 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+const MINUTE_MS = 60_000;
+
+const listeners = new Set();
+let timer;
+let appStateSubscription;
+
+const getCurrentMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+
+function scheduleTick() {
+  clearTimeout(timer);
+  timer = setTimeout(notifyListeners, MINUTE_MS - (Date.now() % MINUTE_MS));
+}
+
+function notifyListeners() {
+  scheduleTick();
+  for (const listener of listeners) listener();
+}
+
+function subscribe(listener) {
+  if (listeners.size === 0) {
+    scheduleTick();
+    // Timers are suspended while the app is in the background.
+    appStateSubscription = AppState.addEventListener('change', notifyListeners);
+  }
+  listeners.add(listener);
+  return function unsubscribe() {
+    listeners.delete(listener);
+    if (listeners.size > 0) return;
+    clearTimeout(timer);
+    appStateSubscription.remove();
+  };
+}
+
+/** The timestamp of the current minute's start. All callers re-render from one shared timer. */
+export const useCurrentMinute = () => useSyncExternalStore(subscribe, getCurrentMinute);
