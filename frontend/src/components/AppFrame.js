@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { COLUMN_WIDTH, darkTheme, fonts, lightTheme } from '../constants/theme';
 import { useDoubleClickGuard } from '../hooks/useDoubleClickGuard';
@@ -10,13 +10,14 @@ import { makeStyles, ThemeContext } from '../hooks/useTheme';
 import { CrashGuard } from './CrashGuard';
 import { Prompts } from './Prompts';
 
+// Paper's Babel plugin has no path for MD3DarkTheme, so importing it would bundle all of Paper.
 function toPaperTheme({ dark, colors }) {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     fonts: configureFonts({ config: { fontFamily: fonts.regular, letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       background: colors.page,
       surface: colors.card,

@@ -1,4 +1,4 @@
-import { ITEMS_PER_SELLER } from '@askaround/common/schemas/search';
+import { ITEMS_PER_SELLER } from '@askaround/common/searchConstants';
 import { api, pagedQuery } from './api';
 
 export const {

@@ -1,4 +1,4 @@
-import { COUNT_CAP } from '@askaround/common/schemas/search';
+import { COUNT_CAP } from '@askaround/common/searchConstants';
 
 export const isItem = (row) => 'title' in row;
 

@@ -1,4 +1,4 @@
-import { SEARCH_DEFAULTS } from '@askaround/common/schemas/search';
+import { SEARCH_DEFAULTS } from '@askaround/common/searchConstants';
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';

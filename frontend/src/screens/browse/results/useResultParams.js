@@ -1,5 +1,5 @@
 import { CATEGORIES } from '@askaround/common/categories';
-import { SEARCH_DEFAULTS } from '@askaround/common/schemas/search';
+import { SEARCH_DEFAULTS } from '@askaround/common/searchConstants';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
 
