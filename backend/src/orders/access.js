@@ -1,33 +1,46 @@
+import { LIMITS } from '@askaround/common/limits';
 import { ApiError } from '../core/apiError.js';
 
-/** SQL for the part that user $1 has in a row of orders joined to businesses; null for none. */
+/**
+ * SQL that is true if user $1 is a courier of a row of `orders`. Access ends with the membership,
+ * unless that ended because the business was deleted.
+ */
+export const IS_COURIER = `(
+  orders.id IN (SELECT order_id FROM handoffs WHERE to_user_id = $1)
+  AND orders.buyer_id IS DISTINCT FROM $1
+  AND (orders.business_id IS NULL
+       OR orders.business_id IN (SELECT business_id FROM members WHERE user_id = $1)))`;
+
+/** SQL for the role of user $1 in a row of `orders` joined to `businesses`; null for none. */
 export const ROLE = `CASE
   WHEN orders.buyer_id = $1 THEN 'buyer'
   WHEN businesses.owner_id = $1 THEN 'owner'
-  WHEN EXISTS (SELECT FROM handoffs WHERE order_id = orders.id AND to_user_id = $1) THEN 'courier'
+  WHEN ${IS_COURIER} THEN 'courier'
 END`;
 
-const findOrder = ({ db, user }, orderId) =>
-  db.row(
-    `SELECT orders.id, buyer_id, business_id, owner_id, product_id, quantity, took_stock, status,
-            is_open, ${ROLE} AS role
+/** SQL for the time from which the buyer may cancel an order in transit; null in other statuses. */
+export const BUYER_CAN_CANCEL_AT = `CASE WHEN orders.status = 'in_transit' THEN (
+  SELECT max(confirmed_at) + interval '${LIMITS.handoffTimeoutHours} hours'
+  FROM handoffs WHERE order_id = orders.id
+) END`;
+
+/**
+ * Locks an order, which serialises changes to it and its legs, and returns it with the caller's
+ * `role`. Throws `noAccessCode` if the caller has no role in it.
+ */
+export async function lockOrder({ db, user }, orderId, noAccessCode = 'not_found') {
+  await db.rows('SELECT FROM orders WHERE id = $1 FOR NO KEY UPDATE', [orderId]);
+  // A second statement has a new snapshot, which includes the previous lock holder's changes.
+  const order = await db.row(
+    `SELECT orders.id, title, buyer_id, business_id, owner_id, offer_id,
+            product_id, quantity, took_stock, status, is_open, ${ROLE} AS role,
+            ${BUYER_CAN_CANCEL_AT} <= statement_timestamp() AS is_handoff_overdue
      FROM orders LEFT JOIN businesses ON businesses.id = business_id
      WHERE orders.id = $2`,
     [user.id, orderId],
   );
-
-/** The order and the caller's `role` in it. To anyone else, it is as if it did not exist. */
-async function requireOrderParty(ctx, orderId, outsiderRefusal = 'not_found') {
-  const order = await findOrder(ctx, orderId);
-  if (!order?.role) throw new ApiError(outsiderRefusal);
+  if (!order?.role) throw new ApiError(noAccessCode);
   return order;
-}
-
-/** Whatever changes an order or its legs starts here, so such changes take turns. */
-export async function lockOrder(ctx, orderId, outsiderRefusal) {
-  // Read in a second statement, which sees the legs as the last holder of the lock left them.
-  await ctx.db.rows('SELECT FROM orders WHERE id = $1 FOR NO KEY UPDATE', [orderId]);
-  return requireOrderParty(ctx, orderId, outsiderRefusal);
 }
 
 export async function lockOpenOrder(ctx, orderId) {

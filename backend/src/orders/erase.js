@@ -1,33 +1,67 @@
 import { ApiError } from '../core/apiError.js';
-import { announceOrder } from './legs.js';
+import { cancelOwnOrders } from './cancelling.js';
+import { invalidateOrders } from './notify.js';
 
-// Buyer, owner and couriers are each at one end of a leg.
-const OWN_ORDERS = '(SELECT order_id FROM handoffs WHERE $1 IN (from_user_id, to_user_id))';
+// References are cleared explicitly. With ON DELETE SET NULL alone, a row that this transaction
+// has updated would have all its foreign keys checked partway through the cascade, and fail.
+const CLEAR_BUYER_DATA = `
+  UPDATE orders SET buyer_id = NULL, offer_id = NULL, note = '', request_text = '', extras = NULL`;
+const CLEAR_SELLER_DATA = `
+  UPDATE orders SET business_id = NULL, offer_id = NULL, product_id = NULL,
+                    branch = NULL, offer_note = '', photo = NULL`;
 
-/** Leaves the other parties their finished orders, with nothing that tells who the caller was. */
-export async function erase(ctx) {
-  const run = (sql) => ctx.db.rows(sql, [ctx.user.id]);
+const OF_OWN_BUSINESSES = 'business_id IN (SELECT id FROM businesses WHERE owner_id = $1)';
 
-  await run('DELETE FROM members WHERE email = (SELECT email FROM users WHERE id = $1)');
-  const [open] = await run(`SELECT FROM orders WHERE is_open AND id IN ${OWN_ORDERS} LIMIT 1`);
-  if (open) throw new ApiError('open_orders');
-
-  // The links are cut here too. Left to ON DELETE, a row that this transaction has changed would
-  // have all its keys checked halfway through the cascade, and fail.
-  await run(
-    `UPDATE orders SET buyer_id = NULL, offer_id = NULL, note = '', request_text = '', extras = NULL
-     WHERE buyer_id = $1`,
-  );
-  await run(
-    `UPDATE orders
-     SET business_id = NULL, offer_id = NULL, product_id = NULL,
-         branch = NULL, offer_note = '', photo = NULL
-     WHERE business_id IN (SELECT id FROM businesses WHERE owner_id = $1)`,
-  );
-
-  const [{ partyIds }] = await run(
+/** Invalidates the orders in `orderIdsSql`, a subquery with `value` as $1, for all their parties. */
+async function invalidateForParties(ctx, orderIdsSql, value) {
+  const { userIds } = await ctx.db.row(
     `SELECT ARRAY (SELECT DISTINCT unnest(ARRAY[from_user_id, to_user_id])
-                   FROM handoffs WHERE order_id IN ${OWN_ORDERS}) AS party_ids`,
+                   FROM handoffs WHERE order_id IN (${orderIdsSql})) AS user_ids`,
+    [value],
   );
-  announceOrder(ctx, partyIds, 'Member');
+  invalidateOrders(ctx, userIds, 'Member');
+}
+
+/** Removes the caller from finished orders, which the other parties keep. Throws on open ones. */
+export async function erase(ctx) {
+  const { db, user } = ctx;
+  const runForUser = (sql) => db.rows(sql, [user.id]);
+
+  // A suspended user can delete their account, but has no access to the cancel route.
+  if (user.isSuspended) await cancelOwnOrders(ctx);
+  await runForUser('DELETE FROM members WHERE email = (SELECT email FROM users WHERE id = $1)');
+  const [openOrder] = await runForUser(
+    `SELECT FROM orders WHERE is_open AND ${OF_OWN_BUSINESSES}
+     UNION ALL
+     SELECT FROM orders JOIN handoffs ON order_id = orders.id
+     WHERE is_open AND confirmed_at IS NULL AND $1 IN (from_user_id, to_user_id)
+     LIMIT 1`,
+  );
+  if (openOrder) throw new ApiError('open_orders');
+
+  await runForUser(`${CLEAR_BUYER_DATA} WHERE buyer_id = $1`);
+  await runForUser(`${CLEAR_SELLER_DATA} WHERE ${OF_OWN_BUSINESSES}`);
+  await invalidateForParties(
+    ctx,
+    'SELECT order_id FROM handoffs WHERE $1 IN (from_user_id, to_user_id)',
+    user.id,
+  );
+}
+
+/** Removes a business from its finished orders, which their buyers keep. Throws on open ones. */
+export async function eraseBusiness(ctx, businessId) {
+  const runForBusiness = (sql) => ctx.db.rows(sql, [businessId]);
+
+  const [openOrder] = await runForBusiness(
+    'SELECT FROM orders WHERE business_id = $1 AND is_open LIMIT 1',
+  );
+  if (openOrder) throw new ApiError('open_orders');
+
+  await invalidateForParties(ctx, 'SELECT id FROM orders WHERE business_id = $1', businessId);
+  await runForBusiness(`${CLEAR_SELLER_DATA} WHERE business_id = $1`);
+  const members = await runForBusiness(
+    'SELECT users.id FROM members JOIN users USING (email) WHERE business_id = $1',
+  );
+  const memberUserIds = members.map(({ id }) => id);
+  invalidateOrders(ctx, memberUserIds, 'Member');
 }

@@ -1,17 +1,22 @@
 import { blockedSql } from '../accounts/blocks.js';
+import { enqueue } from '../core/jobs.js';
+import { countCall } from '../core/rateLimits.js';
+import { digest } from '../core/secrets.js';
 
 const MAIL = {
   en: (business) => ({
     subject: 'An invitation to deliver on Askaround',
     text:
-      `“${business}” invites you to carry its orders as a courier.\n\n` +
+      'A business on Askaround invites you to carry its orders as a courier.\n\n' +
+      `Its name: “${business}”\n\n` +
       'To accept or decline, sign in to the Askaround app with a code sent to this address, and ' +
       'open Orders. If you do not know this business, ignore this email.',
   }),
   fr: (business) => ({
     subject: 'Une invitation à livrer sur Askaround',
     text:
-      `« ${business} » vous invite à transporter ses commandes comme coursier.\n\n` +
+      'Un commerce sur Askaround vous invite à transporter ses commandes comme coursier.\n\n' +
+      `Son nom : « ${business} »\n\n` +
       'Pour accepter ou refuser, connectez-vous à l’application Askaround avec un code envoyé ' +
       'à cette adresse et ouvrez Suivi. Si vous ne connaissez pas ce commerce, ignorez cet e-mail.',
   }),
@@ -30,4 +35,11 @@ export async function mailInvitation({ db, mail }, { memberId, language }) {
   // It may have been withdrawn while the job waited.
   if (!invitation) return;
   await mail.send({ to: invitation.email, ...MAIL[invitation.language](invitation.name) });
+}
+
+export async function queueInvitationMail({ db, rateLimits, language }, member) {
+  rateLimits.assertWithinLimit(
+    await countCall(db, 'too_many_invitation_mails', digest(member.email)),
+  );
+  await enqueue(db, 'mail_invitation', { memberId: member.id, language });
 }

@@ -1,45 +1,46 @@
 import { LIMITS } from '@askaround/common/limits';
+import { blockedSql } from '../accounts/blocks.js';
 import { requireOwner } from '../catalogue/owners.js';
-import { enqueue } from '../core/jobs.js';
 import { readCursor, toSeqPage } from '../core/paging.js';
 import { ApiError } from '../core/apiError.js';
 import { emitCacheInvalidation } from '../core/sockets.js';
-import { releaseCourier } from './couriers.js';
+import { unassignCourier } from './couriers.js';
+import { queueInvitationMail } from './invitationMail.js';
 
 const STATUS = `CASE WHEN user_id IS NULL THEN 'invited' ELSE 'accepted' END`;
 
-// An invitation is for whoever reads that mailbox, not for someone who has only claimed it.
+// Null unless user $1 has proven the address: an invitation belongs to the mailbox's owner.
 const CALLER_EMAIL = '(SELECT email FROM users WHERE id = $1 AND email_is_proven)';
 
-// The name comes through user_id, so until someone accepts, nothing shows that they have an account.
-const MEMBERS = `
-  SELECT members.id, seq, business_id, businesses.name AS business_name, owner_id, members.email,
+// A block hides a pending invitation from user $1. The owner's view is unchanged, since otherwise
+// inviting addresses would reveal which one belongs to the blocked user.
+const IS_VISIBLE_TO_CALLER = `(members.email = ${CALLER_EMAIL}
+  AND (members.user_id IS NOT NULL OR NOT ${blockedSql('owner_id', '$1')}))`;
+
+// `users` is joined by user_id, so a pending invitation does not reveal whether it has an account.
+const SELECT_MEMBERS = `
+  SELECT members.id, seq, business_id, businesses.name AS business_name, members.email,
          user_id, users.name, ${STATUS} AS status
   FROM members
   JOIN businesses ON businesses.id = business_id
   LEFT JOIN users ON users.id = user_id`;
 
-const present = ({ seq, ...member }) => member;
+const toMemberView = ({ seq, ...member }) => member;
 
 const findMember = (db, { businessId, email }) =>
-  db.row(`${MEMBERS} WHERE business_id = $1 AND members.email = $2`, [businessId, email]);
+  db.row(`${SELECT_MEMBERS} WHERE business_id = $1 AND members.email = $2`, [businessId, email]);
 
-async function announceMember(ctx, { businessId, email }) {
-  const people = await ctx.db.rows(
+async function invalidateMembers(ctx, { businessId, email }) {
+  const users = await ctx.db.rows(
     `SELECT owner_id AS id FROM businesses WHERE id = $1
      UNION SELECT id FROM users WHERE email = $2`,
     [businessId, email],
   );
-  const userIds = people.map((person) => person.id);
-  emitCacheInvalidation(ctx, userIds, 'Member');
+  const userIds = users.map(({ id }) => id);
+  emitCacheInvalidation(ctx, userIds, 'Member', 'Order');
 }
 
-export async function invite(ctx, businessId, email) {
-  const { db, user, language } = ctx;
-  await requireOwner(ctx, businessId, { lock: true });
-  const earlier = await findMember(db, { businessId, email });
-  if (earlier) return present(earlier);
-
+async function createInvitation({ db, user }, { businessId, email }) {
   const { isOwn, count } = await db.row(
     `SELECT email = $3 AS is_own, (SELECT count(*) FROM members WHERE business_id = $2)
      FROM users WHERE id = $1`,
@@ -50,21 +51,31 @@ export async function invite(ctx, businessId, email) {
   if (count >= limit) throw new ApiError('too_many_members', { limit });
 
   await db.rows('INSERT INTO members (business_id, email) VALUES ($1, $2)', [businessId, email]);
-  const member = await findMember(db, { businessId, email });
-  await enqueue(db, 'mail_invitation', { memberId: member.id, language });
-  await announceMember(ctx, member);
-  return present(member);
+  return findMember(db, { businessId, email });
+}
+
+/** Invites `email`, or mails its pending invitation again. An accepted member gets no mail. */
+export async function inviteCourier(ctx, businessId, email) {
+  await requireOwner(ctx, businessId, { lock: true });
+  const key = { businessId, email };
+  const member = (await findMember(ctx.db, key)) ?? (await createInvitation(ctx, key));
+  if (member.status === 'invited') {
+    await queueInvitationMail(ctx, member);
+    await invalidateMembers(ctx, member);
+  }
+  return toMemberView(member);
 }
 
 export async function acceptInvitation(ctx, businessId) {
   const accepted = await ctx.db.row(
-    `UPDATE members SET user_id = $1 WHERE business_id = $2 AND email = ${CALLER_EMAIL}
+    `UPDATE members SET user_id = $1 FROM businesses
+     WHERE business_id = $2 AND businesses.id = $2 AND ${IS_VISIBLE_TO_CALLER}
      RETURNING business_id, email`,
     [ctx.user.id, businessId],
   );
   if (!accepted) throw new ApiError('not_found');
-  await announceMember(ctx, accepted);
-  return present(await findMember(ctx.db, accepted));
+  await invalidateMembers(ctx, accepted);
+  return toMemberView(await findMember(ctx.db, accepted));
 }
 
 /** The owner removes a courier or an invitation; the person invited declines or leaves. */
@@ -77,25 +88,25 @@ export async function removeMember(ctx, businessId, memberId) {
     [ctx.user.id, businessId, memberId],
   );
   if (!member) throw new ApiError('not_found');
-  if (member.userId) await releaseCourier(ctx, member);
-  await announceMember(ctx, member);
+  if (member.userId) await unassignCourier(ctx, member);
+  await invalidateMembers(ctx, member);
   return { id: memberId };
 }
 
-async function listWhere(db, condition, value, { status, limit, cursor }) {
+async function listMembersWhere(db, condition, value, { status, limit, cursor }) {
   const rows = await db.rows(
-    `${MEMBERS}
+    `${SELECT_MEMBERS}
      WHERE ${condition} AND ($2::text IS NULL OR ${STATUS} = $2) AND ($3::bigint IS NULL OR seq < $3)
      ORDER BY seq DESC LIMIT $4`,
     [value, status, readCursor(cursor), limit + 1],
   );
-  return toSeqPage(rows, limit, present);
+  return toSeqPage(rows, limit, toMemberView);
 }
 
 export async function listMembers(ctx, businessId, query) {
   await requireOwner(ctx, businessId);
-  return listWhere(ctx.db, 'business_id = $1', businessId, query);
+  return listMembersWhere(ctx.db, 'business_id = $1', businessId, query);
 }
 
 export const listMemberships = ({ db, user }, query) =>
-  listWhere(db, `members.email = ${CALLER_EMAIL}`, user.id, query);
+  listMembersWhere(db, IS_VISIBLE_TO_CALLER, user.id, query);

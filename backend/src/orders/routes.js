@@ -1,18 +1,28 @@
 import {
   acceptOfferSchema,
+  cancellationSchema,
   couriersSchema,
   invitationSchema,
   memberListSchema,
   orderListSchema,
+  orderNoteSchema,
   orderSchema,
   scanSchema,
 } from '@askaround/common/schemas/orders';
 import { cancelOrder } from './cancelling.js';
 import { setCouriers } from './couriers.js';
-import { makeCode, scanCode } from './handoffs.js';
-import { acceptInvitation, invite, listMembers, listMemberships, removeMember } from './members.js';
-import { orderFromOffer, orderProduct } from './placing.js';
-import { listOrders, readOrder, readOrderOfOffer } from './reading.js';
+import { createHandoffCode, confirmHandoff } from './handoffs.js';
+import {
+  acceptInvitation,
+  inviteCourier,
+  listMembers,
+  listMemberships,
+  removeMember,
+} from './members.js';
+import { updateOrderNote } from './note.js';
+import { placeOfferOrder, placeProductOrder } from './placing.js';
+import { listOrders, readOrder, readOrderByOffer } from './reading.js';
+import { takeBackOrder } from './takeBack.js';
 
 export const routes = [
   // The buyer turns an offer into an order, which declines the other offers.
@@ -20,20 +30,21 @@ export const routes = [
     method: 'post',
     path: '/offers/:id/accept',
     body: acceptOfferSchema,
-    handle: (ctx) => orderFromOffer(ctx, ctx.params.id, ctx.body),
+    handle: (ctx) => placeOfferOrder(ctx, ctx.params.id, ctx.body),
   },
   // The order that an accepted offer became.
   {
     method: 'get',
     path: '/offers/:id/order',
-    handle: (ctx) => readOrderOfOffer(ctx, ctx.params.id),
+    handle: (ctx) => readOrderByOffer(ctx, ctx.params.id),
   },
   // Orders a product at the price that the buyer saw.
   {
     method: 'post',
     path: '/orders',
     body: orderSchema,
-    handle: (ctx) => orderProduct(ctx, ctx.body),
+    rate: 'too_many_orders',
+    handle: (ctx) => placeProductOrder(ctx, ctx.body),
   },
   // What the caller bought, sold or carries.
   {
@@ -44,8 +55,26 @@ export const routes = [
   },
   // One order with its legs, for its buyer, owner and couriers.
   { method: 'get', path: '/orders/:id', handle: (ctx) => readOrder(ctx, ctx.params.id) },
-  // For either side while it is placed, and only for the owner in transit.
-  { method: 'post', path: '/orders/:id/cancel', handle: (ctx) => cancelOrder(ctx, ctx.params.id) },
+  // The buyer adds or corrects the delivery address of an open order.
+  {
+    method: 'patch',
+    path: '/orders/:id',
+    body: orderNoteSchema,
+    handle: (ctx) => updateOrderNote(ctx, ctx.params.id, ctx.body.note),
+  },
+  // For the owner while it is open; for the buyer while it is placed or its handoff is overdue.
+  {
+    method: 'post',
+    path: '/orders/:id/cancel',
+    body: cancellationSchema,
+    handle: (ctx) => cancelOrder(ctx, ctx.params.id, ctx.body),
+  },
+  // The owner holds an order in transit again, to deliver or reassign it.
+  {
+    method: 'post',
+    path: '/orders/:id/take-back',
+    handle: (ctx) => takeBackOrder(ctx, ctx.params.id),
+  },
   // The owner chooses who carries it, in carrying order.
   {
     method: 'put',
@@ -58,22 +87,23 @@ export const routes = [
     method: 'post',
     path: '/orders/:id/code',
     skipIdempotency: true,
-    handle: (ctx) => makeCode(ctx, ctx.params.id),
+    handle: (ctx) => createHandoffCode(ctx, ctx.params.id),
   },
   // The next holder confirms receiving it. The buyer's scan delivers it.
   {
     method: 'post',
     path: '/handoffs/scan',
     body: scanSchema,
-    handle: (ctx) => scanCode(ctx, ctx.body),
+    handle: (ctx) => confirmHandoff(ctx, ctx.body),
   },
-  // Invites a courier. The reply is the same whether or not the address has an account.
+  // Invites a courier, or mails a pending invitation again.
+  // The reply is the same whether or not the address has an account.
   {
     method: 'post',
     path: '/businesses/:id/members',
     body: invitationSchema,
     rate: 'too_many_invitations',
-    handle: (ctx) => invite(ctx, ctx.params.id, ctx.body.email),
+    handle: (ctx) => inviteCourier(ctx, ctx.params.id, ctx.body.email),
   },
   // A business's couriers and invitations, for its owner.
   {

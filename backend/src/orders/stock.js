@@ -1,33 +1,44 @@
 import { ApiError } from '../core/apiError.js';
 
-const LARGEST_INTEGER = 2 ** 31 - 1;
+const MAX_STOCK = 2 ** 31 - 1;
 
-/** Holds a product's price and stock still until the transaction ends. */
+/** Locks a product's price and stock until the transaction ends, and reads it at `branchId`. */
 export const lockProduct = (db, productId, branchId) =>
   db.row(
-    `SELECT id, business_id, category, title, photos[1] AS photo, price, currency, stock,
-            active AND EXISTS (
-              SELECT FROM branches
-              WHERE id = $2 AND business_id = products.business_id AND is_sold_at(sold_at, slot)
-            ) AS is_on_sale
-     FROM products WHERE id = $1 FOR NO KEY UPDATE`,
+    `SELECT products.id, category, title, photos[1] AS photo, price, currency, stock,
+            products.hidden_by_staff,
+            active AND branches.id IS NOT NULL AND is_sold_at(sold_at, slot) AS is_on_sale,
+            NOT is_available_at(NULL, sold_out_at, slot) AS is_sold_out_at_branch
+     FROM products
+     LEFT JOIN branches ON branches.id = $2 AND branches.business_id = products.business_id
+     WHERE products.id = $1 FOR NO KEY UPDATE OF products`,
     [productId, branchId],
   );
 
-/** Takes from a locked product's stock, and returns whether it had any to track. */
+/** Takes `quantity` from a locked product. Returns the remaining stock, or null if untracked. */
 export async function takeStock(db, product, quantity) {
-  if (product.stock === null) return false;
+  if (product.isSoldOutAtBranch) throw new ApiError('sold_out_at_branch');
+  if (product.stock === null) return null;
   if (product.stock === 0) throw new ApiError('sold_out');
   if (product.stock < quantity) {
     throw new ApiError('not_enough_stock', { stock: product.stock }, { field: 'quantity' });
   }
-  await db.rows('UPDATE products SET stock = stock - $2 WHERE id = $1', [product.id, quantity]);
-  return true;
+  const remainingStock = product.stock - quantity;
+  await db.rows('UPDATE products SET stock = $2, depleted_by_order = $3 WHERE id = $1', [
+    product.id,
+    remainingStock,
+    remainingStock === 0,
+  ]);
+  return remainingStock;
 }
 
-export const returnStock = (db, { productId, quantity }) =>
-  db.rows('UPDATE products SET stock = least(stock::bigint + $2, $3) WHERE id = $1', [
-    productId,
-    quantity,
-    LARGEST_INTEGER,
-  ]);
+/**
+ * Adds a cancelled order's quantity back if `restock` is true. When `restock` is undefined, it does
+ * so unless the owner has set the stock to 0, since that would put the product back on sale.
+ */
+export const returnStock = (db, { productId, quantity }, restock) =>
+  db.rows(
+    `UPDATE products SET stock = least(stock::bigint + $2, $3)
+     WHERE id = $1 AND stock IS NOT NULL AND coalesce($4, stock > 0 OR depleted_by_order)`,
+    [productId, quantity, MAX_STOCK, restock],
+  );

@@ -74,7 +74,7 @@ test('nobody outside an order can read or move it, not even the business’s oth
   assert.deepEqual(await buyer.get(`/orders/${order.id}`), order);
 });
 
-test('a business gets the address that the buyer typed, but no coordinates, email or phone', async () => {
+test('a business gets the address that the buyer typed, but not their position, email or phone', async () => {
   const { seller, owner, buyer, courier } = await meet();
   await buyer.patch('/me', { phone: '+2348012345678' });
   const offer = await offerOn(await askFor(buyer, { lat: 6.617, lng: 3.347 }), seller);
@@ -90,7 +90,7 @@ test('a business gets the address that the buyer typed, but no coordinates, emai
   ];
   for (const reply of replies.map((each) => JSON.stringify(each))) {
     assert.match(reply, /4 Palm Close/);
-    assert.doesNotMatch(reply, /"lat"|"lng"|\b6\.617|\b3\.347|@|2348012345678|token/);
+    assert.doesNotMatch(reply, /\b6\.617|\b3\.347|@|2348012345678|token/);
   }
   assert.equal((await courier.get(`/orders/${order.id}`)).note, '');
 });

@@ -76,3 +76,26 @@ test('an invitation that was never answered goes with the account', async () => 
   await invited.delete('/me');
   assert.equal(await isMentioned(invited), false);
 });
+
+test('deleting a suspended account cancels its open orders', async () => {
+  const { order, people } = await orderInTransit();
+  await api.db.rows(
+    `UPDATE users SET suspended_at = now(), suspension_reason = 'Fraud' WHERE id = $1`,
+    [people.buyer.user.id],
+  );
+  await people.buyer.delete('/me');
+  assert.equal((await people.owner.get(`/orders/${order.id}`)).cancelledBy, 'buyer');
+});
+
+test('a business with an open order cannot be deleted', async () => {
+  const { order, people } = await orderInTransit();
+  await assertApiError(people.owner.delete(`/businesses/${order.businessId}`), 'open_orders');
+});
+
+test('the buyer keeps a finished order of a deleted business, anonymised', async () => {
+  const { order, people } = await orderInTransit();
+  await handOver(order, people.courier, people.buyer);
+  await people.owner.delete(`/businesses/${order.businessId}`);
+  const { status, total, business, branch } = await people.buyer.get(`/orders/${order.id}`);
+  assert.deepEqual([status, total, business, branch], ['delivered', 5000, null, null]);
+});

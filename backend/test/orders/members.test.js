@@ -113,3 +113,32 @@ test('someone who has blocked the owner gets no invitation mail', async () => {
   await mailInvitation(api, { memberId, language: 'en' });
   assert.doesNotMatch(api.mail.sentTo(user.email)[0].subject, /invitation/);
 });
+
+test('inviting the same address again sends another mail', async () => {
+  const email = newEmail();
+  await owner.post(members, { email });
+  await owner.post(members, { email });
+  await waitUntil(() => assert.equal(api.mail.sentTo(email).length, 2));
+});
+
+test('an invitation mail does not open with the business’s name', async () => {
+  const email = newEmail();
+  await owner.post(members, { email });
+  const { subject, text } = await invitationMailTo(email);
+  assert.doesNotMatch(`${subject} ${text.split('\n')[0]}`, /Ember Kitchen/);
+});
+
+test('an invitation does not reveal the owner’s user id', async () => {
+  const invitee = await api.signIn();
+  await owner.post(members, { email: invitee.user.email });
+  const [invitation] = (await invitee.get('/me/memberships')).items;
+  assert.ok(!Object.values(invitation).includes(owner.user.id));
+});
+
+test('a blocked owner’s invitation can be neither seen nor accepted', async () => {
+  const invitee = await api.signIn();
+  await setBlocked(api.db, invitee.user.id, owner.user.id, true);
+  await owner.post(members, { email: invitee.user.email });
+  assert.deepEqual((await invitee.get('/me/memberships')).items, []);
+  await assertApiError(invitee.post(`${members}/accept`), 'not_found');
+});

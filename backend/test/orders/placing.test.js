@@ -90,7 +90,9 @@ test('an order keeps what was agreed after its product and branch are gone', asy
 
   await api.db.rows('DELETE FROM products WHERE business_id = $1', [seller.id]);
   await api.db.rows('DELETE FROM branches WHERE business_id = $1', [seller.id]);
-  assert.deepEqual(await buyer.get(`/orders/${order.id}`), { ...order, productId: null });
+  const { id, name, address, hours } = seller.branch;
+  const expected = { ...order, productId: null, branch: { id, name, address, hours } };
+  assert.deepEqual(await buyer.get(`/orders/${order.id}`), expected);
   assert.equal((await buyer.post(`/orders/${order.id}/cancel`)).status, 'cancelled');
 });
 

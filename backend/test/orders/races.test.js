@@ -14,6 +14,7 @@ import {
   showCode,
   stockOf,
 } from '@askaround/test/helpers/orders.js';
+import { createOrderInTransit, createParties, takeBackOrder } from './fixtures.js';
 
 const api = await startTestApi();
 after(api.close);
@@ -178,3 +179,20 @@ test('neither side can delete their account from under an order that is being pl
   const outcomes = await raceOver('products', seller.product, calls);
   assert.deepEqual(outcomes, ['ok', 'open_orders', 'open_orders']);
 });
+
+for (const [winner, expectedCode] of [
+  ['take-back', 'wrong_handoff_code'],
+  ['scan', 'order_finished'],
+]) {
+  test(`a ${winner} that wins the race between a take-back and the last scan stands`, async () => {
+    const parties = await createParties(api);
+    const order = await createOrderInTransit(parties);
+    const code = await showCode(order, parties.courier);
+    const calls = [
+      () => takeBackOrder(parties.owner, order),
+      () => scan(order, parties.buyer, code),
+    ];
+    if (winner === 'scan') calls.reverse();
+    assert.deepEqual(await raceOver('orders', order, calls), ['ok', expectedCode]);
+  });
+}

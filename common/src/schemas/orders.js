@@ -22,11 +22,15 @@ const QR_CHARS = 7089;
 
 const quantity = z.int().min(1).max(1_000_000);
 
+const note = text(0, 500);
+
 export const acceptOfferSchema = z.object({
-  note: text(0, 500)
-    .nullish()
-    .transform((note) => note ?? ''),
+  note: note.nullish().transform((value) => value ?? ''),
 });
+
+export const orderNoteSchema = z.object({ note });
+
+export const cancellationSchema = z.object({ restock: z.boolean().optional() });
 
 /** The part of an order that the buyer types. */
 export const checkoutSchema = acceptOfferSchema.extend({

@@ -18,6 +18,8 @@ export default {
   'GET /orders': owner(targetBusiness),
   'GET /orders/:id': buyer(targetEntity('order')),
   'POST /orders/:id/cancel': buyer(targetEntity('order')),
+  'PATCH /orders/:id': buyer(targetEntity('order', { note: '4 Palm Close' })),
+  'POST /orders/:id/take-back': owner(targetEntity('order')),
   'PUT /orders/:id/couriers': owner(targetEntity('order', { userIds: [] })),
   'POST /orders/:id/code': owner(targetEntity('order')),
   'POST /handoffs/scan': buyer(({ order, token }) => ({ orderId: order.id, token })),

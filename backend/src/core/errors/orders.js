@@ -15,6 +15,27 @@ export default {
     fr: 'Le prix a changé. Vérifiez le nouveau prix, puis commandez à nouveau.',
   },
   sold_out: { status: 409, en: 'This item is sold out.', fr: 'Cet article est épuisé.' },
+  sold_out_at_branch: {
+    status: 409,
+    en: 'This item is sold out at this branch.',
+    fr: 'Cet article est épuisé dans ce point de vente.',
+  },
+  branch_closed: {
+    status: 409,
+    en: 'This branch is closed for now, and takes no orders until it reopens.',
+    fr: 'Ce point de vente est fermé et ne prend pas de commandes avant sa réouverture.',
+  },
+  too_many_open_orders: {
+    status: 409,
+    en: 'You can have {limit} open orders. Wait for one to be delivered, or cancel one.',
+    fr: 'Vous pouvez avoir {limit} commandes en cours. Attendez une livraison ou annulez-en une.',
+  },
+  too_many_orders: {
+    status: 429,
+    rateLimit: { limit: 200, per: 'day' },
+    en: 'You can place {limit} orders a day.',
+    fr: 'Vous pouvez passer {limit} commandes par jour.',
+  },
   not_enough_stock: {
     status: 409,
     en: 'Only {stock} left in stock.',
@@ -32,8 +53,13 @@ export default {
   },
   order_in_transit: {
     status: 403,
-    en: 'This order is on its way, so only the seller can cancel it.',
-    fr: 'Cette commande est en route : seul le vendeur peut l’annuler.',
+    en: 'This order is on its way. Only the seller can cancel it, until {hours} hours pass with no handoff.',
+    fr: 'Cette commande est en route. Seul le vendeur peut l’annuler, sauf après {hours} heures sans remise.',
+  },
+  order_not_in_transit: {
+    status: 409,
+    en: 'No courier has this order: it is already with you.',
+    fr: 'Aucun coursier ne détient cette commande. Elle est déjà chez vous.',
   },
   not_holder: {
     status: 403,
@@ -72,8 +98,8 @@ export default {
   },
   courier_holds_order: {
     status: 409,
-    en: 'An order is still in this courier’s hands. It must be handed over or cancelled first.',
-    fr: 'Ce coursier détient encore une commande. Elle doit d’abord être remise ou annulée.',
+    en: 'An order is still in this courier’s hands. It must be handed over, taken back or cancelled first.',
+    fr: 'Ce coursier détient encore une commande. Elle doit d’abord être remise, reprise ou annulée.',
   },
   own_invitation: {
     status: 409,
@@ -84,6 +110,12 @@ export default {
     status: 409,
     en: 'A business can have {limit} couriers, invitations included.',
     fr: 'Un commerce peut avoir {limit} coursiers, invitations comprises.',
+  },
+  too_many_invitation_mails: {
+    status: 429,
+    rateLimit: { limit: 5, per: 'day' },
+    en: 'An address can get {limit} invitation emails a day. Try again tomorrow.',
+    fr: 'Une adresse peut recevoir {limit} e-mails d’invitation par jour. Réessayez demain.',
   },
   open_orders: {
     status: 409,
