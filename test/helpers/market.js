@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setBlocked } from '@askaround/backend/src/accounts/blocks.js';
 import { setReviewer } from '@askaround/backend/src/accounts/users.js';
 import { joinThread } from './chat.js';
 import { topUp } from './credits.js';
@@ -34,6 +35,9 @@ export async function openMarket(api) {
   const message = await thread.say(PRIVATE, { photoUrl: await upload(buyer, 'chat') });
   thread.socket.close();
 
+  await setBlocked(api.db, buyer.user.id, reviewer.user.id, true);
+  const [block] = (await buyer.get('/me/blocks')).items;
+
   return {
     seller,
     owner,
@@ -47,6 +51,7 @@ export async function openMarket(api) {
     order,
     conversation,
     message,
+    block,
     courier: await hire(seller, rider),
     offer: await offerOn(request, seller, { note: PRIVATE }),
     token: await showCode(order, owner),

@@ -1,3 +1,4 @@
 export { events } from './events.js';
-export { erase, mayRead } from './parties.js';
+export { mayRead } from './parties.js';
+export { erase, eraseBusiness, setConversationHidden } from './removal.js';
 export { routes } from './routes.js';

@@ -1,7 +1,8 @@
 import { ApiError } from '../core/apiError.js';
 import { readConversation } from './conversations.js';
+import { findProductReference } from './productReference.js';
 
-function findPair({ db, user }, { businessId, offerId, orderId }) {
+function findParticipants({ db, user }, { businessId, offerId, orderId }) {
   if (businessId) return { businessId, buyerId: user.id };
   if (orderId) return db.row('SELECT business_id, buyer_id FROM orders WHERE id = $1', [orderId]);
   return db.row(
@@ -11,10 +12,13 @@ function findPair({ db, user }, { businessId, offerId, orderId }) {
   );
 }
 
-/** The one thread of a buyer and a business. A business can start it only from a deal of theirs. */
+/**
+ * Finds or creates the one conversation of a buyer and a business. A business can open it only from
+ * an offer or order. The result's `product` describes `subject.productId`, for the next message.
+ */
 export async function openConversation(ctx, subject) {
   const { db, user } = ctx;
-  const { businessId, buyerId } = (await findPair(ctx, subject)) ?? {};
+  const { businessId, buyerId } = (await findParticipants(ctx, subject)) ?? {};
   // Locked, so that neither is deleted before the thread refers to it.
   const business = await db.row(
     `SELECT owner_id FROM businesses, users
@@ -33,5 +37,6 @@ export async function openConversation(ctx, subject) {
     'SELECT id FROM conversations WHERE business_id = $1 AND buyer_id = $2',
     [businessId, buyerId],
   );
-  return readConversation(ctx, id);
+  const product = await findProductReference(db, businessId, subject.productId);
+  return { ...(await readConversation(ctx, id)), product };
 }

@@ -1,23 +1,37 @@
-import { prepared } from '../core/database.js';
 import { ApiError } from '../core/apiError.js';
+import { prepared } from '../core/database.js';
 import { emitToUsers } from '../core/sockets.js';
+import { markNotificationsRead } from '../notifications/index.js';
 import { lockThread } from './parties.js';
 
-const markFor = (side) =>
-  prepared(`
-    WITH seen AS (
+// In both statements, $1 is the conversation, $2 the reader and $3 the last message number read.
+// `least` keeps a late receipt for an earlier message from raising the count.
+const buildUnreadAssignment = (side) => `${side}_unread = least(${side}_unread, (
+  SELECT count(*) FROM messages WHERE conversation_id = $1 AND sender_id <> $2 AND number > $3))`;
+
+const prepareStatements = (side) => ({
+  updateUnreadCount: prepared(
+    `UPDATE conversations SET ${buildUnreadAssignment(side)} WHERE id = $1`,
+  ),
+  // $4 is the last message number read before this receipt.
+  storeReceipt: prepared(`
+    WITH marked AS (
       UPDATE messages SET read_at = statement_timestamp()
-      WHERE conversation_id = $1 AND number > $2 AND number <= $3 AND sender_id <> $4
+      WHERE conversation_id = $1 AND sender_id <> $2 AND number <= $3 AND number > $4
       RETURNING 1
     )
-    UPDATE conversations
-    SET ${side}_read = $3, ${side}_unread = ${side}_unread - (SELECT count(*) FROM seen)
-    WHERE id = $1 AND EXISTS (SELECT FROM seen)
-    RETURNING statement_timestamp() AS read_at`);
+    UPDATE conversations SET ${side}_read = $3, ${buildUnreadAssignment(side)}
+    WHERE id = $1 AND EXISTS (SELECT FROM marked)
+    RETURNING statement_timestamp() AS read_at`),
+});
 
-const [MARK_FOR_BUYER, MARK_FOR_OWNER] = ['buyer', 'owner'].map(markFor);
+const BUYER_STATEMENTS = prepareStatements('buyer');
+const OWNER_STATEMENTS = prepareStatements('owner');
 
-/** Marks what the other side sent as read, up to and including this message. */
+/**
+ * Marks the other participant's messages as read, up to and including `messageId`. During a block
+ * only the reader's unread count changes, and the sender gets no receipt.
+ */
 export async function markRead(ctx, { conversationId, messageId }) {
   const { db, user } = ctx;
   const thread = await lockThread(ctx, conversationId);
@@ -29,9 +43,16 @@ export async function markRead(ctx, { conversationId, messageId }) {
 
   const receipt = { conversationId, messageId, readerId: user.id, ...message };
   if (message.number <= thread.readByMe) return receipt;
+  await markNotificationsRead(ctx, { subjectId: thread.id });
 
-  const mark = thread.isBuyer ? MARK_FOR_BUYER : MARK_FOR_OWNER;
-  const marked = await db.row(mark, [thread.id, thread.readByMe, message.number, user.id]);
-  if (marked) emitToUsers(ctx, thread.userIds, 'message:read', { ...receipt, ...marked });
-  return { ...receipt, ...marked };
+  const statements = thread.isBuyer ? BUYER_STATEMENTS : OWNER_STATEMENTS;
+  const values = [thread.id, user.id, message.number];
+  if (thread.blocked) {
+    await db.rows(statements.updateUnreadCount, values);
+    emitToUsers(ctx, [user.id], 'message:read', receipt);
+    return receipt;
+  }
+  const stored = await db.row(statements.storeReceipt, [...values, thread.readByMe]);
+  if (stored) emitToUsers(ctx, thread.userIds, 'message:read', { ...receipt, ...stored });
+  return { ...receipt, ...stored };
 }

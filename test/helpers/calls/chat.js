@@ -9,6 +9,8 @@ export default {
   'GET /conversations/:id/messages': buyer(targetEntity('conversation')),
   'PUT /conversations/:id/block': buyer(targetEntity('conversation')),
   'DELETE /conversations/:id/block': buyer(targetEntity('conversation')),
+  'GET /me/blocks': signedIn(),
+  'DELETE /me/blocks/:id': buyer(targetEntity('block')),
   'message:send': buyer(({ conversation }) => ({
     conversationId: conversation.id,
     clientId: randomUUID(),
