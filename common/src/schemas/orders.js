@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { optionalTypedCount } from '../money.js';
+import { optionalTypedCount } from './money.js';
 import { amount, choice, email, id, paging, text } from './fields.js';
 
 export const ORDER_STATUSES = ['placed', 'in_transit', 'delivered', 'cancelled'];
