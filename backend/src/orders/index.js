@@ -1,6 +1,6 @@
-import { mailInvitation } from './invitationMail.js';
+import { sendInvitationMail } from './invitationMail.js';
 
 export { erase, eraseBusiness } from './erase.js';
 export { routes } from './routes.js';
 
-export const tasks = { mail_invitation: mailInvitation };
+export const mailTasks = { mail_invitation: sendInvitationMail };

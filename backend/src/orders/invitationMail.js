@@ -1,9 +1,8 @@
 import { blockedSql } from '../accounts/blocks.js';
 import { enqueue } from '../core/jobs.js';
-import { countCall } from '../core/rateLimits.js';
-import { digest } from '../core/secrets.js';
+import { consumeRecipientQuota } from '../core/mailboxes.js';
 
-const MAIL = {
+const MAIL_TEMPLATES = {
   en: (business) => ({
     subject: 'An invitation to deliver on Askaround',
     text:
@@ -22,8 +21,8 @@ const MAIL = {
   }),
 };
 
-/** Writes in the reader's language if they have an account, and otherwise in the owner's. */
-export async function mailInvitation({ db, mail }, { memberId, language }) {
+/** Uses the recipient's language if they have an account, and otherwise the owner's `language`. */
+export async function sendInvitationMail({ db, mail }, { memberId, language }) {
   const invitation = await db.row(
     `SELECT members.email, businesses.name, coalesce(users.language, $2) AS language
      FROM members
@@ -32,14 +31,16 @@ export async function mailInvitation({ db, mail }, { memberId, language }) {
      WHERE members.id = $1 AND NOT ${blockedSql('owner_id', 'users.id')}`,
     [memberId, language],
   );
-  // It may have been withdrawn while the job waited.
+  // The invitation was deleted after the job was queued, or the recipient is blocked.
   if (!invitation) return;
-  await mail.send({ to: invitation.email, ...MAIL[invitation.language](invitation.name) });
+  await mail.send({
+    to: invitation.email,
+    ...MAIL_TEMPLATES[invitation.language](invitation.name),
+  });
 }
 
-export async function queueInvitationMail({ db, rateLimits, language }, member) {
-  rateLimits.assertWithinLimit(
-    await countCall(db, 'too_many_invitation_mails', digest(member.email)),
-  );
-  await enqueue(db, 'mail_invitation', { memberId: member.id, language });
+/** Queues the mail for `member`'s invitation, or throws if its address is at the daily limit. */
+export async function queueInvitationMail(ctx, member) {
+  await consumeRecipientQuota(ctx, 'too_many_invitation_mails', member.email);
+  await enqueue(ctx.db, 'mail_invitation', { memberId: member.id, language: ctx.language });
 }

@@ -11,7 +11,7 @@ import {
   routeThrough,
 } from '@askaround/test/helpers/orders.js';
 import { setBlocked } from '../../src/accounts/blocks.js';
-import { mailInvitation } from '../../src/orders/invitationMail.js';
+import { sendInvitationMail } from '../../src/orders/invitationMail.js';
 
 const api = await startTestApi();
 after(api.close);
@@ -110,7 +110,7 @@ test('someone who has blocked the owner gets no invitation mail', async () => {
   const { user } = await api.signIn();
   await setBlocked(api.db, user.id, owner.user.id, true);
   const { id: memberId } = await owner.post(members, { email: user.email });
-  await mailInvitation(api, { memberId, language: 'en' });
+  await sendInvitationMail(api, { memberId, language: 'en' });
   assert.doesNotMatch(api.mail.sentTo(user.email)[0].subject, /invitation/);
 });
 
