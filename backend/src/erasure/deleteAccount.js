@@ -4,7 +4,7 @@ import { disconnect } from '../core/sockets.js';
 export async function deleteAccount(ctx) {
   const { db, user, domains } = ctx;
   // An owner at the limits has 200,000 products to remove.
-  await db.rows(`SET LOCAL statement_timeout = '2min'`);
+  await db.setStatementTimeout(120_000);
   // Holds back every new row that would refer to this person, such as an order.
   const account = await db.row(
     `SELECT email, ARRAY(SELECT id FROM businesses WHERE owner_id = $1) AS business_ids
