@@ -1,4 +1,4 @@
-import { formatMoney } from '@askaround/common/money';
+import { formatMoney, formatPrice } from '@askaround/common/money';
 import memoize from 'lodash/memoize';
 import { useSelector } from 'react-redux';
 import { i18n } from '../services/i18n';
@@ -6,10 +6,11 @@ import { formatDate, formatDistance, formatNumber, formatSpan } from '../utils/f
 
 const MINUTE_MS = 60_000;
 
-const formatFor = memoize(
+const getFormatters = memoize(
   (language, localCurrency) => ({
     language,
     money: (minor, currency = localCurrency) => formatMoney(minor, currency, language),
+    price: (pricedItem) => formatPrice(pricedItem, language),
     number: (number) => formatNumber(number, language),
     distance: (metres) => formatDistance(metres, language),
     date: (value, pattern = 'PP') => formatDate(value, pattern, language),
@@ -24,7 +25,7 @@ const formatFor = memoize(
 );
 
 const selectFormat = ({ preferences, session }) =>
-  formatFor(preferences.language ?? i18n.language, session.user?.currency);
+  getFormatters(preferences.language ?? i18n.language, session.user?.currency);
 
 /** Amounts, distances and times as the person's language writes them. Every row calls this. */
 export const useFormat = () => useSelector(selectFormat);
