@@ -6,19 +6,21 @@ import { useServices } from './useServices';
 export function useLocate(onReport, { precise = false } = {}) {
   const { position: service } = useServices();
   const [attempt, setAttempt] = useState(null);
-  const [answered, setAnswered] = useState(null);
+  const [settledAttempt, setSettledAttempt] = useState(null);
 
-  const receive = useEffectEvent((report) => {
-    setAnswered(attempt);
+  const handleReport = useEffectEvent((report) => {
+    setSettledAttempt(attempt);
     onReport(report);
   });
 
   useEffect(() => {
-    if (attempt) return findPosition(service, { ask: true, precise }, (report) => receive(report));
+    if (!attempt) return;
+    const options = { ask: true, isUserAction: true, precise };
+    return findPosition(service, options, (report) => handleReport(report));
   }, [service, attempt, precise]);
 
   return {
-    busy: attempt !== null && attempt !== answered,
+    busy: attempt !== null && attempt !== settledAttempt,
     start: () => setAttempt(Symbol()),
     cancel: () => setAttempt(null),
   };

@@ -9,6 +9,8 @@ const OPTIONS = {
   maximumAge: 0,
 };
 
+const RECENT_FIX = { maxAge: 30_000, requiredAccuracy: 200 };
+
 const toFix = ({ coords }) => ({
   lat: coords.latitude,
   lng: coords.longitude,
@@ -17,32 +19,44 @@ const toFix = ({ coords }) => ({
 
 let watchedFix = null;
 
+async function getFix({ precise, isUserAction }) {
+  // While it is watching, Chromium gives no new position until the device moves.
+  if (Platform.OS === 'web' && watchedFix) return watchedFix;
+  // A phone can take seconds over a new fix, which a start need not wait for.
+  const recent = !isUserAction && (await Location.getLastKnownPositionAsync(RECENT_FIX));
+  if (recent) return toFix(recent);
+
+  const accuracy = precise ? Location.Accuracy.High : OPTIONS.accuracy;
+  const options = { ...OPTIONS, accuracy, mayShowUserSettingsDialog: isUserAction };
+  return toFix(await Location.getCurrentPositionAsync(options));
+}
+
 /**
  * The `position` service. A fix is `{lat, lng, accuracyM}`. A service may also bring a
  * `Control` component, which the position sheet renders with an `onChange` prop.
  */
 export const devicePosition = {
   /**
-   * Gives `{fix}` or `{problem}`, and may never settle. The system's prompts show only with `ask`,
-   * and `precise` trades time for accuracy.
+   * Resolves to `{fix}` or `{problem}`, and may never settle. `ask` allows the permission prompt,
+   * `isUserAction` allows Android's dialog for turning location on, and `precise` trades time for
+   * accuracy.
    */
-  async locate({ ask, precise }) {
+  async locate({ ask, isUserAction = false, precise }) {
+    let isEnabled = true;
     try {
+      isEnabled = await Location.hasServicesEnabledAsync();
+      const canEnable = isUserAction && Platform.OS === 'android';
       // iOS reports every app as denied while location is switched off, so this comes first.
-      if (!(await Location.hasServicesEnabledAsync())) return { problem: 'off' };
+      if (!isEnabled && !canEnable) return { problem: 'off' };
       const permission = await (ask
         ? Location.requestForegroundPermissionsAsync()
         : Location.getForegroundPermissionsAsync());
       if (permission.status !== Location.PermissionStatus.GRANTED) {
         return { problem: permission.canAskAgain ? 'denied' : 'blocked' };
       }
-      // While it is watching, Chromium gives no new position until the device moves.
-      if (Platform.OS === 'web' && watchedFix) return { fix: watchedFix };
-      const accuracy = precise ? Location.Accuracy.High : OPTIONS.accuracy;
-      const options = { ...OPTIONS, accuracy, mayShowUserSettingsDialog: ask };
-      return { fix: toFix(await Location.getCurrentPositionAsync(options)) };
+      return { fix: await getFix({ precise, isUserAction }) };
     } catch {
-      return { problem: 'unavailable' };
+      return { problem: isEnabled ? 'unavailable' : 'off' };
     }
   },
 
@@ -54,7 +68,7 @@ export const devicePosition = {
 
   /** Calls `onFix` as the device moves, until the returned function is called. */
   watch(onFix) {
-    // A watch that can't start costs only the offer to refresh.
+    // Without a watch, the origin still updates whenever the app returns to the foreground.
     const started = Location.watchPositionAsync(OPTIONS, (position) => {
       watchedFix = toFix(position);
       onFix(watchedFix);

@@ -1,33 +1,37 @@
 import { TIMEOUT_MS } from '@askaround/common/limits';
 
-const LAST_KNOWN_WAIT_MS = 250;
+const LAST_KNOWN_TIMEOUT_MS = 250;
 
-const within = (ms, promise) =>
-  Promise.race([promise, new Promise((resolve) => setTimeout(resolve, ms))]);
+/** Resolves to undefined if `promise` takes longer than `timeoutMs`. */
+const withTimeout = (promise, timeoutMs) =>
+  Promise.race([promise, new Promise((resolve) => setTimeout(resolve, timeoutMs))]);
 
 /**
- * Asks the position service where the device is, and reports `{fix, problem}` within the waiting
- * limit. A report with both holds the last known fix. A slow answer is reported too when it comes,
- * unless the returned function has been called.
+ * Calls `service.locate(options)` and reports `{fix, problem}` within `TIMEOUT_MS.position`. A report
+ * with both holds the last known fix. A late result is reported too, unless the returned function
+ * has been called.
  */
 export function findPosition(service, options, onReport) {
-  let isWanted = true;
-  const report = (outcome) => isWanted && onReport(outcome);
+  let isCancelled = false;
 
-  async function fallBack(problem) {
-    report({ problem, fix: await within(LAST_KNOWN_WAIT_MS, service.lastKnown()) });
+  function sendReport(report) {
+    if (!isCancelled) onReport(report);
   }
 
-  async function find() {
-    const answer = service.locate(options);
-    if (!(await within(TIMEOUT_MS.position, answer))) await fallBack('slow');
-    const outcome = await answer;
-    if (outcome.problem === 'unavailable') await fallBack(outcome.problem);
-    else report(outcome);
+  async function reportLastKnown(problem) {
+    sendReport({ problem, fix: await withTimeout(service.lastKnown(), LAST_KNOWN_TIMEOUT_MS) });
   }
 
-  find();
+  async function requestFix() {
+    const pending = service.locate(options);
+    if (!(await withTimeout(pending, TIMEOUT_MS.position))) await reportLastKnown('slow');
+    const result = await pending;
+    if (result.problem === 'unavailable') await reportLastKnown(result.problem);
+    else sendReport(result);
+  }
+
+  requestFix();
   return () => {
-    isWanted = false;
+    isCancelled = true;
   };
 }

@@ -1,100 +1,87 @@
 // Reads the town list in place. scripts/buildTowns.mjs writes it and describes its layout.
 import { EARTH_RADIUS_M, metresBetween } from '@askaround/common/distance';
-import { placeWords } from '@askaround/common/placeWords';
-import memoize from 'lodash/memoize';
 
-const MAX_MATCHES = 30;
-// Thousands of towns begin with any shorter start, too many to narrow between two keystrokes.
-const MIN_START_TO_NARROW = 4;
 const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 
-function readLine({ lines }, offset) {
-  const [lat, lng, name, area] = lines.slice(offset, lines.indexOf('\n', offset)).split('|');
-  return { lat: Number(lat), lng: Number(lng), name, area };
+/** The fields of the line at `offset`. `size` is the number of digits in the town's population. */
+export function readTownLine({ lines }, offset) {
+  const line = lines.slice(offset, lines.indexOf('\n', offset));
+  const [lat, lng, name, regionIndex, size] = line.split('|');
+  return { offset, lat: Number(lat), lng: Number(lng), name, regionIndex, size: Number(size) };
 }
 
-function readArea(list, number) {
-  const [region, countryCode, terms] = list.regions[number].split('|');
+export function readRegion(list, regionIndex) {
+  const [region, countryCode, terms] = list.regions[regionIndex].split('|');
   const country = list.countries[countryCode];
-  return { region, country: country.names, terms: terms + country.terms };
+  return { region, countryCode, country: country.names, terms: terms + country.terms };
 }
 
-function readTown(list, offset) {
-  const { name, lat, lng, area } = readLine(list, offset);
-  const { region, country } = readArea(list, area);
-  return { name, lat, lng, region, country };
+export function readTown(list, offset) {
+  const { name, lat, lng, regionIndex } = readTownLine(list, offset);
+  const { region, countryCode, country } = readRegion(list, regionIndex);
+  return { name, lat, lng, region, countryCode, country };
 }
 
-/** Tests whether each word begins a word of an area's region or country. */
-const areaTest = (list, words) =>
-  memoize((number) => words.every((word) => readArea(list, number).terms.includes(` ${word}`)));
+const findLineStart = ({ lines }, offset) => lines.lastIndexOf('\n', offset - 1) + 1;
 
-/** The offsets of the towns whose line in `index` starts with `start`, largest town first. */
-function* lookUp(index, start) {
-  const keys = index[start[0]] ?? '';
-  const needle = `\n${start}`;
-  for (let at = keys.indexOf(needle); at >= 0; at = keys.indexOf(needle, at + 1)) {
-    const digits = keys.indexOf('|', at) + 1;
-    yield parseInt(keys.slice(digits, digits + 6), 36);
+/** The offset of the first town at or north of `lat`. */
+function findLatitude(list, lat) {
+  let [low, high] = [0, list.lines.length];
+  while (low < high) {
+    const middle = findLineStart(list, (low + high) >> 1);
+    if (readTownLine(list, middle).lat < lat) low = list.lines.indexOf('\n', middle) + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function* iterateNorth(list, lat) {
+  const { lines } = list;
+  let offset = findLatitude(list, lat);
+  while (offset < lines.length) {
+    yield readTownLine(list, offset);
+    offset = lines.indexOf('\n', offset) + 1;
   }
 }
 
-/**
- * The towns that `text` may mean: whole names before beginnings, real names before other names,
- * then the largest. Words after the name narrow it by region or country, with or without a comma.
- */
-export function searchTowns(list, text) {
-  const words = placeWords(text);
-  const found = new Set();
-
-  function collect(index, start, isWanted) {
-    for (const offset of lookUp(index, start)) {
-      if (found.size === MAX_MATCHES) return;
-      if (isWanted(readLine(list, offset).area)) found.add(offset);
-    }
+function* iterateSouth(list, lat) {
+  let offset = findLatitude(list, lat);
+  while (offset > 0) {
+    offset = findLineStart(list, offset - 1);
+    yield readTownLine(list, offset);
   }
-
-  for (let count = words.length; count > 0; count -= 1) {
-    const name = words.slice(0, count).join('');
-    const isWanted = areaTest(list, words.slice(count));
-    const wholeNamesOnly =
-      found.size > 0 || (count < words.length && name.length < MIN_START_TO_NARROW);
-    for (const index of [list.names, list.otherNames]) collect(index, `${name}|`, isWanted);
-    if (wholeNamesOnly) continue;
-    for (const index of [list.names, list.otherNames, list.laterWords])
-      collect(index, name, isWanted);
-  }
-  return [...found].map((offset) => readTown(list, offset));
 }
 
 /** The town closest to a point, with its `distanceM`. */
-export function nearestTown(list, point) {
-  const { lines } = list;
-  const lineAround = (offset) => lines.lastIndexOf('\n', offset - 1) + 1;
-  const northOf = (offset) => lines.indexOf('\n', offset) + 1;
-  const southOf = (offset) => (offset > 0 ? lineAround(offset - 1) : -1);
-
-  let [low, high] = [0, lines.length];
-  while (low < high) {
-    const middle = lineAround((low + high) >> 1);
-    if (readLine(list, middle).lat < point.lat) low = northOf(middle);
-    else high = middle;
-  }
-
-  let best = { distanceM: Infinity };
-  function walk(start, step) {
-    for (let offset = start; offset >= 0 && offset < lines.length; offset = step(offset)) {
-      const town = readLine(list, offset);
-      if (Math.abs(town.lat - point.lat) * METRES_PER_DEGREE > best.distanceM) return;
+export function findNearestTown(list, point) {
+  let nearest = { distanceM: Infinity };
+  for (const towns of [iterateNorth(list, point.lat), iterateSouth(list, point.lat)]) {
+    for (const town of towns) {
+      if (Math.abs(town.lat - point.lat) * METRES_PER_DEGREE > nearest.distanceM) break;
       const distanceM = metresBetween(point, town);
-      if (distanceM < best.distanceM) best = { offset, distanceM };
+      if (distanceM < nearest.distanceM) nearest = { offset: town.offset, distanceM };
     }
   }
-  walk(low, northOf);
-  walk(southOf(low), southOf);
-  return { ...readTown(list, best.offset), distanceM: best.distanceM };
+  return { ...readTown(list, nearest.offset), distanceM: nearest.distanceM };
+}
+
+/** The lines of the towns within `radiusM` of `point`, largest first. */
+export function findTownsWithin(list, point, radiusM) {
+  const radiusDegrees = radiusM / METRES_PER_DEGREE;
+  const towns = [];
+  for (const town of iterateNorth(list, point.lat - radiusDegrees)) {
+    if (town.lat > point.lat + radiusDegrees) break;
+    if (metresBetween(point, town) <= radiusM) towns.push(town);
+  }
+  return towns.sort((a, b) => b.size - a.size);
+}
+
+/** The largest town in an IANA time zone, or undefined for a zone without towns, such as UTC. */
+export function findTimeZoneTown(list, timeZone) {
+  const offset = list.timeZones[timeZone];
+  return offset === undefined ? undefined : readTown(list, offset);
 }
 
 /** "Virginia, United States" */
-export const areaOf = (town, language) =>
+export const formatRegion = (town, language) =>
   [town.region, town.country[language]].filter(Boolean).join(', ');

@@ -1,10 +1,18 @@
 import fc from 'fast-check';
 import { metresBetween } from '@askaround/common/distance';
 import list from '../../assets/towns.json';
-import { areaOf, nearestTown, searchTowns } from '../../src/utils/towns';
+import {
+  findNearestTown,
+  findTimeZoneTown,
+  findTownsWithin,
+  formatRegion,
+} from '../../src/utils/towns';
+import { searchTowns } from '../../src/utils/townSearch';
 
-const label = (town) => `${town.name}, ${areaOf(town, 'en')}`;
-const find = (text) => searchTowns(list, text).map(label);
+const IN_LAGOS = { countryCode: 'NG', point: { lat: 6.6018, lng: 3.3515 } };
+
+const formatTown = (town) => `${town.name}, ${formatRegion(town, 'en')}`;
+const findLabels = (text, home) => searchTowns(list, text, home).map(formatTown);
 
 const everyTown = list.lines
   .trimEnd()
@@ -32,7 +40,7 @@ test.each([
   ['winston salem', 'Winston-Salem,'],
   ['Port-Harcourt', 'Port Harcourt,'],
   ['ndjamena', "N'Djamena,"],
-  ['ikorodu', 'Ebute Ikorodu,'],
+  ['harcourt', 'Port Harcourt,'],
   ['Richmond, Virginia', 'Richmond, Virginia'],
   ['richmond british col', 'Richmond, British Columbia'],
   ['Richmond, KY, USA', 'Richmond, Kentucky'],
@@ -40,15 +48,91 @@ test.each([
   ['Paris, États-Unis', 'Paris, Texas'],
   ['Washington, D.C.', 'Washington, District of Columbia'],
 ])('%j finds %s first', (text, start) => {
-  expect(find(text)[0].slice(0, start.length)).toBe(start);
+  expect(findLabels(text)[0].slice(0, start.length)).toBe(start);
+});
+
+describe.each([
+  ['from Lagos', IN_LAGOS],
+  ['from an unknown country', {}],
+])('%s', (_, home) => {
+  test.each([
+    ['Surulere', 'Surulere, Lagos, Nigeria'],
+    ['Ikoyi', 'Ikoyi, Lagos, Nigeria'],
+    ['Agege', 'Agege, Lagos, Nigeria'],
+    ['Oshodi', 'Oshodi, Lagos, Nigeria'],
+    ['Apapa', 'Apapa, Lagos, Nigeria'],
+    ['Festac', 'Festac Town, Lagos, Nigeria'],
+    ['Ikeja Lagos State', 'Ikeja, Lagos, Nigeria'],
+    ['Ikeja Lagos Sta', 'Ikeja, Lagos, Nigeria'],
+    ['Ikja', 'Ikeja, Lagos, Nigeria'],
+    ['Ikja, Lagos', 'Ikeja, Lagos, Nigeria'],
+    ['Usrulere', 'Surulere, Lagos, Nigeria'],
+    ['port harcort', 'Port Harcourt, Rivers State, Nigeria'],
+    ['Kuje Abuja', 'Kuje, FCT, Nigeria'],
+  ])('%j finds %s first', (text, expected) => {
+    expect(findLabels(text, home)[0]).toBe(expected);
+  });
+});
+
+test('the user’s own country comes before a larger namesake abroad', () => {
+  expect(findLabels('Lagos', { countryCode: 'PT' })[0]).toBe('Lagos, Faro, Portugal');
+});
+
+test('the user’s surroundings come before larger towns of their country', () => {
+  const inKentucky = { countryCode: 'US', point: { lat: 38.04, lng: -84.5 } };
+  expect(findLabels('Richm', inKentucky)[0]).toBe('Richmond, Kentucky, United States');
+});
+
+test('a correctly spelled town abroad comes before a local one that needs a typo', () => {
+  expect(findLabels('Lome', IN_LAGOS)[0]).toBe('Lomé, Maritime, Togo');
+});
+
+test('any single typo in a local name of six letters or more is forgiven', () => {
+  const names = findTownsWithin(list, { lat: 8.5, lng: 6.5 }, 250_000)
+    .map((town) => town.name)
+    .filter((name) => /^[a-z]{6,}$/i.test(name));
+  const edits = {
+    omit: (name, at) => name.slice(0, at) + name.slice(at + 1),
+    insert: (name, at) => `${name.slice(0, at)}x${name.slice(at)}`,
+    replace: (name, at) => `${name.slice(0, at)}x${name.slice(at + 1)}`,
+    swap: (name, at) => name.slice(0, at) + name[at + 1] + name[at] + name.slice(at + 2),
+  };
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...names),
+      fc.constantFrom(...Object.keys(edits)),
+      fc.nat(4),
+      (name, edit, index) => {
+        const towns = searchTowns(list, edits[edit](name, index), IN_LAGOS);
+        expect(towns.map((town) => town.name)).toContain(name);
+      },
+    ),
+    { seed: 1, numRuns: 60 },
+  );
+});
+
+test('a time zone gives its largest town, and UTC gives none', () => {
+  expect(findTimeZoneTown(list, 'Africa/Lagos')).toMatchObject({
+    name: 'Lagos',
+    countryCode: 'NG',
+  });
+  expect(findTimeZoneTown(list, 'UTC')).toBeUndefined();
+});
+
+test('the towns within a radius are those that measuring them all gives', () => {
+  const { point } = IN_LAGOS;
+  const toNames = (towns) => towns.map((town) => town.name).sort();
+  const expected = everyTown.filter((town) => metresBetween(point, town) <= 60_000);
+  expect(expected.length).toBeGreaterThan(20);
+  expect(toNames(findTownsWithin(list, point, 60_000))).toEqual(toNames(expected));
 });
 
 test('a town that matches under several names appears once', () => {
-  expect(find('Bangalore')).toEqual(['Bengaluru, Karnataka, India']);
+  expect(findLabels('Bangalore')).toEqual(['Bengaluru, Karnataka, India']);
 });
 
 test('namesakes are told apart by region and country, largest first', () => {
-  const richmonds = find('Richmond').filter((town) => town.startsWith('Richmond,'));
+  const richmonds = findLabels('Richmond').filter((town) => town.startsWith('Richmond,'));
   expect(richmonds.slice(0, 2)).toEqual([
     'Richmond, Virginia, United States',
     'Richmond, British Columbia, Canada',
@@ -62,11 +146,11 @@ test('a real name comes before the other name of a larger town', () => {
 });
 
 test('countries are named in French too', () => {
-  expect(areaOf(searchTowns(list, 'Munich')[0], 'fr')).toBe('Bavaria, Allemagne');
+  expect(formatRegion(searchTowns(list, 'Munich')[0], 'fr')).toBe('Bavaria, Allemagne');
 });
 
 test.each(['', '  ', '|', '\n', '.*', 'zzzzq', 'Ikeja, Canada'])('%j finds nothing', (text) => {
-  expect(find(text)).toEqual([]);
+  expect(findLabels(text)).toEqual([]);
 });
 
 test('every town is found by its own name, so the list is as new as the folding', () => {
@@ -90,7 +174,7 @@ test('the nearest town is the one that measuring them all gives', () => {
         (least, town) => Math.min(least, metresBetween(point, town)),
         Infinity,
       );
-      expect(metresBetween(point, nearestTown(list, point))).toBe(closest);
+      expect(metresBetween(point, findNearestTown(list, point))).toBe(closest);
     }),
     { seed: 1, numRuns: 20, examples: edges },
   );

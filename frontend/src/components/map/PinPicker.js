@@ -8,7 +8,7 @@ import { usePosition } from '../../hooks/usePosition';
 import { makeStyles } from '../../hooks/useTheme';
 import { useNearestTown } from '../../hooks/useTowns';
 import { formatCoordinates, parseCoordinates, roundPoint } from '../../utils/coordinates';
-import { areaOf } from '../../utils/towns';
+import { formatRegion } from '../../utils/towns';
 import { Chip } from '../Chip';
 import { Field } from '../form/Field';
 import { Input } from '../form/TextField';
@@ -38,7 +38,7 @@ function NearestTown({ point }) {
       icon="location"
       tint={isFar ? 'gold' : 'teal'}
       text={t(`places.pin.${kind}`, {
-        town: `${town.name}, ${areaOf(town, format.language)}`,
+        town: `${town.name}, ${formatRegion(town, format.language)}`,
         distance: format.distance(town.distanceM),
       })}
     />

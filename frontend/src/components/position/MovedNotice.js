@@ -1,29 +1,30 @@
 import { metresBetween } from '@askaround/common/distance';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat';
-import { usePosition } from '../../hooks/usePosition';
-import { fixChosen } from '../../store/positionSlice';
-import { isApproximate } from '../../utils/coordinates';
+import { useCurrentPosition } from '../../hooks/usePosition';
+import { listsRefreshed, MOVED_M } from '../../store/positionSlice';
 import { Notice } from '../Notice';
 
-/** Offers to measure from where the buyer is now. Results never reorder without this tap. */
-export function MovedNotice() {
+/** Offers Refresh once the buyer has left `position`, the list's own result of `usePosition`. */
+export function MovedNotice({ position }) {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useDispatch();
-  const { origin, approximate } = usePosition();
-  const fix = useSelector(({ position }) => position.newerFix);
-  if (!fix) return null;
+  const current = useCurrentPosition();
+  if (!position?.origin || !current.origin) return null;
 
-  const isSharper = approximate && !isApproximate(fix);
-  const distance = format.distance(metresBetween(origin, fix));
+  const metres = metresBetween(position.origin, current.origin);
+  if (metres <= MOVED_M) return null;
+
+  const isMorePrecise = position.approximate && !current.approximate;
+  const distance = format.distance(metres);
   return (
     <Notice
       role="status"
       icon="walk"
-      text={isSharper ? t('places.sharper') : t('places.moved', { distance })}
-      action={{ label: t('places.refresh'), onPress: () => dispatch(fixChosen({ fix })) }}
+      text={isMorePrecise ? t('places.sharper') : t('places.moved', { distance })}
+      action={{ label: t('places.refresh'), onPress: () => dispatch(listsRefreshed()) }}
     />
   );
 }

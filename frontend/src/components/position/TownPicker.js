@@ -2,8 +2,10 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
+import { useHomeArea } from '../../hooks/useHomeArea';
 import { useTowns } from '../../hooks/useTowns';
-import { areaOf, searchTowns } from '../../utils/towns';
+import { formatRegion } from '../../utils/towns';
+import { searchTowns } from '../../utils/townSearch';
 import { TextButton } from '../Button';
 import { Input } from '../form/TextField';
 import { Menu, MenuRow } from '../Menu';
@@ -20,7 +22,8 @@ export function TownPicker({ title, autoFocus, onPick, onClose, children }) {
   const { t, i18n } = useTranslation();
   const { towns, failed, retry } = useTowns();
   const [text, setText] = useState('');
-  const matches = useMemo(() => (towns ? searchTowns(towns, text) : []), [towns, text]);
+  const home = useHomeArea(towns);
+  const matches = useMemo(() => (towns ? searchTowns(towns, text, home) : []), [towns, text, home]);
   const [expandedText, setExpandedText] = useState(null);
   const shown = text === expandedText ? matches : matches.slice(0, FIRST_ROWS);
   const isSearching = text.trim() !== '';
@@ -66,7 +69,7 @@ export function TownPicker({ title, autoFocus, onPick, onClose, children }) {
               <MenuRow
                 key={rank}
                 title={town.name}
-                detail={areaOf(town, i18n.language)}
+                detail={formatRegion(town, i18n.language)}
                 arrow={false}
                 onPress={() => pick(town)}
               />

@@ -4,6 +4,8 @@ export default {
     approximate: 'Approximate',
     last: 'Last position',
     town: 'Near {{town}}',
+    pin: 'Your pin',
+    mapArea: 'Map area',
     locating: 'Finding you…',
     needed: 'Where are you?',
   },

@@ -4,6 +4,8 @@ export default {
     approximate: 'Approximatif',
     last: 'Dernière position',
     town: 'Vers {{town}}',
+    pin: 'Votre repère',
+    mapArea: 'Zone choisie',
     locating: 'Localisation…',
     needed: 'Où êtes-vous\u00a0?',
   },

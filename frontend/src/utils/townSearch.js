@@ -1,0 +1,147 @@
+// Searches the name indexes of the town list. scripts/buildTowns.mjs describes their layout.
+import { metresBetween } from '@askaround/common/distance';
+import { placeWords } from '@askaround/common/placeWords';
+import memoize from 'lodash/memoize';
+import sortBy from 'lodash/sortBy';
+import { readRegion, readTown, readTownLine } from './towns';
+
+const MAX_RESULTS = 30;
+const SURROUNDINGS_M = 100_000;
+// Thousands of towns share a shorter prefix, too many to filter by region between two keystrokes.
+const MIN_FILTERED_PREFIX_LENGTH = 4;
+const TYPO_KEY_LENGTH = { min: 4, minForPrefix: 6, max: 24 };
+// May follow a name without being part of its region's: "Ikeja, Lagos State".
+const GENERIC_WORDS =
+  'state province region county district city town area lga etat departement ville'.split(' ');
+
+/** Each way to split the typed words into a name's `key` and words for its region, longest first. */
+function parseQuery(list, text) {
+  const words = placeWords(text);
+  return words.map((_, regionWordCount) => {
+    const nameWordCount = words.length - regionWordCount;
+    const regionWords = words.slice(nameWordCount);
+    const isInRegion = memoize((regionIndex) => {
+      const { terms } = readRegion(list, regionIndex);
+      return regionWords.every(
+        (word, index) => terms.includes(` ${word}`) || isGenericWord(word, index > 0),
+      );
+    });
+    return { key: words.slice(0, nameWordCount).join(''), regionWordCount, isInRegion };
+  });
+}
+
+// Straight after the name, a partial word is more likely the start of a region.
+const isGenericWord = (word, mayBePartial) =>
+  GENERIC_WORDS.some((generic) => (mayBePartial ? generic.startsWith(word) : generic === word));
+
+function readEntry(list, entries, entryIndex) {
+  const start = entries.indexOf('|', entryIndex) + 1;
+  return readTownLine(list, parseInt(entries.slice(start, entries.indexOf(' ', start)), 36));
+}
+
+/** The towns in `indexes` whose entry starts with `prefix`, largest first within each index. */
+function* scanIndexes(list, indexes, { prefix, countryCode = '', isInRegion }) {
+  const needle = `${countryCode}:${prefix}`;
+  for (const index of indexes) {
+    const entries = index[prefix[0]] ?? '';
+    for (let at = entries.indexOf(needle); at >= 0; at = entries.indexOf(needle, at + 1)) {
+      const town = readEntry(list, entries, at);
+      if (isInRegion(town.regionIndex)) yield town;
+    }
+  }
+}
+
+const findByName = (list, { key, isInRegion }) => [
+  ...scanIndexes(list, [list.names, list.otherNames], { prefix: `${key}|`, isInRegion }),
+];
+
+function findByPrefix(list, { key, regionWordCount, isInRegion }, countryCode) {
+  if (regionWordCount > 0 && key.length < MIN_FILTERED_PREFIX_LENGTH) return [];
+  const indexes = [list.names, list.otherNames, list.laterWords];
+  return scanIndexes(list, indexes, { prefix: key, countryCode, isInRegion });
+}
+
+/** The patterns one edit away from `key`, in which "." is any letter. */
+function generateTypoPatterns(key) {
+  const patterns = [`${key}.`];
+  for (let index = 0; index < key.length; index += 1) {
+    const [before, letter, after] = [key.slice(0, index), key[index], key.slice(index + 1)];
+    patterns.push(before + after, `${before}.${after}`, `${before}.${letter}${after}`);
+    if (after) patterns.push(before + after[0] + letter + after.slice(1));
+  }
+  return patterns;
+}
+
+/** The towns whose name, or for a long key its beginning, is one edit away from `key`. */
+function findByTypo(list, { key, isInRegion }, countryCode = '') {
+  if (key.length < TYPO_KEY_LENGTH.min || key.length > TYPO_KEY_LENGTH.max) return [];
+  const alternatives = generateTypoPatterns(key).join('|').replaceAll('.', '[^|]');
+  const suffix = key.length >= TYPO_KEY_LENGTH.minForPrefix ? '[^|]*' : '';
+  const pattern = new RegExp(`${countryCode}:((?:${alternatives})${suffix})\\|`, 'g');
+
+  const towns = Object.values(list.names).flatMap((entries) =>
+    [...entries.matchAll(pattern)].map((match) => ({
+      ...readEntry(list, entries, match.index),
+      isPrefixMatch: match[1].length > key.length + 1,
+    })),
+  );
+  const townsInRegion = towns.filter((town) => isInRegion(town.regionIndex));
+  return sortBy(townsInRegion, ['isPrefixMatch', (town) => -town.size]);
+}
+
+const isInSurroundings = (town, home) =>
+  Boolean(home.point) && metresBetween(home.point, town) <= SURROUNDINGS_M;
+
+/** Whether a town is in `home.countryCode`, or close to `home.point` across a border. */
+export const isLocalTown = (town, home) =>
+  town.countryCode === home.countryCode || isInSurroundings(town, home);
+
+/** Groups of matching towns, best first. A group is searched only if its turn comes. */
+function* generateMatchGroups(list, queries, home, results) {
+  const { countryCode } = home;
+  const sortSurroundingsFirst = (towns) =>
+    sortBy([...towns], (town) => !isInSurroundings(town, home));
+
+  for (const query of queries) {
+    // Once a longer name has matched, a shorter one counts only as a whole name.
+    const allowsPrefix = results.size === 0;
+    const namesakes = findByName(list, query);
+    yield sortSurroundingsFirst(
+      namesakes.filter((town) => isLocalTown(readTown(list, town.offset), home)),
+    );
+    if (countryCode && allowsPrefix) {
+      yield sortSurroundingsFirst(findByPrefix(list, query, countryCode));
+    }
+  }
+  const hasLocalMatch = results.size > 0;
+
+  for (const query of queries) {
+    const allowsPrefix = query.regionWordCount === 0 || results.size === 0;
+    yield findByName(list, query);
+    if (!allowsPrefix) continue;
+    if (countryCode && !hasLocalMatch) {
+      yield sortSurroundingsFirst(findByTypo(list, query, countryCode));
+    }
+    yield findByPrefix(list, query);
+  }
+
+  for (const query of queries) {
+    if (results.size === 0) yield findByTypo(list, query);
+  }
+}
+
+/**
+ * The towns that `text` may mean. Those around `home.point` and in `home.countryCode` come first.
+ * Then whole names precede beginnings, real names precede other names, and larger towns precede
+ * smaller. Words after the name filter by region or country. One typo is forgiven.
+ */
+export function searchTowns(list, text, home = {}) {
+  const results = new Map();
+  for (const towns of generateMatchGroups(list, parseQuery(list, text), home, results)) {
+    for (const { offset } of towns) {
+      results.set(offset, readTown(list, offset));
+      if (results.size === MAX_RESULTS) return [...results.values()];
+    }
+  }
+  return [...results.values()];
+}
