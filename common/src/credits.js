@@ -17,5 +17,11 @@ export const boostCost = (days) => days * BOOST_CREDITS_PER_DAY;
 /** The boost preview looks this far down a search, and calls any lower rank "100+". */
 export const PREVIEW_RANKS = 100;
 
+/** The boost preview covers every buyer within this distance of a branch. */
+export const PREVIEW_RADIUS_M = 1000;
+
+/** What a product's results count: the people who saw, opened and ordered it. */
+export const PRODUCT_METRICS = ['impressions', 'opens', 'orders'];
+
 /** The most events that one `POST /product-events` may carry. */
 export const EVENTS_PER_BATCH = 200;

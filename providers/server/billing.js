@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { id } from '@askaround/common/schemas/fields';
+import { email, id } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
 import { createAppleStore } from './src/billing/apple.js';
 import { createGoogleStore } from './src/billing/google.js';
@@ -7,8 +7,8 @@ import { createGoogleStore } from './src/billing/google.js';
 const keyFileSchema = z.object({ client_email: z.string(), private_key: z.string() });
 
 function readTestAccounts(list = '') {
-  const { data } = z.array(id).safeParse(list.split(/[\s,]+/).filter(Boolean));
-  if (!data) throw new Error('BILLING_TEST_ACCOUNTS must list account ids, which are UUIDs');
+  const { data } = z.array(z.union([id, email])).safeParse(list.split(/[\s,]+/).filter(Boolean));
+  if (!data) throw new Error('BILLING_TEST_ACCOUNTS must list email addresses or account ids');
   return data;
 }
 
@@ -26,15 +26,18 @@ async function readServiceAccount(path) {
 
 /** The plug-in for BILLING_PROVIDER: receipt checks for whichever app stores are set up. */
 export default async function createBilling(env) {
-  const setting = (name) => env[name]?.trim();
-  const [bundleId, packageName] = [setting('APPLE_BUNDLE_ID'), setting('GOOGLE_PLAY_PACKAGE')];
+  const readSetting = (name) => env[name]?.trim();
+  const [bundleId, packageName] = [
+    readSetting('APPLE_BUNDLE_ID'),
+    readSetting('GOOGLE_PLAY_PACKAGE'),
+  ];
   if (!bundleId && !packageName) throw new Error('set APPLE_BUNDLE_ID or GOOGLE_PLAY_PACKAGE');
-  const testAccounts = readTestAccounts(setting('BILLING_TEST_ACCOUNTS'));
+  const testAccounts = readTestAccounts(readSetting('BILLING_TEST_ACCOUNTS'));
 
   const stores = new Map();
   if (bundleId) stores.set('apple', createAppleStore({ bundleId, testAccounts }));
   if (packageName) {
-    const serviceAccount = await readServiceAccount(setting('GOOGLE_PLAY_KEY_FILE'));
+    const serviceAccount = await readServiceAccount(readSetting('GOOGLE_PLAY_KEY_FILE'));
     stores.set('google', await createGoogleStore({ packageName, serviceAccount, testAccounts }));
   }
   return stores;

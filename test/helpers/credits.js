@@ -12,3 +12,6 @@ export const boost = (client, productId, days = 1, headers) =>
   client.post('/credits/spend', { kind: 'boost', productId, days }, headers);
 
 export const balanceOf = async (client) => (await client.get('/credits')).balance;
+
+export const sendEvents = (client, productId, ...kinds) =>
+  client.post('/product-events', { events: kinds.map((kind) => ({ productId, kind })) });

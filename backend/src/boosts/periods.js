@@ -6,13 +6,16 @@ import { spendCredits } from '../credits/ledger.js';
 /** Charges the owner for a boost that starts now, or when the product's last one ends. */
 export async function buyBoost(ctx, { productId, days }) {
   const { db } = ctx;
-  // Edits, deletion and other boosts of this product wait their turn.
+  // Serializes this with edits, deletion and other boosts of the product.
   await db.rows('SELECT FROM products WHERE id = $1 FOR NO KEY UPDATE', [productId]);
   const product = await readProduct(ctx, productId);
   if (!product.isOwn) throw new ApiError('forbidden');
   if (!product.available) throw new ApiError('hidden_product_boost');
 
-  const line = await spendCredits(ctx, 'boost', boostCost(days), productId);
+  const line = await spendCredits(ctx, 'boost', boostCost(days), productId, {
+    title: product.title,
+    businessName: product.business.name,
+  });
   // In hours, because a day by the calendar can have 23 or 25.
   const { endsAt } = await db.row(
     `INSERT INTO boosts (product_id, starts_at, ends_at, credits_per_day)

@@ -5,7 +5,8 @@ import { paging } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
 import { readProfile } from '../accounts/users.js';
 import { listLines } from './ledger.js';
-import { enterReferral, referralStatus } from './referrals.js';
+import { enterReferral, getReferralStatus } from './referrals.js';
+import { handleStoreNotification } from './storeRefunds.js';
 import { creditPurchase, verifyPurchase } from './topUps.js';
 
 export const routes = [
@@ -18,8 +19,8 @@ export const routes = [
       const account = await readProfile(ctx, ctx.user.id);
       return {
         balance: account.creditBalance,
-        referral: await referralStatus(ctx, account),
-        ...(await listLines(ctx, ctx.query)),
+        referral: await getReferralStatus(ctx, account),
+        ...(await listLines(ctx.db, ctx.user.id, ctx.query)),
       };
     },
   },
@@ -40,6 +41,16 @@ export const routes = [
     body: topUpSchema,
     prepare: (ctx) => verifyPurchase(ctx, ctx.body),
     handle: (ctx) => creditPurchase(ctx, ctx.body, ctx.prepared),
+  },
+  // The stores' webhook for refunds. The billing plug-in parses and authenticates the body.
+  {
+    method: 'post',
+    path: '/credits/store-notifications',
+    isPublic: true,
+    rateLimitExemption: 'Only a body that a store has signed reaches the database.',
+    transaction: false,
+    body: z.looseObject({}),
+    handle: (ctx) => handleStoreNotification(ctx, ctx.body),
   },
   // Says who invited the caller. Both are paid at the caller's first top-up or request.
   {

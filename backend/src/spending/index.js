@@ -5,14 +5,15 @@ import { spendCredits } from '../credits/ledger.js';
 import { raiseRequest } from '../demand/raise.js';
 
 async function buyRaise(ctx, { requestId }) {
-  const { raisedUntil } = await raiseRequest(ctx, requestId);
-  return { ...(await spendCredits(ctx, 'raise', RAISE_CREDITS, requestId)), raisedUntil };
+  const { text, raisedUntil } = await raiseRequest(ctx, requestId);
+  const line = await spendCredits(ctx, 'raise', RAISE_CREDITS, requestId, { title: text });
+  return { ...line, raisedUntil };
 }
 
 const EXTRAS = { boost: buyBoost, raise: buyRaise };
 
 export const routes = [
-  // Buys an extra. The ledger line, the balance and the effect stand or fall together.
+  // Buys an extra. The ledger line, the balance and the effect commit in one transaction.
   {
     method: 'post',
     path: '/credits/spend',

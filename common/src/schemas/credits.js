@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { BOOST_DAYS, PACKS } from '../credits.js';
+import { BOOST_DAYS, EVENTS_PER_BATCH, PACKS } from '../credits.js';
 import { choice, id, numeric, text } from './fields.js';
 
 export const topUpSchema = z.object({
@@ -17,3 +17,9 @@ export const spendSchema = z
       z.object({ kind: z.literal('raise'), requestId: id }),
     ]),
   );
+
+export const productEventsSchema = z.object({
+  events: z
+    .array(z.object({ productId: id, kind: choice(['impression', 'open']) }))
+    .max(EVENTS_PER_BATCH),
+});

@@ -17,9 +17,11 @@ const STATUS_OF_ERROR = {
   [ErrorCode.Pending]: 'pending',
 };
 
+const UNFINISHED_PURCHASE_ERRORS = [ErrorCode.AlreadyOwned, ErrorCode.DuplicatePurchase];
+
 const isPaid = (purchase) => purchase.purchaseState === 'purchased';
 
-const present = (purchase) => ({
+const toPurchase = (purchase) => ({
   packId: purchase.productId,
   receipt: purchase.purchaseToken,
   finish: () => finishTransaction({ purchase, isConsumable: true }),
@@ -32,14 +34,14 @@ export function createStoreBilling(store) {
   // The purchase whose payment sheet is open: `{packId, resolve, reject}`.
   let checkout;
 
-  function report(purchase) {
+  function handlePurchaseUpdate(purchase) {
     if (purchase.productId === checkout?.packId) checkout.resolve(purchase);
-    else if (isPaid(purchase)) watchers.forEach((onPaid) => onPaid(present(purchase)));
+    else if (isPaid(purchase)) watchers.forEach((onPaid) => onPaid(toPurchase(purchase)));
   }
 
   async function connect() {
     listeners ??= [
-      purchaseUpdatedListener(report),
+      purchaseUpdatedListener(handlePurchaseUpdate),
       purchaseErrorListener((error) => checkout?.reject(error)),
     ];
     if (!(await initConnection())) throw new Error('The store refused the connection.');
@@ -48,10 +50,9 @@ export function createStoreBilling(store) {
   async function unfinished() {
     await connect();
     const list = store === 'apple' ? getPendingTransactionsIOS : getAvailablePurchases;
-    return (await list()).filter(isPaid).map(present);
+    return (await list()).filter(isPaid).map(toPurchase);
   }
 
-  // The outcome comes through the listeners, not from requestPurchase.
   const openSheet = (packId, accountId) =>
     new Promise((resolve, reject) => {
       checkout = { packId, resolve, reject };
@@ -59,18 +60,25 @@ export function createStoreBilling(store) {
         apple: { sku: packId, appAccountToken: accountId },
         google: { skus: [packId], obfuscatedAccountId: accountId },
       };
-      requestPurchase({ type: 'in-app', request }).catch(reject);
+      // The outcome normally reaches the listeners. They drop a transaction id that they have
+      // already emitted, so an unfinished purchase that StoreKit returns again arrives only here.
+      requestPurchase({ type: 'in-app', request }).then((result) => {
+        const purchase = [result].flat().find((each) => each?.productId === packId);
+        if (purchase) resolve(purchase);
+      }, reject);
     }).finally(() => (checkout = undefined));
 
   async function buy(packId, accountId) {
     await connect();
     try {
       const bought = await openSheet(packId, accountId);
-      return isPaid(bought) ? { status: 'paid', purchase: present(bought) } : { status: 'pending' };
+      return isPaid(bought)
+        ? { status: 'paid', purchase: toPurchase(bought) }
+        : { status: 'pending' };
     } catch (error) {
       if (STATUS_OF_ERROR[error.code]) return { status: STATUS_OF_ERROR[error.code] };
-      if (error.code !== ErrorCode.AlreadyOwned) throw error;
-      // Google sells a pack again only once its last purchase is finished, so that one stands in.
+      if (!UNFINISHED_PURCHASE_ERRORS.includes(error.code)) throw error;
+      // A pack is sold again only once its last purchase is finished, so that one is returned.
       const purchase = (await unfinished()).find((owned) => owned.packId === packId);
       return purchase ? { status: 'paid', purchase } : { status: 'pending' };
     }

@@ -63,10 +63,24 @@ test('cancelled and deferred purchases are outcomes, and other errors are failur
   await expect(buy(() => fail('network-error'))).rejects.toEqual({ code: 'network-error' });
 });
 
-test('a pack that is already owned gives its unfinished purchase', async () => {
-  listUnfinished.mockResolvedValueOnce([PAID]);
-  expect(await buy(() => fail('already-owned'))).toEqual({ status: 'paid', purchase: PRESENTED });
+test('an unfinished purchase that reaches no listener is taken from the request’s result', async () => {
+  expect(await buy(() => PAID)).toEqual({ status: 'paid', purchase: PRESENTED });
 });
+
+test('an empty result leaves the outcome to the listeners', async () => {
+  const outcome = buy(() => []);
+  await jest.advanceTimersByTimeAsync(1000);
+  report(PAID);
+  expect(await outcome).toEqual({ status: 'paid', purchase: PRESENTED });
+});
+
+test.each(['already-owned', 'duplicate-purchase'])(
+  '%s gives the pack’s unfinished purchase',
+  async (code) => {
+    listUnfinished.mockResolvedValueOnce([PAID]);
+    expect(await buy(() => fail(code))).toEqual({ status: 'paid', purchase: PRESENTED });
+  },
+);
 
 test('only paid purchases count as unfinished', async () => {
   listUnfinished.mockResolvedValueOnce([PENDING, PAID]);

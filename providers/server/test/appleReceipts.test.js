@@ -14,7 +14,7 @@ const [buyer, tester] = [randomUUID(), randomUUID()];
 const chain = createChain();
 const [leaf, intermediate, root] = chain;
 const foreign = createChain();
-const settings = { bundleId: 'test.askaround', testAccounts: [tester] };
+const settings = { bundleId: 'test.askaround', testAccounts: [tester, 'review@example.test'] };
 const store = createAppleStore({ ...settings, rootFingerprint: root.certificate.fingerprint256 });
 
 const TRANSACTION = {
@@ -27,13 +27,14 @@ const TRANSACTION = {
   appAccountToken: buyer.toUpperCase(),
 };
 
-const receiptWith = (changes) => signTransaction(chain, { ...TRANSACTION, ...changes });
-const receiptFrom = (changes, alg) => signTransaction(createChain(root, changes), TRANSACTION, alg);
+const signReceipt = (changes) => signTransaction(chain, { ...TRANSACTION, ...changes });
+const signWithChain = (changes, alg) =>
+  signTransaction(createChain(root, changes), TRANSACTION, alg);
 const verify = async (receipt, by = store) =>
   by.verify({ packId: 'credits_50', receipt: await receipt });
 
 test('a signed transaction gives its id, quantity and account', async () => {
-  assert.deepEqual(await verify(receiptWith({})), {
+  assert.deepEqual(await verify(signReceipt({})), {
     status: 'paid',
     transactionId: '2000000123',
     quantity: 2,
@@ -48,21 +49,29 @@ test('a certificate that has expired since the signing still counts', async () =
 });
 
 test('a sandbox purchase counts for a listed account', async () => {
-  const receipt = receiptWith({ environment: 'Sandbox', appAccountToken: tester });
+  const receipt = signReceipt({ environment: 'Sandbox', appAccountToken: tester });
   assert.equal((await verify(receipt)).status, 'paid');
 });
 
+test('a listed email makes only its own account’s sandbox purchases count', async () => {
+  const purchase = { packId: 'credits_50', receipt: await signReceipt({ environment: 'Sandbox' }) };
+  const verifyAs = (id) =>
+    store.verify({ ...purchase, account: { id, email: 'review@example.test' } });
+  assert.equal((await verifyAs(buyer)).status, 'paid');
+  assert.equal((await verifyAs(randomUUID())).status, 'invalid');
+});
+
 test('by default only Apple’s root is trusted', async () => {
-  assert.equal((await verify(receiptWith({}), createAppleStore(settings))).status, 'invalid');
+  assert.equal((await verify(signReceipt({}), createAppleStore(settings))).status, 'invalid');
 });
 
 const INVALID = {
-  'another app’s purchase': () => receiptWith({ bundleId: 'test.other' }),
-  'a purchase of another pack': () => receiptWith({ productId: 'credits_150' }),
-  'a revoked purchase': () => receiptWith({ revocationDate: Date.parse('2025-06-02') }),
-  'a sandbox purchase by an unlisted account': () => receiptWith({ environment: 'Sandbox' }),
-  'an Xcode purchase': () => receiptWith({ environment: 'Xcode', appAccountToken: tester }),
-  'a payload that is no transaction': () => receiptWith({ transactionId: undefined }),
+  'another app’s purchase': () => signReceipt({ bundleId: 'test.other' }),
+  'a purchase of another pack': () => signReceipt({ productId: 'credits_150' }),
+  'a revoked purchase': () => signReceipt({ revocationDate: Date.parse('2025-06-02') }),
+  'a sandbox purchase by an unlisted account': () => signReceipt({ environment: 'Sandbox' }),
+  'an Xcode purchase': () => signReceipt({ environment: 'Xcode', appAccountToken: tester }),
+  'a payload that is no transaction': () => signReceipt({ transactionId: undefined }),
   'a chain to another root': () => signTransaction(foreign, TRANSACTION),
   'an intermediate that the root never signed': () =>
     signTransaction([foreign[0], foreign[1], root], TRANSACTION),
@@ -71,18 +80,18 @@ const INVALID = {
   'a chain of two': () => signTransaction([leaf, intermediate], TRANSACTION),
   'a chain of four': () => signTransaction([...chain, root], TRANSACTION),
   'an intermediate that is no authority': () =>
-    receiptFrom({ intermediate: { extensions: [INTERMEDIATE_MARK] } }),
+    signWithChain({ intermediate: { extensions: [INTERMEDIATE_MARK] } }),
   'an intermediate without Apple’s mark': () =>
-    receiptFrom({ intermediate: { extensions: AUTHORITY } }),
+    signWithChain({ intermediate: { extensions: AUTHORITY } }),
   'a leaf that only quotes Apple’s mark': () =>
-    receiptFrom({ leaf: { extensions: [LOOKALIKE_MARK] } }),
-  'a leaf that had expired': () => receiptFrom({ leaf: { years: [2020, 2024] } }),
+    signWithChain({ leaf: { extensions: [LOOKALIKE_MARK] } }),
+  'a leaf that had expired': () => signWithChain({ leaf: { years: [2020, 2024] } }),
   'an intermediate that was not valid yet': () =>
-    receiptFrom({ intermediate: { years: [2026, 2040] } }),
-  'a signature other than ES256': () => receiptFrom({ leaf: { curve: 'P-384' } }, 'ES384'),
+    signWithChain({ intermediate: { years: [2026, 2040] } }),
+  'a signature other than ES256': () => signWithChain({ leaf: { curve: 'P-384' } }, 'ES384'),
   'a payload changed after signing': async () => {
-    const [header, , signature] = (await receiptWith({})).split('.');
-    const [, payload] = (await receiptWith({ quantity: 9 })).split('.');
+    const [header, , signature] = (await signReceipt({})).split('.');
+    const [, payload] = (await signReceipt({ quantity: 9 })).split('.');
     return [header, payload, signature].join('.');
   },
   'text that is no JWS': () => 'not a receipt',
@@ -91,5 +100,46 @@ const INVALID = {
 for (const [name, makeReceipt] of Object.entries(INVALID)) {
   test(`${name} is refused`, async () => {
     assert.deepEqual(await verify(makeReceipt()), { status: 'invalid' });
+  });
+}
+
+async function readNotification(
+  notificationType,
+  { receipt = signReceipt({}), signer = chain } = {},
+) {
+  const data = { bundleId: TRANSACTION.bundleId, signedTransactionInfo: await receipt };
+  const payload = { notificationType, data, signedDate: Date.parse('2025-07-01') };
+  return store.readNotification({ signedPayload: await signTransaction(signer, payload) });
+}
+
+for (const [notificationType, isRefunded] of [
+  ['REFUND', true],
+  ['REFUND_REVERSED', false],
+]) {
+  test(`a ${notificationType} notification gives its transaction and time`, async () => {
+    assert.deepEqual(await readNotification(notificationType), [
+      { transactionId: '2000000123', isRefunded, changedAt: new Date('2025-07-01') },
+    ]);
+  });
+}
+
+test('any other signed notification is accepted, and holds no refund', async () => {
+  assert.deepEqual(await readNotification('CONSUMPTION_REQUEST'), []);
+});
+
+const UNAUTHENTIC = {
+  'signed under another root': () => readNotification('REFUND', { signer: foreign }),
+  'whose transaction is signed under another root': () =>
+    readNotification('REFUND', { receipt: signTransaction(foreign, TRANSACTION) }),
+  'for another app': () =>
+    readNotification('REFUND', { receipt: signReceipt({ bundleId: 'test.other' }) }),
+  'that is a buyer’s own receipt': async () =>
+    store.readNotification({ signedPayload: await signReceipt({}) }),
+  'without a payload': () => store.readNotification({}),
+};
+
+for (const [description, read] of Object.entries(UNAUTHENTIC)) {
+  test(`a notification ${description} is refused`, async () => {
+    assert.equal(await read(), null);
   });
 }

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { generateKeyPairSync } from 'node:crypto';
+import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -37,7 +37,12 @@ test('a missing or wrong setting is named at start-up', async () => {
   await assert.rejects(load({ GOOGLE_PLAY_PACKAGE: 'a.b' }), /needs GOOGLE_PLAY_KEY_FILE/);
   await assert.rejects(load(await googleSettings('secret')), /JSON key of a service account$/);
   await assert.rejects(
-    load({ APPLE_BUNDLE_ID: 'a.b', BILLING_TEST_ACCOUNTS: 'ada@example.test' }),
-    /BILLING_TEST_ACCOUNTS must list account ids/,
+    load({ APPLE_BUNDLE_ID: 'a.b', BILLING_TEST_ACCOUNTS: 'app-review' }),
+    /BILLING_TEST_ACCOUNTS must list email addresses or account ids/,
   );
+});
+
+test('test accounts may mix email addresses and account ids', async () => {
+  const BILLING_TEST_ACCOUNTS = `Review@Example.test, ${randomUUID()}`;
+  assert.ok((await load({ APPLE_BUNDLE_ID: 'a.b', BILLING_TEST_ACCOUNTS })).has('apple'));
 });

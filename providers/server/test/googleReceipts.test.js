@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { pollStoreRefunds } from '@askaround/backend/src/credits/storeRefunds.js';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { assertApiError } from '@askaround/test/helpers/client.js';
 import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
@@ -13,13 +14,13 @@ const api = await startTestApi({ billing: new Map([['google', store]]) });
 after(api.close);
 after(play.close);
 
-const saleTo = (client, given, receipt) =>
+const createSale = (client, given, receipt) =>
   play.sell({ obfuscatedExternalAccountId: client.user.id, ...given }, receipt);
 const topUp = (client, sale) => client.post('/credits/topup', sale);
 
 test('a purchase is credited, then consumed, and counts once', async () => {
   const buyer = await api.signIn();
-  const sale = saleTo(buyer, {}, 'odd/token?with#signs');
+  const sale = createSale(buyer, {}, 'odd/token?with#signs');
 
   const line = await topUp(buyer, sale);
   assert.equal(line.balance, 50);
@@ -29,12 +30,12 @@ test('a purchase is credited, then consumed, and counts once', async () => {
 
 test('several packs in one purchase are all credited', async () => {
   const buyer = await api.signIn();
-  assert.equal((await topUp(buyer, saleTo(buyer, { quantity: 3 }))).balance, 150);
+  assert.equal((await topUp(buyer, createSale(buyer, { quantity: 3 }))).balance, 150);
 });
 
 test('a purchase waits, unconsumed, for the account that made it', async () => {
   const [buyer, other] = await Promise.all([api.signIn(), api.signIn()]);
-  const sale = saleTo(buyer);
+  const sale = createSale(buyer);
 
   await assertApiError(topUp(other, sale), 'bought_by_other_account');
   assert.equal(sale.record.consumptionState, 0);
@@ -43,7 +44,7 @@ test('a purchase waits, unconsumed, for the account that made it', async () => {
 
 test('a pending purchase is credited once it is paid', async () => {
   const buyer = await api.signIn();
-  const sale = saleTo(buyer, { purchaseState: 2 });
+  const sale = createSale(buyer, { purchaseState: 2 });
 
   await assertApiError(topUp(buyer, sale), 'payment_pending');
   sale.record.purchaseState = 0;
@@ -53,11 +54,11 @@ test('a pending purchase is credited once it is paid', async () => {
 test('cancelled, unknown and relabelled purchases are refused', async () => {
   const buyer = await api.signIn();
   for (const sale of [
-    saleTo(buyer, { purchaseState: 1 }),
-    saleTo(buyer, { productId: 'something_cheaper' }),
-    { ...saleTo(buyer), packId: 'credits_500' },
-    { ...saleTo(buyer), receipt: 'unknown' },
-    { ...saleTo(buyer), receipt: '..' },
+    createSale(buyer, { purchaseState: 1 }),
+    createSale(buyer, { productId: 'something_cheaper' }),
+    { ...createSale(buyer), packId: 'credits_500' },
+    { ...createSale(buyer), receipt: 'unknown' },
+    { ...createSale(buyer), receipt: '..' },
   ]) {
     await assertApiError(topUp(buyer, sale), 'bad_receipt');
   }
@@ -66,16 +67,41 @@ test('cancelled, unknown and relabelled purchases are refused', async () => {
 
 test('a test purchase counts only for a listed account', async () => {
   const tester = await api.signIn();
-  const sale = saleTo(tester, { purchaseType: 0 });
+  const sale = createSale(tester, { purchaseType: 0 });
 
   await assertApiError(topUp(tester, sale), 'bad_receipt');
   testAccounts.push(tester.user.id);
   assert.equal((await topUp(tester, sale)).balance, 50);
 });
 
+test('a test account can be listed by its email, once that is proven', async () => {
+  const tester = await api.signIn();
+  const sale = createSale(tester, { purchaseType: 0 });
+  const setProven = (isProven) =>
+    api.db.rows('UPDATE users SET email_is_proven = $2 WHERE id = $1', [tester.user.id, isProven]);
+  testAccounts.push(tester.user.email);
+
+  await setProven(false);
+  await assertApiError(topUp(tester, sale), 'bad_receipt');
+  await setProven(true);
+  assert.equal((await topUp(tester, sale)).balance, 50);
+});
+
+test('polling takes back each voided purchase once, through every page', async () => {
+  const buyer = await api.signIn();
+  const sales = Array.from({ length: 5 }, () => createSale(buyer));
+  for (const sale of sales) await topUp(buyer, sale);
+  assert.deepEqual(await store.listRefunds(), []);
+
+  for (const sale of sales.slice(0, 3)) play.refund(sale);
+  await pollStoreRefunds(api);
+  await pollStoreRefunds(api);
+  assert.equal((await buyer.get('/credits')).balance, 100);
+});
+
 test('while Google is down the answer is 503, and the receipt stays good', async () => {
   const buyer = await api.signIn();
-  const sale = saleTo(buyer);
+  const sale = createSale(buyer);
 
   play.outage = true;
   assert.equal((await assertApiError(topUp(buyer, sale), 'top_ups_unavailable')).status, 503);

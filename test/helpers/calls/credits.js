@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createRule, owner, signedIn, targetEntity } from './rules.js';
+import { anyone, createRule, owner, signedIn, targetEntity } from './rules.js';
 
 export default {
   'GET /credits': signedIn(),
@@ -9,6 +9,7 @@ export default {
     store: 'dev',
     receipt: randomUUID(),
   })),
+  'POST /credits/store-notifications': anyone(() => ({ refundedReceipt: randomUUID() })),
   'POST /credits/spend': owner(({ seller }) => ({
     kind: 'boost',
     productId: seller.product.id,
@@ -19,4 +20,8 @@ export default {
     'reviewer',
   )(({ owner: { user } }) => ({ code: user.referralCode })),
   'GET /products/:id/boost-preview': owner(targetEntity('product')),
+  'GET /products/:id/stats': owner(targetEntity('product')),
+  'POST /product-events': signedIn(({ seller }) => ({
+    events: [{ productId: seller.product.id, kind: 'impression' }],
+  })),
 };

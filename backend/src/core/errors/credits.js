@@ -30,6 +30,16 @@ export default {
     en: 'This purchase was already credited to another account.',
     fr: 'Cet achat a déjà été crédité sur un autre compte.',
   },
+  purchase_refunded: {
+    status: 409,
+    en: 'The store has refunded this purchase, so it adds no credits.',
+    fr: 'La boutique a remboursé cet achat : il ne donne pas de crédits.',
+  },
+  bad_store_notification: {
+    status: 400,
+    en: 'This notification was not signed by a store for this app.',
+    fr: 'Cette notification n’a pas été signée par une boutique pour cette application.',
+  },
   unknown_referral_code: {
     status: 400,
     en: 'Nobody has this referral code. Check it with the person who invited you.',
@@ -54,6 +64,24 @@ export default {
     status: 409,
     en: 'A referral code counts only before your first top-up or request.',
     fr: 'Un code de parrainage ne compte qu’avant votre première recharge ou demande.',
+  },
+  too_many_referrals: {
+    status: 429,
+    rateLimit: { limit: 20, per: 'day' },
+    en: 'A referral code can be entered {limit} times a day. Try this one tomorrow, before your first top-up or request.',
+    fr: 'Un code de parrainage peut être saisi {limit} fois par jour. Réessayez demain, avant votre première recharge ou demande.',
+  },
+  too_many_event_batches: {
+    status: 429,
+    rateLimit: { limit: 120, per: 'minute' },
+    en: 'An account can send {limit} batches of product events a minute.',
+    fr: 'Un compte peut envoyer {limit} lots d’événements par minute.',
+  },
+  too_many_boost_previews: {
+    status: 429,
+    rateLimit: { limit: 60, per: 'minute' },
+    en: 'You can preview {limit} boosts a minute. Wait a moment.',
+    fr: 'Vous pouvez afficher {limit} aperçus de boost par minute. Patientez un instant.',
   },
   hidden_product_boost: {
     status: 409,

@@ -1,12 +1,13 @@
 import { importPKCS8, SignJWT } from 'jose';
 import { z } from 'zod';
+import { isTestAccount } from './testAccounts.js';
 
 const GOOGLE = {
   tokenUrl: 'https://oauth2.googleapis.com/token',
   apiUrl: 'https://androidpublisher.googleapis.com',
 };
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
-// Signing in and asking must both fit in the 15 seconds that the app waits.
+// The token request and the API request must both fit in the app's 15 s timeout.
 const TIMEOUT_MS = 6000;
 const RENEW_EARLY_MS = 60_000;
 
@@ -25,10 +26,17 @@ const purchaseSchema = z.object({
   quantity: z.int().min(1).default(1),
   obfuscatedExternalAccountId: z.string().optional(),
 });
+const voidedPageSchema = z.object({
+  voidedPurchases: z
+    .array(z.object({ purchaseToken: z.string(), voidedTimeMillis: z.coerce.number() }))
+    .default([]),
+  tokenPagination: z.object({ nextPageToken: z.string().optional() }).default({}),
+});
 
-const send = (url, options) => fetch(url, { ...options, signal: AbortSignal.timeout(TIMEOUT_MS) });
+const fetchWithTimeout = (url, options) =>
+  fetch(url, { ...options, signal: AbortSignal.timeout(TIMEOUT_MS) });
 
-async function bodyOf(response) {
+async function readBody(response) {
   const body = await response.text();
   if (!response.ok) throw new Error(`Google answered ${response.status}: ${body.slice(0, 500)}`);
   return body;
@@ -39,7 +47,7 @@ async function createClient({ email, privateKey }, tokenUrl) {
   const key = await importPKCS8(privateKey, 'RS256');
   let grant;
 
-  async function signIn() {
+  async function fetchAccessToken() {
     const now = Math.floor(Date.now() / 1000);
     const claims = { iss: email, scope: SCOPE, aud: tokenUrl, iat: now, exp: now + 3600 };
     const body = new URLSearchParams({
@@ -48,16 +56,16 @@ async function createClient({ email, privateKey }, tokenUrl) {
         .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
         .sign(key),
     });
-    const response = await send(tokenUrl, { method: 'POST', body });
-    const given = grantSchema.parse(JSON.parse(await bodyOf(response)));
-    const renewAt = Date.now() + given.expires_in * 1000 - RENEW_EARLY_MS;
-    return { token: given.access_token, renewAt };
+    const response = await fetchWithTimeout(tokenUrl, { method: 'POST', body });
+    const issued = grantSchema.parse(JSON.parse(await readBody(response)));
+    const renewAt = Date.now() + issued.expires_in * 1000 - RENEW_EARLY_MS;
+    return { token: issued.access_token, renewAt };
   }
 
   return async (method, url) => {
-    if (!grant || grant.renewAt <= Date.now()) grant = await signIn();
+    if (!grant || grant.renewAt <= Date.now()) grant = await fetchAccessToken();
     const headers = { Authorization: `Bearer ${grant.token}` };
-    const response = await send(url, { method, headers });
+    const response = await fetchWithTimeout(url, { method, headers });
     if (response.status === 401) grant = undefined;
     return response;
   };
@@ -68,31 +76,32 @@ export async function createGoogleStore({
   packageName,
   serviceAccount,
   testAccounts,
-  at = GOOGLE,
+  endpoints = GOOGLE,
 }) {
-  const call = await createClient(serviceAccount, at.tokenUrl);
-  const urlOf = ({ packId, receipt }) =>
-    `${at.apiUrl}/androidpublisher/v3/applications/${packageName}` +
-    `/purchases/products/${packId}/tokens/${encodeURIComponent(receipt)}`;
+  const callApi = await createClient(serviceAccount, endpoints.tokenUrl);
+  const purchasesUrl = `${endpoints.apiUrl}/androidpublisher/v3/applications/${packageName}/purchases`;
+  const getPurchaseUrl = ({ packId, receipt }) =>
+    `${purchasesUrl}/products/${packId}/tokens/${encodeURIComponent(receipt)}`;
 
-  async function lookUp(purchase) {
+  async function findPurchase(purchase) {
     // Encoding leaves dots alone, and in an address they would name another path.
     if (/^\.+$/.test(purchase.receipt)) return undefined;
-    const response = await call('GET', urlOf(purchase));
+    const response = await callApi('GET', getPurchaseUrl(purchase));
     if (NO_SUCH_PURCHASE.includes(response.status)) return undefined;
-    return purchaseSchema.parse(JSON.parse(await bodyOf(response)));
+    return purchaseSchema.parse(JSON.parse(await readBody(response)));
   }
 
   return {
     async verify(purchase) {
-      const found = await lookUp(purchase);
+      const found = await findPurchase(purchase);
       if (found?.purchaseState === STATE.pending) return { status: 'pending' };
 
       const accountId = found?.obfuscatedExternalAccountId;
       const isPaid =
         found?.purchaseState === STATE.bought &&
         (found.productId ?? purchase.packId) === purchase.packId &&
-        (found.purchaseType !== TEST_PURCHASE || testAccounts.includes(accountId));
+        (found.purchaseType !== TEST_PURCHASE ||
+          isTestAccount(testAccounts, accountId, purchase.account));
       if (!isPaid) return { status: 'invalid' };
       return {
         status: 'paid',
@@ -104,10 +113,28 @@ export async function createGoogleStore({
 
     /** Consuming also acknowledges, without which Google refunds the buyer after three days. */
     async finish(purchase) {
-      const found = await lookUp(purchase);
+      const found = await findPurchase(purchase);
       // The phone consumes it too, and is often first.
       if (found?.purchaseState !== STATE.bought || found.consumptionState === CONSUMED) return;
-      await bodyOf(await call('POST', `${urlOf(purchase)}:consume`));
+      await readBody(await callApi('POST', `${getPurchaseUrl(purchase)}:consume`));
+    },
+
+    /** Purchases voided in the last 30 days, which is Google's default and longest period. */
+    async listRefunds() {
+      const voided = [];
+      let pageToken;
+      do {
+        const query = pageToken ? `?token=${encodeURIComponent(pageToken)}` : '';
+        const response = await callApi('GET', `${purchasesUrl}/voidedpurchases${query}`);
+        const page = voidedPageSchema.parse(JSON.parse(await readBody(response)));
+        voided.push(...page.voidedPurchases);
+        pageToken = page.tokenPagination.nextPageToken;
+      } while (pageToken);
+      return voided.map(({ purchaseToken, voidedTimeMillis }) => ({
+        transactionId: purchaseToken,
+        isRefunded: true,
+        changedAt: new Date(voidedTimeMillis),
+      }));
     },
   };
 }
