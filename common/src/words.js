@@ -18,6 +18,13 @@ const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const UNSPACED =
   /([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\u{20000}-\u{323af}]+)/u;
 const TOKEN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:['&.-][\p{L}\p{N}][\p{L}\p{N}\p{M}]*)*/gu;
+const PLAIN_TOKEN = new RegExp(`^[a-z]{1,${MAX_TERM_CHARS}}$`);
+const THOUSANDS_COMMA = /(\d),(?=\d{3}(?!\d))/g;
+const DECIMAL_COMMA = /((?:^|[^\d,])\d+),(?=\d{1,2}(?![\d,]))/g;
+
+// These are written both with and without a space: "50kg" and "iphone13".
+const SIZE = /^([\d.]+)(\p{L}+)$/u;
+const MODEL = /^(\p{L}{3,})(\d+)$/u;
 
 /** Lower case with no accents, for comparing what people type. */
 export const foldText = (text) =>
@@ -34,35 +41,55 @@ export const foldText = (text) =>
 
 export const isUnspaced = (token) => UNSPACED.test(token);
 
-/** The folded words of a text, in order. "Wi-Fi", "men's" and "H&M" are one each. */
-export const tokensOf = (text) => foldText(text).split(UNSPACED).join(' ').match(TOKEN) ?? [];
+/** The folded words of a text, in order. "Wi-Fi", "men's", "H&M" and "12,5" are one each. */
+export const splitTokens = (text) =>
+  foldText(text)
+    .replace(THOUSANDS_COMMA, '$1')
+    .replace(DECIMAL_COMMA, '$1.')
+    .split(UNSPACED)
+    .join(' ')
+    .match(TOKEN) ?? [];
 
 /** A token as one term: "wi-fi" gives "wifi". */
-export const wholeOf = (token) =>
-  [...token.replace(/['&-]|\.(?!\d)/g, '')].slice(0, MAX_TERM_CHARS).join('');
+export function toTerm(token) {
+  if (PLAIN_TOKEN.test(token)) return token;
+  return [...token.replace(/['&-]|\.(?!\d)/g, '')].slice(0, MAX_TERM_CHARS).join('');
+}
 
 /** The terms inside a token: "wi" and "fi", or each pair of characters in an unspaced script. */
-export function piecesOf(token) {
+export function splitCompound(token) {
+  if (PLAIN_TOKEN.test(token)) return [];
   if (isUnspaced(token)) {
     const characters = [...token];
     return characters.slice(1).map((character, index) => characters[index] + character);
   }
-  const pieces = token.replace(/^(\p{L}|qu)'|'\p{L}$/gu, '').split(/['&-]|\.(?!\d)/);
-  // A size is written both as "50kg" and as "50 kg".
-  return pieces
-    .flatMap((piece) => /^([\d.]+)(\p{L}+)$/u.exec(piece)?.slice(1) ?? piece)
-    .filter((piece) => piece !== token)
-    .map(wholeOf);
+  return token
+    .replace(/^(\p{L}|qu)'|'\p{L}$/gu, '')
+    .split(/['&-]|\.(?!\d)/)
+    .flatMap((part) => (SIZE.exec(part) ?? MODEL.exec(part))?.slice(1) ?? part)
+    .filter((part) => part !== token)
+    .map(toTerm);
 }
 
-/**
- * The distinct terms under which a text is found. They are not stemmed: a search asks for each
- * form of its words instead, so prefixes and corrections work on what the seller really wrote.
- */
-export function termsOf(text) {
-  const terms = tokensOf(text).flatMap((token) => [
-    ...(isUnspaced(token) ? token : [wholeOf(token)]),
-    ...piecesOf(token),
-  ]);
-  return [...new Set(terms)];
+/** The terms under which a token is indexed. In an unspaced script, each character is one too. */
+export const listTokenTerms = (token) => [
+  ...(isUnspaced(token) ? token : [toTerm(token)]),
+  ...splitCompound(token),
+];
+
+/** The distinct terms of a text. They are not stemmed, so prefixes and typos can be compared. */
+export function extractTerms(text) {
+  const terms = new Set();
+  for (const token of splitTokens(text)) {
+    if (PLAIN_TOKEN.test(token)) terms.add(token);
+    else listTokenTerms(token).forEach((term) => terms.add(term));
+  }
+  return [...terms];
 }
+
+export {
+  splitTokens as tokensOf,
+  toTerm as wholeOf,
+  splitCompound as piecesOf,
+  extractTerms as termsOf,
+};

@@ -1,0 +1,20 @@
+import { GOODS, GRAMMAR, SERVICES, STOP_WORDS } from './wordLists.js';
+
+const collectTerms = (language, markers) =>
+  new Set([
+    ...markers,
+    ...[...GOODS, ...SERVICES]
+      .flatMap((group) => group[language].flat())
+      .filter((term) => !STOP_WORDS.has(term)),
+  ]);
+
+const ENGLISH_TERMS = collectTerms('english', GRAMMAR.englishMarkers);
+const FRENCH_TERMS = collectTerms('french', GRAMMAR.frenchMarkers);
+
+/** 'en' or 'fr', whichever has more of `terms` in its word lists. A tie gives `fallback`. */
+export function detectLanguage(terms, fallback) {
+  let frenchLead = 0;
+  for (const term of terms) frenchLead += FRENCH_TERMS.has(term) - ENGLISH_TERMS.has(term);
+  if (frenchLead === 0) return fallback;
+  return frenchLead > 0 ? 'fr' : 'en';
+}
