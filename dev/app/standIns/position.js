@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
-import { Button } from 'react-native-paper';
+import { TextButton } from '@askaround/frontend/src/components/Button';
 import { devicePosition } from '@askaround/frontend/src/services/devicePosition';
 
 const KEY = 'dev.position';
@@ -21,9 +21,10 @@ function SourceSwitch({ onChange }) {
   }
 
   return (
-    <Button onPress={toggle} contentStyle={{ minHeight: 44 }}>
-      {onDevice ? 'Dev: return to the demo city' : 'Dev: use this device’s position'}
-    </Button>
+    <TextButton
+      label={onDevice ? 'Dev: return to the demo city' : 'Dev: use this device’s position'}
+      onPress={toggle}
+    />
   );
 }
 

@@ -1,19 +1,38 @@
 import { Image } from 'expo-image';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORY_LOOK } from '../constants/categories';
+import { useOnline } from '../hooks/useOnline';
 import { useServices } from '../hooks/useServices';
 import { useToken } from '../hooks/useSession';
+import { useSocketEvent } from '../hooks/useSocket';
 import { useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const NAME_TINTS = ['teal', 'indigo', 'gold', 'blue', 'green', 'red', 'purple'];
 
-/** An upload, or a local draft. `thumb` loads the small size; `isPrivate` sends the token. */
+/** Calls `onReconnect` when the device comes back online, or the API becomes reachable again. */
+function ReconnectListener({ onReconnect }) {
+  const isOnline = useOnline();
+  const wasOnline = useRef(isOnline);
+  useSocketEvent('connect', onReconnect);
+  useEffect(() => {
+    if (isOnline && !wasOnline.current) onReconnect();
+    wasOnline.current = isOnline;
+  }, [isOnline, onReconnect]);
+  return null;
+}
+
+/**
+ * An upload, or a local draft. `thumb` loads the small size, and `isPrivate` sends the token.
+ * One that fails to load is requested again when the connection returns.
+ */
 export function Picture({ url, thumb, isPrivate, label = '', ...rest }) {
   const { server } = useServices();
   const token = useToken();
+  const [failedUrl, setFailedUrl] = useState(null);
+  const [reloadCount, setReloadCount] = useState(0);
   const source = useMemo(() => {
     if (!url.startsWith('/media/')) return { uri: url };
     return {
@@ -21,15 +40,26 @@ export function Picture({ url, thumb, isPrivate, label = '', ...rest }) {
       ...(isPrivate && { headers: { Authorization: `Bearer ${token}` } }),
     };
   }, [server, url, thumb, isPrivate, token]);
+
+  function reload() {
+    setFailedUrl(null);
+    setReloadCount(reloadCount + 1);
+  }
+
   return (
-    <Image
-      source={source}
-      alt={label}
-      accessibilityLabel={label}
-      contentFit="cover"
-      cachePolicy={isPrivate ? 'memory' : 'disk'}
-      {...rest}
-    />
+    <>
+      <Image
+        key={reloadCount}
+        source={source}
+        alt={label}
+        accessibilityLabel={label}
+        contentFit="cover"
+        cachePolicy={isPrivate ? 'memory' : 'disk'}
+        onError={() => setFailedUrl(url)}
+        {...rest}
+      />
+      {failedUrl === url && <ReconnectListener onReconnect={reload} />}
+    </>
   );
 }
 

@@ -208,7 +208,7 @@ test('a position good to 3 km is approximate, and its wandering is not a move', 
 test('a new search measures from where the buyer is now', async () => {
   await start();
   await moveTo(ABUJA);
-  await press('New search');
+  await press(/New search/i);
   expect(getPosition().origin).toEqual(ABUJA);
   expect(screen.queryByText('Refresh')).toBeNull();
 });

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import isEqual from 'lodash/isEqual';
+import { useEffect, useEffectEvent } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -19,13 +20,15 @@ function Photo({ url, number, isPrivate, busy, onRemove }) {
   const styles = useStyles();
   return (
     <View style={styles.slot}>
-      <Picture
-        thumb
-        url={url}
-        isPrivate={isPrivate}
-        label={t('common.photos.photo', { number })}
-        style={StyleSheet.absoluteFill}
-      />
+      {Boolean(url) && (
+        <Picture
+          thumb
+          url={url}
+          isPrivate={isPrivate}
+          label={t('common.photos.photo', { number })}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {busy ? (
         <ActivityIndicator
           accessibilityLabel={t('common.photos.uploading')}
@@ -43,23 +46,33 @@ function Photo({ url, number, isPrivate, busy, onRemove }) {
   );
 }
 
-/** Up to `max` photos for a field whose value is an array of upload addresses. */
+/** Up to `max` photos for a field whose value is an array of upload URLs. Submitting waits for them. */
 export function PhotosField({ form, name, purpose, max, ...look }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { control, getValues, unfinished } = form;
+  const { control, getValues, setValue, unfinished } = form;
   const {
     field: { value: urls, onChange },
     fieldState,
   } = useController({ control, name });
-  const upload = usePhotoUpload(purpose, (url) => onChange([...getValues(name), url]));
-  const { draft } = upload;
+  const upload = usePhotoUpload(purpose, (url) => onChange([...getValues(name), url]), {
+    pickerId: name,
+    getState: () => getValues(),
+    restoreState(values) {
+      for (const [field, value] of Object.entries(values)) {
+        if (!isEqual(value, getValues(field))) setValue(field, value, { shouldDirty: true });
+      }
+    },
+  });
+  const hasDraft = upload.busy || Boolean(upload.draft);
 
-  // Saving now would silently leave this photo out.
+  const flushUpload = useEffectEvent(upload.flush);
   useEffect(() => {
-    if (draft) unfinished.add(name);
-    return () => void unfinished.delete(name);
-  }, [draft, unfinished, name]);
+    if (!hasDraft) return;
+    const finish = () => flushUpload();
+    unfinished.add(finish);
+    return () => void unfinished.delete(finish);
+  }, [hasDraft, unfinished]);
 
   return (
     <Field {...look} error={fieldState.error?.message}>
@@ -73,15 +86,15 @@ export function PhotosField({ form, name, purpose, max, ...look }) {
             onRemove={() => onChange(urls.filter((other) => other !== url))}
           />
         ))}
-        {draft && (
+        {hasDraft && (
           <Photo
-            url={draft}
+            url={upload.draft}
             number={urls.length + 1}
             busy={upload.busy}
             onRemove={upload.discard}
           />
         )}
-        {!draft && urls.length < max && (
+        {!hasDraft && urls.length < max && (
           <>
             <IconButton
               icon="images-outline"

@@ -1,7 +1,8 @@
 import { LIMITS } from '@askaround/common/limits';
+import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Button, TextButton } from '../../components/Button';
 import { ChipGroup } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
@@ -19,42 +20,56 @@ import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { useDescribePhotoMutation } from '../../services/requestsApi';
 import { categoryOptions } from '../../utils/categories';
 
-/** A photo and its words. What the buyer types wins over a description that arrives later. */
+/** A photo and its description. The buyer's edits override the AI's, and outlast a change of photo. */
 function useDescribedPhoto() {
   const [describePhoto] = useDescribePhotoMutation();
-  const [need, setNeed] = useState({});
-  const edit = (change) => setNeed((known) => ({ ...known, ...change }));
+  const [described, setDescribed] = useState({});
+  const [edits, setEdits] = useState({});
 
   const describing = useAction(async (photoUrl) => {
-    edit({ photoUrl });
-    const description = await describePhoto(photoUrl).unwrap();
-    setNeed((known) => ({ ...description, ...known }));
+    setDescribed({ photoUrl });
+    setDescribed({ photoUrl, ...(await describePhoto(photoUrl).unwrap()) });
   });
-  const upload = usePhotoUpload('request', describing.run);
+  const upload = usePhotoUpload('request', describing.run, {
+    getState: () => edits,
+    restoreState: setEdits,
+  });
 
-  function startAgain() {
+  function removePhoto() {
     upload.discard();
-    setNeed({});
+    setDescribed({});
+    // A description that was only cleared must not hide the next photo's.
+    setEdits(pickBy(edits));
   }
 
-  const step = upload.draft ? upload : describing;
-  return { need, edit, step, startAgain, pick: upload.pick, url: upload.draft ?? need.photoUrl };
+  return {
+    need: { ...described, ...edits },
+    edit: (change) => setEdits((previous) => ({ ...previous, ...change })),
+    url: upload.draft ?? described.photoUrl,
+    step: described.photoUrl ? describing : upload,
+    pick: upload.pick,
+    removePhoto,
+  };
 }
 
-function Preview({ url, step, startAgain }) {
+function Preview({ url, step, removePhoto }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   return (
     <Stack gap="none">
-      <Picture url={url} isPrivate label={t('requests.photo.yours')} style={styles.photo} />
+      {url ? (
+        <Picture url={url} isPrivate label={t('requests.photo.yours')} style={styles.photo} />
+      ) : (
+        <View style={styles.photo} />
+      )}
       {step.busy ? (
         <Row role="status" style={styles.progress}>
           <ActivityIndicator aria-hidden color={colors.accent} />
           <Text tone="muted">{t('requests.photo.describing')}</Text>
         </Row>
       ) : (
-        <TextButton icon="refresh" label={t('requests.photo.change')} onPress={startAgain} />
+        <TextButton icon="refresh" label={t('requests.photo.change')} onPress={removePhoto} />
       )}
       <ErrorNotice error={step.error} retry={step.retry} />
     </Stack>
@@ -64,11 +79,12 @@ function Preview({ url, step, startAgain }) {
 export function PhotoSearchScreen({ navigation }) {
   const { t } = useTranslation();
   const { need, edit, pick, ...photo } = useDescribedPhoto();
-  const { text = '', category } = need;
+  const { text = '', category, photoUrl } = need;
 
-  if (!photo.url) {
+  if (!photo.url && !photo.step.busy) {
     return (
       <Screen title={t('requests.photo.title')}>
+        <ErrorNotice error={photo.step.error} />
         <EmptyState
           icon="camera"
           title={t('requests.photo.start')}
@@ -91,7 +107,7 @@ export function PhotoSearchScreen({ navigation }) {
         grow
         kind="secondary"
         label={t('requests.photo.request')}
-        disabled={!need.photoUrl}
+        disabled={!photoUrl}
         onPress={() => navigation.navigate('NewRequest', need)}
       />
       <Button
@@ -99,7 +115,7 @@ export function PhotoSearchScreen({ navigation }) {
         icon="search"
         label={t('requests.photo.search')}
         disabled={!text.trim()}
-        onPress={() => navigation.navigate('Results', { q: text.trim(), category })}
+        onPress={() => navigation.navigate('Results', { q: text.trim(), category, photoUrl })}
       />
     </Row>
   );
