@@ -1,9 +1,9 @@
 import { REFERRAL_CREDITS } from '@askaround/common/credits';
 import { ApiError } from '../core/apiError.js';
+import { normalizeMailbox } from '../core/mailboxes.js';
 import { countCall } from '../core/rateLimits.js';
 import { keyedDigest } from '../core/secrets.js';
 import { addCredits } from './ledger.js';
-import { getCanonicalEmail, removeSubaddress } from './mailboxes.js';
 
 const digestEmail = (settings, email) => keyedDigest(settings, 'referral', email);
 
@@ -19,7 +19,7 @@ async function lockAccount({ db, user }) {
 
 function findSettledReferral({ db, settings }, email) {
   // Rows from release 1.0.0 hold the digest of the address as it was typed.
-  const variants = [getCanonicalEmail(email), removeSubaddress(email), email];
+  const variants = [normalizeMailbox(email), email.replace(/\+.*@/, '@'), email];
   return db.row('SELECT true FROM settled_referrals WHERE email_digest = ANY ($1)', [
     variants.map((variant) => digestEmail(settings, variant)),
   ]);
@@ -52,7 +52,7 @@ export async function enterReferral(ctx, code) {
     'SELECT id, email FROM users WHERE referral_code = $1 FOR KEY SHARE',
     [code],
   );
-  if (referrer && getCanonicalEmail(referrer.email) === getCanonicalEmail(account.email)) {
+  if (referrer && normalizeMailbox(referrer.email) === normalizeMailbox(account.email)) {
     throw createCodeError('own_referral_code');
   }
   if (account.referredBy) throw createCodeError('already_referred');
@@ -74,7 +74,7 @@ export async function payReferral(ctx) {
   // Of aliases that get here concurrently, the primary key lets one through.
   const isFirst = await ctx.db.row(
     'INSERT INTO settled_referrals VALUES ($1) ON CONFLICT DO NOTHING RETURNING true',
-    [digestEmail(ctx.settings, getCanonicalEmail(email))],
+    [digestEmail(ctx.settings, normalizeMailbox(email))],
   );
   if (!isFirst || !referredBy) return;
   for (const userId of [ctx.user.id, referredBy]) {

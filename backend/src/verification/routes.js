@@ -5,8 +5,8 @@ import {
 } from '@askaround/common/schemas/catalogue';
 import { paging } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
-import { apply, changeBusiness } from './applications.js';
-import { decide, listQueue, readForReview } from './reviews.js';
+import { changeBusiness, submitApplication } from './applications.js';
+import { decideApplication, listQueue, readForReview } from './reviews.js';
 
 export const routes = [
   // Changes only the fields that are sent. A new name goes back to the reviewers.
@@ -21,7 +21,7 @@ export const routes = [
     method: 'post',
     path: '/businesses/:id/verification',
     body: applicationSchema,
-    handle: (ctx) => apply(ctx, ctx.params.id, ctx.body.docUrls),
+    handle: (ctx) => submitApplication(ctx, ctx.params.id, ctx.body),
   },
   // The reviewers' queue.
   {
@@ -37,6 +37,6 @@ export const routes = [
     method: 'post',
     path: '/verifications/:id/decision',
     body: decisionSchema,
-    handle: (ctx) => decide(ctx, ctx.params.id, ctx.body),
+    handle: (ctx) => decideApplication(ctx, ctx.params.id, ctx.body),
   },
 ];

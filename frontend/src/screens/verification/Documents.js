@@ -14,8 +14,20 @@ import { makeStyles } from '../../hooks/useTheme';
 import { useLazyDocumentLinkQuery } from '../../services/verificationApi';
 import { PDF } from './DocumentField';
 
+/** "Photo ID", or "Photo ID, 2 of 2". An application from release 1.0.0 has no `kind`s. */
+function getFileName(t, file, documents) {
+  const name = t(`verification.review.kinds.${file.kind ?? 'unknown'}`);
+  const pages = documents.filter(({ kind }) => kind === file.kind);
+  if (pages.length === 1) return name;
+  return t('verification.review.page', {
+    name,
+    number: pages.indexOf(file) + 1,
+    total: pages.length,
+  });
+}
+
 /** Opens in the device's own viewer, which can zoom and read PDFs. */
-function Document({ url, contentType, number }) {
+function Document({ url, contentType, name }) {
   const { t } = useTranslation();
   const { server } = useServices();
   const styles = useStyles();
@@ -25,7 +37,6 @@ function Document({ url, contentType, number }) {
     await Linking.openURL(server.url + link.url);
   });
   const isPdf = contentType === PDF;
-  const name = t(isPdf ? 'verification.review.pdf' : 'verification.review.photo', { number });
   return (
     <>
       <Card gap="md" label={t('verification.review.open', { name })} onPress={() => opening.run()}>
@@ -49,8 +60,8 @@ export function Documents({ documents }) {
   const { t } = useTranslation();
   return (
     <Section title={t('verification.review.documents')}>
-      {documents.map((file, index) => (
-        <Document key={file.url} {...file} number={index + 1} />
+      {documents.map((file) => (
+        <Document key={file.url} {...file} name={getFileName(t, file, documents)} />
       ))}
       {documents.length === 0 && <Text tone="muted">{t('verification.review.noDocuments')}</Text>}
     </Section>

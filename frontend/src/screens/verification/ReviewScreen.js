@@ -1,4 +1,4 @@
-import { decisionSchema } from '@askaround/common/schemas/catalogue';
+import { decisionSchema } from '@askaround/common/schemas/verification';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -84,11 +84,25 @@ function Decision({ application }) {
 
 function Application({ application }) {
   const { t } = useTranslation();
-  const { businessName: name, previousName, ownerName, categories, status } = application;
+  const {
+    businessName: name,
+    previousName,
+    previousReason,
+    ownerName,
+    categories,
+    status,
+  } = application;
   return (
     <>
       {status !== 'pending' && (
         <Notice role="status" text={t(`verification.review.outcome.${status}`, { name })} />
+      )}
+      {Boolean(previousReason) && (
+        <Notice
+          tint="gold"
+          icon="time-outline"
+          text={t('verification.review.previousReason', { reason: previousReason })}
+        />
       )}
       <ApplicationCard application={application}>
         <Divider />

@@ -1,4 +1,4 @@
-import { documentsSchema } from '@askaround/common/schemas/catalogue';
+import { DOCUMENT_KINDS, documentsSchema } from '@askaround/common/schemas/verification';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OwnerGate } from '../../components/business/OwnerGate';
@@ -27,17 +27,25 @@ function ApplicationForm({ business, onSent }) {
   const [apply] = useApplyForVerificationMutation();
   const { id: businessId, name, rejectReason: reason } = business;
 
-  async function urlsOf({ photos, pdf }) {
+  async function uploadDocument({ photos, pdf }) {
     if (!pdf) return photos;
-    return (await upload({ purpose: 'document', uri: pdf.uri, type: PDF }).unwrap()).url;
+    const { url } = await upload({ purpose: 'document', uri: pdf.uri, type: PDF }).unwrap();
+    return [url];
   }
 
   const form = useSchemaForm({
     schema: documentsSchema,
     defaultValues: { registration: NO_DOCUMENT, identity: NO_DOCUMENT },
-    async onSubmit({ registration, identity }) {
-      const docUrls = [await urlsOf(registration), await urlsOf(identity)].flat();
-      await apply({ businessId, docUrls }).unwrap();
+    async onSubmit(documents) {
+      const docUrls = [];
+      const docKinds = [];
+      for (const kind of DOCUMENT_KINDS) {
+        for (const url of await uploadDocument(documents[kind])) {
+          docUrls.push(url);
+          docKinds.push(kind);
+        }
+      }
+      await apply({ businessId, docUrls, docKinds }).unwrap();
       onSent();
     },
   });
@@ -64,7 +72,7 @@ function ApplicationForm({ business, onSent }) {
   );
 }
 
-function Standing({ business }) {
+function VerificationStatus({ business }) {
   const { t } = useTranslation();
   const [isReplacing, setReplacing] = useState(false);
   const { name, verification } = business;
@@ -96,7 +104,7 @@ export function VerificationScreen({ route }) {
   const query = useBusinessNearQuery({ businessId: route.params.businessId });
   return (
     <OwnerGate title={t('verification.title')} queries={[query]}>
-      {(business) => <Standing business={business} />}
+      {(business) => <VerificationStatus business={business} />}
     </OwnerGate>
   );
 }

@@ -28,7 +28,8 @@ export default {
   send: 'Envoyer le dossier',
   replace: 'Envoyer d’autres documents',
   queue: {
-    title: 'Dossiers à examiner',
+    title: 'À examiner',
+    tabs: { applications: 'Dossiers', open: 'Signalements', closed: 'Traités' },
     empty: 'Rien à examiner',
     emptyText:
       'Les nouveaux dossiers s’affichent ici dès leur arrivée, les plus anciens en premier.',
@@ -42,8 +43,13 @@ export default {
     owner: 'Propriétaire',
     documents: 'Documents',
     noDocuments: 'Ce commerce n’a envoyé aucun document. Refusez le dossier pour les lui demander.',
-    pdf: 'Fichier {{number}}, PDF',
-    photo: 'Fichier {{number}}, photo',
+    kinds: {
+      registration: 'Acte d’immatriculation',
+      identity: 'Pièce d’identité',
+      unknown: 'Document',
+    },
+    page: '{{name}}, {{number}} sur {{total}}',
+    previousReason: 'Le dossier précédent a été refusé\u00a0: {{reason}}',
     open: 'Ouvrir {{name}}',
     approve: 'Approuver',
     reject: 'Refuser',
