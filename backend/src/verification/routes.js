@@ -1,9 +1,6 @@
-import {
-  applicationSchema,
-  businessChangeSchema,
-  decisionSchema,
-} from '@askaround/common/schemas/catalogue';
+import { businessChangeSchema } from '@askaround/common/schemas/catalogue';
 import { paging } from '@askaround/common/schemas/fields';
+import { applicationSchema, decisionSchema } from '@askaround/common/schemas/verification';
 import { z } from 'zod';
 import { changeBusiness, submitApplication } from './applications.js';
 import { decideApplication, listQueue, readForReview } from './reviews.js';
