@@ -30,7 +30,7 @@ export function BackButton() {
 }
 
 /** A tab's title sits on the left; any other is centred after the back button. */
-export function Header({ title, subtitle, action, children }) {
+export function Header({ title, subtitle, action, searchBox, children }) {
   const styles = useStyles();
   const isTab = useNavigation().getState().type === 'tab';
   return (
@@ -56,6 +56,7 @@ export function Header({ title, subtitle, action, children }) {
         <View style={styles.action}>{action}</View>
       </Row>
       {children && <Row style={styles.under}>{children}</Row>}
+      {searchBox && <Row style={styles.searchBox}>{searchBox}</Row>}
     </HeaderBand>
   );
 }
@@ -77,6 +78,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     marginBottom: -space.sm,
     marginHorizontal: TOUCH_SIZE,
   },
+  searchBox: { marginVertical: space.xs },
   back: { marginLeft: -space.sm },
   action: { minWidth: TOUCH_SIZE, marginRight: -space.sm },
 }));

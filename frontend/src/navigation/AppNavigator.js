@@ -7,7 +7,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
-import { useMe } from '../hooks/useSession';
+import { useSelector } from 'react-redux';
 import { SocketContext, useLiveSocket } from '../hooks/useSocket';
 import { useTheme } from '../hooks/useTheme';
 import { forgetUnconfirmedWrites } from '../services/api';
@@ -41,9 +41,17 @@ const Stack = createStackNavigator();
 const getSignInScreen = () => require('../screens/signIn/SignInScreen').SignInScreen;
 const getWelcomeScreen = () => require('../screens/signIn/WelcomeScreen').WelcomeScreen;
 
-function renderScreens(me) {
-  if (!me.id) return <Stack.Screen name="SignIn" getComponent={getSignInScreen} />;
-  if (!me.name) return <Stack.Screen name="Welcome" getComponent={getWelcomeScreen} />;
+// Selecting the whole user would re-render the navigator at each profile refresh.
+function selectAuthStage({ session: { user } }) {
+  if (!user) return 'signedOut';
+  return user.name ? 'signedIn' : 'needsProfile';
+}
+
+function renderScreens(authStage) {
+  if (authStage === 'signedOut')
+    return <Stack.Screen name="SignIn" getComponent={getSignInScreen} />;
+  if (authStage === 'needsProfile')
+    return <Stack.Screen name="Welcome" getComponent={getWelcomeScreen} />;
   return (
     <>
       <Stack.Screen name="Tabs" component={Tabs} />
@@ -55,7 +63,8 @@ function renderScreens(me) {
 }
 
 export function AppNavigator() {
-  const me = useMe();
+  const authStage = useSelector(selectAuthStage);
+  const isSignedIn = authStage === 'signedIn';
   const socket = useLiveSocket();
   const navigationRef = useNavigationContainerRef();
   const { dark, colors } = useTheme();
@@ -67,7 +76,7 @@ export function AppNavigator() {
 
   // Until the state is first set, a deferred initial link takes precedence over any later link.
   function commitInitialState() {
-    if (!me.name) navigationRef.resetRoot(navigationRef.getRootState());
+    if (!isSignedIn) navigationRef.resetRoot(navigationRef.getRootState());
   }
 
   return (
@@ -87,9 +96,9 @@ export function AppNavigator() {
           UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
           UNSTABLE_router={keepTabsAtStackRoot}
         >
-          {renderScreens(me)}
+          {renderScreens(authStage)}
         </Stack.Navigator>
-        {Boolean(me.name) && <BackgroundWork />}
+        {isSignedIn && <BackgroundWork />}
       </NavigationContainer>
     </SocketContext>
   );

@@ -1,5 +1,6 @@
 import { useChatSync } from '../hooks/useChatSync';
 import { useMatchAlerts } from '../hooks/useMatchAlerts';
+import { usePhotoRecovery } from '../hooks/usePhotoRecovery';
 import { usePositionTracking } from '../hooks/usePositionTracking';
 import { useProductEventDelivery } from '../hooks/useProductEvents';
 import { useProfileSync } from '../hooks/useProfileSync';
@@ -13,5 +14,6 @@ export function BackgroundWork() {
   useMatchAlerts();
   useUnfinishedPurchases();
   useProductEventDelivery();
+  usePhotoRecovery();
   return null;
 }

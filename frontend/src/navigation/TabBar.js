@@ -1,3 +1,4 @@
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../components/Icon';
@@ -19,7 +20,8 @@ const ICONS = {
   Account: 'person',
 };
 
-function TabButton({ name, isActive, unread, onPress }) {
+const TabButton = memo(function TabButton({ route, isActive, unread, onPress }) {
+  const { name } = route;
   const { t } = useTranslation();
   const styles = useStyles();
   const tab = t(`common.tabs.${name}`);
@@ -28,7 +30,7 @@ function TabButton({ name, isActive, unread, onPress }) {
       role="tab"
       aria-selected={isActive}
       label={unread > 0 ? t('common.tabs.unread', { tab, count: unread }) : tab}
-      onPress={onPress}
+      onPress={() => onPress(route)}
       style={[styles.tab, isActive && styles.active]}
     >
       <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} size={22} tone="onBrand" />
@@ -44,7 +46,7 @@ function TabButton({ name, isActive, unread, onPress }) {
       )}
     </Tap>
   );
-}
+});
 
 /** A floating pill. It takes its own room, so no content ever hides behind it. */
 export function TabBar({ state, navigation, insets }) {
@@ -55,20 +57,23 @@ export function TabBar({ state, navigation, insets }) {
     Orders: useWaitingOrders(),
   };
 
-  function open({ key, name }) {
-    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    navigation.navigate(name);
-  }
+  const openTab = useCallback(
+    ({ key, name }) => {
+      navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+      navigation.navigate(name);
+    },
+    [navigation],
+  );
 
   return (
     <View role="tablist" style={[styles.bar, { marginBottom: Math.max(insets.bottom, space.sm) }]}>
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}
-          name={route.name}
+          route={route}
           isActive={index === state.index}
           unread={unread[route.name]}
-          onPress={() => open(route)}
+          onPress={openTab}
         />
       ))}
     </View>

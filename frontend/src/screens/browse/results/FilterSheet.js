@@ -1,4 +1,5 @@
-import { amountToText, optionalTypedAmount } from '@askaround/common/money';
+import { amountToText } from '@askaround/common/money';
+import { optionalTypedAmount } from '@askaround/common/schemas/money';
 import { requirePriceOrder } from '@askaround/common/schemas/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
