@@ -7,7 +7,8 @@ let towns = 0;
 /** A place out of reach of every other, with ways to open a shop and post a request there. */
 export function newTown(api) {
   towns += 1;
-  const centre = { lat: (towns % 40) * 3 - 60, lng: Math.floor(towns / 40) * 10 };
+  // Multiples of 2.7° on the prime meridian are cell centres, where distances are exact.
+  const centre = { lat: (((towns % 40) - 20) * 27) / 10, lng: Math.floor(towns / 40) * 10 };
   return {
     centre,
     /** The owner's client, with its `business`, its `feed` and a way to `offer`. */

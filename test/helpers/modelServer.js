@@ -8,6 +8,7 @@ export async function startModelServer(answer) {
   const server = createServer(async (request, response) => {
     const call = { path: request.url, headers: request.headers, body: await json(request) };
     calls.push(call);
+    response.on('close', () => (call.outcome = response.writableEnded ? 'answered' : 'aborted'));
     const { status = 200, body } = await answer(call.body);
     response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body));
   });

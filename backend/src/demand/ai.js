@@ -4,7 +4,7 @@
  * - `embed(texts, {signal})`: one vector of numbers for each text, made by `embeddingModel`
  * - `describePhoto({bytes, contentType, language}, {signal})`: `{text, category}`
  *
- * Calls go through this file, which gives up on a slow answer and rejects a senseless one.
+ * Calls go through this file, which applies the timeout and validates the reply.
  */
 import { once } from 'node:events';
 import { TIMEOUT_MS } from '@askaround/common/limits';
@@ -17,17 +17,17 @@ import { requireOwnUploads } from '../media/uploads.js';
 
 const descriptionSchema = z.object({ text: text(1, REQUEST_CHARS.max), category });
 
-// A race as well as a signal, since a plug-in may ignore the signal.
-async function inTime(ask) {
+// Races the call as well as aborting it, since a plug-in may ignore the signal.
+async function callWithTimeout(call) {
   const controller = new AbortController();
   const { signal } = controller;
   const timer = setTimeout(
-    () => controller.abort(new Error('The AI took too long')),
+    () => controller.abort(new Error(`AI call timed out after ${TIMEOUT_MS.ai} ms`)),
     TIMEOUT_MS.ai,
   );
-  const timeOut = once(signal, 'abort').then(() => signal.throwIfAborted());
+  const timeout = once(signal, 'abort').then(() => signal.throwIfAborted());
   try {
-    return await Promise.race([ask({ signal }), timeOut]);
+    return await Promise.race([call({ signal }), timeout]);
   } finally {
     clearTimeout(timer);
   }
@@ -37,15 +37,18 @@ function toUnitLength(numbers) {
   const vector = new Float32Array(numbers);
   let squares = 0;
   for (const number of vector) squares += number * number;
-  if (squares === 0 || !Number.isFinite(squares)) throw new Error('The AI gave a senseless vector');
+  if (squares === 0 || !Number.isFinite(squares))
+    throw new Error(`Vector can't be normalized: squares=${squares}`);
   const length = Math.sqrt(squares);
   return vector.map((number) => number / length);
 }
 
 /** A unit vector for each text, as a Float32Array. */
-export async function embed(ai, texts) {
-  const vectors = await inTime((options) => ai.embed(texts, options));
-  if (vectors?.length !== texts.length) throw new Error('The AI did not give one vector per text');
+export async function embedTexts(ai, texts) {
+  const vectors = await callWithTimeout((options) => ai.embed(texts, options));
+  if (vectors?.length !== texts.length) {
+    throw new Error(`Expected ${texts.length} vectors, got ${vectors?.length}`);
+  }
   return vectors.map(toUnitLength);
 }
 
@@ -55,7 +58,9 @@ export async function describePhoto(ctx, photoUrl) {
   if (!ai?.describePhoto) throw new ApiError('ai_unavailable');
   const photo = { bytes: await readBytes(settings, file), contentType: file.contentType, language };
   try {
-    return descriptionSchema.parse(await inTime((options) => ai.describePhoto(photo, options)));
+    return descriptionSchema.parse(
+      await callWithTimeout((options) => ai.describePhoto(photo, options)),
+    );
   } catch (cause) {
     throw new ApiError('ai_unavailable', {}, { cause });
   }

@@ -2,7 +2,6 @@ import { requireOwner } from '../catalogue/owners.js';
 import { holdsWords } from '../catalogue/sql.js';
 import { IS_VISIBLE } from '../catalogue/visibility.js';
 import { readCursor, toSeqPage } from '../core/paging.js';
-import { ApiError } from '../core/apiError.js';
 
 // The products that business $1 can link to an offer in category $2.
 const OFFERABLE = `
@@ -10,17 +9,15 @@ const OFFERABLE = `
   FROM products JOIN businesses ON businesses.id = business_id
   WHERE business_id = $1 AND category = $2 AND ${IS_VISIBLE}`;
 
-export async function requireOfferable(db, { businessId, productId }, category) {
-  const product = await db.row(`${OFFERABLE} AND products.id = $3 FOR KEY SHARE OF products`, [
+/** The lock delays a concurrent sell-out until a new offer is visible to its trigger. */
+export const findOfferableProduct = (db, { businessId, category, productId }) =>
+  db.row(`${OFFERABLE} AND products.id = $3 FOR SHARE OF products`, [
     businessId,
     category,
     productId,
   ]);
-  if (!product) throw new ApiError('product_not_offerable', {}, { field: 'productId' });
-  return product;
-}
 
-export async function listOfferable(ctx, { businessId, category, q, limit, cursor }) {
+export async function listOfferableProducts(ctx, { businessId, category, q, limit, cursor }) {
   await requireOwner(ctx, businessId);
   const rows = await ctx.db.rows(
     `${OFFERABLE} AND ${holdsWords('title', '$3')} AND ($4::bigint IS NULL OR seq < $4)

@@ -1,89 +1,82 @@
-import { EXTRAS } from '@askaround/common/schemas/demand';
-import { z } from 'zod';
-import { readCursor, toPage } from '../core/paging.js';
-import { validate } from '../core/actions.js';
 import { ApiError } from '../core/apiError.js';
 import { payReferral } from '../credits/referrals.js';
 import { requireOwnUploads } from '../media/uploads.js';
+import { readOwnRequest } from './buyerView.js';
+import { notifyDirectedBusiness, requireDirectedBusinessId } from './directed.js';
+import { hasCheckInPassed, validateExtras } from './extras.js';
 import { queueMatching } from './matching/jobs.js';
-import { listOffers } from './offerRows.js';
-import { announceChange } from './reach.js';
+import { emitRequestChange } from './reach.js';
 import { endRequest } from './settle.js';
-import { IS_LIVE, IS_OPEN, lockOwnOpenRequest, REQUEST_FIELDS } from './states.js';
+import { lockOwnOpenRequest, lockOwnRequest } from './states.js';
 
-const OWN_FIELDS = `${REQUEST_FIELDS}, buyer_id, lat, lng, radius_km,
-  (SELECT count(*) FROM offers WHERE request_id = requests.id AND ${IS_LIVE}) AS offer_count`;
+const roundToThreeDecimals = (degrees) => Math.round(degrees * 1000) / 1000;
 
-const toThreeDecimals = (degrees) => Math.round(degrees * 1000) / 1000;
-
-async function checkExtras({ db, language }, { category, extras }) {
-  if (!EXTRAS[category] || Object.keys(extras ?? {}).length === 0) return {};
-  const checked = validate(z.object({ extras: EXTRAS[category] }), { extras }, language).extras;
-  if (checked.checkIn) {
-    // The buyer's today may still be the database's yesterday.
-    const { earliest } = await db.row(`SELECT to_char(current_date - 1, 'YYYY-MM-DD') AS earliest`);
-    if (checked.checkIn < earliest)
-      throw new ApiError('date_passed', {}, { field: 'extras.checkIn' });
-  }
-  return checked;
-}
-
-export async function postRequest(ctx, given) {
-  const { db, user, settings } = ctx;
-  const extras = await checkExtras(ctx, given);
-  await requireOwnUploads(ctx, given.photos, 'request', 'photos');
-  await payReferral(ctx);
-  const request = await db.row(
-    `INSERT INTO requests (buyer_id, category, text, lat, lng, radius_km, expires_at, budget,
-                           currency, photos, extras)
-     VALUES ($1, $2, $3, $4, $5, $6, now() + $7 * interval '24 hours', $8, $9, $10, $11)
-     RETURNING ${OWN_FIELDS}`,
+const insertRequest = ({ db, user, settings }, request) =>
+  db.row(
+    `INSERT INTO requests (buyer_id, category, text, lat, lng, buyer_lat, buyer_lng, radius_km,
+                           expires_at, budget, currency, photos, extras, directed_business_id,
+                           directed_product_id)
+     VALUES ($1, $2, $3, get_cell_latitude($4), get_cell_longitude($4, $5), $6, $7, $8,
+             now() + $9 * interval '24 hours', $10, $11, $12, $13, $14, $15)
+     RETURNING id, seq, buyer_id, category, lat, lng, radius_km, created_at, expires_at`,
     [
       user.id,
-      given.category,
-      given.text,
-      toThreeDecimals(given.lat),
-      toThreeDecimals(given.lng),
-      given.radiusKm,
-      given.expiryDays,
-      given.budget,
+      request.category,
+      request.text,
+      request.lat,
+      request.lng,
+      roundToThreeDecimals(request.lat),
+      roundToThreeDecimals(request.lng),
+      request.radiusKm,
+      request.expiryDays,
+      request.budget,
       settings.CURRENCY,
-      [...new Set(given.photos)],
-      extras,
+      [...new Set(request.photos)],
+      request.extras,
+      request.directedBusinessId,
+      request.productId,
     ],
   );
-  await queueMatching(db, request);
-  await announceChange(ctx, request);
-  return { ...request, offers: [] };
-}
 
-/** One of the caller's requests with its offers, or nothing. */
-export async function readOwnRequest(ctx, requestId) {
-  const request = await ctx.db.row(
-    `SELECT ${OWN_FIELDS} FROM requests WHERE id = $1 AND buyer_id = $2`,
-    [requestId, ctx.user.id],
-  );
-  return request && { ...request, offers: await listOffers(ctx, requestId) };
-}
+export async function postRequest(ctx, input) {
+  const extras = validateExtras(input, ctx.language);
+  await requireOwnUploads(ctx, input.photos, 'request', 'photos');
+  const directedBusinessId =
+    input.productId && (await requireDirectedBusinessId(ctx, input.productId));
+  await payReferral(ctx);
+  const request = await insertRequest(ctx, { ...input, extras, directedBusinessId });
+  await queueMatching(ctx.db, request.id, request.createdAt);
+  const businesses = await emitRequestChange(ctx, request);
 
-/** Open requests first, and the newest first within each part. */
-export async function listOwnRequests({ db, user }, { limit, cursor }) {
-  const [wasOpen, lastSeq] = readCursor(cursor, z.tuple([z.boolean(), z.int()])) ?? [];
-  const rows = await db.rows(
-    `SELECT ${OWN_FIELDS}, seq, ${IS_OPEN} AS is_open FROM requests
-     WHERE buyer_id = $1 AND ($2::boolean IS NULL OR (${IS_OPEN}, seq) < ($2, $3))
-     ORDER BY is_open DESC, seq DESC LIMIT $4`,
-    [user.id, wasOpen, lastSeq, limit + 1],
-  );
-  return toPage(
-    rows,
-    limit,
-    ({ isOpen, seq }) => [isOpen, seq],
-    ({ isOpen, seq, ...request }) => request,
-  );
+  if (directedBusinessId) {
+    const business = businesses.find(({ id }) => id === directedBusinessId);
+    if (!business) throw new ApiError('seller_out_of_reach', {}, { field: 'radiusKm' });
+    await notifyDirectedBusiness(ctx, request, business);
+  }
+  return readOwnRequest(ctx, request.id, businesses.length);
 }
 
 export async function endOwnRequest(ctx, requestId, status) {
   await endRequest(ctx, await lockOwnOpenRequest(ctx, requestId), status);
   return readOwnRequest(ctx, requestId);
+}
+
+/** Opens a request whose order was cancelled, for at least one more day, and matches it again. */
+export async function reopenRequest(ctx, requestId) {
+  const request = await lockOwnRequest(ctx, requestId);
+  if (!request.orderCancelledBy || request.removedByStaff) {
+    throw new ApiError('request_not_reopenable');
+  }
+  if (hasCheckInPassed(request)) throw new ApiError('stay_dates_passed');
+  const { now } = await ctx.db.row(
+    `UPDATE requests
+     SET status = 'open', order_cancelled_by = NULL, scored_at = NULL,
+         directed_business_id = NULL, directed_product_id = NULL,
+         expires_at = greatest(expires_at, now() + interval '24 hours')
+     WHERE id = $1 RETURNING now()`,
+    [requestId],
+  );
+  await queueMatching(ctx.db, requestId, now);
+  const businesses = await emitRequestChange(ctx, request);
+  return readOwnRequest(ctx, requestId, businesses.length);
 }

@@ -1,13 +1,15 @@
-import { offerSchema, requestSchema } from '@askaround/common/schemas/demand';
-import { category, id, mediaUrl, paging, text } from '@askaround/common/schemas/fields';
+import { OFFER_STATUSES, offerSchema, requestSchema } from '@askaround/common/schemas/demand';
+import { category, choice, id, mediaUrl, paging, text } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
 import { describePhoto } from './ai.js';
 import { readAsBusiness } from './businessView.js';
+import { listOwnRequests, readOwnRequest } from './buyerView.js';
 import { readFeed } from './feed.js';
-import { listOfferable } from './offerable.js';
-import { readOffer } from './offerRows.js';
+import { listOfferableProducts } from './offerable.js';
+import { listBusinessOffers, readOffer } from './offerRows.js';
 import { makeOffer, withdrawOffer } from './offers.js';
-import { endOwnRequest, listOwnRequests, postRequest, readOwnRequest } from './requests.js';
+import { countBusinessesInReach } from './reach.js';
+import { endOwnRequest, postRequest, reopenRequest } from './requests.js';
 import { countUnreadRequests, markFeedRead } from './unread.js';
 
 export const routes = [
@@ -34,6 +36,14 @@ export const routes = [
     path: '/requests',
     query: z.object(paging),
     handle: (ctx) => listOwnRequests(ctx, ctx.query),
+  },
+  // How many businesses a request would reach.
+  {
+    method: 'get',
+    path: '/requests/reach',
+    query: requestSchema.pick({ category: true, lat: true, lng: true, radiusKm: true }),
+    rate: 'too_many_searches',
+    handle: async (ctx) => ({ reachCount: await countBusinessesInReach(ctx, ctx.query) }),
   },
   // A business's demand, for its owner.
   {
@@ -77,6 +87,20 @@ export const routes = [
     path: '/requests/:id/cancel',
     handle: (ctx) => endOwnRequest(ctx, ctx.params.id, 'cancelled'),
   },
+  // Opens a matched request again after its order was cancelled.
+  {
+    method: 'post',
+    path: '/requests/:id/reopen',
+    rate: 'too_many_requests',
+    handle: (ctx) => reopenRequest(ctx, ctx.params.id),
+  },
+  // A business's offers, for its owner.
+  {
+    method: 'get',
+    path: '/offers',
+    query: z.object({ businessId: id, status: choice(OFFER_STATUSES).optional(), ...paging }),
+    handle: (ctx) => listBusinessOffers(ctx, ctx.query),
+  },
   // Answers a request in the business's feed. Validity is cut to the request's own.
   { method: 'post', path: '/offers', body: offerSchema, handle: (ctx) => makeOffer(ctx, ctx.body) },
   // The products that an owner can link to an offer.
@@ -84,7 +108,7 @@ export const routes = [
     method: 'get',
     path: '/offers/products',
     query: z.object({ businessId: id, category, q: text(0, 80).default(''), ...paging }),
-    handle: (ctx) => listOfferable(ctx, ctx.query),
+    handle: (ctx) => listOfferableProducts(ctx, ctx.query),
   },
   // One offer, for its buyer or its business.
   { method: 'get', path: '/offers/:id', handle: (ctx) => readOffer(ctx, ctx.params.id) },

@@ -1,20 +1,37 @@
 import { ApiError } from '../core/apiError.js';
-import { emitCacheInvalidation } from '../core/sockets.js';
-import { deleteNotifications } from '../notifications/index.js';
-import { announceChange } from './reach.js';
+import { deleteNotifications, notifyUser } from '../notifications/index.js';
+import { emitOfferChanges } from './offers.js';
+import { emitRequestChange } from './reach.js';
 import { IS_LIVE, IS_OPEN, lockOwnOpenRequest } from './states.js';
 import { FEED_NOTIFICATION_KINDS } from './unread.js';
 
-/** Gives a locked, open request its last status and declines the offers that still stand. */
+async function declineLiveOffers(ctx, requestId) {
+  const declined = await ctx.db.rows(
+    `UPDATE offers SET status = 'declined' FROM businesses
+     WHERE request_id = $1 AND businesses.id = business_id AND ${IS_LIVE}
+     RETURNING business_id, owner_id, title`,
+    [requestId],
+  );
+  for (const { businessId, ownerId, title } of declined) {
+    await notifyUser(ctx, {
+      userId: ownerId,
+      kind: 'offer_declined',
+      role: 'owner',
+      businessId,
+      subjectId: requestId,
+      values: { title },
+    });
+  }
+}
+
+/** Sets the final `status` of a locked, open request, and declines its live offers. */
 export async function endRequest(ctx, request, status) {
   const { db } = ctx;
   await db.rows('UPDATE requests SET status = $2 WHERE id = $1', [request.id, status]);
-  await db.rows(`UPDATE offers SET status = 'declined' WHERE request_id = $1 AND ${IS_LIVE}`, [
-    request.id,
-  ]);
+  await declineLiveOffers(ctx, request.id);
   await db.rows('DELETE FROM request_matches WHERE request_id = $1', [request.id]);
   await deleteNotifications(ctx, { subjectIds: [request.id], kinds: FEED_NOTIFICATION_KINDS });
-  await announceChange(ctx, request);
+  await emitRequestChange(ctx, request);
 }
 
 /** Accepts an offer on the caller's request, and returns `{offer, request}` for an order to copy. */
@@ -37,7 +54,7 @@ export async function acceptOffer(ctx, offerId) {
   return { offer, request };
 }
 
-/** Reads already treat these as expired. Storing it takes them out of the indexes that feeds walk. */
+/** Reads already treat these as expired. Storing it removes them from the feeds' partial indexes. */
 export const retireExpiredRequests = (db) =>
   db.rows(
     `WITH retired AS (
@@ -49,12 +66,19 @@ export const retireExpiredRequests = (db) =>
      DELETE FROM request_matches USING retired WHERE request_id = retired.id`,
   );
 
-/** Records on its request that an accepted offer's order was cancelled, by `buyer` or `owner`. */
+/**
+ * Ends an accepted offer whose order was cancelled by its `buyer` or `owner`, and makes the request
+ * reopenable.
+ */
 export async function releaseAcceptedOffer(ctx, offerId, { cancelledBy }) {
-  const request = await ctx.db.row(
+  await ctx.db.rows(
     `UPDATE requests SET order_cancelled_by = $2 FROM offers
-     WHERE offers.id = $1 AND requests.id = request_id RETURNING buyer_id`,
+     WHERE offers.id = $1 AND requests.id = request_id`,
     [offerId, cancelledBy],
   );
-  emitCacheInvalidation(ctx, [request?.buyerId], 'Request');
+  await ctx.db.rows(`UPDATE offers SET status = $2, end_reason = 'order_cancelled' WHERE id = $1`, [
+    offerId,
+    cancelledBy === 'buyer' ? 'declined' : 'withdrawn',
+  ]);
+  await emitOfferChanges(ctx, { offerIds: [offerId] });
 }

@@ -7,8 +7,9 @@ export { routes } from './routes.js';
 
 export const tasks = {
   batch_notification_mail: batchNotificationMail,
-  send_notification_mail: ({ mail }, message) => mail.send(message),
   cleanup_notifications: deleteExpiredNotifications,
 };
+
+export const mailTasks = { send_notification_mail: ({ mail }, message) => mail.send(message) };
 
 export const schedule = ['*/10 * * * * cleanup_notifications'];

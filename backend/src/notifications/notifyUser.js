@@ -23,8 +23,8 @@ const UPSERT_NOTIFICATION = prepared(`
   )
   SELECT stored.*, language, channels FROM stored, recipient`);
 
-const formatDetail = ({ title, quantity, reason }) =>
-  joinTextParts([quantity > 1 ? `${quantity} × ${title}` : title, reason]);
+const formatDetail = ({ number, title, quantity, reason }) =>
+  joinTextParts([number && `#${number}`, quantity > 1 ? `${quantity} × ${title}` : title, reason]);
 
 // Saves a job for each chat message. The mail job checks the other API processes.
 const isConnectedLocally = (io, userId) => io.of('/').adapter.rooms.has(userId);
@@ -35,7 +35,7 @@ const isConnectedLocally = (io, userId) => io.of('/').adapter.rooms.has(userId);
  * - `kind`: a key of `NOTIFICATION_KINDS`, which determines what `subjectId` refers to.
  * - `role`: `buyer`, `owner` or `courier`, the recipient's part in the event.
  * - `businessId`: the business involved, if any. Required for the `owner` role.
- * - `values`: `{title?, quantity?, reason?}`. They are stored and mailed, so they must not hold a
+ * - `values`: `{number?, title?, quantity?, reason?}`. They are stored and mailed, so they must not hold a
  *   buyer's name or text, which would outlive the buyer's account.
  * - `expiresAt`: when the notification stops being relevant, if sooner than `RETENTION_DAYS`.
  */

@@ -122,6 +122,19 @@ for (const [fault, embed] of Object.entries(BROKEN)) {
   });
 }
 
+for (const [side, faultyCallIndex] of Object.entries({ request: 0, listings: 1 })) {
+  test(`one reply of the wrong dimension for the ${side} spoils only that request`, async (t) => {
+    const embed = t.mock.fn(async (texts) => texts.map(() => [1, 0, 0]));
+    embed.mock.mockImplementationOnce(async (texts) => texts.map(() => [1, 0]), faultyCallIndex);
+    Object.assign(ai, { embed, embeddingModel: `faulty ${side}` });
+    const town = newTown(api);
+    const sellers = [await town.seller('Oak', { products: ['Sofa'] })];
+    const request = { text: 'Somewhere to sit' };
+    assert.deepEqual(await scoresFor(town, sellers, request), [0]);
+    assert.deepEqual(await scoresFor(town, sellers, request), [1]);
+  });
+}
+
 test('acceptance 7: a photo is described in words and given a category', async () => {
   const { url: photoUrl } = await buyer.upload('request', await jpeg());
   const describe = (client = buyer) => client.post('/photo-description', { photoUrl });

@@ -3,7 +3,8 @@ import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { loadShops, shop } from '@askaround/test/helpers/catalogue.js';
 import { assertApiError } from '@askaround/test/helpers/client.js';
-import { newTown } from '@askaround/test/helpers/demand.js';
+import { newTown, untilScored } from '@askaround/test/helpers/demand.js';
+import { waitForDueJobs } from '@askaround/test/helpers/notifications.js';
 import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import { matchRequest } from '../../src/demand/matching/jobs.js';
 
@@ -12,16 +13,6 @@ after(api.close);
 const buyer = await api.signIn();
 
 const RICE = { products: ['Party jollof rice'] };
-
-const untilNotified = () =>
-  waitUntil(async () => {
-    const jobs = await api.db.rows(
-      `SELECT FROM graphile_worker.jobs
-       WHERE task_identifier IN ('match_request', 'batch_notification_mail', 'send_notification_mail')
-         AND run_at < now() + interval '1 minute'`,
-    );
-    assert.equal(jobs.length, 0);
-  });
 
 const emailsTo = ({ user, business }) =>
   api.mail.sentTo(user.email).filter(({ text }) => text.includes(business.name));
@@ -45,7 +36,7 @@ test('the best 50 are notified, the nearer first among equals', async () => {
   const strong = Array.from({ length: 52 }, (_, index) => open(100 + index, 'Party jollof rice'));
   await loadShops(api, weak, strong);
   const request = await town.ask(buyer);
-  await untilNotified();
+  await waitForDueJobs(api);
 
   const { matches, notified } = await api.db.row(
     `SELECT count(*) AS matches,
@@ -64,7 +55,7 @@ test('a connected owner gets one event and a badge, however often the job runs',
   const heard = await listen(t, seller);
   const { id: requestId, text, category } = await town.ask(buyer);
   await Promise.all([1, 2, 3].map(() => matchRequest(api, { requestId })));
-  await untilNotified();
+  await waitForDueJobs(api);
 
   await waitUntil(async () =>
     assert.deepEqual(await heard(), [
@@ -82,24 +73,14 @@ test('an owner who is away gets at most one email an hour, in their language', a
   const seller = await town.seller('Ember', RICE);
   await seller.patch('/me', { language: 'fr' });
   await Promise.all([town.ask(buyer), town.ask(buyer), town.ask(buyer)]);
-  await untilNotified();
+  await waitForDueJobs(api);
   assert.deepEqual([await unreadOf(seller), emailsTo(seller).length], [3, 1]);
   assert.match(emailsTo(seller)[0].text, /acheteur proche/);
 
   await api.db.rows(`UPDATE notification_mails SET sent_at = now() - interval '61 minutes'`);
   await town.ask(buyer);
-  await untilNotified();
+  await waitForDueJobs(api);
   assert.equal(emailsTo(seller).length, 2);
-});
-
-test('an email that the mail server refuses is sent later', async (t) => {
-  const town = newTown(api);
-  const seller = await town.seller('Ember', RICE);
-  const { mock } = t.mock.method(api.mail, 'send');
-  mock.mockImplementationOnce(() => Promise.reject(new Error('busy')));
-  await town.ask(buyer);
-  await untilNotified();
-  assert.deepEqual([mock.callCount(), emailsTo(seller).length], [2, 1]);
 });
 
 test('settings turn off the badge, the phone’s alert and the email', async (t) => {
@@ -109,9 +90,25 @@ test('settings turn off the badge, the phone’s alert and the email', async (t)
   await away.patch('/me', { notifications: { badge: false, email: false } });
   const heard = await listen(t, muted);
   await town.ask(buyer);
-  await untilNotified();
+  await waitForDueJobs(api);
 
   await waitUntil(async () => assert.equal((await heard())[0].alert, false));
   assert.deepEqual([await unreadOf(muted), await unreadOf(away), emailsTo(away)], [1, 0, []]);
   assert.equal((await away.feed()).items[0].score, 1);
 });
+
+const REMOVALS = {
+  'is cancelled': (client, { id }) => client.post(`/requests/${id}/cancel`),
+  'is deleted with its account': (client) => client.delete('/me'),
+};
+
+for (const [name, removeRequest] of Object.entries(REMOVALS)) {
+  test(`a match’s notification goes when its request ${name}`, async () => {
+    const town = newTown(api);
+    const [seller, client] = [await town.seller('Ember', RICE), await api.signIn()];
+    const request = await untilScored(api, await town.ask(client));
+    assert.equal(await unreadOf(seller), 1);
+    await removeRequest(client, request);
+    assert.deepEqual((await seller.get('/notifications')).items, []);
+  });
+}

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
-import { branch, inDays, product } from '@askaround/test/helpers/catalogue.js';
+import { branch, inDays, loadShops, product, shop } from '@askaround/test/helpers/catalogue.js';
+import { readAll } from '@askaround/test/helpers/chat.js';
 import { assertApiError } from '@askaround/test/helpers/client.js';
 import { expire, newTown, untilScored } from '@askaround/test/helpers/demand.js';
 import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
@@ -145,6 +146,88 @@ test('a loan comes from a verified business and states its terms', async () => {
   assert.deepEqual(offer, { ...offer, ...terms });
   await lender.patch(`/businesses/${lender.business.id}`, { name: 'Another name' });
   await assertApiError(accept(offer), 'unverified_lender');
+});
+
+test('a loan of zero is refused', async () => {
+  const town = newTown(api);
+  const lender = await town.seller('Union', { categories: ['cash'], verification: 'verified' });
+  const request = await town.ask(buyer, { category: 'cash' });
+  const terms = { price: 0, termMonths: 6, totalRepayable: 0 };
+  await assertApiError(lender.offer(request, terms), 'loan_amount_zero');
+});
+
+test('a loan for less than was asked is listed after a full one that costs more', async () => {
+  const town = newTown(api);
+  const extras = { amount: 100_000, termMonths: 6 };
+  const request = await town.ask(buyer, { category: 'cash', extras });
+  for (const price of [10_000, 100_000]) {
+    const lender = await town.seller('Union', { categories: ['cash'], verification: 'verified' });
+    await lender.offer(request, { price, termMonths: 6, totalRepayable: price + 500 });
+  }
+  const { offers } = await buyer.get(`/requests/${request.id}`);
+  assert.deepEqual(
+    offers.map(({ price }) => price),
+    [100_000, 10_000],
+  );
+});
+
+test('a request returns every one of 250 offers', async () => {
+  const town = newTown(api);
+  const shops = await loadShops(
+    api,
+    Array.from({ length: 250 }, () => shop('Stall', { from: town.centre })),
+  );
+  const request = await town.ask(buyer);
+  await api.db.rows(
+    `INSERT INTO offers (request_id, business_id, branch_id, price, currency, valid_until)
+     SELECT $1, business_id, id, 100, 'NGN', $2 FROM branches WHERE business_id = ANY ($3)`,
+    [request.id, request.expiresAt, shops.map(({ id }) => id)],
+  );
+  assert.equal((await buyer.get(`/requests/${request.id}`)).offers.length, 250);
+});
+
+test('a business can make 20 offers on one request', async () => {
+  const { seller, request } = await market();
+  for (let count = 0; count < 20; count += 1) {
+    await seller.post(`/offers/${(await seller.offer(request)).id}/withdraw`);
+  }
+  assert.match((await assertApiError(seller.offer(request), 'too_many_offers')).message, /20/);
+});
+
+test('a business’s list of offers has a lost one as declined, newest first across pages', async () => {
+  const { town, seller, rival, request } = await market();
+  await rival.offer(request);
+  await accept(await seller.offer(request));
+  await rival.offer(await town.ask(buyer, { text: 'A birthday cake' }));
+
+  const query = { businessId: rival.business.id, limit: 1 };
+  const offers = await readAll((page) => rival.get('/offers', page), query);
+  assert.deepEqual(
+    offers.map(({ requestText, status }) => [requestText, status]),
+    [
+      ['A birthday cake', 'sent'],
+      ['Party jollof rice', 'declined'],
+    ],
+  );
+  const declined = await rival.get('/offers', { ...query, status: 'declined' });
+  assert.deepEqual(declined.items, [offers[1]]);
+});
+
+test('an offer skips a branch that is closed or has sold the product out', async () => {
+  const town = newTown(api);
+  const branches = [100, 200, 300].map((metres) => branch(metres, { from: town.centre }));
+  branches[0].closedUntil = '2999-01-01';
+  const tray = product('Rice tray', { soldOutAt: [branches[1]] });
+  const seller = await town.seller('Ember', { branches, products: [tray] });
+  const offer = await seller.offer(await town.ask(buyer), { productId: tray.id });
+  assert.equal(offer.branchId, branches[2].id);
+});
+
+test('a business whose branches in reach are all closed is told so', async () => {
+  const town = newTown(api);
+  const branches = [branch(100, { from: town.centre, closedUntil: '2999-01-01' })];
+  const seller = await town.seller('Ember', { branches });
+  await assertApiError(seller.offer(await town.ask(buyer)), 'branches_closed');
 });
 
 test('of an accept and another accept, a withdrawal or a cancellation, one wins', async () => {

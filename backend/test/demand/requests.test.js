@@ -3,13 +3,17 @@ import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { inDays } from '@askaround/test/helpers/catalogue.js';
 import { assertApiError } from '@askaround/test/helpers/client.js';
+import { topUp } from '@askaround/test/helpers/credits.js';
 import { expire, newTown, untilScored } from '@askaround/test/helpers/demand.js';
+import { recordEvents } from '@askaround/test/helpers/notifications.js';
 import { jpeg } from '@askaround/test/helpers/pictures.js';
+import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 
 const api = await startTestApi();
 after(api.close);
 const [buyer, other] = await Promise.all([api.signIn(), api.signIn()]);
-const { ask } = newTown(api);
+const { ask, seller: createSeller } = newTown(api);
+await createSeller();
 
 const day = (days) => inDays(days).slice(0, 10);
 const daysOpen = ({ createdAt, expiresAt }) => (new Date(expiresAt) - new Date(createdAt)) / 864e5;
@@ -126,6 +130,50 @@ test('a raise lasts 48 hours and needs credits and an open request that is not r
   assert.equal((await client.get('/credits')).balance, 45);
 });
 
+test('a raise ends with its request', async () => {
+  const client = await api.signIn();
+  await topUp(client);
+  const request = await ask(client, { expiryDays: 1 });
+  assert.equal((await raise(client, request)).raisedUntil, request.expiresAt);
+});
+
+test('a raise that would reach no business is refused, and costs nothing', async () => {
+  const client = await api.signIn();
+  await topUp(client);
+  const { balance } = await client.get('/credits');
+  await assertApiError(raise(client, await newTown(api).ask(client)), 'request_reaches_nobody');
+  assert.equal((await client.get('/credits')).balance, balance);
+});
+
+test('the reach counts the businesses whose feed holds the request, before and after posting', async () => {
+  const town = newTown(api);
+  const own = await town.seller('Own');
+  await town.seller('Near');
+  await town.seller('Far', { branches: [11_000] });
+  await town.seller('Tailor', { categories: ['services'] });
+  const preview = await own.get('/requests/reach', { ...town.centre, category: 'food' });
+  const request = await town.ask(own);
+  assert.deepEqual([preview.reachCount, request.reachCount], [1, 1]);
+
+  await town.seller('Opened later');
+  assert.equal((await own.get(`/requests/${request.id}`)).reachCount, 2);
+});
+
+for (const [timeZone, position] of Object.entries({
+  'Pacific/Kiritimati': { lat: 1.87, lng: -157.43 },
+  'Africa/Lagos': { lat: 6.6, lng: 3.35 },
+  'Pacific/Honolulu': { lat: 21.31, lng: -157.86 },
+})) {
+  test(`a Stay in ${timeZone} can begin on the local today, and not the day before`, async () => {
+    const askFromDay = (offset) => {
+      const checkIn = new Date(inDays(offset)).toLocaleDateString('en-CA', { timeZone });
+      return ask(buyer, { ...position, category: 'stay', extras: { checkIn, checkOut: day(5) } });
+    };
+    assert.equal((await askFromDay(0)).status, 'open');
+    await assertApiError(askFromDay(-1), 'date_passed');
+  });
+}
+
 test('a photo is for those who may see the request', async () => {
   const town = newTown(api);
   const [near, bidder] = [await town.seller(), await town.seller()];
@@ -157,4 +205,13 @@ test('deleting an account takes its requests, their vectors and the offers on th
   await leaver.delete('/me');
   assert.deepEqual([(await seller.feed()).items, await vectors()], [[], []]);
   await assertApiError(seller.get(`/offers/${offer.id}`), 'not_found');
+});
+
+test('deleting an account reloads the feeds that held its request', async (t) => {
+  const town = newTown(api);
+  const [leaver, seller] = [await api.signIn(), await town.seller()];
+  await untilScored(api, await town.ask(leaver));
+  const invalidations = await recordEvents(t, seller, 'stale');
+  await leaver.delete('/me');
+  await waitUntil(() => assert.deepEqual(invalidations, [{ tags: ['Demand'] }]));
 });

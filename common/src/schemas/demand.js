@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { CATEGORIES } from '../categories.js';
 import { LIMITS } from '../limits.js';
-import { optionalTypedAmount, typedAmount } from '../money.js';
+import { optionalTypedAmount, typedAmount } from './money.js';
+import { DEFAULT_REQUEST_RADIUS_KM } from '../requestRadius.js';
 import { amount, category, id, latitude, longitude, mediaUrl, numeric, text } from './fields.js';
 
 export const REQUEST_CHARS = { min: 10, max: 500 };
-export const DEFAULT_RADIUS_KM = 10;
+export const OFFER_STATUSES = ['sent', 'accepted', 'declined', 'withdrawn', 'expired'];
 export const EXPIRY_DAYS = { usual: 7, max: 30 };
 
 const CHECK_OUT = {
@@ -15,6 +16,10 @@ const CHECK_OUT = {
 const OUT_OF_RANGE = {
   en: 'Choose one of the days that the calendar offers.',
   fr: 'Choisissez l’un des jours proposés par le calendrier.',
+};
+const PAST_DAY = {
+  en: 'Choose today or a later day.',
+  fr: 'Choisissez aujourd’hui ou un jour à venir.',
 };
 const NOT_ZERO = {
   en: 'Enter an amount above zero.',
@@ -54,26 +59,32 @@ export const requestSchema = z.object({
   text: text(REQUEST_CHARS.min, REQUEST_CHARS.max),
   lat: latitude,
   lng: longitude,
-  radiusKm: numeric(z.int().min(1).max(LIMITS.radiusKm).default(DEFAULT_RADIUS_KM)),
+  radiusKm: numeric(z.int().min(1).max(LIMITS.radiusKm).default(DEFAULT_REQUEST_RADIUS_KM)),
   expiryDays: numeric(z.int().min(1).max(EXPIRY_DAYS.max).default(EXPIRY_DAYS.usual)),
   budget: amount.nullish(),
   photos: z.array(mediaUrl).max(LIMITS.photosPerRequest).default([]),
+  // Directs the request at this product's seller. Other businesses in reach see it too.
+  productId: id.nullish(),
   // Checked against EXTRAS once the category is known.
   extras: z.looseObject({}).nullish(),
 });
 
-/** A request as it is typed: amounts are text, and it ends on one of `days`, `{first, last}`. */
+/** A request as it is typed: amounts are text, and it ends from `days.first` to `days.last`. */
 export function requestFormSchema(currency, days) {
   const cash = EXTRAS.cash.extend({ amount: aboveZero(typedAmount(currency)) });
-  const formFor = (name) =>
+  const stay = EXTRAS.stay.refine(({ checkIn }) => checkIn >= days.today, {
+    path: ['checkIn'],
+    params: PAST_DAY,
+  });
+  const buildCategorySchema = (name) =>
     requestSchema.pick({ text: true, photos: true, radiusKm: true }).extend({
       category: z.literal(name).refine(Boolean),
-      extras: { ...EXTRAS, cash }[name] ?? z.object({}),
+      extras: { ...EXTRAS, cash, stay }[name] ?? z.object({}),
       budget: optionalTypedAmount(currency),
       lastDay: dayWithin(days),
     });
   // A blank category is refused, but has a form of its own so that the other fields are checked.
-  return z.discriminatedUnion('category', ['', ...CATEGORIES].map(formFor));
+  return z.discriminatedUnion('category', ['', ...CATEGORIES].map(buildCategorySchema));
 }
 
 const offer = z.object({
@@ -102,5 +113,13 @@ export const offerFormSchema = (currency, days, isLoan) =>
   offer
     .pick({ productId: true, title: true, note: true })
     .extend({ price: typedAmount(currency), lastDay: dayWithin(days) })
-    .extend(isLoan ? { termMonths, totalRepayable: typedAmount(currency) } : {})
+    .extend(
+      isLoan
+        ? {
+            price: aboveZero(typedAmount(currency)),
+            termMonths,
+            totalRepayable: typedAmount(currency),
+          }
+        : {},
+    )
     .check(repaysTheLoan);

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { EventEmitter, once } from 'node:events';
 import { test } from 'node:test';
 import { startModelServer } from '@askaround/test/helpers/modelServer.js';
+import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import createAi from '../ai.js';
 
 const PHOTO = { bytes: Buffer.from('picture'), contentType: 'image/jpeg', language: 'fr' };
@@ -77,4 +79,52 @@ test('a silent server is left when the signal says, and a stopped one fails', as
   await assert.rejects(embed(['rice'], { signal }), { name: 'TimeoutError' });
   close();
   await assert.rejects(embed(['rice'], {}), /fetch failed/);
+});
+
+const SHOES = { text: 'Shoes', category: 'stuffs' };
+const OUT_OF_TOKENS = {
+  body: { choices: [{ message: { content: '' }, finish_reason: 'length' }] },
+};
+
+test('a thinking model is told not to think', async (t) => {
+  const { describePhoto } = await aiAnswering(t, (body) =>
+    body.reasoning_effort === 'none' ? saying(JSON.stringify(SHOES)) : OUT_OF_TOKENS,
+  );
+  assert.deepEqual(await describePhoto(PHOTO, {}), SHOES);
+});
+
+test('a server that rejects reasoning_effort is asked again without it', async (t) => {
+  const { describePhoto } = await aiAnswering(t, (body) =>
+    body.reasoning_effort ? { status: 400, body: {} } : saying(JSON.stringify(SHOES)),
+  );
+  assert.deepEqual(await describePhoto(PHOTO, {}), SHOES);
+});
+
+test('reasoning ahead of the answer is dropped', async (t) => {
+  const content = `<think>Laces, so {shoes}.</think>\n${JSON.stringify(SHOES)}`;
+  const { describePhoto } = await aiAnswering(t, () => saying(content));
+  assert.deepEqual(await describePhoto(PHOTO, {}), SHOES);
+});
+
+test('an empty answer is reported with its finish_reason', async (t) => {
+  const { describePhoto } = await aiAnswering(t, () => OUT_OF_TOKENS);
+  await assert.rejects(describePhoto(PHOTO, {}), /finish_reason=length/);
+});
+
+test('of the calls that time out while a model loads, the first stays connected', async (t) => {
+  const model = new EventEmitter();
+  const { embed, calls } = await aiAnswering(t, async () => {
+    await once(model, 'loaded');
+    return { body: { data: [] } };
+  });
+  for (const callCount of [1, 2]) {
+    const controller = new AbortController();
+    const reply = embed(['rice'], { signal: controller.signal });
+    await waitUntil(() => assert.equal(calls.length, callCount));
+    controller.abort();
+    await assert.rejects(reply, { name: 'AbortError' });
+  }
+  await waitUntil(() => assert.equal(calls[1].outcome, 'aborted'));
+  model.emit('loaded');
+  await waitUntil(() => assert.equal(calls[0].outcome, 'answered'));
 });

@@ -4,6 +4,11 @@ export default {
     en: 'A loan offer also needs: {fields}.',
     fr: 'Une offre de prêt doit aussi préciser : {fields}.',
   },
+  loan_amount_zero: {
+    status: 400,
+    en: 'A loan must lend more than zero.',
+    fr: 'Le montant prêté doit être supérieur à zéro.',
+  },
   date_passed: {
     status: 400,
     en: 'Choose a date that has not passed.',
@@ -18,6 +23,36 @@ export default {
     status: 409,
     en: 'This request is no longer open.',
     fr: 'Cette demande n’est plus ouverte.',
+  },
+  request_not_reopenable: {
+    status: 409,
+    en: 'A request can be reopened only after its order is cancelled.',
+    fr: 'Une demande ne peut être rouverte qu’après l’annulation de sa commande.',
+  },
+  stay_dates_passed: {
+    status: 409,
+    en: 'The check-in date has passed. Post a new request with new dates.',
+    fr: 'La date d’arrivée est passée. Publiez une nouvelle demande avec d’autres dates.',
+  },
+  request_reaches_nobody: {
+    status: 409,
+    en: 'No business can see this request yet, so raising it would change nothing.',
+    fr: 'Aucun commerce ne voit encore cette demande : la mettre en avant ne changerait rien.',
+  },
+  seller_out_of_reach: {
+    status: 409,
+    en: 'This seller has no open branch for this category within the radius. Widen it, or ask without this seller.',
+    fr: 'Ce vendeur n’a aucun point de vente ouvert pour cette catégorie dans ce rayon. Élargissez-le, ou publiez sans ce vendeur.',
+  },
+  branches_closed: {
+    status: 409,
+    en: 'Your branches near this buyer are closed. Reopen one to make an offer.',
+    fr: 'Vos points de vente proches de cet acheteur sont fermés. Rouvrez-en un pour faire une offre.',
+  },
+  too_many_offers: {
+    status: 409,
+    en: 'A business can make at most {limit} offers on one request.',
+    fr: 'Un commerce peut faire au plus {limit} offres sur une même demande.',
   },
   already_raised: {
     status: 409,

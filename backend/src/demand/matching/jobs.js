@@ -1,12 +1,11 @@
 import { enqueue } from '../../core/jobs.js';
-import { businessesInReach } from '../reach.js';
-import { scoreByMeaning } from './meaning.js';
+import { findBusinessesInReach } from '../reach.js';
 import { storeMatches } from './notify.js';
-import { shortlist } from './shortlist.js';
-import { listingsWithWords, scoreByWords } from './words.js';
+import { scoreBusinesses } from './scoring.js';
 
-// A little longer than the wait for the AI.
+// Slightly longer than the AI timeout.
 const OVERDUE_MS = 15_000;
+const MAX_TEXTS = 2000;
 
 const queueMatch = (db, requestId) =>
   enqueue(db, 'match_request', { requestId }, { key: `match ${requestId}` });
@@ -15,9 +14,9 @@ const queueMatch = (db, requestId) =>
  * The queue leaves a killed process's job locked for four hours, so a second job looks for
  * unfinished work shortly afterwards. Matching twice is harmless: only one result is stored.
  */
-export async function queueMatching(db, { id, createdAt }) {
-  await queueMatch(db, id);
-  const runAt = new Date(createdAt.getTime() + OVERDUE_MS + 1);
+export async function queueMatching(db, requestId, openedAt) {
+  await queueMatch(db, requestId);
+  const runAt = new Date(openedAt.getTime() + OVERDUE_MS + 1);
   await enqueue(db, 'requeue_overdue_matches', {}, { runAt });
 }
 
@@ -31,24 +30,6 @@ export async function requeueOverdueMatches({ db }) {
   for (const { id } of overdue) await queueMatch(db, id);
 }
 
-async function score(services, request, businesses) {
-  const { db, ai, log, settings } = services;
-  if (businesses.length === 0) return new Map();
-  const withWords = await listingsWithWords(db, request, businesses);
-  const byWords = scoreByWords(withWords, settings.MATCH_THRESHOLD);
-  if (!ai?.embed) return byWords;
-  try {
-    const texts = await shortlist(db, request.category, businesses, withWords);
-    const byMeaning = await scoreByMeaning(services, request, texts);
-    // A word match that the AI had no time to judge still counts, below those that it did.
-    const unjudged = [...byWords.keys()].map((id) => [id, settings.MATCH_THRESHOLD]);
-    return new Map([...unjudged, ...byMeaning]);
-  } catch (err) {
-    log.warn({ err }, 'matching by words instead');
-    return byWords;
-  }
-}
-
 export async function matchRequest(services, { requestId }) {
   const { db, settings } = services;
   const request = await db.row(
@@ -59,13 +40,13 @@ export async function matchRequest(services, { requestId }) {
   );
   if (!request) return;
 
-  const businesses = await businessesInReach(db, request);
-  const scores = await score(services, request, businesses);
+  const businesses = await findBusinessesInReach(db, request);
+  const scores = await scoreBusinesses(services, request, businesses, MAX_TEXTS);
   // The sort is stable, so the nearer of two equal scores stays first.
   const matches = businesses
     .map((business) => ({ ...business, score: scores.get(business.id) }))
     .filter((business) => business.score >= settings.MATCH_THRESHOLD)
-    .sort((one, other) => other.score - one.score);
+    .sort((a, b) => b.score - a.score);
   await db.transaction((transaction) =>
     storeMatches({ ...services, db: transaction }, request, matches),
   );

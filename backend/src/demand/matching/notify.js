@@ -1,6 +1,6 @@
 import { emitToUsers, emitCacheInvalidation } from '../../core/sockets.js';
 import { notifyUser } from '../../notifications/index.js';
-import { blurred } from '../reach.js';
+import { roundDistanceUp } from '../reach.js';
 import { IS_OPEN } from '../states.js';
 
 const BUSINESSES_NOTIFIED = 50;
@@ -15,7 +15,8 @@ export async function storeMatches(ctx, request, matches) {
   );
   if (!claimed?.isOpen || matches.length === 0) return;
 
-  const column = (name) => matches.map((match) => match[name]);
+  const pluck = (name) => matches.map((match) => match[name]);
+  // A row exists already for the business that the buyer asked, and for one that was rescored.
   const notified = await db.rows(
     `WITH ranked AS (
        SELECT business_id, score, rank, rank <= $5 AS is_notified, notifications AS channels
@@ -25,12 +26,16 @@ export async function storeMatches(ctx, request, matches) {
      ), stored AS (
        INSERT INTO request_matches (request_id, request_seq, business_id, score, notified_at)
        SELECT $1, $2, business_id, score, CASE WHEN is_notified THEN now() END FROM ranked
+       ON CONFLICT (request_id, business_id) DO UPDATE
+       SET score = greatest(request_matches.score, excluded.score), notified_at = excluded.notified_at
+       WHERE request_matches.notified_at IS NULL
+       RETURNING business_id
      )
-     SELECT rank, channels FROM ranked WHERE is_notified`,
-    [request.id, claimed.seq, column('id'), column('score'), BUSINESSES_NOTIFIED],
+     SELECT rank, channels FROM ranked JOIN stored USING (business_id) WHERE is_notified`,
+    [request.id, claimed.seq, pluck('id'), pluck('score'), BUSINESSES_NOTIFIED],
   );
 
-  emitCacheInvalidation(ctx, column('ownerId'), 'Demand');
+  emitCacheInvalidation(ctx, pluck('ownerId'), 'Demand');
   for (const { rank, channels } of notified) {
     const { id, ownerId, score, distanceM } = matches[rank - 1];
     await notifyUser(ctx, {
@@ -48,7 +53,7 @@ export async function storeMatches(ctx, request, matches) {
       category: request.category,
       text: request.text,
       score,
-      distanceM: blurred(distanceM),
+      distanceM: roundDistanceUp(distanceM),
       alert: channels.phone,
     });
   }

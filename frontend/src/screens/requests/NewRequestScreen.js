@@ -1,9 +1,6 @@
 import { LIMITS } from '@askaround/common/limits';
-import {
-  DEFAULT_RADIUS_KM,
-  EXPIRY_DAYS,
-  requestFormSchema,
-} from '@askaround/common/schemas/demand';
+import { DEFAULT_REQUEST_RADIUS_KM } from '@askaround/common/requestRadius';
+import { EXPIRY_DAYS, requestFormSchema } from '@askaround/common/schemas/demand';
 import { category } from '@askaround/common/schemas/fields';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
@@ -55,7 +52,11 @@ export function NewRequestScreen({ navigation, route: { params = {} } }) {
   const { currency } = useMe();
   const { origin } = usePosition();
   const [postRequest] = usePostRequestMutation();
-  const [days] = useState(() => ({ first: dayIn(1), last: dayIn(EXPIRY_DAYS.max) }));
+  const [days] = useState(() => ({
+    today: dayIn(0),
+    first: dayIn(1),
+    last: dayIn(EXPIRY_DAYS.max),
+  }));
   const [schema] = useState(() => requestFormSchema(currency, days));
 
   const form = useSchemaForm({
@@ -66,7 +67,7 @@ export function NewRequestScreen({ navigation, route: { params = {} } }) {
       extras: blankExtras(),
       photos: params.photoUrl ? [params.photoUrl] : [],
       budget: '',
-      radiusKm: String(DEFAULT_RADIUS_KM),
+      radiusKm: String(DEFAULT_REQUEST_RADIUS_KM),
       lastDay: dayIn(EXPIRY_DAYS.usual),
     },
     async onSubmit({ lastDay, ...request }) {
