@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../constants/theme';
+import { useOnline } from '../hooks/useOnline';
 import { isGone } from '../utils/queries';
 import { Button } from './Button';
 import { Stack } from './Layout';
@@ -49,7 +50,18 @@ function GoneState({ error }) {
 /** In place of content that could not be loaded, so that a failure never looks like "nothing". */
 export function FailedState({ error, retry }) {
   const { t } = useTranslation();
+  const isOnline = useOnline();
   if (isGone(error)) return <GoneState error={error} />;
+  if (!isOnline && error.reloadsOnReconnect) {
+    return (
+      <EmptyState
+        tint="grey"
+        icon="cloud-offline"
+        title={t('common.notLoaded.title')}
+        text={t('common.notLoaded.text')}
+      />
+    );
+  }
   return (
     <EmptyState
       role="alert"

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useOnline } from '../hooks/useOnline';
 import { useTheme } from '../hooks/useTheme';
 import { TextButton } from './Button';
 import { Icon } from './Icon';
@@ -32,11 +33,14 @@ export function Notice({
   );
 }
 
-/** Why a call failed, with Retry when trying again could help. Draws nothing without an error. */
-export function ErrorNotice({ error, retry }) {
+function ErrorMessage({ error, retry }) {
   const { t } = useTranslation();
-  useAnnouncement(error?.message);
-  if (!error) return null;
+  const isExplainedByOfflineBanner = !useOnline() && error.reloadsOnReconnect;
+  useAnnouncement(isExplainedByOfflineBanner ? undefined : error.message);
+  if (isExplainedByOfflineBanner) return null;
+  if (error.code === 'already_done') {
+    return <Notice role="alert" tint="gold" icon="checkmark-circle-outline" text={error.message} />;
+  }
   const action = error.canRetry && retry && { label: t('common.retry'), onPress: retry };
   return (
     <Notice
@@ -48,6 +52,10 @@ export function ErrorNotice({ error, retry }) {
     />
   );
 }
+
+/** Why a call failed, with Retry when trying again could help. Renders nothing without an error. */
+export const ErrorNotice = ({ error, retry }) =>
+  error ? <ErrorMessage error={error} retry={retry} /> : null;
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: space.md, borderRadius: radius.md },

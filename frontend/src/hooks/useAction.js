@@ -1,26 +1,35 @@
 import { useRef, useState } from 'react';
 
+const IDLE = { busy: false, error: null, args: [] };
+
 /**
- * Tracks something that the person asked for. `run` ignores a second tap and never rejects;
- * `retry` runs it again with the same arguments.
+ * Tracks an action that the user started. `run` ignores a second tap and never rejects, and
+ * `reset` clears the error.
+ *
+ * `retry` calls the current render's `action` with the arguments of the failed run. So arguments
+ * only say which control was used (`run('cancel')`), and `action` reads whatever the user can still
+ * change, such as a selected option, from its closure.
  */
-export function useAction(perform) {
-  const [state, setState] = useState({ busy: false, error: null, args: [] });
+export function useAction(action) {
+  const [{ busy, error, args: lastArgs }, setState] = useState(IDLE);
   const isRunning = useRef(false);
 
   async function run(...args) {
     if (isRunning.current) return;
     isRunning.current = true;
-    setState({ busy: true, error: null, args });
-    let error = null;
+    setState({ ...IDLE, busy: true });
     try {
-      await perform(...args);
+      await action(...args);
+      setState(IDLE);
     } catch (thrown) {
-      error = thrown;
+      // An action is never repeated automatically, even if it only ran a query.
+      const failure = thrown.reloadsOnReconnect ? { ...thrown, reloadsOnReconnect: false } : thrown;
+      setState({ busy: false, error: failure, args });
+    } finally {
+      isRunning.current = false;
     }
-    isRunning.current = false;
-    setState({ busy: false, error, args });
   }
 
-  return { busy: state.busy, error: state.error, run, retry: () => run(...state.args) };
+  const reset = () => setState((state) => ({ ...state, error: null }));
+  return { busy, error, run, retry: () => run(...lastArgs), reset };
 }

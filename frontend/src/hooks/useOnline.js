@@ -1,6 +1,4 @@
-import { configure, useNetInfo } from '@react-native-community/netinfo';
+import { useSyncExternalStore } from 'react';
+import { getIsOnline, subscribeToConnectivity } from '../services/connectivity';
 
-// Left on, NetInfo would keep calling a Google address to test the connection.
-configure({ reachabilityShouldRun: () => false });
-
-export const useOnline = () => useNetInfo().isConnected !== false;
+export const useOnline = () => useSyncExternalStore(subscribeToConnectivity, getIsOnline);

@@ -1,11 +1,16 @@
 import { useDispatch } from 'react-redux';
-import { useEndSessionMutation } from '../services/accountApi';
 import { signedOut } from '../store/sessionSlice';
+import { revocationQueued, revokeQueuedTokens } from '../store/tokensToRevokeSlice';
 import { useAction } from './useAction';
+import { useToken } from './useSession';
 
-/** The device forgets the session even when the server can't be told. */
+/** Signs out on the device at once, and on the server when it is reachable. */
 export function useSignOut() {
   const dispatch = useDispatch();
-  const [endSession] = useEndSessionMutation();
-  return useAction(() => endSession().then(() => dispatch(signedOut())));
+  const token = useToken();
+  return useAction(() => {
+    dispatch(revocationQueued(token));
+    dispatch(signedOut());
+    dispatch(revokeQueuedTokens());
+  });
 }

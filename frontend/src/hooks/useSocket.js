@@ -1,15 +1,14 @@
 import { createContext, useContext, useEffect, useEffectEvent, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
-import { api, TAGS } from '../services/api';
+import { api } from '../services/api';
 import { i18n } from '../services/i18n';
-import { signedOut } from '../store/sessionSlice';
+import { refreshAfterDisconnection } from '../store/queryRefresh';
+import { endRejectedSession } from '../store/sessionSlice';
+import { revokeQueuedTokens } from '../store/tokensToRevokeSlice';
 import { useServices } from './useServices';
 import { useToken } from './useSession';
 
-const RECONNECT_MS = 2000;
-
-// Results are left alone: they never reshuffle unless the buyer asks.
-const REFETCHED_ON_RECONNECT = TAGS.filter((tag) => tag !== 'Search');
+const RECONNECT_DELAY_MS = 2000;
 
 export const SocketContext = createContext(null);
 
@@ -41,21 +40,22 @@ export function useLiveSocket() {
     let timer;
     let missedEvents = false;
 
-    function onLost(cause) {
+    function handleDisconnection(cause) {
       missedEvents = true;
-      if (cause?.data?.code === 'signed_out') dispatch(signedOut());
+      if (cause?.data?.code === 'signed_out') dispatch(endRejectedSession(token));
       // Socket.IO gives up when it is the server that refused or closed the connection.
-      else if (!socket.active) timer = setTimeout(() => socket.connect(), RECONNECT_MS);
+      else if (!socket.active) timer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
     }
 
-    // The language of refusals is set in the handshake.
+    // The language of error messages is set in the handshake.
     const reconnect = () => socket.disconnect().connect();
     i18n.on('languageChanged', reconnect);
 
-    socket.on('disconnect', onLost).on('connect_error', onLost);
+    socket.on('disconnect', handleDisconnection).on('connect_error', handleDisconnection);
     socket.on('stale', ({ tags }) => dispatch(api.util.invalidateTags(tags)));
     socket.on('connect', () => {
-      if (missedEvents) dispatch(api.util.invalidateTags(REFETCHED_ON_RECONNECT));
+      dispatch(revokeQueuedTokens());
+      if (missedEvents) dispatch(refreshAfterDisconnection());
     });
     socket.connect();
     return () => {
@@ -63,7 +63,7 @@ export function useLiveSocket() {
       clearTimeout(timer);
       socket.off().disconnect();
     };
-  }, [socket, dispatch]);
+  }, [socket, token, dispatch]);
 
   return socket;
 }

@@ -2,10 +2,13 @@ import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
 import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
 import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { setupListeners } from '@reduxjs/toolkit/query';
 import { useFonts } from 'expo-font';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { subscribeToConnectivity } from '../services/connectivity';
 import { openStore } from '../store';
+import { revokeQueuedTokens } from '../store/tokensToRevokeSlice';
 
 const FONTS = {
   Montserrat_500Medium,
@@ -16,6 +19,16 @@ const FONTS = {
 
 preventAutoHideAsync();
 
+/** Tells RTK Query when the device goes back online, which reloads the queries on screen. */
+function watchConnectivity(dispatch, { onOnline, onOffline }) {
+  let wasOnline = true;
+  return subscribeToConnectivity((isOnline) => {
+    if (isOnline) dispatch(revokeQueuedTokens());
+    if (isOnline !== wasOnline) dispatch(isOnline ? onOnline() : onOffline());
+    wasOnline = isOnline;
+  });
+}
+
 /** The store, once it and the fonts are loaded. The splash screen stays up until then. */
 export function useStartup({ server, position, billing }) {
   const [store, setStore] = useState(null);
@@ -25,6 +38,8 @@ export function useStartup({ server, position, billing }) {
   useEffect(() => {
     openStore({ server, position, billing }).then(setStore);
   }, [server, position, billing]);
+
+  useEffect(() => (store ? setupListeners(store.dispatch, watchConnectivity) : undefined), [store]);
 
   useEffect(() => {
     if (isReady) hideAsync();

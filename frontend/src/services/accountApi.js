@@ -2,7 +2,7 @@ import { profileLoaded, signedIn } from '../store/sessionSlice';
 import { api } from './api';
 
 /** Copies a reply into the session, which outlives a restart. Screens show the failures. */
-const keepWith =
+const dispatchOnSuccess =
   (action) =>
   (_argument, { dispatch, queryFulfilled }) =>
     queryFulfilled.then(
@@ -15,7 +15,6 @@ export const {
   useVerifyCodeMutation,
   useSocialNonceMutation,
   useSocialSignInMutation,
-  useEndSessionMutation,
   useProfileQuery,
   useUpdateProfileMutation,
   useEnterReferralMutation,
@@ -27,28 +26,27 @@ export const {
     }),
     verifyCode: build.mutation({
       query: (body) => ({ method: 'post', url: '/auth/verify', body }),
-      onQueryStarted: keepWith(signedIn),
+      onQueryStarted: dispatchOnSuccess(signedIn),
     }),
     socialNonce: build.mutation({ query: () => ({ method: 'post', url: '/auth/nonce' }) }),
     socialSignIn: build.mutation({
       query: (body) => ({ method: 'post', url: '/auth/social', body }),
-      onQueryStarted: keepWith(signedIn),
+      onQueryStarted: dispatchOnSuccess(signedIn),
     }),
-    endSession: build.mutation({ query: () => ({ method: 'post', url: '/auth/sign-out' }) }),
     deleteAccount: build.mutation({ query: () => ({ method: 'delete', url: '/me' }) }),
     profile: build.query({
       query: () => ({ url: '/me' }),
       providesTags: ['Me', 'Credits'],
-      onQueryStarted: keepWith(profileLoaded),
+      onQueryStarted: dispatchOnSuccess(profileLoaded),
     }),
     enterReferral: build.mutation({
       query: (body) => ({ method: 'post', url: '/me/referral', body }),
-      onQueryStarted: keepWith(profileLoaded),
+      onQueryStarted: dispatchOnSuccess(profileLoaded),
       invalidatesTags: ['Credits'],
     }),
     updateProfile: build.mutation({
       query: (body) => ({ method: 'patch', url: '/me', body }),
-      onQueryStarted: keepWith(profileLoaded),
+      onQueryStarted: dispatchOnSuccess(profileLoaded),
     }),
   }),
 });

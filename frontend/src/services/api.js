@@ -1,9 +1,10 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { randomUUID } from 'expo-crypto';
-import { signedOut } from '../store/sessionSlice';
-import { i18n } from './i18n';
+import { sendRequest } from './httpClient';
+import { sendWrite } from './writes';
 
 export const TAGS = [
+  // Provided by every paged list.
+  'List',
   'Me',
   'Credits',
   'Business',
@@ -21,55 +22,23 @@ export const TAGS = [
   'Notification',
 ];
 
-// The last unconfirmed write to each address. Sending it again is a retry, and keeps its key.
-const unconfirmed = new Map();
+export { endRetryWindow as forgetUnconfirmedWrites } from './writes';
 
-function keyFor(subject, { method, body }) {
-  const content = JSON.stringify([method, body]);
-  if (unconfirmed.get(subject)?.content !== content) {
-    unconfirmed.set(subject, { content, key: randomUUID() });
+/**
+ * A call is `{method, url, params, body}`. A write can also have:
+ *
+ * - `subject`: what it creates or changes, when that is narrower than its `url` (see writes.js).
+ * - `isRepeatable`: sending it twice does no harm, so its outcome is not tracked.
+ */
+async function baseQuery({ isRepeatable, ...call }, queryApi) {
+  if (queryApi.type !== 'mutation') {
+    const { data, error } = await sendRequest(call, queryApi);
+    return error ? { error: { ...error, reloadsOnReconnect: error.canRetry } } : { data };
   }
-  return unconfirmed.get(subject).key;
-}
-
-/** Once the person has left a screen, the same write again is a new wish and not a retry. */
-export const forgetUnconfirmedWrites = () => unconfirmed.clear();
-
-function describeFailure({ response }) {
-  const refusal = response?.data?.error;
-  if (!refusal)
-    return { code: 'unreachable', message: i18n.t('common.unreachable'), canRetry: true };
-  const { status } = response;
-  return { ...refusal, status, canRetry: status >= 500 || status === 429 };
-}
-
-async function baseQuery(call, { dispatch, getState, extra, signal }) {
-  const { method = 'get', url, params, body, subject = url, headers, ...options } = call;
-  const { token } = getState().session;
-  const isWrite = method !== 'get';
-  try {
-    const { data } = await extra.server.request({
-      ...options,
-      method,
-      url,
-      params,
-      signal,
-      data: body,
-      headers: {
-        ...headers,
-        'Accept-Language': i18n.language,
-        ...(token && { Authorization: `Bearer ${token}` }),
-        ...(isWrite && { 'Idempotency-Key': keyFor(subject, call) }),
-      },
-    });
-    if (isWrite) unconfirmed.delete(subject);
-    return { data };
-  } catch (failure) {
-    const error = describeFailure(failure);
-    // A late refusal of an old token must not end a newer session.
-    if (error.status === 401 && token && token === getState().session.token) dispatch(signedOut());
-    return { error };
-  }
+  const isWrite = (call.method ?? 'get') !== 'get';
+  // The server stores idempotency keys per user.
+  const isSignedIn = Boolean(queryApi.getState().session.token);
+  return (isWrite && isSignedIn && !isRepeatable ? sendWrite : sendRequest)(call, queryApi);
 }
 
 /** Each area injects its endpoints. Errors are `{code, message, fields, canRetry}`. */
@@ -77,14 +46,17 @@ export const api = createApi({
   baseQuery,
   tagTypes: TAGS,
   refetchOnMountOrArgChange: true,
+  refetchOnReconnect: true,
   endpoints: () => ({}),
 });
 
 /** An endpoint for a `{items, nextCursor}` list. `query` returns the call for page one. */
-export const pagedQuery = (build, { query, ...definition }) =>
+export const pagedQuery = (build, { query, providesTags = [], ...definition }) =>
   build.infiniteQuery({
-    ...definition,
     infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
+    ...definition,
+    providesTags: (_pages, error) =>
+      error && !error.canRetry ? providesTags : [...providesTags, 'List'],
     query({ queryArg, pageParam }) {
       const call = query(queryArg);
       return { ...call, params: { ...call.params, cursor: pageParam || undefined } };

@@ -1,17 +1,25 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from '../services/api';
+import { getDeviceLanguage } from '../services/deviceLanguage';
 import { i18n } from '../services/i18n';
 import { chatCacheSlice, searchCacheSlice } from './offlineCacheSlices';
 import { outboxSlice } from './outboxSlice';
+import { createPersistenceMiddleware, loadState } from './persistence';
 import { positionSlice } from './positionSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { createQueryRefreshMiddleware } from './queryRefresh';
 import { searchHistorySlice } from './searchHistorySlice';
-import { sessionSlice, signedOut } from './sessionSlice';
+import { sessionSlice } from './sessionSlice';
+import { signInSlice } from './signInSlice';
+import { tokensToRevokeSlice } from './tokensToRevokeSlice';
+import { unconfirmedWritesSlice } from './unconfirmedWritesSlice';
 
 // Each of these is kept in AsyncStorage under its name, and so survives a restart.
 const SLICES = [
+  tokensToRevokeSlice,
   sessionSlice,
+  signInSlice,
+  unconfirmedWritesSlice,
   preferencesSlice,
   positionSlice,
   searchHistorySlice,
@@ -19,47 +27,37 @@ const SLICES = [
   chatCacheSlice,
   outboxSlice,
 ];
-const NAMES = SLICES.map((slice) => slice.name);
 
-const saveChanges = (store) => (next) => (action) => {
-  const before = store.getState();
-  const result = next(action);
-  const after = store.getState();
-  for (const name of NAMES) {
-    if (after[name] !== before[name]) {
-      AsyncStorage.setItem(name, JSON.stringify(after[name])).catch(console.error);
-    }
-  }
-  return result;
-};
+// When a stored shape changes incompatibly, append `(state) => changedSlices`. Each migration must be
+// idempotent, since the app can close before the new version is stored.
+const MIGRATIONS = [];
 
-const forgetRepliesAtSignOut = (store) => (next) => (action) => {
-  const result = next(action);
-  if (signedOut.match(action)) store.dispatch(api.util.resetApiState());
-  return result;
-};
-
-function followLanguage(store) {
-  const { language } = store.getState().preferences;
-  if (language && language !== i18n.language) i18n.changeLanguage(language);
+function applyLanguage(store) {
+  const language = store.getState().preferences.language ?? getDeviceLanguage();
+  if (language !== i18n.language) i18n.changeLanguage(language);
 }
 
 export async function openStore(services) {
-  const saved = (await AsyncStorage.multiGet(NAMES)).filter(([, json]) => json);
+  // `activeWrites` holds the write in flight for each subject (see services/writes.js).
+  const extraArgument = { ...services, activeWrites: new Map() };
   const store = configureStore({
     reducer: combineSlices(api, ...SLICES),
-    preloadedState: Object.fromEntries(saved.map(([name, json]) => [name, JSON.parse(json)])),
+    preloadedState: await loadState(SLICES, MIGRATIONS),
     // By default a reply waits for the next frame before anything is drawn from it.
     enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
     middleware: (defaults) =>
       // The two checks walk every loaded row on every action.
       defaults({
-        thunk: { extraArgument: services },
+        thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware, saveChanges, forgetRepliesAtSignOut),
+      }).concat(
+        api.middleware,
+        createQueryRefreshMiddleware(extraArgument),
+        createPersistenceMiddleware(SLICES),
+      ),
   });
-  followLanguage(store);
-  store.subscribe(() => followLanguage(store));
+  applyLanguage(store);
+  store.subscribe(() => applyLanguage(store));
   return store;
 }

@@ -1,14 +1,29 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-// `businessId` is the business that the person has switched to, or null while buying.
-const initialState = { token: null, user: null, businessId: null };
+const initialState = {
+  token: null,
+  user: null,
+  // The business that the user has switched to, or null while buying.
+  businessId: null,
+  // `{userId, email, businessId}` of a session that the server ended, until the next sign-in.
+  expired: null,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    signedIn: (_state, { payload: { token, user } }) => ({ ...initialState, token, user }),
-    signedOut: () => initialState,
+    signedIn: ({ expired }, { payload: { token, user } }) => ({
+      ...initialState,
+      token,
+      user,
+      businessId: expired?.userId === user.id ? expired.businessId : null,
+    }),
+    /** The payload is `{isExpired}`, `{forGood, userId}` for a deleted account, or absent. */
+    signedOut: ({ user, businessId }, { payload }) => ({
+      ...initialState,
+      expired: payload?.isExpired ? { userId: user.id, email: user.email, businessId } : null,
+    }),
     profileLoaded(state, { payload }) {
       if (state.user?.id === payload.id) state.user = payload;
     },
@@ -19,3 +34,13 @@ export const sessionSlice = createSlice({
 });
 
 export const { signedIn, signedOut, profileLoaded, switchedTo } = sessionSlice.actions;
+
+/** Signs out because the server has rejected `token`, unless a newer session has replaced it. */
+export const endRejectedSession = (token) => (dispatch, getState) => {
+  const { session, unconfirmedWrites } = getState();
+  if (token !== session.token) return;
+  const isAccountDeleted = unconfirmedWrites['/me']?.method === 'delete';
+  dispatch(
+    signedOut(isAccountDeleted ? { forGood: true, userId: session.user.id } : { isExpired: true }),
+  );
+};

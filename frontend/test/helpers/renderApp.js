@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { renderAsync } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { billingStandIn } from '../../../dev/app/standIns/billing';
 import { positionStandIn } from '../../../dev/app/standIns/position';
@@ -40,7 +40,7 @@ export async function renderApp(path, options = {}) {
     ...services
   } = options;
   const user = { ...ME, ...me };
-  const script = { 'GET /me': user, ...replies };
+  const script = { 'GET /me': user, 'POST /writes/settle': { committed: false }, ...replies };
   const calls = [];
 
   async function request({ method, url, params, data: body, headers }) {
@@ -60,11 +60,24 @@ export async function renderApp(path, options = {}) {
   await AsyncStorage.multiSet(
     Object.entries(saved).map(([key, value]) => [key, JSON.stringify(value)]),
   );
-  Linking.getInitialURL.mockResolvedValue(path && `askaround://${path.slice(1)}`);
 
   const server = { url: 'http://api.test', request, connect: () => socket };
-  await renderAsync(
-    <App server={server} position={positionStandIn} billing={billingStandIn} {...services} />,
-  );
-  return { socket, script, callsTo: (name) => calls.filter((call) => call.name === name) };
+  function start(startPath) {
+    Linking.getInitialURL.mockResolvedValue(startPath && `askaround://${startPath.slice(1)}`);
+    return renderAsync(
+      <App server={server} position={positionStandIn} billing={billingStandIn} {...services} />,
+    );
+  }
+
+  await start(path);
+  return {
+    socket,
+    script,
+    callsTo: (name) => calls.filter((call) => call.name === name),
+    /** Closes the app and starts it again with what it has stored. */
+    async restart(restartPath = path) {
+      await screen.unmountAsync();
+      await start(restartPath);
+    },
+  };
 }

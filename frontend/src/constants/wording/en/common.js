@@ -21,6 +21,11 @@ export default {
   credits_other: '{{count, number}} credits',
   offline: 'You are offline. Showing what was last loaded.',
   unreachable: 'Askaround can’t be reached. Check your connection.',
+  notLoaded: { title: 'Not loaded yet', text: 'This will load as soon as you are back online.' },
+  alreadyDone:
+    'Your earlier attempt went through, so this one was not sent. Send it again only if you want both.',
+  earlierAttemptKept:
+    'Your earlier attempt went through, without the changes that you made after it.',
   loadFailed: 'This didn’t load',
   gone: 'Not available',
   goBack: 'Go back',

@@ -21,6 +21,13 @@ export default {
   credits_other: '{{count, number}} crédits',
   offline: 'Vous êtes hors ligne. Voici les dernières données.',
   unreachable: 'Askaround est injoignable. Vérifiez votre connexion.',
+  notLoaded: {
+    title: 'Pas encore chargé',
+    text: 'Le chargement reprendra dès votre retour en ligne.',
+  },
+  alreadyDone:
+    'Votre tentative précédente a abouti, celle-ci n’a donc pas été envoyée. Ne la renvoyez que si vous voulez les deux.',
+  earlierAttemptKept: 'Votre tentative précédente a abouti, sans les modifications faites ensuite.',
   loadFailed: 'Le chargement a échoué',
   gone: 'Indisponible',
   goBack: 'Revenir en arrière',
