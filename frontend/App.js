@@ -1,3 +1,5 @@
+// Imports are evaluated on first use, and `useTranslation` needs the instance registered before that.
+import './src/services/i18n';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
