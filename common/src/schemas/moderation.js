@@ -4,6 +4,8 @@ import { choice, id, paging, text } from './fields.js';
 export const REPORT_SUBJECTS = ['product', 'business', 'request', 'conversation'];
 export const REPORT_REASONS = ['scam', 'illegal', 'abuse', 'spam', 'other'];
 export const MODERATION_ACTIONS = ['dismiss', 'hide', 'unhide', 'suspend', 'restore'];
+/** The actions that need a reason. */
+export const SANCTIONS = ['hide', 'suspend'];
 
 const NOTE_CHARS = 500;
 
@@ -26,7 +28,7 @@ export const reportListSchema = z.object({
 
 export const moderationDecisionSchema = z
   .object({ action: choice(MODERATION_ACTIONS), reason: text(0, NOTE_CHARS).default('') })
-  .refine(({ action, reason }) => !['hide', 'suspend'].includes(action) || reason, {
+  .refine(({ action, reason }) => !SANCTIONS.includes(action) || reason, {
     path: ['reason'],
     params: { en: 'Give the owner a reason.', fr: 'Donnez un motif au propriétaire.' },
   });
