@@ -36,6 +36,18 @@ CREATE INDEX ON term_counts (stem);
 CREATE INDEX term_counts_trigrams ON term_counts USING gin (term gin_trgm_ops)
 WITH (fastupdate = off) WHERE source <> 'description' AND term !~ '[ :0-9]';
 
+-- Loads pg_trgm. Until then, only a superuser may name its setting in a function.
+SELECT show_trgm('');
+
+-- The default threshold, 0.3, misses two typos in a word of nine letters.
+CREATE FUNCTION find_similar_terms(typed text) RETURNS SETOF term_counts
+LANGUAGE sql STABLE SET pg_trgm.similarity_threshold = 0.24
+BEGIN ATOMIC
+  SELECT * FROM term_counts
+  WHERE term % typed AND source <> 'description' AND term !~ '[ :0-9]'
+    AND levenshtein_less_equal(term, typed, 2) <= 2;
+END;
+
 CREATE FUNCTION list_weighted_terms(terms tsvector) RETURNS TABLE (term text, weight text)
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 BEGIN ATOMIC

@@ -3,6 +3,9 @@ import { GRAMMAR } from './wordLists.js';
 
 export const isNoun = ({ kind }) => kind === 'noun';
 
+const isConnective = ({ term }) =>
+  GRAMMAR.links.has(term) || GRAMMAR.conjunctions.has(term) || GRAMMAR.partitives.has(term);
+
 const startsClause = ({ boundary, kind }) => boundary || kind === 'link' || kind === 'conjunction';
 
 /**
@@ -33,9 +36,6 @@ export function splitClauses(tokens) {
  */
 export function isStopWordPhrase(first, second) {
   if (second.boundary || GRAMMAR.determiners.has(first.term)) return false;
-  const functionWords = [first, second].filter(isFunctionWord);
-  return (
-    functionWords.length > 0 &&
-    functionWords.every(({ kind, term }) => kind === 'stop' && !GRAMMAR.partitives.has(term))
-  );
+  const pair = [first, second];
+  return pair.some(isFunctionWord) && !pair.some(isConnective);
 }

@@ -28,7 +28,7 @@ export function buildProductTerms({ title, description = '', category }) {
     ...listWordEntries(tokens),
     ...listPairEntries(tokens),
     ...listAbsenceEntries(tokens),
-    [toCategoryLexeme(category), 'B'],
+    [toCategoryLexeme(category), 'A'],
   ];
   const lexemes = [
     ...entries.map(([lexeme]) => lexeme),
@@ -47,7 +47,7 @@ export function buildBusinessTerms({ name, description = '', categories }) {
     [toNameLexeme(nameTokens), 'A'],
     ...[nameTokens, descriptionTokens].flatMap(listWordEntries),
     ...listPairEntries(nameTokens),
-    ...categories.map((category) => [toCategoryLexeme(category), 'B']),
+    ...categories.map((category) => [toCategoryLexeme(category), 'A']),
   ]);
 }
 

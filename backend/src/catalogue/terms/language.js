@@ -11,10 +11,12 @@ const collectTerms = (language, markers) =>
 const ENGLISH_TERMS = collectTerms('english', GRAMMAR.englishMarkers);
 const FRENCH_TERMS = collectTerms('french', GRAMMAR.frenchMarkers);
 
-/** 'en' or 'fr', whichever has more of `terms` in its word lists. A tie gives `fallback`. */
-export function detectLanguage(terms, fallback) {
+/** 'en' or 'fr', whichever has more of `tokens` in its word lists. A tie gives `fallback`. */
+export function detectLanguage(tokens, fallback) {
   let frenchLead = 0;
-  for (const term of terms) frenchLead += FRENCH_TERMS.has(term) - ENGLISH_TERMS.has(term);
+  for (const { term, hasFrenchSpelling } of tokens) {
+    frenchLead += (hasFrenchSpelling || FRENCH_TERMS.has(term)) - ENGLISH_TERMS.has(term);
+  }
   if (frenchLead === 0) return fallback;
   return frenchLead > 0 ? 'fr' : 'en';
 }

@@ -6,7 +6,7 @@ import { GRAMMAR, removeElision, STOP_WORDS } from './wordLists.js';
 const CHUNK = /(?:[^\s.,;:!?()|/+]|\.(?=[\p{L}\p{N}])|(?<=\d),(?=\d))+|[.,;:!?()|/+\n]/gu;
 const SENTENCE_END = /^[.;!?\n]$/;
 const SEPARATOR = /^[,:()|/+&–—-]$/;
-const FRENCH_ACCENT = /[éèêàçô]/i;
+const FRENCH_SPELLING = /[éèêàâçô]|^[dl]['’][aeiouh]/i;
 const NON_LATIN = /[^\p{sc=Latin}\d.]/u;
 
 const isNumber = (token) => /^\d/.test(token?.term ?? '');
@@ -21,17 +21,20 @@ function scanTokens(text) {
     if (chunk === '.' && tokens.length > 0 && isAbbreviation(tokens.at(-1))) continue;
     if (SENTENCE_END.test(chunk)) boundary = 'sentence';
     else if (SEPARATOR.test(chunk)) boundary ??= 'clause';
+    const end = start + chunk.length;
+    const hasFrenchSpelling = FRENCH_SPELLING.test(chunk.normalize());
     for (const folded of splitTokens(chunk)) {
       const term = toTerm(removeElision(folded));
-      tokens.push({ text: folded, term, boundary, start, end: start + chunk.length });
+      tokens.push({ text: folded, term, boundary, start, end, hasFrenchSpelling });
       boundary = null;
     }
   }
   return tokens;
 }
 
-function classifyToken({ term, text }, previous, next, { language, isPackaged }) {
-  if (language === 'fr' && GRAMMAR.frenchNouns.has(term)) return 'noun';
+function classifyToken(token, previous, next, { language, isPackaged }) {
+  const { term, text, hasFrenchSpelling } = token;
+  if ((language === 'fr' || hasFrenchSpelling) && GRAMMAR.frenchNouns.has(term)) return 'noun';
   if (term === 'in' && GRAMMAR.compoundsWithIn.has(previous?.term)) return 'stop';
   if (term === 'in' && /^[\d.]+$/.test(previous?.term)) return 'stop';
   if (GRAMMAR.links.has(term)) return 'link';
@@ -63,10 +66,7 @@ export const isFunctionWord = ({ kind }) => ['stop', 'link', 'conjunction'].incl
  */
 export function tokenizeText(text, { defaultLanguage = 'en', isPackaged = false } = {}) {
   const tokens = scanTokens(text);
-  const language = detectLanguage(
-    tokens.map((token) => (token.text.startsWith("d'") ? 'de' : token.term)),
-    FRENCH_ACCENT.test(text.normalize()) ? 'fr' : defaultLanguage,
-  );
+  const language = detectLanguage(tokens, defaultLanguage);
   tokens.forEach((token, index) => {
     token.kind = classifyToken(token, tokens[index - 1], tokens[index + 1], {
       language,

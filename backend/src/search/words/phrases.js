@@ -1,0 +1,59 @@
+import { isStopWordPhrase } from '../../catalogue/terms/clauses.js';
+import { toPairLexeme } from '../../catalogue/terms/lexemes.js';
+import { isFunctionWord } from '../../catalogue/terms/tokens.js';
+
+const MAX_PHRASE_TOKENS = 4;
+
+/** One word, or several that act as one. It takes its place in the sentence from the last. */
+function createPhrase(tokens, properties) {
+  const last = tokens.at(-1);
+  const text = tokens.map((token) => token.text).join(' ');
+  return { ...last, text, tokens, kind: tokens.length > 1 ? 'noun' : last.kind, ...properties };
+}
+
+function findLongestPhrase(tokens, thesaurus) {
+  for (let length = tokens.length; length > 0 && tokens[0].kind !== 'stop'; length -= 1) {
+    const candidate = tokens.slice(0, length);
+    const crossesPunctuation = candidate.slice(1).some((token) => token.boundary);
+    if (crossesPunctuation || isFunctionWord(candidate.at(-1))) continue;
+    const entry = thesaurus.findEntry(candidate.map((token) => token.term));
+    if (entry) return createPhrase(candidate, { entry });
+  }
+  return createPhrase(tokens.slice(0, 1));
+}
+
+/** Groups tokens into the longest phrases that have an `entry` in the thesaurus. */
+export function groupPhrases(tokens, thesaurus) {
+  const phrases = [];
+  for (let index = 0; index < tokens.length; index += phrases.at(-1).tokens.length) {
+    phrases.push(findLongestPhrase(tokens.slice(index, index + MAX_PHRASE_TOKENS), thesaurus));
+  }
+  return phrases;
+}
+
+/** The lexeme for two adjacent words, if listings write them as one: "vitamin a", "nightstand". */
+export function getJoinedLexeme(first, second) {
+  if (!second || second.boundary || first.tokens.length + second.tokens.length > 2)
+    return undefined;
+  if (isStopWordPhrase(first, second)) return toPairLexeme(first.term, second.term);
+  const joined = first.term + second.term;
+  const isOneWord = /^\p{L}+$|^\p{L}\d+$/u.test(joined) && ![first, second].some(isFunctionWord);
+  return isOneWord ? joined : undefined;
+}
+
+/** Merges each pair of words whose joined lexeme is in use, and drops other function words. */
+export function joinPhrases(phrases, isInUse) {
+  const joined = [];
+  for (let index = 0; index < phrases.length; index += 1) {
+    const [first, second] = phrases.slice(index, index + 2);
+    const joinedLexeme = getJoinedLexeme(first, second);
+    if (joinedLexeme && isInUse(joinedLexeme)) {
+      const kind = [first, second].every((word) => word.kind === 'modifier') ? 'modifier' : 'noun';
+      joined.push(createPhrase([...first.tokens, ...second.tokens], { joinedLexeme, kind }));
+      index += 1;
+    } else if (!isFunctionWord(first)) {
+      joined.push(first);
+    }
+  }
+  return joined;
+}

@@ -1,0 +1,41 @@
+import { toNameLexeme } from '../../catalogue/terms/lexemes.js';
+import { tokenizeText } from '../../catalogue/terms/tokens.js';
+import { analyzeText } from './analysis.js';
+import { extractConditions, toConditionView } from './conditions.js';
+import { toInterpretation } from './interpretation.js';
+
+const NO_WORDS = { filters: {}, words: [], productTotal: 0, isAmended: false };
+
+/**
+ * Reads a buyer's search. Returns the `conditions` that its words set, as the API shows them, and
+ * the `interpretation` for `buildLevels`.
+ */
+export async function interpretQuery(db, { q = '', currency, ...options }) {
+  const { tokens } = tokenizeText(q);
+  if (tokens.length === 0) return { conditions: [], interpretation: NO_WORDS };
+
+  const { conditions, remainingText } = extractConditions(q, currency);
+  const nameLexeme = toNameLexeme(tokens);
+  const analysis = await analyzeText(db, remainingText, {
+    ...options,
+    isPartial: true,
+    extraTerms: [nameLexeme],
+  });
+  const { head, place, vocabulary } = analysis;
+  const [sellerName] = vocabulary.getFamily(nameLexeme).terms;
+
+  // These would otherwise be read as filler or a condition: "Just For You", "24 Hour Fitness".
+  if (sellerName && (conditions.length > 0 || !head || head.kind === 'modifier')) {
+    return { conditions: [], interpretation: { ...NO_WORDS, sellerName } };
+  }
+
+  const filters = Object.fromEntries(conditions.map(({ kind, value }) => [kind, value]));
+  if (place) {
+    filters.branchQuery = place.query;
+    conditions.push({ ...place, kind: 'place', value: q.slice(place.nameStart, place.end) });
+  }
+  return {
+    conditions: conditions.map((condition) => toConditionView(q, condition)),
+    interpretation: { ...toInterpretation(analysis), filters, sellerName },
+  };
+}

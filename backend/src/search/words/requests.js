@@ -1,0 +1,56 @@
+import { IS_VISIBLE } from '../../catalogue/visibility.js';
+import { analyzeText } from './analysis.js';
+import { toInterpretation } from './interpretation.js';
+import { matchAll, matchAny, matchThing, matchVariants, matchWord } from './tsqueries.js';
+
+const LISTINGS_PER_BUSINESS = 3;
+
+// Of two listings that have as many of the words, the shorter is more likely to be about them.
+const FIND_LISTINGS = `
+  SELECT business_id, product_id, names_it, word_count, turn FROM (
+    SELECT *, row_number() OVER (
+      PARTITION BY business_id ORDER BY names_it DESC, word_count DESC, length(terms), seq
+    ) AS turn
+    FROM (
+      SELECT business_id, products.id AS product_id, seq, products.description_terms AS terms,
+             (title_terms @@ $3 AND products.description_terms @@ $4) IS TRUE AS names_it
+      FROM products JOIN businesses ON businesses.id = business_id
+      WHERE business_id = ANY ($1) AND products.description_terms @@ $2 AND ${IS_VISIBLE}
+      UNION ALL
+      SELECT id, NULL, 0, terms, terms @@ $5 IS TRUE
+      FROM businesses WHERE id = ANY ($1) AND terms @@ $2
+    ) AS listing,
+    LATERAL (SELECT count(*) AS word_count FROM unnest($6::tsquery[]) AS word WHERE terms @@ word) AS counted
+  ) AS ranked
+  WHERE turn <= ${LISTINGS_PER_BUSINESS}`;
+
+/**
+ * The best few listings of each business that share words with a request:
+ *
+ * - `businessId`, and `productId`, which is null for the business's own name and description
+ * - `turn`: its rank within the business, from 1
+ * - `namesIt`: it is the thing that was asked for
+ * - `share`: the fraction of the request's other words that it has
+ */
+export async function findListingsForRequest(db, request, { businessIds, localWordsFile }) {
+  const { text, language, lat, lng, radiusKm } = request;
+  const options = { language, lat, lng, radiusM: radiusKm * 1000, localWordsFile };
+  const interpretation = toInterpretation(await analyzeText(db, text, options));
+  const words = interpretation.words.filter((word) => word.role !== 'excluded');
+  const wordQueries = words.map(matchWord).filter(Boolean);
+  if (wordQueries.length === 0 || !interpretation.thing) return [];
+
+  const essentialWords = words.filter((word) => ['head', 'object'].includes(word.role));
+  const listings = await db.rows(FIND_LISTINGS, [
+    businessIds,
+    matchAny(wordQueries),
+    matchThing(interpretation.thing),
+    matchAll(essentialWords.map(matchWord)),
+    matchAll(essentialWords.map((word) => matchVariants(word.variants, 'AB'))),
+    wordQueries,
+  ]);
+  return listings.map(({ wordCount, ...listing }) => ({
+    ...listing,
+    share: words.length > 1 ? Math.min(1, (wordCount - listing.namesIt) / (words.length - 1)) : 1,
+  }));
+}

@@ -1,0 +1,80 @@
+import { prepared } from '../../core/database.js';
+
+const MAX_PREFIX_ROWS = 200;
+const MAX_PAIRS_PER_TERM = 100;
+
+/** A word names a thing if it is the head of this share of the main clauses that have it. */
+export const MIN_HEAD_SHARE = 0.25;
+
+// In the "C" collation, '!' follows the space of a pair lexeme, and U+10FFFF every letter.
+const FIND_TERMS = prepared(`
+  SELECT 'family' AS relation, key, term, source, weight, row_count
+  FROM unnest((SELECT $1::text[])) AS key, LATERAL (
+    SELECT * FROM term_counts WHERE stem = stem_term(key) OFFSET 0
+  ) AS family
+  UNION ALL
+  SELECT 'completion', key, term, source, weight, row_count
+  FROM unnest((SELECT $2::text[])) AS key, LATERAL (
+    SELECT * FROM term_counts WHERE term > key || '!' AND term < key || U&'\\+10FFFF'
+      AND term !~ '[ :]' AND NOT EXISTS (SELECT FROM term_counts WHERE term = key)
+    ORDER BY term LIMIT ${MAX_PREFIX_ROWS}
+  ) AS completions
+  UNION ALL
+  SELECT 'pair', key, term, source, weight, row_count
+  FROM unnest((SELECT $3::text[])) AS key, LATERAL (
+    SELECT * FROM term_counts WHERE term > key || ' ' AND term < key || '!' AND source = 'title'
+    ORDER BY term LIMIT ${MAX_PAIRS_PER_TERM}
+  ) AS pair
+  WHERE (
+    SELECT sum(row_count) FILTER (WHERE weight = 'A') < ${MIN_HEAD_SHARE} * sum(row_count)
+    FROM term_counts WHERE term = split_part(pair.term, ' ', 2) AND source = 'title' AND weight < 'C'
+  )`);
+
+function appendTo(map, key, value) {
+  if (!map.has(key)) map.set(key, []);
+  map.get(key).push(value);
+}
+
+/** How many rows have a term, by where they have it. */
+function sumCounts(rows) {
+  const sum = (source, weights) =>
+    rows
+      .filter((row) => row.source === source && weights.includes(row.weight))
+      .reduce((total, row) => total + row.rowCount, 0);
+  return {
+    head: sum('title', 'A'),
+    mainClause: sum('title', 'AB'),
+    title: sum('title', 'ABC'),
+    product: sum('description', 'D'),
+    sellerName: sum('seller', 'A'),
+    seller: sum('seller', 'ABC'),
+    branch: sum('branch', 'AB'),
+  };
+}
+
+const toTermSet = (rows) => ({
+  terms: [...new Set(rows.map((row) => row.term))],
+  counts: sumCounts(rows),
+});
+
+/**
+ * Reads the part of the vocabulary that one text needs. Each of its getters takes a key that was
+ * passed here, and returns the `terms` in use with their summed `counts`.
+ */
+export async function readVocabulary(db, { terms, prefixes, headTerms }) {
+  const keyLists = [terms, prefixes, headTerms].map((keys) => [...new Set(keys)]);
+  const rowsByKey = new Map();
+  for (const row of await db.rows(FIND_TERMS, keyLists)) {
+    appendTo(rowsByKey, `${row.relation}/${row.key}`, row);
+  }
+  const getRows = (relation, key) => rowsByKey.get(`${relation}/${key}`) ?? [];
+  return {
+    /** The terms with the same stem that pass `isAccepted`. */
+    getFamily: (term, isAccepted = () => true) =>
+      toTermSet(getRows('family', term).filter((row) => isAccepted(row.term))),
+    /** The first terms that start with a prefix, unless it is a term itself. */
+    getCompletions: (prefix) => toTermSet(getRows('completion', prefix)),
+    /** The pair lexemes in which a word that names no thing trails a head: "fridge samsung". */
+    getTrailingPairs: (term) => toTermSet(getRows('pair', term)),
+  };
+}

@@ -1,0 +1,108 @@
+// A variant is one way to write a phrase: a list of parts, all of which a listing must have. A part
+// is `{terms, counts}`, and any of its terms will do.
+import { isUnspaced, splitCompound, toTerm } from '@askaround/common/words';
+import { toCategoryLexeme, toPairLexeme } from '../../catalogue/terms/lexemes.js';
+import { isFunctionWord } from '../../catalogue/terms/tokens.js';
+
+const MAX_PARTS = 6;
+const MIN_SPLIT_CHARS = 3;
+const COUNT_NAMES = ['head', 'mainClause', 'title', 'product', 'sellerName', 'seller', 'branch'];
+const SERVICES_LEXEME = toCategoryLexeme('services');
+
+/** Each way to cut a word in two: "bar" and "stool", "bars" and "tool", and so on. */
+export function listSplits(term) {
+  if (!/^\p{L}+$/u.test(term) || isUnspaced(term)) return [];
+  return Array.from({ length: term.length - 2 * MIN_SPLIT_CHARS + 1 }, (_, index) => [
+    term.slice(0, index + MIN_SPLIT_CHARS),
+    term.slice(index + MIN_SPLIT_CHARS),
+  ]);
+}
+
+/** The spellings of a phrase as typed, each a list of terms: whole, in parts, joined or split. */
+function listSpellings({ tokens, joinedLexeme }) {
+  const words = tokens.filter((token) => !isFunctionWord(token));
+  if (joinedLexeme && words.length < tokens.length) return [[joinedLexeme]];
+  const listParts = ({ text, term }) =>
+    splitCompound(text).length > 1 ? splitCompound(text) : term;
+  return [
+    words.map((token) => token.term),
+    words.map((token) => toTerm(token.text)),
+    words.flatMap(listParts).slice(0, MAX_PARTS),
+    ...(joinedLexeme ? [[joinedLexeme]] : []),
+    ...(words.length === 1 ? listSplits(words[0].term) : []).map((pair) => [toPairLexeme(...pair)]),
+  ].filter((terms) => terms.length > 0);
+}
+
+/** "Welder" gives "welding". The stemmer relates all the other forms of a verb. */
+const toActivity = (term) => term.replace(/(?<=.{3})ers?$/, 'ing');
+
+/** The terms that `resolvePhrase` reads from the vocabulary. */
+export function listLookupTerms(phrase) {
+  const { alternatives = [], category } = phrase.entry ?? {};
+  return [
+    ...[...listSpellings(phrase), ...alternatives].flat(),
+    ...(category ? [toCategoryLexeme(category)] : []),
+    toActivity(phrase.term),
+    SERVICES_LEXEME,
+  ];
+}
+
+/** Of two terms with one stem, whether they differ only in number: "beds", but not "bedding". */
+export function isSameNoun(first, second) {
+  if (first === second || !/^[a-z]/.test(first)) return true;
+  const [singular, plural] = [first, second].sort((a, b) => a.length - b.length);
+  return /[sx]$/.test(plural) && [1, 2].includes(plural.length - singular.length);
+}
+
+const mapCounts = (getCount) =>
+  Object.fromEntries(COUNT_NAMES.map((name) => [name, getCount(name)]));
+
+function countVariant(parts) {
+  const list = (name) => parts.map((part) => part.counts[name]);
+  const counts = mapCounts((name) => Math.min(...list(name)));
+  return { ...counts, head: Math.min(counts.mainClause, Math.max(...list('head'))) };
+}
+
+/** Upper bounds for the number of rows that have any of `variants`. */
+export function countVariants(variants) {
+  const variantCounts = variants.map(countVariant);
+  return mapCounts((name) => variantCounts.reduce((sum, counts) => sum + counts[name], 0));
+}
+
+/**
+ * Adds the variants of a phrase that are in use, and their `counts`:
+ *
+ * - `typed`: its own spellings, or its completions if it is a prefix and no word
+ * - `synonyms`: those from the thesaurus
+ *
+ * With `isHead`, a word's family is limited to its singular and plural, except among services.
+ */
+export function resolvePhrase(phrase, vocabulary, { isHead }) {
+  const { alternatives = [], kinds = [], category } = phrase.entry ?? {};
+  const isAnyForm = !isHead || kinds.includes('action');
+  const resolveTerm = (term) =>
+    vocabulary.getFamily(term, (form) => isAnyForm || isSameNoun(term, form));
+  const seenKeys = new Set();
+  const isNewAndInUse = (parts) => {
+    const key = parts.map((part) => part.terms.toSorted()).join(' ');
+    return parts.every((part) => part.terms.length > 0) && !seenKeys.has(key) && seenKeys.add(key);
+  };
+
+  const typed = listSpellings(phrase)
+    .map((terms) => terms.map(resolveTerm))
+    .filter(isNewAndInUse);
+  if (typed.length === 0 && phrase.isPrefix && !phrase.entry) {
+    const { terms, counts } = vocabulary.getCompletions(phrase.term);
+    if (terms.length > 0) typed.push([{ terms: [`${phrase.term}*`], counts }]);
+  }
+
+  const candidates = alternatives.map((terms) => terms.map(resolveTerm));
+  if (category) candidates.unshift([resolveTerm(toCategoryLexeme(category))]);
+  if (isHead && !phrase.entry && phrase.tokens.length === 1) {
+    const isDerived = (form) => !isSameNoun(phrase.term, form);
+    const activity = vocabulary.getFamily(toActivity(phrase.term), isDerived);
+    candidates.push([activity, resolveTerm(SERVICES_LEXEME)]);
+  }
+  const synonyms = candidates.filter(isNewAndInUse);
+  return { ...phrase, typed, synonyms, counts: countVariants([...typed, ...synonyms]) };
+}
