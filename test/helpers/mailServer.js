@@ -1,11 +1,17 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
+import { callbackify } from 'node:util';
 import { SMTPServer } from 'smtp-server';
 import { createClient, newEmail } from './client.js';
 
-/** A real SMTP server on loopback, which can stop and start again on the same port. */
+/**
+ * A real SMTP server on loopback, which can stop and start again on the same port. A test delays or
+ * rejects a step by setting an async function in `hooks`: `beforeGreeting()`,
+ * `beforeRecipient(address)` or `beforeAcknowledgement()`.
+ */
 export async function startMailServer() {
-  const latest = new Map();
+  const messages = [];
+  const hooks = {};
   let server;
   let port = 0;
 
@@ -14,10 +20,12 @@ export async function startMailServer() {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
-      async onData(stream, { envelope }, done) {
-        latest.set(envelope.rcptTo[0].address, await text(stream));
-        done();
-      },
+      onConnect: callbackify(async () => void (await hooks.beforeGreeting?.())),
+      onRcptTo: callbackify(async ({ address }) => void (await hooks.beforeRecipient?.(address))),
+      onData: callbackify(async (stream, { envelope }) => {
+        messages.push({ to: envelope.rcptTo[0].address, raw: await text(stream) });
+        await hooks.beforeAcknowledgement?.();
+      }),
     });
     // A killed API resets its connection.
     server.on('error', () => {});
@@ -25,16 +33,27 @@ export async function startMailServer() {
     ({ port } = server.server.address());
   }
 
+  /** The raw messages that `address` has received, oldest first. */
+  const sentTo = (address) => messages.filter(({ to }) => to === address).map(({ raw }) => raw);
+
+  const getSignInCode = (address) =>
+    sentTo(address)
+      .map((raw) => /code is (\d{6})/.exec(raw)?.[1])
+      .findLast(Boolean);
+
   await start();
   return {
     url: `smtp://127.0.0.1:${port}`,
+    hooks,
     start,
-    stop: () => new Promise((closed) => server.close(closed)),
+    stop: () => new Promise((resolve) => server.close(resolve)),
+    sentTo,
+    getSignInCode,
     /** Signs in to a production API with the code that arrives here. */
     async signIn(apiUrl, email = newEmail()) {
       const stranger = createClient(apiUrl);
       await stranger.post('/auth/email-code', { email });
-      const [, code] = latest.get(email).match(/code is (\d{6})/);
+      const code = getSignInCode(email);
       const { token, user } = await stranger.post('/auth/verify', { email, code });
       return { ...createClient(apiUrl, token), user, code };
     },

@@ -22,7 +22,7 @@ export const deleteExpiredNonces = (db) =>
   db.rows('DELETE FROM sign_in_nonces WHERE expires_at < now()');
 
 /** The account of a social identity. It joins an existing one only if it proves the email. */
-export async function accountOfIdentity(ctx, { authId, email, nonce, provesEmail }) {
+export async function resolveUserByIdentity(ctx, { authId, email, nonce, provesEmail }) {
   const { db, language } = ctx;
   await spendNonce(db, nonce);
   const linked = await db.row('SELECT id FROM users WHERE auth_id = $1', [authId]);
@@ -44,7 +44,7 @@ export async function accountOfIdentity(ctx, { authId, email, nonce, provesEmail
 }
 
 /** The account of someone who has just shown that they read this mailbox. */
-export async function accountOfEmail(ctx, email) {
+export async function resolveUserByEmail(ctx, email) {
   const id = await findOrCreateUser(ctx.db, email, ctx.language);
   await dropUnprovenIdentity(ctx, id);
   return id;

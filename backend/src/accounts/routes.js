@@ -6,7 +6,7 @@ import {
 } from '@askaround/common/schemas/accounts';
 import { redeemCode, sendCode } from './emailCodes.js';
 import { readGoogleToken } from './google.js';
-import { accountOfEmail, accountOfIdentity, issueNonce } from './identities.js';
+import { resolveUserByEmail, resolveUserByIdentity, issueNonce } from './identities.js';
 import { endSession, startSession } from './sessions.js';
 import { readProfile, updateProfile } from './users.js';
 
@@ -37,7 +37,7 @@ export const routes = [
     async handle(ctx) {
       const { email, code } = ctx.body;
       await redeemCode(ctx, email, code);
-      return startSession(ctx, await accountOfEmail(ctx, email));
+      return startSession(ctx, await resolveUserByEmail(ctx, email));
     },
   },
   // Starts a social sign-in.
@@ -53,7 +53,9 @@ export const routes = [
     body: socialSchema,
     async handle(ctx) {
       const identity = await readGoogleToken(ctx, ctx.body.idToken);
-      const userId = await ctx.db.transaction((db) => accountOfIdentity({ ...ctx, db }, identity));
+      const userId = await ctx.db.transaction((db) =>
+        resolveUserByIdentity({ ...ctx, db }, identity),
+      );
       return startSession(ctx, userId);
     },
   },

@@ -62,6 +62,18 @@ const logRequests = (log) => (request, response, next) => {
   next();
 };
 
+// Behind a proxy that is not trusted, every client has the proxy's address and shares its limits.
+function warnOfUntrustedProxy(log) {
+  let hasWarned = false;
+  return (request, _response, next) => {
+    if (!hasWarned && request.get('X-Forwarded-For') && request.ips.length === 0) {
+      hasWarned = true;
+      log.warn({ peer: request.ip }, 'ignoring X-Forwarded-For from a peer not in TRUSTED_PROXIES');
+    }
+    next();
+  };
+}
+
 const handleErrors = (log) => (thrown, request, response, _next) => {
   // The router throws URIError for a path that it cannot decode.
   const failure = thrown instanceof URIError ? new ApiError('unreadable_call') : thrown;
@@ -78,6 +90,7 @@ export function createHttpApp(services, routes) {
   app.set('etag', false);
   app.use(
     logRequests(log),
+    warnOfUntrustedProxy(log),
     // The web app shows our pictures from another origin.
     helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }),
     cors({ origin: settings.ALLOWED_ORIGINS, maxAge: 7200 }),

@@ -2,7 +2,16 @@ import { z } from 'zod';
 import { LANGUAGES } from '../languages.js';
 import { choice, compactText, email, phone, text } from './fields.js';
 
-const SIX_DIGITS = { en: 'Enter the six digits.', fr: 'Saisissez les six chiffres.' };
+export const CODE_DIGITS = 6;
+export const BACKUP_CODE_DIGITS = 16;
+
+const CODE_MESSAGE = {
+  en: 'Enter the six digits, or the whole backup code.',
+  fr: 'Saisissez les six chiffres, ou le code de secours en entier.',
+};
+
+const isSignInCode = (code) =>
+  /^\d+$/.test(code) && [CODE_DIGITS, BACKUP_CODE_DIGITS].includes(code.length);
 
 const name = text(1, 80);
 
@@ -10,7 +19,7 @@ export const emailCodeSchema = z.object({ email });
 
 export const verifyCodeSchema = z.object({
   email,
-  code: compactText.refine((code) => /^\d{6}$/.test(code), { params: SIX_DIGITS }),
+  code: compactText.refine(isSignInCode, { params: CODE_MESSAGE }),
 });
 
 export const socialSchema = z.object({ provider: choice(['google']), idToken: text(1, 8000) });

@@ -27,7 +27,8 @@ function useEditedValues({ subscribe }) {
 
 /**
  * react-hook-form, checked by the schema that the server uses. Adds `submit`, `busy`, and `error`
- * for an error that belongs to no field. `unfinished` holds fields that are still uploading.
+ * for an error that belongs to no field. `submit` first awaits the functions in `unfinished`,
+ * which fields add while they upload.
  *
  * - `onSubmit(values, editedValues)`: an edit form sends only `editedValues`.
  * - `onAlreadyDone(reply)`: continues after an earlier submit of this form turns out to have succeeded.
@@ -50,7 +51,6 @@ export function useSchemaForm({ schema, onSubmit, onAlreadyDone, ...options }) {
   }
 
   async function save(values) {
-    if (unfinished.size > 0) throw new Error(t('common.photos.unfinished'));
     isSaving.current = true;
     try {
       await onSubmit(values, pickEditedValues(values));
@@ -67,7 +67,10 @@ export function useSchemaForm({ schema, onSubmit, onAlreadyDone, ...options }) {
     }
   }
 
-  const { run, busy, error } = useAction(() => form.handleSubmit(save)());
+  const { run, busy, error } = useAction(async () => {
+    await Promise.all([...unfinished].map((finish) => finish()));
+    await form.handleSubmit(save)();
+  });
   return {
     ...form,
     busy,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import {
   selectUnconfirmedWrite,
   writeSettled,
@@ -6,6 +5,7 @@ import {
 } from '../store/unconfirmedWritesSlice';
 import { sendRequest } from './httpClient';
 import { i18n } from './i18n';
+import { randomUUID } from './randomUuid';
 
 // The Idempotency-Keys used since the user last changed screens.
 const keysOnCurrentScreen = new Set();

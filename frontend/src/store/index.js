@@ -5,7 +5,7 @@ import { i18n } from '../services/i18n';
 import { chatCacheSlice, searchCacheSlice } from './offlineCacheSlices';
 import { outboxSlice } from './outboxSlice';
 import { createPersistenceMiddleware, loadState } from './persistence';
-import { positionSlice } from './positionSlice';
+import { positionRestored, positionSlice } from './positionSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { createQueryRefreshMiddleware } from './queryRefresh';
 import { searchHistorySlice } from './searchHistorySlice';
@@ -57,6 +57,7 @@ export async function openStore(services) {
         createPersistenceMiddleware(SLICES),
       ),
   });
+  store.dispatch(positionRestored());
   applyLanguage(store);
   store.subscribe(() => applyLanguage(store));
   return store;

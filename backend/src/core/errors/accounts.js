@@ -6,8 +6,13 @@ export default {
   },
   code_expired: {
     status: 400,
-    en: 'That code no longer works. Ask for a new one.',
-    fr: 'Ce code n’est plus valable. Demandez-en un nouveau.',
+    en: 'That code no longer works. Enter the backup code from the same email, or ask for a new one.',
+    fr: 'Ce code n’est plus valable. Saisissez le code de secours du même e-mail, ou demandez-en un nouveau.',
+  },
+  mail_rejected: {
+    status: 400,
+    en: 'Mail to this address was rejected. Check it for typos.',
+    fr: 'L’e-mail envoyé à cette adresse a été refusé. Vérifiez-la.',
   },
   mail_unavailable: {
     status: 503,

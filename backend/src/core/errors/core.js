@@ -56,8 +56,8 @@ export default {
   too_many_codes: {
     status: 429,
     rateLimit: { limit: 5, per: 'hour' },
-    en: 'An address can get {limit} codes an hour. Use the last one, or try later.',
-    fr: 'Une adresse peut recevoir {limit} codes par heure. Utilisez le dernier ou réessayez plus tard.',
+    en: 'An address can get {limit} codes an hour. Use the last email’s code or backup code, or try later.',
+    fr: 'Une adresse peut recevoir {limit} codes par heure. Utilisez le code ou le code de secours du dernier e-mail, ou réessayez plus tard.',
   },
   too_many_sign_ins: {
     status: 429,

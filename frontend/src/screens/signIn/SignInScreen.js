@@ -1,24 +1,27 @@
 import { emailCodeSchema, verifyCodeSchema } from '@askaround/common/schemas/accounts';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { TextButton } from '../../components/Button';
 import { SubmitButton } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { Row } from '../../components/Layout';
-import { ErrorNotice } from '../../components/Notice';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
+import { useHasPassed } from '../../hooks/useDeadline';
 import { useToast } from '../../hooks/usePrompts';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useSendCodeMutation, useVerifyCodeMutation } from '../../services/accountApi';
+import { codeRequested, codeStepClosed } from '../../store/signInSlice';
 import { Entrance } from './Entrance';
 import { GoogleButton } from './GoogleButton';
 
-function EmailStep({ email, onSent }) {
+function EmailStep({ email, hasSessionExpired, onSent }) {
   const { t } = useTranslation();
   const { google, SignInExtras } = useServices();
-  const [sendCode] = useSendCodeMutation();
+  const [sendCode, { originalArgs: lastRequest }] = useSendCodeMutation();
   const form = useSchemaForm({
     schema: emailCodeSchema,
     defaultValues: { email },
@@ -29,6 +32,9 @@ function EmailStep({ email, onSent }) {
   });
   return (
     <Entrance title={t('signIn.title')} intro={t('signIn.intro')}>
+      {hasSessionExpired && (
+        <Notice role="status" tint="gold" icon="time-outline" text={t('signIn.sessionExpired')} />
+      )}
       <TextField
         form={form}
         name="email"
@@ -40,6 +46,10 @@ function EmailStep({ email, onSent }) {
         onSubmitEditing={form.submit}
       />
       <SubmitButton form={form} label={t('signIn.sendCode')} />
+      {/* The mailbox may hold a code even though this request failed or was over the limit. */}
+      {form.error?.canRetry && (
+        <TextButton label={t('signIn.haveCode')} onPress={() => onSent(lastRequest.email)} />
+      )}
       {google && <GoogleButton google={google} />}
       {SignInExtras && <SignInExtras />}
     </Entrance>
@@ -95,10 +105,18 @@ function CodeStep({ email, onBack }) {
 }
 
 export function SignInScreen() {
-  const [{ email, isSent }, setStep] = useState({ email: '', isSent: false });
-  return isSent ? (
-    <CodeStep email={email} onBack={() => setStep({ email, isSent: false })} />
+  const dispatch = useDispatch();
+  const { email, codeExpiresAt } = useSelector((state) => state.signIn);
+  const expiredEmail = useSelector((state) => state.session.expired?.email);
+  const hasCodeExpired = useHasPassed(codeExpiresAt);
+
+  return codeExpiresAt && !hasCodeExpired ? (
+    <CodeStep email={email} onBack={() => dispatch(codeStepClosed())} />
   ) : (
-    <EmailStep email={email} onSent={(address) => setStep({ email: address, isSent: true })} />
+    <EmailStep
+      email={email || (expiredEmail ?? '')}
+      hasSessionExpired={Boolean(expiredEmail)}
+      onSent={(address) => dispatch(codeRequested(address))}
+    />
   );
 }

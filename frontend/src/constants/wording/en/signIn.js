@@ -13,6 +13,14 @@ export default {
   changeEmail: 'Change email',
   google: 'Continue with Google',
   googleFailed: 'Google could not sign you in. Try again, or use your email.',
+  haveCode: 'I already have a code',
+  sessionExpired: 'Your session has ended. Sign in again to continue.',
+  suspended: {
+    title: 'Your account is suspended',
+    intro: 'You can’t buy, sell or chat until our staff restore it.',
+    reason: 'Reason: {{reason}}',
+    delete: 'Delete account',
+  },
   welcome: {
     title: 'Welcome to Askaround',
     intro: 'Sellers see your name when you chat or order.',

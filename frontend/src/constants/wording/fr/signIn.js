@@ -13,6 +13,15 @@ export default {
   changeEmail: 'Changer d’e-mail',
   google: 'Continuer avec Google',
   googleFailed: 'Google n’a pas pu vous connecter. Réessayez ou utilisez votre e-mail.',
+  haveCode: 'J’ai déjà un code',
+  sessionExpired: 'Votre session a pris fin. Reconnectez-vous pour continuer.',
+  suspended: {
+    title: 'Votre compte est suspendu',
+    intro:
+      'Vous ne pouvez ni acheter, ni vendre, ni discuter tant que notre équipe ne l’a pas rétabli.',
+    reason: 'Motif : {{reason}}',
+    delete: 'Supprimer le compte',
+  },
   welcome: {
     title: 'Bienvenue sur Askaround',
     intro: 'Les vendeurs voient votre nom quand vous discutez ou commandez.',
