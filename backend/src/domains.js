@@ -8,6 +8,7 @@ import * as demand from './demand/index.js';
 import * as erasure from './erasure/index.js';
 import * as flow from './flow/index.js';
 import * as media from './media/index.js';
+import * as moderation from './moderation/index.js';
 import * as notifications from './notifications/index.js';
 import * as orders from './orders/index.js';
 import * as search from './search/index.js';
@@ -38,5 +39,6 @@ export const domains = [
   orders,
   chat,
   spending,
+  moderation,
   erasure,
 ];

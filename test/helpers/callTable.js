@@ -6,6 +6,7 @@ import chat from './calls/chat.js';
 import credits from './calls/credits.js';
 import demand from './calls/demand.js';
 import media from './calls/media.js';
+import moderation from './calls/moderation.js';
 import notifications from './calls/notifications.js';
 import orders from './calls/orders.js';
 import search from './calls/search.js';
@@ -32,6 +33,7 @@ export const CALLS = {
   ...demand,
   ...orders,
   ...chat,
+  ...moderation,
 };
 
 /** Gives each write a market of its own to change. Reads share one. */

@@ -5,6 +5,7 @@ import core from './core.js';
 import credits from './credits.js';
 import demand from './demand.js';
 import media from './media.js';
+import moderation from './moderation.js';
 import orders from './orders.js';
 import search from './search.js';
 
@@ -19,4 +20,5 @@ export const API_ERRORS = {
   ...demand,
   ...orders,
   ...chat,
+  ...moderation,
 };
