@@ -1,5 +1,8 @@
+import { metresBetween } from '@askaround/common/distance';
 import fc from 'fast-check';
-import { formatCoordinates, fromLngLat, parseCoordinates } from '../../src/utils/coordinates';
+import { encode } from 'pluscodes';
+import { formatCoordinates, fromLngLat } from '../../src/utils/coordinates';
+import { parseCoordinates } from '../../src/utils/parseCoordinates';
 
 test.each([
   '6.6018, 3.3515',
@@ -97,4 +100,37 @@ test('a stored point is shown with few enough decimals to fit its field', () => 
   expect(formatCoordinates({ lat: 6.609685289717296, lng: 3.3594381146067462 })).toBe(
     '6.609685, 3.359438',
   );
+});
+
+describe('plus codes', () => {
+  const POINT = { lat: 6.601812, lng: 3.376562 };
+
+  test.each(['6FR5J92G+PJ', ' 6fr5j92g+pj ', 'https://plus.codes/6FR5J92G%2BPJ'])(
+    '%j is read as its point',
+    (text) => expect(parseCoordinates(text)).toEqual({ point: POINT }),
+  );
+
+  test('a short code is read near its locality', () => {
+    const findReference = (locality) => locality === 'lagos' && { lat: 6.45, lng: 3.39 };
+    expect(parseCoordinates('J92G+PJ, Lagos', findReference)).toEqual({ point: POINT });
+  });
+
+  test('a short code with no known locality asks for one', () => {
+    expect(parseCoordinates('J92G+PJ')).toEqual({ problem: 'shortCode' });
+  });
+
+  test('the 11-digit code of any point is read to within 3 m, in full or short form', () => {
+    // Off the cells' edges, where `encode` can round to the wrong cell.
+    const degrees = (max) =>
+      fc.integer({ min: -max * 1e5, max: max * 1e5 }).map((n) => (n + 0.01) / 1e5);
+    fc.assert(
+      fc.property(degrees(85), degrees(179), fc.constantFrom(0, 4), (lat, lng, omittedCount) => {
+        const code = encode({ latitude: lat, longitude: lng }, 11).slice(omittedCount);
+        fc.pre(/[A-Z]/.test(code));
+        const { point } = parseCoordinates(code, () => ({ lat: lat + 0.2, lng: lng - 0.2 }));
+        expect(metresBetween(point, { lat, lng })).toBeLessThanOrEqual(3);
+      }),
+      { seed: 1 },
+    );
+  });
 });

@@ -4,13 +4,13 @@ import { TOUCH_SIZE } from '../../src/constants/theme';
 import { fromLngLat } from '../../src/utils/coordinates';
 import {
   groupPins,
-  offsetOf,
+  getOffset,
   ORIGIN_DOT_PX,
-  ringsFor,
-  ringsShape,
-  scaleOf,
-  scaleToFit,
-  zoomOf,
+  getRingRadii,
+  buildRingsShape,
+  zoomToScale,
+  getScaleToFit,
+  scaleToZoom,
 } from '../../src/utils/mapGeometry';
 
 const check = (...parts) => fc.assert(fc.property(...parts), { seed: 1 });
@@ -26,14 +26,14 @@ const scales = whole(1, 2000);
 
 /** The centre of a pin's touch target, in pixels east and north of `origin`. */
 function getPinCentre(origin, pin, scale) {
-  const { east, north } = offsetOf(origin, pin.rows[0].branch);
+  const { east, north } = getOffset(origin, pin.rows[0].branch);
   const shift = pin.anchor === 'top' ? -TOUCH_SIZE / 2 : TOUCH_SIZE / 2;
   return { x: east / scale, y: north / scale + shift };
 }
 
 test('a pin is drawn at its true distance and bearing', () => {
   check(origins, trips, (origin, [metres, bearing]) => {
-    const { east, north } = offsetOf(origin, pointAt(origin, metres, bearing));
+    const { east, north } = getOffset(origin, pointAt(origin, metres, bearing));
     expect(east).toBeCloseTo(metres * Math.sin((bearing * Math.PI) / 180), 0);
     expect(north).toBeCloseTo(metres * Math.cos((bearing * Math.PI) / 180), 0);
   });
@@ -42,10 +42,10 @@ test('a pin is drawn at its true distance and bearing', () => {
 test('the first view holds every pin and the first ring', () => {
   check(origins, manyTrips, whole(280, 500), whole(200, 700), (origin, list, width, height) => {
     const points = list.map((trip) => pointAt(origin, ...trip));
-    const scale = scaleToFit(origin, points, { width, height });
-    expect(ringsFor(0, scale)[0] / scale).toBeLessThan(Math.hypot(width, height) / 2);
+    const scale = getScaleToFit(origin, points, { width, height });
+    expect(getRingRadii(0, scale)[0] / scale).toBeLessThan(Math.hypot(width, height) / 2);
     return points
-      .map((point) => offsetOf(origin, point))
+      .map((point) => getOffset(origin, point))
       .every(
         ({ east, north }) =>
           Math.abs(east) / scale < width / 2 && Math.abs(north) / scale < height / 2,
@@ -54,15 +54,15 @@ test('the first view holds every pin and the first ring', () => {
 });
 
 test('each row is on exactly one pin, in list order, and no two pins overlap', () => {
-  const widthOf = (rows) => (rows.length > 1 ? 100 : 50 + (rows[0].rank % 4) * 25);
+  const getWidth = (rows) => (rows.length > 1 ? 100 : 50 + (rows[0].rank % 4) * 25);
   check(origins, manyTrips, scales, (origin, list, scale) => {
     const rows = list.map((trip, rank) => ({ rank, branch: pointAt(origin, ...trip) }));
-    const pins = groupPins(origin, rows, scale, widthOf);
+    const pins = groupPins(origin, rows, scale, getWidth);
 
     expect(pins.flatMap((pin) => pin.rows).sort((a, b) => a.rank - b.rank)).toEqual(rows);
     const boxes = pins.map((pin) => {
       expect(pin.rows).toEqual(rows.filter((row) => pin.rows.includes(row)));
-      return { ...getPinCentre(origin, pin, scale), half: widthOf(pin.rows) / 2 };
+      return { ...getPinCentre(origin, pin, scale), half: getWidth(pin.rows) / 2 };
     });
     const apart = (a, b) =>
       Math.abs(a.x - b.x) > a.half + b.half - 0.01 || Math.abs(a.y - b.y) > TOUCH_SIZE - 0.01;
@@ -88,9 +88,9 @@ test('pins that overlap from afar part when zoomed in', () => {
 });
 
 test('rings lie on band edges and pass the farthest row', () => {
-  expect(ringsFor(3400, 24)).toEqual([2000, 4000, 6000]);
+  expect(getRingRadii(3400, 24)).toEqual([2000, 4000, 6000]);
   check(whole(0, 100_000), whole(1, 80_000), (reach, scale) => {
-    const rings = ringsFor(reach, scale);
+    const rings = getRingRadii(reach, scale);
     return (
       rings.every((metres) => metres < BAND_M || metres % BAND_M === 0) && rings.at(-1) > reach
     );
@@ -100,30 +100,30 @@ test('rings lie on band edges and pass the farthest row', () => {
 test('results within a few streets open apart, among finer rings', () => {
   const origin = { lat: 40.75, lng: -73.99 };
   const rows = [0, 90, 180, 270].map((bearing) => ({ branch: pointAt(origin, 200, bearing) }));
-  const scale = scaleToFit(
+  const scale = getScaleToFit(
     origin,
     rows.map((row) => row.branch),
     { width: 390, height: 540 },
   );
   expect(groupPins(origin, rows, scale, () => 80)).toHaveLength(4);
-  expect(ringsFor(200, scale).slice(0, 3)).toEqual([100, 200, 300]);
-  expect(ringsFor(1200, 10)).toEqual([1000, 2000, 4000]);
+  expect(getRingRadii(200, scale).slice(0, 3)).toEqual([100, 200, 300]);
+  expect(getRingRadii(1200, 10)).toEqual([1000, 2000, 4000]);
 });
 
 test('a ring keeps its distance all the way round', () => {
   check(origins, whole(1, 50), (origin, bands) => {
-    const [outline] = ringsShape(origin, [bands * BAND_M]).coordinates;
+    const [outline] = buildRingsShape(origin, [bands * BAND_M]).coordinates;
     return outline.every((point) => metresBetween(origin, fromLngLat(point)) === bands * BAND_M);
   });
 });
 
 test('a ring crosses the date line without a jump', () => {
-  const [outline] = ringsShape({ lat: -16.8, lng: 179.995 }, [2000]).coordinates;
+  const [outline] = buildRingsShape({ lat: -16.8, lng: 179.995 }, [2000]).coordinates;
   const longitudes = outline.map(([lng]) => lng);
   expect(Math.max(...longitudes) - Math.min(...longitudes)).toBeLessThan(0.04);
 });
 
 test('zoom levels follow the Web Mercator scale of 512 px tiles', () => {
-  expect(scaleOf(12, 0)).toBeCloseTo(19.1, 1);
-  expect(zoomOf(9.55, 60)).toBeCloseTo(12, 2);
+  expect(zoomToScale(12, 0)).toBeCloseTo(19.1, 1);
+  expect(scaleToZoom(9.55, 60)).toBeCloseTo(12, 2);
 });

@@ -17,7 +17,7 @@ const { RNMBXModule } = NativeModules;
 // Both phones have this event, but the library's mock leaves it out.
 RNMBXModule.EventTypes.MapLoadingError = 'MapLoadingError';
 
-const mapView = () => screen.UNSAFE_getByType(MapView);
+const getMapView = () => screen.UNSAFE_getByType(MapView);
 
 beforeEach(() => {
   process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
@@ -41,23 +41,27 @@ describe('the results map', () => {
     row('Beans', 150_000, 3400, 180),
   ];
 
-  async function show(rows = ROWS) {
+  const onSearchArea = jest.fn();
+
+  async function renderMap(rows = ROWS) {
     const card = ({ id }) => <Text>Card of {id}</Text>;
-    await renderParts(<ResultsMap origin={IKEJA} rows={rows} renderCard={card} />);
+    await renderParts(
+      <ResultsMap origin={IKEJA} rows={rows} renderCard={card} onSearchArea={onSearchArea} />,
+    );
     await settle(() => fireEvent(screen.getByLabelText('Map of the results'), 'layout', LAYOUT));
   }
 
-  async function showStreets(rows) {
-    await show(rows);
-    await settle(() => fireEvent(mapView().children[0], 'layout', LAYOUT));
+  async function renderStreetMap(rows) {
+    await renderMap(rows);
+    await settle(() => fireEvent(getMapView().children[0], 'layout', LAYOUT));
   }
 
-  const pins = () =>
+  const getPinLabels = () =>
     screen.getAllByRole('button', { name: /km$/ }).map((pin) => pin.props.accessibilityLabel);
   const PINS = ['Tray, ₦18,500, Boosted, 1.9\u00a0km', '2 sellers, 3\u00a0km'];
 
   test('Mapbox gets the token, the buyer, 2 km rings and the pins, longitude first', async () => {
-    await showStreets();
+    await renderStreetMap();
     expect(RNMBXModule.setAccessToken).toHaveBeenCalledWith('pk.test');
     expect(RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
     expect(screen.UNSAFE_getByType(Camera.type).props.centerCoordinate).toEqual([3.3515, 6.6018]);
@@ -67,13 +71,13 @@ describe('the results map', () => {
     expect(radii).toEqual([2000, 4000, 6000]);
     const places = screen.UNSAFE_getAllByType(MarkerView).map(({ props }) => props.coordinate);
     expect(places).toContainEqual([ROWS[0].branch.lng, ROWS[0].branch.lat]);
-    expect(pins()).toEqual(PINS);
+    expect(getPinLabels()).toEqual(PINS);
     expect(screen.queryByText(DRAWING)).toBeNull();
   });
 
   test('Mapbox anchors a pin just south of the buyer at its top, clear of the dot', async () => {
     const southRow = row('Suya', 300_000, 400, 180);
-    await showStreets([ROWS[1], southRow]);
+    await renderStreetMap([ROWS[1], southRow]);
     const marker = screen
       .UNSAFE_getAllByType(MarkerView)
       .find(({ props }) => props.coordinate[1] === southRow.branch.lat);
@@ -81,24 +85,51 @@ describe('the results map', () => {
   });
 
   test('every row of a group can be reached, and zooming in parts the group', async () => {
-    await showStreets();
+    await renderStreetMap();
     expect(screen.getByText('Card of Tray')).toBeVisible();
     await press(/^2 sellers/);
     expect(screen.getByText('Card of Rice')).toBeVisible();
     await press('Previous on this pin');
     expect(screen.getByText('2 of 2 on this pin')).toBeVisible();
 
-    await settle(() => mapView().props.onMapIdle({ properties: { zoom: 15 } }));
-    expect(pins()).toHaveLength(3);
+    await settle(() =>
+      getMapView().props.onMapIdle({ properties: { center: [3.3515, 6.6018], zoom: 15 } }),
+    );
+    expect(getPinLabels()).toHaveLength(3);
     expect(screen.getByText('Card of Beans')).toBeVisible();
   });
 
-  test('failed tiles give the drawing, with the same pins and card', async () => {
-    await showStreets();
-    await press(/^2 sellers/);
-    await settle(() => mapView().props.onMapLoadingError());
+  test('moving the map offers to search around its centre', async () => {
+    await renderStreetMap();
+    expect(screen.queryByText('Search this area')).toBeNull();
+    await settle(() =>
+      getMapView().props.onMapIdle({ properties: { center: [3.38, 6.51], zoom: 13 } }),
+    );
+    await press('Search this area');
+    const [point] = onSearchArea.mock.lastCall;
+    expect(metresBetween(point, { lat: 6.51, lng: 3.38 })).toBeLessThanOrEqual(1);
+  });
+
+  test('a style that has not loaded after 6 s gives the drawing, with no error event', async () => {
+    await renderStreetMap();
+    await settle(null, 6000);
     expect(screen.getByText(DRAWING)).toBeVisible();
-    expect(pins()).toEqual(PINS);
+  });
+
+  test('once the style has loaded, a failed tile leaves the street map in place', async () => {
+    await renderStreetMap();
+    await settle(() => getMapView().props.onDidFinishLoadingStyle());
+    await settle(() => getMapView().props.onMapLoadingError(), 6000);
+    expect(screen.queryByText(DRAWING)).toBeNull();
+    expect(getPinLabels()).toEqual(PINS);
+  });
+
+  test('a style that fails gives the drawing, with the same pins and card', async () => {
+    await renderStreetMap();
+    await press(/^2 sellers/);
+    await settle(() => getMapView().props.onMapLoadingError());
+    expect(screen.getByText(DRAWING)).toBeVisible();
+    expect(getPinLabels()).toEqual(PINS);
     expect(screen.getByText('Card of Rice')).toBeVisible();
   });
 
@@ -107,16 +138,16 @@ describe('the results map', () => {
     ['native module', () => (NativeModules.RNMBXModule = null)],
   ])('with no %s it is drawn instead', async (_, takeAway) => {
     takeAway();
-    await show();
+    await renderMap();
     expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
-    expect(pins()).toEqual(PINS);
+    expect(getPinLabels()).toEqual(PINS);
   });
 
   test('a seller’s pin carries its name', async () => {
     const { title, price, ...seller } = ROWS[1];
-    await show([seller]);
-    await settle(() => mapView().props.onMapLoadingError());
-    expect(pins()).toEqual(['Rice House, 3\u00a0km']);
+    await renderMap([seller]);
+    await settle(() => getMapView().props.onMapLoadingError());
+    expect(getPinLabels()).toEqual(['Rice House, 3\u00a0km']);
   });
 });
 
@@ -130,25 +161,25 @@ describe('the pin picker', () => {
       </>
     );
   }
-  const show = (service) => renderParts(<Form />, { ...positionStandIn, ...service });
-  const pin = () => JSON.parse(screen.getByTestId('pin').props.children);
+  const renderMap = (service) => renderParts(<Form />, { ...positionStandIn, ...service });
+  const getPin = () => JSON.parse(screen.getByTestId('pin').props.children);
 
   test('a press reported as [77.209, 28.614] stores latitude 28.614', async () => {
-    await show();
-    await settle(() => mapView().props.onPress({ geometry: { coordinates: [77.209, 28.614] } }));
-    expect(pin()).toEqual({ lat: 28.614, lng: 77.209 });
+    await renderMap();
+    await settle(() => getMapView().props.onPress({ geometry: { coordinates: [77.209, 28.614] } }));
+    expect(getPin()).toEqual({ lat: 28.614, lng: 77.209 });
     expect(screen.getByText(/^Nearest town: New Delhi, .*India/)).toBeVisible();
   });
 
   test('when tiles fail, my position, a town and pasted coordinates still place it', async () => {
-    await show();
-    await settle(() => mapView().props.onMapLoadingError());
+    await renderMap();
+    await settle(() => getMapView().props.onMapLoadingError());
     expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
 
     await press('Use my position');
-    expect(pin()).toEqual(IKEJA);
+    expect(getPin()).toEqual(IKEJA);
     await type('Coordinates', '51,550249 −0,132918');
-    expect(pin()).toEqual({ lat: 51.550249, lng: -0.132918 });
+    expect(getPin()).toEqual({ lat: 51.550249, lng: -0.132918 });
     await press('Choose a town');
     await type('Search for a town', 'Bangalore');
     await press(/^Bengaluru/);
@@ -156,17 +187,23 @@ describe('the pin picker', () => {
     expect(screen.getByText(/on the centre of Bengaluru/)).toBeVisible();
   });
 
+  test.each(['6FR5J92G+PJ', 'J92G+PJ Ikeja, Lagos'])('the plus code %s places it', async (code) => {
+    await renderMap();
+    await type('Coordinates', code);
+    expect(getPin()).toEqual({ lat: 6.601812, lng: 3.376562 });
+  });
+
   test('ambiguous coordinates take the pin away, say why and stay in the field', async () => {
-    await show();
+    await renderMap();
     await press('Use my position');
     await type('Coordinates', '6,60,3');
-    expect(pin()).toBeNull();
+    expect(getPin()).toBeNull();
     expect(screen.getByText(/commas could be read in two ways/)).toBeVisible();
     expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('6,60,3');
   });
 
   test('half-typed coordinates are not called wrong until the field is left', async () => {
-    await show();
+    await renderMap();
     await type('Coordinates', '6');
     expect(screen.queryByText(/not a latitude/)).toBeNull();
     await settle(() => fireEvent(screen.getByLabelText('Coordinates'), 'blur'));
@@ -174,7 +211,7 @@ describe('the pin picker', () => {
   });
 
   test('a pin far from any town, or from a loose fix, asks to be checked', async () => {
-    await show({ locate: async () => ({ fix: { ...IKEJA, accuracyM: 3000 } }) });
+    await renderMap({ locate: async () => ({ fix: { ...IKEJA, accuracyM: 3000 } }) });
     await press('Use my position');
     expect(screen.getByText(/only to within 3 km/)).toBeVisible();
     await type('Coordinates', '0, 0');
@@ -183,10 +220,10 @@ describe('the pin picker', () => {
   });
 
   test('the last known position never becomes the pin', async () => {
-    await show({ locate: () => new Promise(() => {}) });
+    await renderMap({ locate: () => new Promise(() => {}) });
     await press('Use my position');
     await settle(null, 5000);
     expect(screen.getByText(/taking a while/)).toBeVisible();
-    expect(pin()).toBeNull();
+    expect(getPin()).toBeNull();
   });
 });

@@ -35,43 +35,50 @@ beforeAll(() => {
 });
 
 const POINT = { lat: 28.614, lng: 77.209 };
-const latest = (constructor) => constructor.mock.results.at(-1).value;
+const getLastInstance = (constructor) => constructor.mock.results.at(-1).value;
 
-function show() {
+function renderMap() {
   const props = {
     token: 'pk.test',
     camera: { center: [77.209, 28.614], zoom: 12 },
     lines: { type: 'MultiLineString', coordinates: [[]] },
     markers: [{ key: 'pin', point: POINT, anchor: 'bottom', element: <Text>Pin</Text> }],
     onPress: jest.fn(),
-    onFail: jest.fn(),
+    onLoad: jest.fn(),
+    onError: jest.fn(),
   };
   render(<Mapbox {...props} />);
   return props;
 }
 
 test('markers and lines go on the map once its style loads, and leave with it', () => {
-  const { lines, onPress } = show();
-  const map = latest(mapboxgl.Map);
+  const { lines, onPress } = renderMap();
+  const map = getLastInstance(mapboxgl.Map);
   act(() => void map.emit('style.load'));
   expect(screen.getByText('Pin')).toBeVisible();
-  expect(latest(mapboxgl.Marker).setLngLat).toHaveBeenCalledWith(POINT);
+  expect(getLastInstance(mapboxgl.Marker).setLngLat).toHaveBeenCalledWith(POINT);
   expect(map.getSource('lines').setData).toHaveBeenCalledWith(lines);
 
   map.emit('click', { lngLat: { toArray: () => [77.209, 28.614] } });
   expect(onPress).toHaveBeenCalledWith([77.209, 28.614]);
   screen.unmount();
   expect(map.remove).toHaveBeenCalledTimes(1);
-  expect(latest(mapboxgl.Marker).remove).toHaveBeenCalledTimes(1);
+  expect(getLastInstance(mapboxgl.Marker).remove).toHaveBeenCalledTimes(1);
+});
+
+test('a loaded style is reported', () => {
+  const { onLoad } = renderMap();
+  act(() => void getLastInstance(mapboxgl.Map).emit('style.load'));
+  expect(onLoad).toHaveBeenCalledTimes(1);
 });
 
 test('failed tiles are reported', () => {
-  const { onFail } = show();
-  latest(mapboxgl.Map).emit('error');
-  expect(onFail).toHaveBeenCalledTimes(1);
+  const { onError } = renderMap();
+  getLastInstance(mapboxgl.Map).emit('error');
+  expect(onError).toHaveBeenCalledTimes(1);
 });
 
 test('a browser without WebGL is reported as a failure', () => {
   mapboxgl.supported.mockReturnValueOnce(false);
-  expect(show().onFail).toHaveBeenCalledTimes(1);
+  expect(renderMap().onError).toHaveBeenCalledTimes(1);
 });

@@ -1,17 +1,16 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle } from 'react-native-svg';
 import { radius, space } from '../../constants/theme';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
-import { clampScale, offsetOf } from '../../utils/mapGeometry';
+import { clampScale, getOffset, getPointAtOffset, NO_OFFSET } from '../../utils/mapGeometry';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 
-const ON_ORIGIN = { east: 0, north: 0 };
+const TAP_SLOP_PX = 10;
 const TINTED_RINGS = 3;
 const FULL_NOTE_WIDTH = 375;
 // Each marker is aligned inside a box that is larger than any of them.
@@ -43,46 +42,68 @@ function Rings({ centre, radii, size }) {
   );
 }
 
-/** Rings and markers to scale, with no streets. Zooming in closes on `focus`. */
-export function DrawnMap({ origin, focus, size, scale, rings, markers, onScale }) {
+/**
+ * Rings and markers to scale, with no streets, centred `panOffset` from `origin`. Zooming in centres
+ * on `focus`. `setPanOffset` and `setScale` are state setters, and a null scale is the default one.
+ */
+export function DrawnMap({
+  origin,
+  focus,
+  size,
+  rings,
+  markers,
+  scale,
+  setScale,
+  panOffset,
+  setPanOffset,
+  onPress,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [middle, setMiddle] = useState(ON_ORIGIN);
 
-  function pixelOf(point) {
-    const { east, north } = offsetOf(origin, point);
+  function toPixel(point) {
+    const { east, north } = getOffset(origin, point);
     return {
-      x: size.width / 2 + (east - middle.east) / scale,
-      y: size.height / 2 - (north - middle.north) / scale,
+      x: size.width / 2 + (east - panOffset.east) / scale,
+      y: size.height / 2 - (north - panOffset.north) / scale,
     };
   }
   const isWithin = (margin, { x, y }) =>
     x > -margin && y > -margin && x < size.width + margin && y < size.height + margin;
 
   function zoomIn() {
-    if (isWithin(0, pixelOf(focus))) setMiddle(offsetOf(origin, focus));
-    onScale(clampScale(scale / 2));
+    if (focus && isWithin(0, toPixel(focus))) setPanOffset(getOffset(origin, focus));
+    setScale(clampScale(scale / 2));
   }
 
   function showAll() {
-    setMiddle(ON_ORIGIN);
-    onScale(null);
+    setPanOffset(NO_OFFSET);
+    setScale(null);
   }
 
   const drag = Gesture.Pan()
     .runOnJS(true)
     .onChange(({ changeX, changeY }) =>
-      setMiddle(({ east, north }) => ({
+      setPanOffset(({ east, north }) => ({
         east: east - changeX * scale,
         north: north + changeY * scale,
       })),
     );
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange }) => onScale((last) => clampScale((last ?? scale) / scaleChange)));
+    .onChange(({ scaleChange }) => setScale((last) => clampScale((last ?? scale) / scaleChange)));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .enabled(Boolean(onPress))
+    .maxDistance(TAP_SLOP_PX)
+    .onStart(({ x, y }) => {
+      const east = panOffset.east + (x - size.width / 2) * scale;
+      const north = panOffset.north - (y - size.height / 2) * scale;
+      onPress(getPointAtOffset(origin, { east, north }));
+    });
 
-  function draw({ key, point, anchor, element }) {
-    const { x, y } = pixelOf(point);
+  function renderMarker({ key, point, anchor, element }) {
+    const { x, y } = toPixel(point);
     return (
       isWithin(BOX.height, { x, y }) && (
         <View key={key} style={[styles.box, styles[anchor], { left: x, top: y }]}>
@@ -94,10 +115,10 @@ export function DrawnMap({ origin, focus, size, scale, rings, markers, onScale }
 
   return (
     <>
-      <GestureDetector gesture={Gesture.Simultaneous(drag, pinch)}>
+      <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(drag, pinch), tap)}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <Rings centre={pixelOf(origin)} radii={rings.map((ring) => ring / scale)} size={size} />
-          {markers.map(draw)}
+          <Rings centre={toPixel(origin)} radii={rings.map((ring) => ring / scale)} size={size} />
+          {markers.map(renderMarker)}
         </View>
       </GestureDetector>
       <View aria-hidden style={styles.north}>
@@ -118,7 +139,7 @@ export function DrawnMap({ origin, focus, size, scale, rings, markers, onScale }
             icon="remove"
             label={t('places.map.zoomOut')}
             disabled={clampScale(scale * 2) <= scale}
-            onPress={() => onScale(clampScale(scale * 2))}
+            onPress={() => setScale(clampScale(scale * 2))}
           />
           <IconButton
             icon="scan-outline"

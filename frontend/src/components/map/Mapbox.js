@@ -14,7 +14,7 @@ import { toLngLat } from '../../utils/coordinates';
 
 const ANCHORS = { center: { x: 0.5, y: 0.5 }, top: { x: 0.5, y: 0 }, bottom: { x: 0.5, y: 1 } };
 
-const setUp = once(async (token) => {
+const configureMapbox = once(async (token) => {
   await setAccessToken(token);
   setTelemetryEnabled(false);
 });
@@ -26,13 +26,14 @@ export default function Mapbox({
   lines,
   lineColor,
   markers,
-  onZoom,
+  onCameraChange,
   onPress,
-  onFail,
+  onLoad,
+  onError,
 }) {
   const [hasToken, setHasToken] = useState(false);
   useEffect(() => {
-    setUp(token).then(() => setHasToken(true));
+    configureMapbox(token).then(() => setHasToken(true));
   }, [token]);
   if (!hasToken) return null;
 
@@ -45,9 +46,10 @@ export default function Mapbox({
       pitchEnabled={false}
       scaleBarEnabled={false}
       requestDisallowInterceptTouchEvent
-      onMapIdle={({ properties }) => onZoom(properties.zoom)}
+      onMapIdle={({ properties }) => onCameraChange(properties)}
       onPress={({ geometry }) => onPress(geometry.coordinates)}
-      onMapLoadingError={onFail}
+      onDidFinishLoadingStyle={onLoad}
+      onMapLoadingError={onError}
     >
       <Camera defaultSettings={stop} {...stop} animationMode="none" />
       {lines && (

@@ -24,10 +24,10 @@ function Marker({ map, point: { lat, lng }, anchor, element }) {
 function StyledMap({ token, styleUrl, camera, lines = NO_LINES, lineColor, markers, ...handlers }) {
   const container = useRef(null);
   const [map, setMap] = useState(null);
-  const call = useEffectEvent((name, value) => handlers[name](value));
+  const callHandler = useEffectEvent((name, value) => handlers[name](value));
 
-  const open = useEffectEvent(() => {
-    const opened = new mapboxgl.Map({
+  const createMap = useEffectEvent(() => {
+    const instance = new mapboxgl.Map({
       container: container.current,
       accessToken: token,
       style: styleUrl,
@@ -37,31 +37,37 @@ function StyledMap({ token, styleUrl, camera, lines = NO_LINES, lineColor, marke
       performanceMetricsCollection: false,
       ...camera,
     });
-    opened.touchZoomRotate.disableRotation();
-    opened.on('error', () => call('onFail'));
-    opened.on('zoomend', () => call('onZoom', opened.getZoom()));
-    opened.on('click', ({ lngLat }) => call('onPress', lngLat.toArray()));
-    opened.once('style.load', () => {
-      opened.addLayer({
+    instance.touchZoomRotate.disableRotation();
+    instance.on('error', () => callHandler('onError'));
+    instance.on('moveend', () =>
+      callHandler('onCameraChange', {
+        center: instance.getCenter().toArray(),
+        zoom: instance.getZoom(),
+      }),
+    );
+    instance.on('click', ({ lngLat }) => callHandler('onPress', lngLat.toArray()));
+    instance.once('style.load', () => {
+      instance.addLayer({
         id: 'lines',
         type: 'line',
         source: { type: 'geojson', data: NO_LINES },
         paint: { 'line-color': lineColor, 'line-dasharray': [4, 4] },
       });
-      setMap(opened);
+      setMap(instance);
+      callHandler('onLoad');
     });
-    return opened;
+    return instance;
   });
 
   useEffect(() => {
-    if (!mapboxgl.supported()) return void call('onFail');
-    const opened = open();
+    if (!mapboxgl.supported()) return void callHandler('onError');
+    const instance = createMap();
     // Mapbox follows the size of the window, but not of its own container.
-    const observer = new ResizeObserver(() => opened.resize());
+    const observer = new ResizeObserver(() => instance.resize());
     observer.observe(container.current);
     return () => {
       observer.disconnect();
-      opened.remove();
+      instance.remove();
     };
   }, []);
 

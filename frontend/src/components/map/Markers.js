@@ -13,7 +13,7 @@ const MAX_LETTERS = 16;
 const MAX_FONT_SCALE = 1.3;
 
 /** A pin's width is set rather than measured, so that grouping knows it before anything is drawn. */
-export const pinWidth = ({ text, boosted }, fontScale) =>
+export const getPinWidth = ({ text, boosted }, fontScale) =>
   Math.max(
     TOUCH_SIZE,
     (Math.min(text.length, MAX_LETTERS) + 1) * LETTER_PX * Math.min(fontScale, MAX_FONT_SCALE) +
@@ -65,6 +65,19 @@ export function RingLabel({ text }) {
   );
 }
 
+/** A dot on the town's centre, above its name. Its anchor is "top". */
+export function TownLabel({ name }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.town}>
+      <View style={styles.townDot} />
+      <Text variant="tag" lines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {name}
+      </Text>
+    </View>
+  );
+}
+
 const useStyles = makeStyles(({ colors, shadows }) => ({
   pin: { height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'flex-end' },
   pill: {
@@ -81,6 +94,8 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
   tip: { marginTop: -1, borderWidth: 6, borderBottomWidth: 0, borderColor: 'transparent' },
   flippedPin: { flexDirection: 'column-reverse' },
   flippedTip: { marginTop: 0, marginBottom: -1, transform: [{ rotate: '180deg' }] },
+  town: { alignItems: 'center', marginTop: -3, pointerEvents: 'none' },
+  townDot: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: colors.muted },
   origin: { padding: space.lg },
   halo: {
     position: 'absolute',

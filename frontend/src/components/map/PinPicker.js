@@ -1,30 +1,29 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { radius } from '../../constants/theme';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import { useHomeArea } from '../../hooks/useHomeArea';
 import { useLocate } from '../../hooks/useLocate';
-import { usePosition } from '../../hooks/usePosition';
-import { makeStyles } from '../../hooks/useTheme';
-import { useNearestTown } from '../../hooks/useTowns';
-import { formatCoordinates, parseCoordinates, roundPoint } from '../../utils/coordinates';
+import { useNearestTown, useTowns } from '../../hooks/useTowns';
+import { formatCoordinates, roundPoint } from '../../utils/coordinates';
+import { parseCoordinates } from '../../utils/parseCoordinates';
 import { formatRegion } from '../../utils/towns';
+import { searchTowns } from '../../utils/townSearch';
 import { Chip } from '../Chip';
 import { Field } from '../form/Field';
 import { Input } from '../form/TextField';
-import { Icon } from '../Icon';
 import { Row, Stack } from '../Layout';
 import { Notice } from '../Notice';
 import { PositionProblem } from '../position/PositionProblem';
 import { TownPicker } from '../position/TownPicker';
-import { hasStreetMap, StreetMap } from './StreetMap';
+import { PinMap } from './PinMap';
 
-const WORLD = { center: { lat: 20, lng: 0 }, scale: 70_000 };
-const SCALES = { street: 2, town: 15 };
-const DOORSTEP_M = 100;
+// Metres per pixel.
+const SCALES = { street: 2, town: 15, city: 50 };
+const MAX_ACCURACY_M = 100;
 const FAR_FROM_TOWN_M = 50_000;
 
-/** Lets the owner see at once that a pin has landed in the wrong part of the world. */
+/** Shows at once that a pin has landed in the wrong part of the world. */
 function NearestTown({ point }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -48,25 +47,24 @@ function NearestTown({ point }) {
 /** Places a `{lat, lng}` pin. The value is null while typed coordinates can't be read. */
 export function PinPicker({ value, onChange, error }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const format = useFormat();
-  const { origin } = usePosition();
-  const [hasStreets, setHasStreets] = useState(hasStreetMap);
+  const { towns } = useTowns();
+  const home = useHomeArea(towns);
   const [view, setView] = useState(value && { center: value, scale: SCALES.street });
   const [typed, setTyped] = useState(null);
   const [isTyping, setTyping] = useState(false);
   const [report, setReport] = useState({});
   const [isChoosingTown, setChoosingTown] = useState(false);
 
-  const locate = useLocate(receive, { precise: true });
+  const locate = useLocate(handleReport, { precise: true });
 
-  function receive(answer) {
-    // The last known position may be anywhere the owner has been, so only a fresh fix will do.
-    if (!answer.problem) place(roundPoint(answer.fix), SCALES.street);
-    setReport(answer);
+  function handleReport(newReport) {
+    // The last known position may be anywhere the user has been, so only a fresh fix will do.
+    if (!newReport.problem) placePin(roundPoint(newReport.fix), SCALES.street);
+    setReport(newReport);
   }
 
-  function place(point, scale) {
+  function placePin(point, scale) {
     locate.cancel();
     setReport({});
     setTyped(null);
@@ -74,32 +72,26 @@ export function PinPicker({ value, onChange, error }) {
     onChange(point);
   }
 
-  function type(text) {
-    const { point = null, problem } = parseCoordinates(text);
-    place(point, SCALES.street);
+  const findReference = (locality) =>
+    locality ? towns && searchTowns(towns, locality, home)[0] : (view?.center ?? home.point);
+
+  function handleTextChange(text) {
+    const { point = null, problem } = parseCoordinates(text, findReference);
+    placePin(point, SCALES.street);
     setTyped({ text, problem: text.trim() && problem });
-    // A paste is judged at once, but half-typed numbers only when the field is left.
-    setTyping(text.length <= 1 || Math.abs(text.length - shown.length) === 1);
+    // A paste is validated at once, but half-typed numbers only when the field is left.
+    setTyping(text.length <= 1 || Math.abs(text.length - inputText.length) === 1);
   }
 
-  const shown = typed?.text ?? (value ? formatCoordinates(value) : '');
+  const inputText = typed?.text ?? (value ? formatCoordinates(value) : '');
   const showsProblem = typed?.problem && (!isTyping || error);
   const message = showsProblem ? t(`places.pin.problems.${typed.problem}`) : error;
-  const pin = <Icon name="location" size={40} tone="accent" />;
+  const homeView = home.point && { center: home.point, scale: SCALES.city };
 
   return (
     <Stack gap="sm">
-      <Field label={t('places.pin.label')} hint={hasStreets && t('places.pin.tap')}>
-        {hasStreets && (
-          <View style={styles.map}>
-            <StreetMap
-              {...(view ?? (origin ? { center: origin, scale: SCALES.town } : WORLD))}
-              markers={value ? [{ key: 'pin', point: value, anchor: 'bottom', element: pin }] : []}
-              onPress={place}
-              onFail={() => setHasStreets(false)}
-            />
-          </View>
-        )}
+      <Field label={t('places.pin.label')}>
+        <PinMap view={view ?? homeView} pin={value} onPress={placePin} />
         <Row wrap style={styles.choices}>
           <Chip
             icon="locate"
@@ -115,7 +107,7 @@ export function PinPicker({ value, onChange, error }) {
         </Row>
       </Field>
       {!locate.busy && <PositionProblem problem={report.problem} />}
-      {!report.problem && report.fix?.accuracyM > DOORSTEP_M && (
+      {!report.problem && report.fix?.accuracyM > MAX_ACCURACY_M && (
         <Notice
           tint="gold"
           text={t('places.pin.loose', { distance: format.distance(report.fix.accuracyM) })}
@@ -129,8 +121,8 @@ export function PinPicker({ value, onChange, error }) {
         <Input
           label={t('places.pin.coordinates')}
           invalid={Boolean(message)}
-          value={shown}
-          onChangeText={type}
+          value={inputText}
+          onChangeText={handleTextChange}
           onBlur={() => setTyping(false)}
           maxLength={2000}
           autoCapitalize="none"
@@ -141,9 +133,7 @@ export function PinPicker({ value, onChange, error }) {
       <NearestTown point={value} />
       {isChoosingTown && (
         <TownPicker
-          autoFocus
-          title={t('places.chooseTown')}
-          onPick={(town) => place(roundPoint(town), SCALES.town)}
+          onPick={(town) => placePin(roundPoint(town), SCALES.town)}
           onClose={() => setChoosingTown(false)}
         />
       )}
@@ -151,12 +141,4 @@ export function PinPicker({ value, onChange, error }) {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  map: {
-    height: 240,
-    overflow: 'hidden',
-    borderRadius: radius.md,
-    backgroundColor: colors.mapGround,
-  },
-  choices: { rowGap: 0 },
-}));
+const styles = StyleSheet.create({ choices: { rowGap: 0 } });

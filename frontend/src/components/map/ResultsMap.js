@@ -3,13 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
-import { ringsShape, scaleToFit } from '../../utils/mapGeometry';
+import {
+  buildRingsShape,
+  getOffset,
+  getPointAtOffset,
+  getScaleToFit,
+  NO_OFFSET,
+} from '../../utils/mapGeometry';
 import { IconButton } from '../Button';
+import { Chip } from '../Chip';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 import { DrawnMap } from './DrawnMap';
 import { hasStreetMap, StreetMap } from './StreetMap';
 import { useMapMarkers } from './useMapMarkers';
+
+const MIN_PAN_PX = 32;
 
 /** Steps through the rows that share a pin. */
 function GroupStepper({ group, selected, onSelect }) {
@@ -27,18 +36,19 @@ function GroupStepper({ group, selected, onSelect }) {
   );
 }
 
-function MapAround({ origin, rows, renderCard }) {
+function MapAround({ origin, rows, renderCard, onSearchArea }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [hasStreets, setHasStreets] = useState(hasStreetMap);
   const [size, setSize] = useState(null);
   const [sizeToFit, setSizeToFit] = useState({ width: 0, height: 0 });
   const [chosenScale, setChosenScale] = useState(null);
+  const [panOffset, setPanOffset] = useState(NO_OFFSET);
   const [selectedId, setSelectedId] = useState(null);
 
   const fittedScale = useMemo(
     () =>
-      scaleToFit(
+      getScaleToFit(
         origin,
         rows.map((row) => row.branch),
         sizeToFit,
@@ -49,9 +59,12 @@ function MapAround({ origin, rows, renderCard }) {
   const selected = rows.find((row) => row.id === selectedId) ?? rows[0];
   const onSelect = (row) => setSelectedId(row.id);
   const { rings, markers, group } = useMapMarkers({ origin, rows, scale, selected, onSelect });
-  const lines = useMemo(() => hasStreets && ringsShape(origin, rings), [hasStreets, origin, rings]);
+  const lines = useMemo(
+    () => hasStreets && buildRingsShape(origin, rings),
+    [hasStreets, origin, rings],
+  );
 
-  function measure({
+  function handleLayout({
     nativeEvent: {
       layout: { width, height },
     },
@@ -63,22 +76,34 @@ function MapAround({ origin, rows, renderCard }) {
     if (width !== sizeToFit.width) setSizeToFit({ width, height });
   }
 
-  function loseStreets() {
+  function handleViewChange(view) {
+    setChosenScale(view.scale);
+    setPanOffset(getOffset(origin, view.center));
+  }
+
+  function switchToDrawnMap() {
     setHasStreets(false);
     setChosenScale(null);
   }
 
+  const hasMoved = Math.hypot(panOffset.east, panOffset.north) / scale > MIN_PAN_PX;
+
   return (
     <View style={styles.whole}>
-      <View role="group" aria-label={t('places.map.name')} onLayout={measure} style={styles.map}>
+      <View
+        role="group"
+        aria-label={t('places.map.name')}
+        onLayout={handleLayout}
+        style={styles.map}
+      >
         {size && hasStreets && (
           <StreetMap
             center={origin}
             scale={fittedScale}
             lines={lines}
             markers={markers}
-            onScale={setChosenScale}
-            onFail={loseStreets}
+            onViewChange={handleViewChange}
+            onFail={switchToDrawnMap}
           />
         )}
         {size && !hasStreets && (
@@ -89,8 +114,20 @@ function MapAround({ origin, rows, renderCard }) {
             scale={scale}
             rings={rings}
             markers={markers}
-            onScale={setChosenScale}
+            setScale={setChosenScale}
+            panOffset={panOffset}
+            setPanOffset={setPanOffset}
           />
+        )}
+        {onSearchArea && hasMoved && (
+          <View style={styles.searchArea}>
+            <Chip
+              selected
+              icon="search"
+              label={t('places.map.searchArea')}
+              onPress={() => onSearchArea(getPointAtOffset(origin, panOffset))}
+            />
+          </View>
         )}
       </View>
       {selected && (
@@ -105,7 +142,10 @@ function MapAround({ origin, rows, renderCard }) {
   );
 }
 
-/** Search rows around the buyer, with `renderCard(row)` beneath for the chosen pin. */
+/**
+ * Search rows around the buyer, with `renderCard(row)` beneath for the chosen pin. Once the map has
+ * been moved, it offers `onSearchArea(centre)`.
+ */
 export function ResultsMap(props) {
   return <MapAround key={`${props.origin.lat} ${props.origin.lng}`} {...props} />;
 }
@@ -113,6 +153,7 @@ export function ResultsMap(props) {
 const useStyles = makeStyles(({ colors }) => ({
   whole: { flex: 1 },
   map: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapGround },
+  searchArea: { position: 'absolute', top: space.xs, alignSelf: 'center' },
   card: { paddingHorizontal: space.lg, paddingVertical: space.md },
   stepper: { marginTop: -space.md },
 }));

@@ -4,10 +4,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import { groupPins, ringsFor } from '../../utils/mapGeometry';
-import { OriginDot, Pin, pinWidth, RingLabel } from './Markers';
+import { groupPins, getRingRadii } from '../../utils/mapGeometry';
+import { OriginDot, Pin, getPinWidth, RingLabel } from './Markers';
 
-function faceOf(rows, t, format) {
+function getPinContent(rows, t, format) {
   const [first] = rows;
   const boosted = rows.some((row) => row.boosted);
   const sellers = uniqBy(rows, (row) => row.business.id).length;
@@ -17,6 +17,14 @@ function faceOf(rows, t, format) {
   return { boosted, text };
 }
 
+export const buildRingMarkers = (origin, rings, format) =>
+  rings.map((metres) => ({
+    key: `ring ${metres}`,
+    point: pointAt(origin, metres, 0),
+    anchor: 'bottom',
+    element: <RingLabel text={format.distance(metres)} />,
+  }));
+
 /** The rings and markers that every kind of map shows for these rows at this scale. */
 export function useMapMarkers({ origin, rows, scale, selected, onSelect }) {
   const { t } = useTranslation();
@@ -25,22 +33,17 @@ export function useMapMarkers({ origin, rows, scale, selected, onSelect }) {
 
   const { pins, rings } = useMemo(
     () => ({
-      pins: groupPins(origin, rows, scale, (some) => pinWidth(faceOf(some, t, format), fontScale)),
-      rings: ringsFor(Math.max(0, ...rows.map((row) => row.distanceM)), scale),
+      pins: groupPins(origin, rows, scale, (some) =>
+        getPinWidth(getPinContent(some, t, format), fontScale),
+      ),
+      rings: getRingRadii(Math.max(0, ...rows.map((row) => row.distanceM)), scale),
     }),
     [origin, rows, scale, t, format, fontScale],
   );
 
-  const ringMarker = (metres) => ({
-    key: `ring ${metres}`,
-    point: pointAt(origin, metres, 0),
-    anchor: 'bottom',
-    element: <RingLabel text={format.distance(metres)} />,
-  });
-
-  function pinMarker({ rows: members, width, anchor }) {
+  function buildPinMarker({ rows: members, width, anchor }) {
     const [first] = members;
-    const face = faceOf(members, t, format);
+    const face = getPinContent(members, t, format);
     const spoken = [
       members.length === 1 && first.title,
       face.text,
@@ -66,9 +69,9 @@ export function useMapMarkers({ origin, rows, scale, selected, onSelect }) {
   return {
     rings,
     markers: [
-      ...rings.map(ringMarker),
+      ...buildRingMarkers(origin, rings, format),
       { key: 'origin', point: origin, anchor: 'center', element: dot },
-      ...pins.map(pinMarker),
+      ...pins.map(buildPinMarker),
     ],
     group: pins.find((pin) => pin.rows.includes(selected))?.rows,
   };

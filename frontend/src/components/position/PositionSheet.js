@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -5,15 +6,16 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocate } from '../../hooks/useLocate';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
-import { deviceReported, fixChosen, townChosen } from '../../store/positionSlice';
+import { deviceReported, fixChosen, pinChosen, townChosen } from '../../store/positionSlice';
 import { isApproximate } from '../../utils/coordinates';
 import { Menu, MenuRow } from '../Menu';
 import { Notice } from '../Notice';
+import { Sheet } from '../Sheet';
+import { DropPinForm } from './DropPinForm';
 import { PositionProblem } from './PositionProblem';
-import { TownPicker } from './TownPicker';
+import { TownSearch } from './TownSearch';
 
-/** Chooses what distances are measured from: the device's position, or a town. */
-export function PositionSheet({ autoFocus, onClose }) {
+function OriginChoices({ autoFocus, onChoose, onDropPin }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
@@ -21,18 +23,15 @@ export function PositionSheet({ autoFocus, onClose }) {
   const { Control } = useServices().position;
   const position = useSelector((state) => state.position);
 
-  const locate = useLocate((report) => {
-    if (!report.fix) return dispatch(deviceReported(report));
-    onClose();
-    dispatch(fixChosen(report));
-  });
+  const locate = useLocate((report) =>
+    report.fix ? onChoose(fixChosen(report)) : dispatch(deviceReported(report)),
+  );
 
   return (
-    <TownPicker
-      title={t('places.measureFrom')}
+    <TownSearch
       autoFocus={autoFocus}
-      onPick={(town) => dispatch(townChosen(town))}
-      onClose={onClose}
+      onPick={(town) => onChoose(townChosen(town))}
+      onDropPin={onDropPin}
     >
       <Menu>
         <MenuRow
@@ -45,16 +44,49 @@ export function PositionSheet({ autoFocus, onClose }) {
           aria-busy={locate.busy}
           onPress={locate.start}
         />
+        <MenuRow
+          icon="pin"
+          title={t('places.dropPin')}
+          detail={t('places.dropPinDetail')}
+          onPress={onDropPin}
+        />
       </Menu>
       {!locate.busy && <PositionProblem problem={position.problem} />}
       {isApproximate(position) && (
-        <Notice
-          text={t('places.approximate', {
-            distance: format.distance(position.accuracyM),
-          })}
-        />
+        <Notice text={t('places.approximate', { distance: format.distance(position.accuracyM) })} />
       )}
       {Control && <Control onChange={locate.start} />}
-    </TownPicker>
+    </TownSearch>
+  );
+}
+
+/** Chooses what distances are measured from: the device's position, a town or a pin. */
+export function PositionSheet({ autoFocus, onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const pin = useSelector(({ position }) => (position.source === 'pin' ? position.origin : null));
+  const [isDroppingPin, setIsDroppingPin] = useState(false);
+
+  function chooseOrigin(action) {
+    onClose();
+    dispatch(action);
+  }
+
+  return (
+    <Sheet
+      tall
+      title={t(isDroppingPin ? 'places.dropPin' : 'places.measureFrom')}
+      onClose={onClose}
+    >
+      {isDroppingPin ? (
+        <DropPinForm initialPin={pin} onConfirm={(point) => chooseOrigin(pinChosen(point))} />
+      ) : (
+        <OriginChoices
+          autoFocus={autoFocus}
+          onChoose={chooseOrigin}
+          onDropPin={() => setIsDroppingPin(true)}
+        />
+      )}
+    </Sheet>
   );
 }

@@ -1,0 +1,101 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../../constants/theme';
+import { useHomeArea } from '../../hooks/useHomeArea';
+import { useTowns } from '../../hooks/useTowns';
+import { formatRegion } from '../../utils/towns';
+import { isLocalTown, searchTowns } from '../../utils/townSearch';
+import { TextButton } from '../Button';
+import { Input } from '../form/TextField';
+import { Menu, MenuRow } from '../Menu';
+import { ErrorNotice, Notice } from '../Notice';
+import { Text } from '../Text';
+
+const MAX_CHARS = 100;
+// As many as show above a keyboard. Drawing more slows every keystroke.
+const INITIAL_ROW_COUNT = 6;
+
+/**
+ * A search box over the bundled towns, whose children show until something is typed. With
+ * `onDropPin`, results also offer a pin, for a place that the list lacks.
+ */
+export function TownSearch({ autoFocus, onPick, onDropPin, children }) {
+  const { t, i18n } = useTranslation();
+  const { towns, failed, retry } = useTowns();
+  const [text, setText] = useState('');
+  const home = useHomeArea(towns);
+  const matches = useMemo(() => (towns ? searchTowns(towns, text, home) : []), [towns, text, home]);
+  const [expandedText, setExpandedText] = useState(null);
+  const visibleMatches = text === expandedText ? matches : matches.slice(0, INITIAL_ROW_COUNT);
+  const isSearching = text.trim() !== '';
+  const hasLocalMatch = matches.length > 0 && isLocalTown(matches[0], home);
+
+  const dropPinRow = isSearching && onDropPin && (
+    <Menu>
+      <MenuRow
+        icon="pin"
+        title={t('places.dropPin')}
+        detail={t('places.towns.notListed')}
+        onPress={onDropPin}
+      />
+    </Menu>
+  );
+
+  return (
+    <>
+      <Input
+        label={t('places.towns.search')}
+        placeholder={t('places.towns.search')}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={() => matches.length === 1 && onPick(matches[0])}
+        maxLength={MAX_CHARS}
+        autoFocus={autoFocus}
+        autoCorrect={false}
+        autoComplete="off"
+        enterKeyHint="search"
+      />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {failed && (
+          <ErrorNotice
+            error={{ message: t('places.towns.failed'), canRetry: true }}
+            retry={retry}
+          />
+        )}
+        {!isSearching && children}
+        {isSearching && !failed && matches.length === 0 && (
+          <Notice
+            role="status"
+            tint="grey"
+            text={t(towns ? 'places.towns.none' : 'common.loading')}
+          />
+        )}
+        {!hasLocalMatch && dropPinRow}
+        {matches.length > 0 && (
+          <Menu>
+            {visibleMatches.map((town, rank) => (
+              // Keyed by rank, so that a keystroke rewrites the rows instead of remounting them.
+              <MenuRow
+                key={rank}
+                title={town.name}
+                detail={formatRegion(town, i18n.language)}
+                arrow={false}
+                onPress={() => onPick(town)}
+              />
+            ))}
+          </Menu>
+        )}
+        {visibleMatches.length < matches.length && (
+          <TextButton label={t('common.showMore')} onPress={() => setExpandedText(text)} />
+        )}
+        {hasLocalMatch && dropPinRow}
+        <Text variant="small" tone="muted" center>
+          {t('places.towns.credit')}
+        </Text>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: space.md } });
