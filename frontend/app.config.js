@@ -1,3 +1,7 @@
+const { checkReleaseSettings } = require('./scripts/checkReleaseSettings.cjs');
+
+checkReleaseSettings(process);
+
 const APP_ID = 'com.askaround.app';
 const TEAL = '#0D6B63';
 const CAMERA = 'Askaround uses the camera to take photos and to scan handoff codes.';
@@ -29,6 +33,8 @@ module.exports = {
   },
   web: { favicon: './assets/favicon.png', themeColor: TEAL },
   plugins: [
+    // Without the scene lifecycle, an app built with the iOS 27 SDK exits at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: TEAL }],
     [
       'expo-camera',

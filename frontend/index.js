@@ -2,6 +2,7 @@ import { storeBilling } from '@askaround/app-providers/storeBilling';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import App from './App';
+import { OPERATOR } from './src/constants/operator';
 import { devicePosition } from './src/services/devicePosition';
 import { createServer } from './src/services/server';
 
@@ -15,6 +16,7 @@ const services = {
   server: createServer(process.env.EXPO_PUBLIC_API_URL),
   position: devicePosition,
   billing: storeBilling,
+  operator: OPERATOR,
   google: clientId ? { clientId } : undefined,
 };
 

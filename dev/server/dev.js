@@ -1,10 +1,11 @@
 import { networkInterfaces } from 'node:os';
 import { closeOnSignal, runProgram, SetupError } from '@askaround/backend/src/core/program.js';
+import { chooseAppPort } from './appPort.js';
 import { seedDemo } from './demo/seedDemo.js';
 import { startDevApi } from './startDevApi.js';
-import { APP_PORT, requireAppPort, startExpo } from './startExpo.js';
+import { startExpo } from './startExpo.js';
 
-function lanAddress() {
+function findLanAddress() {
   const found = Object.values(networkInterfaces())
     .flat()
     .find(({ family, internal }) => family === 'IPv4' && !internal);
@@ -16,9 +17,9 @@ await runProgram(async (env) => {
   const flags = process.argv.slice(2);
   if (flags.some((flag) => flag !== '--lan')) throw new SetupError('Usage: npm run dev [-- --lan]');
   const isLan = flags.length > 0;
-  const host = isLan ? (env.REACT_NATIVE_PACKAGER_HOSTNAME ?? lanAddress()) : 'localhost';
-  const appUrl = `http://${host}:${APP_PORT}`;
-  await requireAppPort();
+  const host = isLan ? (env.REACT_NATIVE_PACKAGER_HOSTNAME ?? findLanAddress()) : 'localhost';
+  const port = await chooseAppPort(env.APP_PORT);
+  const appUrl = `http://${host}:${port}`;
 
   const api = await startDevApi({
     LOG_LEVEL: 'warn',
@@ -31,7 +32,7 @@ await runProgram(async (env) => {
   }
 
   const apiUrl = `http://${host}:${api.port}`;
-  const expo = startExpo({ apiUrl, host, isLan });
+  const expo = startExpo({ apiUrl, host, port, isLan });
   // However it ends, Expo goes first: in a terminal it reads Ctrl-C itself, and we get no signal.
   const closed = expo.exited.then((code) => api.close().then(() => code));
   closeOnSignal({
@@ -41,10 +42,13 @@ await runProgram(async (env) => {
     },
   });
 
-  if (await expo.untilReady()) {
+  if (await expo.waitUntilReady()) {
     console.log(`\nAskaround is running. Open ${appUrl}`);
     console.log(`Sign-in codes arrive at ${apiUrl}/dev/mail`);
-    if (isLan) console.log('Anyone on this network can read them, and so sign in as anyone.');
+    if (isLan) {
+      console.log('Anyone on this network can read them, and so sign in as anyone.');
+      console.log('Expo Go on an iPhone needs `npx expo login`, with the account that it uses.');
+    }
   }
   process.exit((await closed) ?? 0);
 });
