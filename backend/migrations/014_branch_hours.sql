@@ -73,3 +73,18 @@ LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
     WHEN product.category = 'cash' AND business.verification <> 'verified' THEN 'unverified'
   END
 $$;
+
+-- Small indexes that keep a change to one branch or product from reading the whole business.
+CREATE INDEX branches_closed ON branches (business_id, closed_until) WHERE closed_until IS NOT NULL;
+CREATE INDEX products_limited ON products (business_id) WHERE sold_at IS NOT NULL;
+CREATE INDEX products_sold_out ON products (business_id) WHERE sold_out_at IS NOT NULL;
+
+-- A business is listed in the category of each of its products.
+UPDATE businesses SET categories = businesses.categories || missing.categories
+FROM (
+  SELECT business_id, array_agg(DISTINCT category) AS categories
+  FROM products JOIN businesses ON businesses.id = business_id
+  WHERE category <> ALL (businesses.categories)
+  GROUP BY business_id
+) AS missing
+WHERE businesses.id = missing.business_id;

@@ -67,5 +67,3 @@ export function amountToText(minor, currency, language) {
   const mark = getCurrencyInfo(currency).decimals === 3 ? '.' : MARKS[language].decimal;
   return splitAmount(minor, currency).join(mark);
 }
-
-export { optionalTypedAmount, optionalTypedCount, typedAmount } from './schemas/money.js';

@@ -1,7 +1,7 @@
 import { ApiError } from '../core/apiError.js';
 
 /**
- * The caller's own business, `{id, ownerId, name, categories, verification}`, or a refusal.
+ * The caller's own business, `{id, ownerId, name, categories, verification}`, or throws.
  * With `lock`, other changes to it wait for this transaction; orders and chats don't.
  */
 export async function requireOwner({ db, user }, businessId, { lock = false } = {}) {
@@ -15,8 +15,8 @@ export async function requireOwner({ db, user }, businessId, { lock = false } = 
   return business;
 }
 
-/** Locks the business of a branch or product that the caller owns, ahead of changing it. */
+/** Locks and returns the business of a branch or product that the caller owns. */
 export async function lockBusinessOf(ctx, table, id) {
   const row = await ctx.db.row(`SELECT business_id FROM ${table} WHERE id = $1`, [id]);
-  await requireOwner(ctx, row?.businessId, { lock: true });
+  return requireOwner(ctx, row?.businessId, { lock: true });
 }

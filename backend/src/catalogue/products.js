@@ -1,80 +1,95 @@
 import { LIMITS } from '@askaround/common/limits';
-import { termsOf } from '@askaround/common/words';
 import { ApiError } from '../core/apiError.js';
-import { addCredits } from '../credits/ledger.js';
 import { requireOwnUploads } from '../media/uploads.js';
+import { refundUnusedBoosts } from './boostRefunds.js';
+import { findBranchBits, toAvailabilityColumns } from './branchAvailability.js';
+import { addMissingCategory } from './businesses.js';
 import { lockBusinessOf, requireOwner } from './owners.js';
 import { readProduct } from './productViews.js';
-import { bitsFor } from './branchAvailability.js';
-import { updateRow } from './sql.js';
+import { insertRow, updateRow } from './sql.js';
+import { buildProductTerms } from './terms/index.js';
 
-const searchTerms = ({ title, description }) => termsOf(`${title}\n${description}`);
+function toTermColumns(product) {
+  const { titleTerms, descriptionTerms } = buildProductTerms(product);
+  return { title_terms: titleTerms, description_terms: descriptionTerms };
+}
 
-export async function addProduct(ctx, businessId, product) {
+export async function addProduct(ctx, businessId, { branchIds, soldOutBranchIds, ...product }) {
   const { db, settings } = ctx;
-  const { title, description, category, price, stock, photos, branchIds, active } = product;
-  await requireOwner(ctx, businessId, { lock: true });
+  const business = await requireOwner(ctx, businessId, { lock: true });
   const limit = LIMITS.productsPerBusiness;
   const listed = await db.row('SELECT count(*) FROM products WHERE business_id = $1', [businessId]);
   if (listed.count >= limit) throw new ApiError('too_many_products', { limit });
-  await requireOwnUploads(ctx, photos, 'listing', 'photos');
+  await requireOwnUploads(ctx, product.photos, 'listing', 'photos');
 
   // A new product that names no branch is sold at every one.
-  const soldAt = branchIds?.length ? await bitsFor(db, businessId, branchIds) : null;
-  const given = [businessId, title, description, category, price, stock, photos, active];
-  const { id } = await db.row(
-    `INSERT INTO products (business_id, title, description, category, price, stock, photos, active,
-                           sold_at, terms, currency)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11) RETURNING id`,
-    [...given, soldAt, searchTerms(product), settings.CURRENCY],
-  );
-  return readProduct(ctx, id);
-}
-
-// Orders and boosts lock the product alone, so the business's lock wouldn't keep them out.
-async function lockProduct(ctx, productId) {
-  await lockBusinessOf(ctx, 'products', productId);
-  const product = await ctx.db.row(
-    'SELECT business_id, title, description, photos FROM products WHERE id = $1 FOR UPDATE',
-    [productId],
-  );
-  if (!product) throw new ApiError('not_found');
-  return product;
-}
-
-export async function updateProduct(ctx, productId, changes) {
-  const { db } = ctx;
-  const { title, description, category, price, stock, photos, branchIds, active } = changes;
-  const before = await lockProduct(ctx, productId);
-  const added = photos?.filter((url) => !before.photos.includes(url)) ?? [];
-  await requireOwnUploads(ctx, added, 'listing', 'photos');
-
-  await updateRow(db, 'products', productId, {
-    title,
-    description,
-    category,
-    price,
-    stock,
-    photos,
-    active,
-    sold_at: branchIds && (await bitsFor(db, before.businessId, branchIds)),
-    terms: searchTerms({ ...before, ...changes }),
+  const sellingIds = branchIds?.length ? branchIds : null;
+  const productId = await insertRow(db, 'products', {
+    ...product,
+    business_id: businessId,
+    currency: settings.CURRENCY,
+    ...toTermColumns(product),
+    ...toAvailabilityColumns(
+      await findBranchBits(db, businessId, sellingIds, 'branchIds'),
+      await findBranchBits(db, businessId, soldOutBranchIds, 'soldOutBranchIds'),
+    ),
   });
+  await addMissingCategory(ctx, business, product.category);
   return readProduct(ctx, productId);
 }
 
-/** Deletes a product, and gives back what its unused whole days of boost cost. */
-export async function deleteProduct(ctx, productId) {
-  const { db, user } = ctx;
-  await lockProduct(ctx, productId);
-  const { refunded } = await db.row(
-    `SELECT coalesce(sum(
-       credits_per_day * floor(extract(epoch FROM ends_at - greatest(starts_at, now())) / 86400)
-     ), 0)::integer AS refunded
-     FROM boosts WHERE product_id = $1 AND ends_at > now()`,
+// Orders and boosts lock only the product, so the business's lock does not exclude them.
+async function lockProduct(ctx, productId) {
+  const business = await lockBusinessOf(ctx, 'products', productId);
+  const product = await ctx.db.row(
+    `SELECT title, description, category, photos, sold_at, sold_out_at
+     FROM products WHERE id = $1 FOR UPDATE`,
     [productId],
   );
-  await db.rows('DELETE FROM products WHERE id = $1', [productId]);
-  if (refunded > 0) await addCredits(ctx, user.id, 'refund', refunded, productId);
+  if (!product) throw new ApiError('not_found');
+  return { business, product };
+}
+
+export async function updateProduct(ctx, productId, { branchIds, soldOutBranchIds, ...changes }) {
+  const { db } = ctx;
+  const { business, product } = await lockProduct(ctx, productId);
+  const addedPhotos = changes.photos?.filter((url) => !product.photos.includes(url)) ?? [];
+  await requireOwnUploads(ctx, addedPhotos, 'listing', 'photos');
+
+  const resolveBits = (ids, currentBits, field) =>
+    ids === undefined ? currentBits : findBranchBits(db, business.id, ids, field);
+  await updateRow(db, 'products', productId, {
+    ...changes,
+    ...toTermColumns({ ...product, ...changes }),
+    ...toAvailabilityColumns(
+      await resolveBits(branchIds, product.soldAt, 'branchIds'),
+      await resolveBits(soldOutBranchIds, product.soldOutAt, 'soldOutBranchIds'),
+    ),
+  });
+  if (changes.category) await addMissingCategory(ctx, business, changes.category);
+  return readProduct(ctx, productId);
+}
+
+/** Marks a product sold out, or back in stock, at one branch. The others keep their state. */
+export async function setSoldOut(ctx, productId, { branchId, soldOut }) {
+  const { db } = ctx;
+  const { business, product } = await lockProduct(ctx, productId);
+  const branch = await db.row(
+    'SELECT slot FROM branches WHERE id = $1 AND business_id = $2 AND is_sold_at($3, slot)',
+    [branchId, business.id, product.soldAt],
+  );
+  if (!branch) throw new ApiError('not_found');
+
+  const bits = [...(product.soldOutAt ?? '').padEnd(branch.slot, '0')];
+  bits[branch.slot] = soldOut ? '1' : '0';
+  await updateRow(db, 'products', productId, toAvailabilityColumns(product.soldAt, bits.join('')));
+  return { productId, branchId, soldOut };
+}
+
+/** Deletes a product, and refunds the unused whole days of its boosts. */
+export async function deleteProduct(ctx, productId) {
+  const { business } = await lockProduct(ctx, productId);
+  const refunded = await refundUnusedBoosts(ctx, { businessId: business.id, productId });
+  await ctx.db.rows('DELETE FROM products WHERE id = $1', [productId]);
   return { id: productId, refunded };
 }

@@ -5,15 +5,23 @@ import {
   productChangeSchema,
   productSchema,
 } from '@askaround/common/schemas/catalogue';
-import { choice, id, latitude, longitude, paging, text } from '@askaround/common/schemas/fields';
+import {
+  category,
+  choice,
+  id,
+  latitude,
+  longitude,
+  paging,
+  text,
+} from '@askaround/common/schemas/fields';
 import { z } from 'zod';
 import { addBranch, readBranch, removeBranch, updateBranch } from './branches.js';
+import { listDependentBoosts, listSoldOnlyAt } from './branchRemoval.js';
 import { createBusiness, listOwnBusinesses, readBusiness } from './businesses.js';
-import { findBranchIds, listBranches } from './nearest.js';
+import { findBranchIds, listBranches } from './branchLists.js';
 import { requireOwner } from './owners.js';
-import { addProduct, deleteProduct, updateProduct } from './products.js';
+import { addProduct, deleteProduct, setSoldOut, updateProduct } from './products.js';
 import { listProducts, readProduct } from './productViews.js';
-import { listSoldOnlyAt } from './branchAvailability.js';
 
 const WHOLE_POSITION = {
   en: 'Send both lat and lng, or neither.',
@@ -52,12 +60,17 @@ export const routes = [
     query: viewpoint,
     handle: (ctx) => readBusiness(ctx, ctx.params.id, ctx.query),
   },
-  // Its branches, nearest first; with `productId`, only those that sell it.
+  // Its branches, nearest first; with `productId`, only those that take orders for it.
   {
     method: 'get',
     path: '/businesses/:id/branches',
-    query: withPosition({ productId: id.optional(), q, ...paging }),
-    handle: ({ db, params, query }) => listBranches(db, params.id, query),
+    query: withPosition({
+      productId: id.optional(),
+      includeUnavailable: z.stringbool().optional(),
+      q,
+      ...paging,
+    }),
+    handle: (ctx) => listBranches(ctx, ctx.params.id, ctx.query),
   },
   // The id of every matching branch, so that an owner can tick thousands at once.
   {
@@ -77,23 +90,24 @@ export const routes = [
     handle: (ctx) => addBranch(ctx, ctx.params.id, ctx.body),
   },
   // One branch of any business.
-  { method: 'get', path: '/branches/:id', handle: ({ db, params }) => readBranch(db, params.id) },
-  // Edits or moves a branch.
+  { method: 'get', path: '/branches/:id', handle: (ctx) => readBranch(ctx, ctx.params.id) },
+  // Edits, moves or temporarily closes a branch.
   {
     method: 'patch',
     path: '/branches/:id',
     body: branchChangeSchema,
     handle: (ctx) => updateBranch(ctx, ctx.params.id, ctx.body),
   },
-  // The products that removing this branch would leave with none.
+  // The products that removing this branch would leave with none, and the boosts that depend on it.
   {
     method: 'get',
     path: '/branches/:id/removal',
     query: z.object(paging),
     async handle(ctx) {
-      const branch = await readBranch(ctx.db, ctx.params.id);
+      const branch = await readBranch(ctx, ctx.params.id);
       await requireOwner(ctx, branch.businessId);
-      return listSoldOnlyAt(ctx.db, branch, ctx.query);
+      const page = await listSoldOnlyAt(ctx.db, branch, ctx.query);
+      return { ...page, boosts: await listDependentBoosts(ctx.db, branch) };
     },
   },
   // Products that only this branch sold are kept, hidden until they get another.
@@ -102,7 +116,12 @@ export const routes = [
   {
     method: 'get',
     path: '/businesses/:id/products',
-    query: z.object({ q, show: choice(['all', 'boosted']).default('all'), ...paging }),
+    query: z.object({
+      q,
+      show: choice(['all', 'boosted']).default('all'),
+      category: category.optional(),
+      ...paging,
+    }),
     async handle(ctx) {
       const business = await requireOwner(ctx, ctx.params.id);
       return listProducts(ctx.db, business.id, ctx.query);
@@ -115,7 +134,7 @@ export const routes = [
     body: productSchema,
     handle: (ctx) => addProduct(ctx, ctx.params.id, ctx.body),
   },
-  // Any product, seen from the branch asked for or else the nearest that sells it.
+  // A product, seen from the branch asked for or else the nearest that takes orders for it.
   {
     method: 'get',
     path: '/products/:id',
@@ -128,6 +147,13 @@ export const routes = [
     path: '/products/:id',
     body: productChangeSchema,
     handle: (ctx) => updateProduct(ctx, ctx.params.id, ctx.body),
+  },
+  // Marks a product sold out, or back in stock, at one branch.
+  {
+    method: 'put',
+    path: '/products/:id/sold-out',
+    body: z.object({ branchId: id, soldOut: z.boolean() }),
+    handle: (ctx) => setSoldOut(ctx, ctx.params.id, ctx.body),
   },
   // The reply says how many credits came back.
   { method: 'delete', path: '/products/:id', handle: (ctx) => deleteProduct(ctx, ctx.params.id) },

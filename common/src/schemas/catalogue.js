@@ -1,19 +1,14 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { optionalTypedCount, typedAmount } from './money.js';
-import { amount, category, id, latitude, longitude, mediaUrl, text } from './fields.js';
+import { amount, category, id, latitude, longitude, mediaUrl, phone, text } from './fields.js';
+import { scheduleSchema } from './schedule.js';
 
-const MAX_DOCUMENTS = 6;
 const MAX_STOCK = 1_000_000_000;
 
 const NEEDS_PIN = {
   en: 'Place the pin, so that buyers can find this branch.',
   fr: 'Placez le repère, pour que les acheteurs trouvent ce point de vente.',
-};
-const NEEDS_FILE = { en: 'Add a photo or a PDF.', fr: 'Ajoutez une photo ou un PDF.' };
-const NEEDS_REASON = {
-  en: 'Say why, so that the owner can put it right.',
-  fr: 'Indiquez le motif, pour que le propriétaire puisse y remédier.',
 };
 
 const distinct = (list) => list.overwrite((values) => [...new Set(values)]);
@@ -41,19 +36,43 @@ const branch = z.object({
   lat: latitude,
   lng: longitude,
   address: text(0, 300),
+  phone: phone.nullable(),
   hours: text(0, 300),
+  // Null when unknown. When omitted, it is parsed from `hours`.
+  schedule: scheduleSchema.nullish(),
+  // The local date on which it opens again. PostgreSQL has no year 0000.
+  closedUntil: z
+    .string()
+    .trim()
+    .pipe(z.iso.date())
+    .refine((date) => date >= '1970')
+    .nullable(),
 });
 
-export const branchSchema = withDefaults(branch, { address: '', hours: '' }).extend({
+// Also give this schedule to every other branch of the business.
+const scheduleForAll = z.boolean().default(false);
+
+/** A branch's own fields, without the options of the calls that save one. */
+export const branchFieldsSchema = withDefaults(branch, {
+  address: '',
+  phone: null,
+  hours: '',
+  closedUntil: null,
+});
+
+export const branchSchema = branchFieldsSchema.extend({
   // Also sell here the products that are kept to chosen branches.
   wholeRange: z.boolean().default(false),
+  scheduleForAll,
 });
-export const branchChangeSchema = branch.partial();
+export const branchChangeSchema = branch.partial().extend({ scheduleForAll });
 
 /** A branch as its form holds it, with one field for the pin. */
 export const pinnedBranchSchema = branchSchema.omit({ lat: true, lng: true }).extend({
   pin: branch.pick({ lat: true, lng: true }).nullable().refine(Boolean, { params: NEEDS_PIN }),
 });
+
+const branchIdList = distinct(z.array(id).max(LIMITS.branchesPerBusiness));
 
 const product = z.object({
   title: text(1, 80),
@@ -64,7 +83,9 @@ const product = z.object({
   stock: z.int().min(0).max(MAX_STOCK).nullable(),
   photos: distinct(z.array(mediaUrl).max(LIMITS.photosPerProduct)),
   // Null for every branch, present and future.
-  branchIds: distinct(z.array(id).max(LIMITS.branchesPerBusiness)).nullable(),
+  branchIds: branchIdList.nullable(),
+  // Branches that sell it, but don't have it for now. Null is the same as none.
+  soldOutBranchIds: branchIdList.nullable(),
   active: z.boolean(),
 });
 
@@ -73,29 +94,15 @@ export const productSchema = withDefaults(product, {
   stock: null,
   photos: [],
   branchIds: null,
+  soldOutBranchIds: null,
   active: true,
 });
 export const productChangeSchema = product.partial();
 
 /** A product as its form holds it, with the price and stock as typed. */
 export const typedProductSchema = (currency) =>
-  product.extend({
+  product.omit({ soldOutBranchIds: true }).extend({
     price: typedAmount(currency),
     stock: optionalTypedCount.pipe(product.shape.stock),
     branchIds: product.shape.branchIds.unwrap().min(1).nullable(),
   });
-
-export const applicationSchema = z.object({
-  docUrls: distinct(z.array(mediaUrl).min(1).max(MAX_DOCUMENTS)),
-});
-
-const document = z
-  .object({ photos: z.array(mediaUrl), pdf: z.object({ uri: z.string() }).nullable() })
-  .refine(({ photos, pdf }) => pdf || photos.length > 0, { path: ['photos'], params: NEEDS_FILE });
-
-/** An application as its form holds it: each document is photos or a PDF. */
-export const documentsSchema = z.object({ registration: document, identity: document });
-
-export const decisionSchema = z
-  .object({ approve: z.boolean(), reason: text(0, 500).nullish() })
-  .refine(({ approve, reason }) => approve || reason, { path: ['reason'], params: NEEDS_REASON });

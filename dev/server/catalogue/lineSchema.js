@@ -1,5 +1,9 @@
 import { LIMITS } from '@askaround/common/limits';
-import { branchSchema, businessSchema, productSchema } from '@askaround/common/schemas/catalogue';
+import {
+  branchFieldsSchema,
+  businessSchema,
+  productSchema,
+} from '@askaround/common/schemas/catalogue';
 import { choice, email, id } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
 
@@ -22,7 +26,7 @@ const moment = z
   )
   .refine((value) => value >= '1970', 'Write a time in 1970 or later.');
 
-const branch = branchSchema.omit({ wholeRange: true }).extend({ id });
+const branch = branchFieldsSchema.extend({ id });
 
 const product = productSchema
   .omit({ photos: true })

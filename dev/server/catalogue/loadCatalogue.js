@@ -1,8 +1,13 @@
 import { newReferralCode } from '@askaround/backend/src/accounts/users.js';
+import { toAvailabilityColumns } from '@askaround/backend/src/catalogue/branchAvailability.js';
 import { toBranchColumns } from '@askaround/backend/src/catalogue/branchColumns.js';
-import { termsOf } from '@askaround/common/words';
+import {
+  buildBusinessTerms,
+  buildProductTerms,
+} from '@askaround/backend/src/catalogue/terms/index.js';
 
 const BATCH_ROWS = 20_000;
+const STATEMENT_TIMEOUT_MS = 3_600_000;
 
 const INSERT_OWNERS = `
   INSERT INTO users (email, referral_code) SELECT * FROM unnest($1::text[], $2::text[])
@@ -10,29 +15,28 @@ const INSERT_OWNERS = `
 
 const INSERT_BUSINESSES = `
   INSERT INTO businesses
-    (id, owner_id, name, description, categories, logo_url, verification, name_terms,
-     description_terms)
+    (id, owner_id, name, description, categories, logo_url, verification, terms)
   SELECT * FROM json_to_recordset($1) AS given
     (id uuid, "ownerId" uuid, name text, description text, categories text[], "logoUrl" text,
-     verification text, "nameTerms" text[], "descriptionTerms" text[])`;
+     verification text, terms tsvector)`;
 
 const INSERT_BRANCHES = `
   INSERT INTO branches
     (id, business_id, slot, lat, lng, name, address, phone, hours, schedule, open_minutes,
-     time_zone, closed_until)
+     time_zone, closed_until, terms)
   SELECT * FROM json_to_recordset($1) AS given
     (id uuid, "businessId" uuid, slot smallint, lat float8, lng float8, name text, address text,
      phone text, hours text, schedule jsonb, open_minutes int4multirange, time_zone text,
-     closed_until date)`;
+     closed_until date, terms tsvector)`;
 
 const INSERT_PRODUCTS = `
   INSERT INTO products
-    (id, business_id, price, stock, active, category, sold_at, terms, title, description, photos,
-     sold_out_at, currency)
+    (id, business_id, price, stock, active, category, sold_at, sold_out_at, title, description,
+     photos, title_terms, description_terms, currency)
   SELECT *, $2 FROM json_to_recordset($1) AS given
     (id uuid, "businessId" uuid, price bigint, stock integer, active boolean, category text,
-     "soldAt" varbit, terms text[], title text, description text, photos text[],
-     "soldOutAt" varbit)`;
+     sold_at varbit, sold_out_at varbit, title text, description text, photos text[],
+     "titleTerms" tsvector, "descriptionTerms" tsvector)`;
 
 const INSERT_BOOSTS = `
   INSERT INTO boosts (product_id, starts_at, ends_at)
@@ -41,7 +45,7 @@ const INSERT_BOOSTS = `
 
 const rowsIn = (business) => 1 + business.branches.length + business.products.length;
 
-async function* inBatches(businesses) {
+async function* splitIntoBatches(businesses) {
   let [batch, rows] = [[], 0];
   for await (const business of businesses) {
     batch.push(business);
@@ -53,27 +57,26 @@ async function* inBatches(businesses) {
   if (batch.length > 0) yield batch;
 }
 
-function soldAtBits(branches, branchIds) {
+function toBranchBits(branches, branchIds) {
   if (!branchIds) return null;
-  const selling = new Set(branchIds);
-  return branches.map((branch) => Number(selling.has(branch.id))).join('');
+  const chosenIds = new Set(branchIds);
+  return branches.map((branch) => Number(chosenIds.has(branch.id))).join('');
 }
 
-async function ownerIdsOf(db, emails) {
+async function findOrCreateOwners(db, emails) {
   await db.rows(INSERT_OWNERS, [emails, emails.map(newReferralCode)]);
   const owners = await db.rows('SELECT email, id FROM users WHERE email = ANY ($1)', [emails]);
   // Anyone still missing drew a referral code that was taken.
-  if (owners.length < emails.length) return ownerIdsOf(db, emails);
+  if (owners.length < emails.length) return findOrCreateOwners(db, emails);
   return new Map(owners.map(({ email, id }) => [email, id]));
 }
 
 async function insertBatch(db, batch, currency) {
-  const ownerIds = await ownerIdsOf(db, [...new Set(batch.map((line) => line.ownerEmail))]);
+  const ownerIds = await findOrCreateOwners(db, [...new Set(batch.map((line) => line.ownerEmail))]);
   const businesses = batch.map(({ branches: _branches, products: _products, ...business }) => ({
     ...business,
     ownerId: ownerIds.get(business.ownerEmail),
-    nameTerms: termsOf(business.name),
-    descriptionTerms: termsOf(business.description),
+    terms: buildBusinessTerms(business),
   }));
   const branches = batch.flatMap((business) =>
     business.branches.map((branch, slot) => ({
@@ -88,9 +91,11 @@ async function insertBatch(db, batch, currency) {
       photos: [],
       ...product,
       businessId: business.id,
-      soldAt: soldAtBits(business.branches, branchIds),
-      soldOutAt: soldOutBranchIds?.length ? soldAtBits(business.branches, soldOutBranchIds) : null,
-      terms: termsOf(`${product.title}\n${product.description}`),
+      ...toAvailabilityColumns(
+        toBranchBits(business.branches, branchIds),
+        toBranchBits(business.branches, soldOutBranchIds),
+      ),
+      ...buildProductTerms(product),
     })),
   );
   const boosts = products.filter((product) => product.boostedUntil);
@@ -109,9 +114,9 @@ async function insertBatch(db, batch, currency) {
  */
 export const loadCatalogue = (database, businesses, { currency, onProgress, onStored }) =>
   database.transaction(async (db) => {
-    await db.rows('SET LOCAL statement_timeout = 0');
+    await db.setStatementTimeout(STATEMENT_TIMEOUT_MS);
     const totals = { businesses: 0, branches: 0, products: 0 };
-    for await (const batch of inBatches(businesses)) {
+    for await (const batch of splitIntoBatches(businesses)) {
       const added = await insertBatch(db, batch, currency);
       for (const kind of Object.keys(totals)) totals[kind] += added[kind];
       onProgress?.(totals);

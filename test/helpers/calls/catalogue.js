@@ -6,6 +6,7 @@ export default {
   'POST /businesses': signedIn(() => ({ name: 'Stall', categories: ['food'] })),
   'GET /businesses/:id': signedIn(targetEntity('seller', ORIGIN)),
   'PATCH /businesses/:id': owner(targetEntity('seller', { name: 'Renamed' })),
+  'DELETE /businesses/:id': owner(targetEntity('seller')),
   'GET /businesses/:id/branches': signedIn(targetEntity('seller', ORIGIN)),
   'GET /businesses/:id/branch-ids': owner(targetEntity('seller')),
   'POST /businesses/:id/branches': owner(targetEntity('seller', { name: 'Second', ...ORIGIN })),
@@ -19,5 +20,10 @@ export default {
   ),
   'GET /products/:id': signedIn(targetEntity('product', ORIGIN)),
   'PATCH /products/:id': owner(targetEntity('product', { price: 1 })),
+  'PUT /products/:id/sold-out': owner(({ seller }) => ({
+    id: seller.product.id,
+    branchId: seller.branch.id,
+    soldOut: true,
+  })),
   'DELETE /products/:id': owner(targetEntity('product')),
 };

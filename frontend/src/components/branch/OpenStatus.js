@@ -29,13 +29,17 @@ export function useOpenStatus(branch) {
   return status ? { ...status, label: formatStatus(status, translation) } : null;
 }
 
-/** "Open until 20:00" or "Closed, opens Mon 08:00". Other props go to the Text. */
-export function OpenStatus({ branch, ...textProps }) {
-  const status = useOpenStatus(branch);
+/** Renders a result of `useOpenStatus`, or nothing for null. Other props go to the Text. */
+export function OpenStatusText({ status, ...textProps }) {
   if (!status) return null;
   return (
     <Text variant="tag" tone={TONES[status.state]} {...textProps}>
       {status.label}
     </Text>
   );
+}
+
+/** "Open until 20:00" or "Closed, opens Mon 08:00". */
+export function OpenStatus({ branch, ...textProps }) {
+  return <OpenStatusText status={useOpenStatus(branch)} {...textProps} />;
 }
