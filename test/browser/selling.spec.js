@@ -111,12 +111,12 @@ test('acceptance 11: after a rejection and an approval, results show the verifie
 
   await desk.goto('/reviews');
   await button(desk, /^Ember/).click();
-  await expect(desk.getByAltText('File 2, photo')).toHaveJSProperty('naturalWidth', 64);
+  await expect(desk.getByAltText('Photo ID')).toHaveJSProperty('naturalWidth', 64);
   await expectAccessible(desk);
   const opened = reviewer.context.waitForEvent('response', (reply) =>
     /signature=/.test(reply.url()),
   );
-  await button(desk, 'Open File 1, PDF').click();
+  await button(desk, 'Open Registration document').click();
   expect((await opened).headers()['content-type']).toBe('application/pdf');
   await button(desk, 'Reject').click();
   await field(desk, 'Reason').fill('The passport is blurred.');
