@@ -20,7 +20,10 @@ export function TestLogins({ email }) {
   const signIn = useAction(async (to) => {
     if (!email) await sendCode({ email: to }).unwrap();
     const { data } = await server.request({ url: '/dev/mail', params: { to } });
-    await verifyCode({ email: to, code: data.items[0].text.match(/\d{6}/)[0] }).unwrap();
+    const { text } = data.items.find(({ subject }) =>
+      /sign-in code|code de connexion/.test(subject),
+    );
+    await verifyCode({ email: to, code: text.match(/\d{6}/)[0] }).unwrap();
   });
 
   return (
