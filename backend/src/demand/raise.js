@@ -1,4 +1,5 @@
-import { RAISE_HOURS } from '@askaround/common/credits';
+import { RAISE_CREDITS, RAISE_HOURS } from '@askaround/common/credits';
+import { readProfile } from '../accounts/users.js';
 import { ApiError } from '../core/apiError.js';
 import { readOwnRequest } from './buyerView.js';
 import { emitRequestChange } from './reach.js';
@@ -6,7 +7,7 @@ import { lockOwnOpenRequest } from './states.js';
 
 /**
  * Pins the caller's request first in feeds, until it ends at the latest, and returns it. The
- * spending domain takes the payment and checks `reachCount` in the same transaction.
+ * spending domain takes the payment in the same transaction.
  */
 export async function raiseRequest(ctx, requestId) {
   const request = await lockOwnOpenRequest(ctx, requestId);
@@ -17,5 +18,10 @@ export async function raiseRequest(ctx, requestId) {
     [requestId, RAISE_HOURS],
   );
   const businesses = await emitRequestChange(ctx, request);
+  const { creditBalance } = await readProfile(ctx, ctx.user.id);
+  // With a low balance, the payment fails with not_enough_credits, which takes precedence.
+  if (businesses.length === 0 && creditBalance >= RAISE_CREDITS) {
+    throw new ApiError('request_reaches_nobody');
+  }
   return readOwnRequest(ctx, requestId, businesses.length);
 }

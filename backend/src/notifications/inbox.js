@@ -2,6 +2,8 @@ import { readCursor, toSeqPage } from '../core/paging.js';
 import { emitCacheInvalidation } from '../core/sockets.js';
 import { IS_CURRENT, IS_UNREAD, NOTIFICATION_COLUMNS, toNotificationView } from './views.js';
 
+const MAX_SUBJECT_IDS = 200;
+
 /** The caller's notifications, newest first. */
 export async function listNotifications({ db, user, language }, { limit, cursor }) {
   const rows = await db.rows(
@@ -14,20 +16,23 @@ export async function listNotifications({ db, user, language }, { limit, cursor 
 }
 
 /**
- * The caller's unread counts, of all kinds or only `kinds`: `{buyer, businesses: {[id]: count}}`.
- * A courier's notifications count under `buyer`. All are zero while the `badge` setting is off.
+ * The caller's unread notifications, of all kinds or only `kinds`: their `total`, the count for the
+ * `buyer` (a courier's included) and by business id, and the newest `subjectIds` of each role.
  */
-export async function countUnreadNotifications({ db, user }, kinds) {
-  const rows = await db.rows(
-    `SELECT CASE WHEN role = 'owner' THEN business_id::text ELSE 'buyer' END AS key, count(*)
-     FROM notifications JOIN users ON users.id = user_id
+export async function summarizeUnreadNotifications({ db, user }, kinds) {
+  const roles = await db.rows(
+    `SELECT CASE WHEN role = 'owner' THEN business_id::text ELSE 'buyer' END AS key, count(*),
+            (array_agg(subject_id ORDER BY seq DESC))[:${MAX_SUBJECT_IDS}] AS subject_ids
+     FROM notifications
      WHERE user_id = $1 AND ${IS_UNREAD} AND ($2::text[] IS NULL OR kind = ANY ($2))
-       AND users.notifications @> '{"badge": true}'
      GROUP BY key`,
     [user.id, kinds],
   );
-  const { buyer = 0, ...businesses } = Object.fromEntries(rows.map((row) => [row.key, row.count]));
-  return { buyer, businesses };
+  const { buyer = 0, ...businesses } = Object.fromEntries(
+    roles.map((role) => [role.key, role.count]),
+  );
+  const total = roles.reduce((sum, { count }) => sum + count, 0);
+  return { total, buyer, businesses, subjectIds: roles.flatMap((role) => role.subjectIds) };
 }
 
 /** Marks the caller's notifications as read. Each filter that is given narrows the set. */

@@ -1,7 +1,11 @@
 import { deleteExpiredNotifications } from './inbox.js';
 import { batchNotificationMail } from './mail.js';
 
-export { countUnreadNotifications, deleteNotifications, markNotificationsRead } from './inbox.js';
+export {
+  summarizeUnreadNotifications,
+  deleteNotifications,
+  markNotificationsRead,
+} from './inbox.js';
 export { notifyUser } from './notifyUser.js';
 export { routes } from './routes.js';
 

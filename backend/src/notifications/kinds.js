@@ -67,42 +67,47 @@ export const NOTIFICATION_KINDS = {
     fr: 'Votre vérification a été refusée',
   },
   product_hidden: {
-    subject: 'product',
+    subject: 'moderation',
     en: 'Our staff hid your product',
     fr: 'Notre équipe a masqué votre produit',
   },
   product_restored: {
-    subject: 'product',
+    subject: 'moderation',
     en: 'Our staff restored your product',
     fr: 'Notre équipe a rétabli votre produit',
   },
   business_hidden: {
-    subject: 'business',
+    subject: 'moderation',
     en: 'Our staff hid your business',
     fr: 'Notre équipe a masqué votre commerce',
   },
   business_restored: {
-    subject: 'business',
+    subject: 'moderation',
     en: 'Our staff restored your business',
     fr: 'Notre équipe a rétabli votre commerce',
   },
   request_hidden: {
-    subject: 'request',
+    subject: 'moderation',
     en: 'Our staff hid your request',
     fr: 'Notre équipe a masqué votre demande',
   },
-  request_restored: {
-    subject: 'request',
-    en: 'Our staff restored your request',
-    fr: 'Notre équipe a rétabli votre demande',
+  conversation_hidden: {
+    subject: 'moderation',
+    en: 'Our staff closed one of your chats',
+    fr: 'Notre équipe a fermé une de vos discussions',
+  },
+  conversation_restored: {
+    subject: 'conversation',
+    en: 'Our staff reopened one of your chats',
+    fr: 'Notre équipe a rouvert une de vos discussions',
   },
   account_suspended: {
-    subject: 'account',
+    subject: 'moderation',
     en: 'Your account is suspended',
     fr: 'Votre compte est suspendu',
   },
   account_restored: {
-    subject: 'account',
+    subject: 'moderation',
     en: 'Your account is restored',
     fr: 'Votre compte est rétabli',
   },

@@ -1,6 +1,6 @@
 import { id, paging } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
-import { countUnreadNotifications, listNotifications, markNotificationsRead } from './inbox.js';
+import { summarizeUnreadNotifications, listNotifications, markNotificationsRead } from './inbox.js';
 
 export const routes = [
   // The caller's notifications in every role, newest first.
@@ -11,7 +11,11 @@ export const routes = [
     handle: (ctx) => listNotifications(ctx, ctx.query),
   },
   // How many are unread, for the buyer and for each business.
-  { method: 'get', path: '/notifications/unread', handle: (ctx) => countUnreadNotifications(ctx) },
+  {
+    method: 'get',
+    path: '/notifications/unread',
+    handle: (ctx) => summarizeUnreadNotifications(ctx),
+  },
   // Marks as read those about one subject or business, or else all. Returns the new counts.
   {
     method: 'post',
@@ -19,7 +23,7 @@ export const routes = [
     body: z.object({ subjectId: id.optional(), businessId: id.optional() }),
     async handle(ctx) {
       await markNotificationsRead(ctx, ctx.body);
-      return countUnreadNotifications(ctx);
+      return summarizeUnreadNotifications(ctx);
     },
   },
 ];

@@ -3,7 +3,7 @@ import noop from 'lodash/noop';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { allowAlerts, onAlertOpened, showAlert } from '../services/alerts';
+import { requestAlertPermission, addAlertOpenListener, showAlert } from '../services/alerts';
 import { switchedTo } from '../store/sessionSlice';
 import { useFormat } from './useFormat';
 import { useBusinessId, useMe } from './useSession';
@@ -22,12 +22,12 @@ export function useMatchAlerts() {
   const isWanted = useMe().notifications.phone;
 
   useEffect(() => {
-    if (isSelling && isWanted) allowAlerts(t('demand.alert.channel')).catch(noop);
+    if (isSelling && isWanted) requestAlertPermission(t('demand.alert.channel')).catch(noop);
   }, [isSelling, isWanted, t]);
 
   useEffect(
     () =>
-      onAlertOpened(({ requestId, businessId }) => {
+      addAlertOpenListener(({ requestId, businessId }) => {
         dispatch(switchedTo(businessId));
         navigation.navigate('MakeOffer', { requestId, businessId });
       }),

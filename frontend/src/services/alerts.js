@@ -10,7 +10,8 @@ import {
   setNotificationHandler,
 } from 'expo-notifications';
 
-const CHANNEL = 'requests';
+// Android keeps the user's settings for a channel under this id.
+const CHANNEL_ID = 'requests';
 
 // Without this, a notification is not shown while the app is open.
 setNotificationHandler({
@@ -23,9 +24,9 @@ setNotificationHandler({
 });
 
 /** Asks for permission, unless the person has already answered. */
-export async function allowAlerts(channelName) {
+export async function requestAlertPermission(channelName) {
   // Android asks only once the app has a channel.
-  await setNotificationChannelAsync(CHANNEL, {
+  await setNotificationChannelAsync(CHANNEL_ID, {
     name: channelName,
     importance: AndroidImportance.HIGH,
   });
@@ -35,17 +36,17 @@ export async function allowAlerts(channelName) {
 
 /** Shows a local notification at once. One with the same `id` replaces it. */
 export const showAlert = ({ id, ...content }) =>
-  scheduleNotificationAsync({ identifier: id, content, trigger: { channelId: CHANNEL } });
+  scheduleNotificationAsync({ identifier: id, content, trigger: { channelId: CHANNEL_ID } });
 
 /** Calls back with the `data` of a tapped notification, until the returned function is called. */
-export function onAlertOpened(open) {
-  function receive({ notification }) {
+export function addAlertOpenListener(listener) {
+  function handleResponse({ notification }) {
     clearLastNotificationResponse();
-    open(notification.request.content.data);
+    listener(notification.request.content.data);
   }
   // A tap that started the app came before anything was listening.
   const launch = getLastNotificationResponse();
-  if (launch) receive(launch);
-  const subscription = addNotificationResponseReceivedListener(receive);
+  if (launch) handleResponse(launch);
+  const subscription = addNotificationResponseReceivedListener(handleResponse);
   return () => subscription.remove();
 }

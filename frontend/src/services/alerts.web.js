@@ -3,7 +3,7 @@ const { Notification } = globalThis;
 
 const listeners = new Set();
 
-export async function allowAlerts() {
+export async function requestAlertPermission() {
   if (Notification?.permission === 'default') await Notification.requestPermission();
 }
 
@@ -13,11 +13,11 @@ export async function showAlert({ id, title, body, data }) {
   notification.addEventListener('click', () => {
     globalThis.focus();
     notification.close();
-    for (const open of listeners) open(data);
+    for (const listener of listeners) listener(data);
   });
 }
 
-export function onAlertOpened(open) {
-  listeners.add(open);
-  return () => void listeners.delete(open);
+export function addAlertOpenListener(listener) {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
 }

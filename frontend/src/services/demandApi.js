@@ -1,9 +1,9 @@
-import { api, invalidateOnSuccess, pagedQuery } from './api';
+import { api, invalidateOnResponse, invalidateOnSuccess, pagedQuery } from './api';
 
-const change = (build, call) =>
+const buildDemandMutation = (build, buildCall) =>
   build.mutation({
-    query: (given) => ({ method: 'post', ...call(given) }),
-    invalidatesTags: invalidateOnSuccess('Demand'),
+    query: (arg) => ({ method: 'post', ...buildCall(arg) }),
+    invalidatesTags: invalidateOnResponse('Demand'),
   });
 
 export const {
@@ -11,6 +11,7 @@ export const {
   useDemandRequestQuery,
   useUnreadDemandQuery,
   useMarkDemandReadMutation,
+  useSentOffersInfiniteQuery,
   useOfferableProductsInfiniteQuery,
   useMakeOfferMutation,
   useWithdrawOfferMutation,
@@ -26,17 +27,30 @@ export const {
     }),
     unreadDemand: build.query({
       query: (businessId) => ({ url: '/requests/feed/unread', params: { businessId } }),
+      providesTags: ['Notification'],
+    }),
+    markDemandRead: build.mutation({
+      query: (businessId) => ({
+        method: 'post',
+        url: '/requests/feed/read',
+        body: { businessId },
+        isRepeatable: true,
+      }),
+      invalidatesTags: invalidateOnSuccess('Notification'),
+    }),
+    sentOffers: pagedQuery(build, {
+      query: (params) => ({ url: '/offers', params }),
       providesTags: ['Demand'],
     }),
-    markDemandRead: change(build, (businessId) => ({
-      url: '/requests/feed/read',
-      body: { businessId },
-    })),
     offerableProducts: pagedQuery(build, {
       query: (params) => ({ url: '/offers/products', params }),
       providesTags: ['Product'],
     }),
-    makeOffer: change(build, (body) => ({ url: '/offers', body })),
-    withdrawOffer: change(build, (id) => ({ url: `/offers/${id}/withdraw` })),
+    makeOffer: buildDemandMutation(build, (body) => ({
+      url: '/offers',
+      body,
+      subject: `/offers/${body.requestId}/${body.businessId}`,
+    })),
+    withdrawOffer: buildDemandMutation(build, (id) => ({ url: `/offers/${id}/withdraw` })),
   }),
 });

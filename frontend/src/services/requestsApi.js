@@ -1,11 +1,13 @@
-import { api, invalidateOnSuccess, pagedQuery } from './api';
+import { api, invalidateOnResponse, invalidateOnSuccess, pagedQuery } from './api';
 
 export const {
   useMyRequestsInfiniteQuery,
   useMyRequestQuery,
+  useRequestReachQuery,
   useGetOfferQuery,
   usePostRequestMutation,
   useEndRequestMutation,
+  useReopenRequestMutation,
   useRaiseRequestMutation,
   useDescribePhotoMutation,
 } = api.injectEndpoints({
@@ -18,6 +20,7 @@ export const {
       query: (id) => ({ url: `/requests/${id}` }),
       providesTags: ['Request'],
     }),
+    requestReach: build.query({ query: (params) => ({ url: '/requests/reach', params }) }),
     getOffer: build.query({ query: (id) => ({ url: `/offers/${id}` }), providesTags: ['Request'] }),
     postRequest: build.mutation({
       query: (body) => ({ method: 'post', url: '/requests', body }),
@@ -25,19 +28,29 @@ export const {
       invalidatesTags: invalidateOnSuccess('Request', 'Me'),
     }),
     endRequest: build.mutation({
-      query: ({ id, how }) => ({ method: 'post', url: `/requests/${id}/${how}` }),
+      query: ({ id, action }) => ({ method: 'post', url: `/requests/${id}/${action}` }),
       invalidatesTags: invalidateOnSuccess('Request'),
+    }),
+    reopenRequest: build.mutation({
+      query: (id) => ({ method: 'post', url: `/requests/${id}/reopen` }),
+      invalidatesTags: invalidateOnResponse('Request'),
     }),
     raiseRequest: build.mutation({
       query: (requestId) => ({
         method: 'post',
         url: '/credits/spend',
         body: { kind: 'raise', requestId },
+        subject: `/requests/${requestId}/raise`,
       }),
-      invalidatesTags: invalidateOnSuccess('Request', 'Me', 'Credits'),
+      invalidatesTags: invalidateOnResponse('Request', 'Me', 'Credits'),
     }),
     describePhoto: build.mutation({
-      query: (photoUrl) => ({ method: 'post', url: '/photo-description', body: { photoUrl } }),
+      query: (photoUrl) => ({
+        method: 'post',
+        url: '/photo-description',
+        body: { photoUrl },
+        isRepeatable: true,
+      }),
     }),
   }),
 });

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import { usePlaceName } from '../../hooks/usePlaceName';
 import { Card } from '../Card';
 import { Divider, Row, Stack } from '../Layout';
 import { CategoryTile, Picture, Tile } from '../Pictures';
@@ -10,7 +11,7 @@ import { Sheet } from '../Sheet';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { ExtrasFacts } from './Facts';
-import { RaisedTag, RequestTag } from './Tags';
+import { DirectedTag, RaisedTag, RequestTag } from './Tags';
 
 function Photo({ url, number }) {
   const { t } = useTranslation();
@@ -30,12 +31,37 @@ function Photo({ url, number }) {
   );
 }
 
-/** A whole request: with its radius for the buyer, and its distance for a business. */
+/** Where a request is and whom it reaches, which only its buyer sees. */
+function AreaFacts({ request: { lat, lng, radiusKm, reachCount, directedBusinessName } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const place = usePlaceName(useMemo(() => ({ lat, lng }), [lat, lng]));
+  const distance = format.distance(radiusKm * 1000);
+  return (
+    <>
+      <Fact
+        label={t('requests.place')}
+        value={place === null ? `${lat}, ${lng}` : (place ?? '…')}
+      />
+      <Fact label={t('requests.radius')} value={t('requests.within', { distance })} />
+      {reachCount > 0 && (
+        <Fact
+          label={t('requests.reach')}
+          value={t('requests.businessCount', { count: reachCount })}
+        />
+      )}
+      {Boolean(directedBusinessName) && (
+        <Fact label={t('requests.asked')} value={directedBusinessName} />
+      )}
+    </>
+  );
+}
+
+/** A whole request: with its area for the buyer, and its distance for a business. */
 export function RequestCard({ request }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { category, status, photos, budget, currency, radiusKm, distanceM } = request;
-  const metres = radiusKm ? radiusKm * 1000 : distanceM;
   return (
     <Card gap="md">
       <Row gap="md">
@@ -45,7 +71,8 @@ export function RequestCard({ request }) {
             {t(`common.categories.${category}`)} · {format.ago(request.createdAt)}
           </Text>
           <Row wrap gap="xs">
-            <RequestTag request={{ status }} />
+            <RequestTag request={{ status, orderCancelledBy: request.orderCancelledBy }} />
+            {request.directed && <DirectedTag />}
             {request.raised && <RaisedTag />}
           </Row>
         </Stack>
@@ -64,10 +91,11 @@ export function RequestCard({ request }) {
         {budget !== null && (
           <Fact label={t('requests.budget')} value={format.money(budget, currency)} />
         )}
-        {Boolean(metres) && (
+        {Boolean(radiusKm) && <AreaFacts request={request} />}
+        {Boolean(distanceM) && (
           <Fact
-            label={t(radiusKm ? 'requests.radius' : 'requests.distance')}
-            value={t('requests.within', { distance: format.distance(metres) })}
+            label={t('requests.distance')}
+            value={t('requests.about', { distance: format.distance(distanceM) })}
           />
         )}
         {status === 'open' && (

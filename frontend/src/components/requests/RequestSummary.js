@@ -1,16 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { useHasPassed } from '../../hooks/useDeadline';
+import { useRequestWithExpiry } from '../../hooks/useExpiry';
 import { useFormat } from '../../hooks/useFormat';
+import { api } from '../../services/api';
 import { Card } from '../Card';
 import { RaisedTag, RequestTag } from '../demand/Tags';
+import { TimeLeft } from '../demand/TimeLeft';
 import { Row, Stack } from '../Layout';
 import { CategoryTile } from '../Pictures';
 import { Text } from '../Text';
 
 /** One of the buyer's requests in a list. A `compact` one has one line of text and no picture. */
-export function RequestSummary({ request, compact, style }) {
+export function RequestSummary({ request: loadedRequest, compact, style }) {
   const format = useFormat();
   const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const request = useRequestWithExpiry(loadedRequest);
   const { id, category, photos, status } = request;
+  const isOfferCountStale = useHasPassed(request.offerCountValidUntil);
+
+  useEffect(() => {
+    if (isOfferCountStale) dispatch(api.util.invalidateTags(['Request']));
+  }, [isOfferCountStale, dispatch]);
+
   return (
     <Card onPress={() => navigation.navigate('Request', { requestId: id })} style={style}>
       <Row gap="md">
@@ -24,9 +38,13 @@ export function RequestSummary({ request, compact, style }) {
               <RequestTag request={request} />
               {request.raised && !compact && <RaisedTag />}
             </Row>
-            <Text variant="small" tone="muted">
-              {status === 'open' ? format.left(request.expiresAt) : format.ago(request.createdAt)}
-            </Text>
+            {status === 'open' ? (
+              <TimeLeft deadline={request.expiresAt} />
+            ) : (
+              <Text variant="small" tone="muted">
+                {format.ago(request.createdAt)}
+              </Text>
+            )}
           </Row>
         </Stack>
       </Row>

@@ -4,14 +4,17 @@ import { useDispatch } from 'react-redux';
 import { Icon } from '../../components/Icon';
 import { Menu, MenuRow } from '../../components/Menu';
 import { ErrorNotice } from '../../components/Notice';
+import { UnreadTag } from '../../components/notifications/UnreadTag';
 import { Section } from '../../components/Section';
 import { useBusinessId } from '../../hooks/useSession';
+import { useUnreadNotifications } from '../../hooks/useUnreadNotifications';
 import { useMyBusinessesQuery } from '../../services/businessApi';
 import { switchedTo } from '../../store/sessionSlice';
 
 function Role({ businessId, ...row }) {
   const dispatch = useDispatch();
   const isChosen = useBusinessId() === businessId;
+  const unread = useUnreadNotifications();
   return (
     <MenuRow
       {...row}
@@ -19,11 +22,14 @@ function Role({ businessId, ...row }) {
       aria-checked={isChosen}
       arrow={false}
       end={
-        <Icon
-          name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
-          size={22}
-          tone={isChosen ? 'accent' : 'outline'}
-        />
+        <>
+          <UnreadTag count={businessId ? unread.businesses[businessId] : unread.buyer} />
+          <Icon
+            name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
+            size={22}
+            tone={isChosen ? 'accent' : 'outline'}
+          />
+        </>
       }
       onPress={() => dispatch(switchedTo(businessId))}
     />

@@ -35,13 +35,13 @@ function Preference({ name, ...choice }) {
   );
 }
 
-function Notifications() {
+function NotificationChannels() {
   const { t } = useTranslation();
   const { notifications } = useMe();
   const [updateProfile] = useUpdateProfileMutation();
   const change = useAction((changed) => updateProfile({ notifications: changed }).unwrap());
   return (
-    <Section title={t('account.notifications')}>
+    <Section title={t('notifications.title')}>
       <Menu>
         {CHANNELS.map((channel) => (
           <SwitchRow
@@ -67,13 +67,13 @@ function useAccountDeletion() {
   const { id, creditBalance } = useMe();
   const [deleteAccount] = useDeleteAccountMutation();
   return useAction(async () => {
-    const isSure = await confirm({
+    const isConfirmed = await confirm({
       title: t('account.delete.title'),
       text: t('account.delete.text', { credits: t('common.credits', { count: creditBalance }) }),
       action: t('account.delete.confirm'),
       danger: true,
     });
-    if (!isSure) return;
+    if (!isConfirmed) return;
     await deleteAccount().unwrap();
     dispatch(signedOut({ forGood: true, userId: id }));
     toast(t('account.delete.done'));
@@ -92,7 +92,7 @@ export function SettingsScreen({ navigation }) {
         value={theme}
         options={THEMES.map((value) => ({ value, label: t(`account.themes.${value}`) }))}
       />
-      <Notifications />
+      <NotificationChannels />
       <Menu>
         <MenuRow
           icon="library-outline"

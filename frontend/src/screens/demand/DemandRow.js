@@ -3,20 +3,31 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { OfferTag, RaisedTag } from '../../components/demand/Tags';
+import { DirectedTag, OfferTag, RaisedTag, RequestTag } from '../../components/demand/Tags';
 import { Row, Stack } from '../../components/Layout';
 import { CategoryTile } from '../../components/Pictures';
 import { Distance } from '../../components/results/RowParts';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
+import { useRequestWithExpiry } from '../../hooks/useExpiry';
 import { useFormat } from '../../hooks/useFormat';
 
-export const DemandRow = memo(function DemandRow({ request, businessId }) {
+function RelevanceTag({ request }) {
+  const { t } = useTranslation();
+  if (request.status !== 'open') return <RequestTag request={request} />;
+  if (request.directed) return <DirectedTag />;
+  if (request.score === 0) return <Tag tint="grey" label={t('demand.noMatch')} />;
+  const percent = Math.round(request.score * 100);
+  return <Tag icon="sparkles" label={t('demand.match', { percent })} />;
+}
+
+export const DemandRow = memo(function DemandRow({ request: loadedRequest, businessId }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { id: requestId, category, score, offer, budget } = request;
+  const request = useRequestWithExpiry(loadedRequest);
+  const { id: requestId, category, offer, budget } = request;
   return (
     <Card
       onPress={() => navigation.navigate('MakeOffer', { requestId, businessId })}
@@ -29,12 +40,8 @@ export const DemandRow = memo(function DemandRow({ request, businessId }) {
         </Text>
         <Row wrap gap="xs">
           {request.raised && <RaisedTag />}
-          {score > 0 ? (
-            <Tag icon="sparkles" label={t('demand.match', { percent: Math.round(score * 100) })} />
-          ) : (
-            <Tag tint="grey" label={t('demand.noMatch')} />
-          )}
-          {offer && <OfferTag status={offer.status} isOwn />}
+          <RelevanceTag request={request} />
+          {offer && <OfferTag offer={offer} isOwn />}
         </Row>
         {budget !== null && (
           <Text variant="label" tone="accent">

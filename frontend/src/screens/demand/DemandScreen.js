@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { HeaderToggle } from '../../components/HeaderToggle';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useBusinessId } from '../../hooks/useSession';
@@ -10,6 +11,9 @@ import { useUnreadDemand } from '../../hooks/useUnreadDemand';
 import { useDemandFeedInfiniteQuery, useMarkDemandReadMutation } from '../../services/demandApi';
 import { useBusinessNearQuery } from '../../services/searchApi';
 import { DemandRow } from './DemandRow';
+import { SentOffers } from './SentOffers';
+
+const VIEWS = ['requests', 'offers'];
 
 function NoDemand({ business }) {
   const { t } = useTranslation();
@@ -29,30 +33,49 @@ function NoDemand({ business }) {
   );
 }
 
-function Feed({ businessId }) {
-  const { t } = useTranslation();
-  const { currentData: business } = useBusinessNearQuery({ businessId });
+function RequestFeed({ businessId, business }) {
   const [markRead] = useMarkDemandReadMutation();
-  const unread = useUnreadDemand();
+  const unreadCount = useUnreadDemand();
   const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (isFocused && unread > 0) markRead(businessId);
-  }, [isFocused, unread, businessId, markRead]);
+    if (isFocused && unreadCount > 0) markRead(businessId);
+  }, [isFocused, unreadCount, businessId, markRead]);
 
   return (
-    <Screen title={t('common.tabs.Demand')} subtitle={business?.name} scroll={false}>
-      <PagedList
-        query={useDemandFeedInfiniteQuery(businessId)}
-        renderItem={({ item }) => <DemandRow request={item} businessId={businessId} />}
-        empty={<NoDemand business={business} />}
-      />
+    <PagedList
+      query={useDemandFeedInfiniteQuery(businessId)}
+      renderItem={({ item }) => <DemandRow request={item} businessId={businessId} />}
+      empty={<NoDemand business={business} />}
+    />
+  );
+}
+
+function BusinessDemand({ businessId }) {
+  const { t } = useTranslation();
+  const { currentData: business } = useBusinessNearQuery({ businessId });
+  const [view, setView] = useState('requests');
+  const options = VIEWS.map((value) => ({ value, label: t(`demand.views.${value}`) }));
+  return (
+    <Screen
+      title={t('common.tabs.Demand')}
+      subtitle={business?.name}
+      action={
+        <HeaderToggle label={t('demand.view')} options={options} value={view} onChange={setView} />
+      }
+      scroll={false}
+    >
+      {view === 'requests' ? (
+        <RequestFeed businessId={businessId} business={business} />
+      ) : (
+        <SentOffers businessId={businessId} />
+      )}
     </Screen>
   );
 }
 
 export function DemandScreen() {
   const businessId = useBusinessId();
-  // The tab draws once more as the person switches back to buying.
-  return businessId && <Feed businessId={businessId} />;
+  // The tab renders once more as the user switches back to buying.
+  return businessId && <BusinessDemand businessId={businessId} />;
 }

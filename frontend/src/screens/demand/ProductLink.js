@@ -26,7 +26,7 @@ function ProductCard({ product, end, ...card }) {
         <Stack gap="none" grow>
           <Text variant="strong">{product.title}</Text>
           <Text variant="label" tone="accent">
-            {format.money(product.price, product.currency)}
+            {format.price(product)}
           </Text>
         </Stack>
         {end}
@@ -64,22 +64,19 @@ function ProductSheet({ request: { businessId, category }, onChoose, onClose }) 
 }
 
 /** What an offer is for: one of the business's products, or else a few typed words. */
-export function ProductLink({ form, request, onLinked }) {
+export function ProductLink({ form, request, product, onChange }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control: form.control, name: 'productId' });
-  const [product, setProduct] = useState(null);
+  const { fieldState } = useController({ control: form.control, name: 'productId' });
   const [isChoosing, setChoosing] = useState(false);
 
-  function link(chosen) {
+  function chooseProduct(chosen) {
     setChoosing(false);
-    setProduct(chosen);
-    field.onChange(chosen?.id ?? null);
-    if (chosen) onLinked(chosen);
+    onChange(chosen);
   }
 
   if (product) {
     const unlink = (
-      <IconButton icon="close" label={t('demand.form.unlink')} onPress={() => link(null)} />
+      <IconButton icon="close" label={t('demand.form.unlink')} onPress={() => onChange(null)} />
     );
     return (
       <Field label={t('demand.form.linked')} error={fieldState.error?.message}>
@@ -97,7 +94,11 @@ export function ProductLink({ form, request, onLinked }) {
         onPress={() => setChoosing(true)}
       />
       {isChoosing && (
-        <ProductSheet request={request} onChoose={link} onClose={() => setChoosing(false)} />
+        <ProductSheet
+          request={request}
+          onChoose={chooseProduct}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </Stack>
   );

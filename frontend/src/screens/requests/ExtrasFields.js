@@ -4,7 +4,7 @@ import { AmountField, DayField } from '../../components/demand/Fields';
 import { TextField } from '../../components/form/TextField';
 import { dayIn } from '../../utils/days';
 
-export const blankExtras = () => ({
+export const createBlankExtras = () => ({
   checkIn: dayIn(1),
   checkOut: dayIn(2),
   pickup: '',

@@ -13,11 +13,13 @@ export default {
   language: 'Language',
   theme: 'Theme',
   themes: { system: 'Same as device', light: 'Light', dark: 'Dark' },
-  notifications: 'When a request matches your business',
   notify: {
-    badge: { title: 'Badge', detail: 'Count new matches on the Demand tab' },
-    phone: { title: 'Notification', detail: 'On this device, while Askaround is open' },
-    email: { title: 'Email', detail: 'At most one an hour, while you are away' },
+    badge: {
+      title: 'Badge',
+      detail: 'Count what is new on each role, and on the Account and Demand tabs',
+    },
+    phone: { title: 'Notification', detail: 'An alert on this device, while Askaround is running' },
+    email: { title: 'Email', detail: 'While you are away: the first at once, later ones grouped' },
   },
   signOut: 'Sign out',
   credits: {

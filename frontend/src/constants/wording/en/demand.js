@@ -1,6 +1,16 @@
 export default {
   match: '{{percent}}% match',
   noMatch: 'In your area',
+  directed: 'Asked you',
+  view: 'Show',
+  views: { requests: 'Requests', offers: 'Offers' },
+  sent: {
+    filter: 'Status',
+    filters: { all: 'All', sent: 'Waiting', accepted: 'Accepted', declined: 'Declined' },
+    none: 'No offers here',
+    noneText: 'Answer a request, and follow your offer here.',
+    removedRequest: 'A request that our staff removed',
+  },
   budget: 'Budget {{amount}}',
   none: {
     title: 'No open requests nearby',
@@ -22,6 +32,7 @@ export default {
   yourOffer: 'Your offer',
   ended: 'This request is no longer open.',
   blocked: 'You can’t make an offer while one of you has blocked the other.',
+  outOfReach: 'This request no longer reaches your business, so you can’t make another offer.',
   verifyFirst: 'Only a verified business can offer a loan.',
   verify: 'Get verified',
   form: {
@@ -31,6 +42,8 @@ export default {
     unlink: 'Unlink the product',
     what: 'What you offer',
     price: 'Price',
+    zeroPriceHint: 'Enter 0 for “{{label}}”.',
+    previousEnded: 'Your last offer ended. {{reason}}',
     repayableHint: 'The amount lent with all interest and fees.',
     note: 'Note',
     validHint: 'An offer ends with its request at the latest.',

@@ -13,11 +13,19 @@ export default {
   language: 'Langue',
   theme: 'Thème',
   themes: { system: 'Comme l’appareil', light: 'Clair', dark: 'Sombre' },
-  notifications: 'Quand une demande correspond à votre commerce',
   notify: {
-    badge: { title: 'Pastille', detail: 'Compter les nouveautés sur l’onglet Besoins' },
-    phone: { title: 'Notification', detail: 'Sur cet appareil, quand Askaround est ouvert' },
-    email: { title: 'E-mail', detail: 'Un par heure au plus, en votre absence' },
+    badge: {
+      title: 'Pastille',
+      detail: 'Compter les nouveautés par rôle, et sur les onglets Compte et Besoins',
+    },
+    phone: {
+      title: 'Notification',
+      detail: 'Une alerte sur cet appareil, quand Askaround est ouvert',
+    },
+    email: {
+      title: 'E-mail',
+      detail: 'En votre absence : le premier aussitôt, les suivants groupés',
+    },
   },
   signOut: 'Se déconnecter',
   credits: {

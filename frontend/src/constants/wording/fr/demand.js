@@ -1,6 +1,16 @@
 export default {
   match: 'Pertinence {{percent}} %',
   noMatch: 'Dans votre zone',
+  directed: 'Pour vous',
+  view: 'Afficher',
+  views: { requests: 'Demandes', offers: 'Offres' },
+  sent: {
+    filter: 'État',
+    filters: { all: 'Toutes', sent: 'En attente', accepted: 'Acceptées', declined: 'Refusées' },
+    none: 'Aucune offre ici',
+    noneText: 'Répondez à une demande, puis suivez votre offre ici.',
+    removedRequest: 'Une demande retirée par notre équipe',
+  },
   budget: 'Budget {{amount}}',
   none: {
     title: 'Aucune demande à proximité',
@@ -22,6 +32,7 @@ export default {
   yourOffer: 'Votre offre',
   ended: 'Cette demande n’est plus ouverte.',
   blocked: 'Vous ne pouvez pas faire d’offre tant que l’un de vous bloque l’autre.',
+  outOfReach: 'Cette demande ne parvient plus à votre commerce : vous ne pouvez plus y répondre.',
   verifyFirst: 'Seul un commerce vérifié peut proposer un prêt.',
   verify: 'Se faire vérifier',
   form: {
@@ -31,6 +42,8 @@ export default {
     unlink: 'Dissocier le produit',
     what: 'Ce que vous proposez',
     price: 'Prix',
+    zeroPriceHint: 'Saisissez 0 pour « {{label}} ».',
+    previousEnded: 'Votre dernière offre a pris fin. {{reason}}',
     repayableHint: 'Le montant prêté, intérêts et frais compris.',
     note: 'Message',
     validHint: 'Une offre prend fin au plus tard avec la demande.',
