@@ -7,6 +7,7 @@ export { default as credits } from './credits';
 export { default as demand } from './demand';
 export { default as flow } from './flow';
 export { default as hours } from './hours';
+export { default as legal } from './legal';
 export { default as moderation } from './moderation';
 export { default as orders } from './orders';
 export { default as places } from './places';
