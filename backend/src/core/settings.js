@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
 import { SetupError } from './program.js';
 
@@ -32,6 +33,7 @@ const schema = z.object({
     .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
     .default('info'),
   MATCH_THRESHOLD: z.coerce.number().min(0).max(1).default(0.55),
+  LOCAL_WORDS_FILE: z.string().trim().refine(existsSync, 'must be the path of a file').optional(),
   GOOGLE_CLIENT_IDS: list.default([]),
 });
 
