@@ -32,7 +32,7 @@ export async function lockOrder({ db, user }, orderId, noAccessCode = 'not_found
   await db.rows('SELECT FROM orders WHERE id = $1 FOR NO KEY UPDATE', [orderId]);
   // A second statement has a new snapshot, which includes the previous lock holder's changes.
   const order = await db.row(
-    `SELECT orders.id, title, buyer_id, business_id, owner_id, offer_id,
+    `SELECT orders.id, orders.seq AS number, title, buyer_id, business_id, owner_id, offer_id,
             product_id, quantity, took_stock, status, is_open, ${ROLE} AS role,
             ${BUYER_CAN_CANCEL_AT} <= statement_timestamp() AS is_handoff_overdue
      FROM orders LEFT JOIN businesses ON businesses.id = business_id

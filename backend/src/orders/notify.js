@@ -7,9 +7,9 @@ export const invalidateOrders = (ctx, userIds, ...otherTags) =>
 
 /** Sends a notification of `kind` about `order` to each of `userIds` except the caller. */
 export async function notifyOrderParties(ctx, kind, order, userIds) {
-  const { id: subjectId, buyerId, ownerId, businessId, title, quantity } = order;
+  const { id: subjectId, buyerId, ownerId, businessId, number, title, quantity } = order;
   const rolesByUserId = { [buyerId]: 'buyer', [ownerId]: 'owner' };
-  const values = { title, quantity };
+  const values = { number, title, quantity };
   for (const userId of new Set(userIds)) {
     if (userId === ctx.user.id) continue;
     const role = rolesByUserId[userId] ?? 'courier';

@@ -1,6 +1,7 @@
 import { DIRECT_ORDER_CATEGORIES } from '@askaround/common/categories';
 import { LIMITS } from '@askaround/common/limits';
 import { requireCanDeal } from '../accounts/blocks.js';
+import { recordOrder } from '../boosts/events.js';
 import { TAKES_ORDERS } from '../catalogue/visibility.js';
 import { ApiError } from '../core/apiError.js';
 import { acceptOffer } from '../demand/settle.js';
@@ -65,7 +66,7 @@ async function createOrder(ctx, seller, product, terms) {
                          title, quantity, unit_price, currency, note, offer_id, offer_note, loan,
                          request_text, extras)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17)
-     RETURNING id, buyer_id, business_id, title, quantity`,
+     RETURNING id, seq AS number, buyer_id, business_id, title, quantity`,
     [
       ...[user.id, seller.businessId, seller.branch, product?.id, product?.photo, tookStock],
       ...[terms.category, terms.title, terms.quantity, terms.unitPrice, terms.currency, terms.note],
@@ -74,6 +75,7 @@ async function createOrder(ctx, seller, product, terms) {
   );
   const holderIds = [ownerId, user.id];
   await replaceLegs(db, order.id, holderIds);
+  if (product) await recordOrder(ctx, product.id);
 
   const kind = terms.offerId ? 'offer_accepted' : 'order_placed';
   await notifyOrderParties(ctx, kind, { ...order, ownerId }, [ownerId]);
