@@ -1,11 +1,20 @@
-import { askFor, offerOn, openShop, orderFrom, stockOf } from '../helpers/orders.js';
+import {
+  askFor,
+  handOver,
+  hire,
+  offerOn,
+  openShop,
+  orderFrom,
+  routeThrough,
+  stockOf,
+} from '../helpers/orders.js';
 import { test } from './helpers/camera.js';
 import { expect, expectAccessible } from './helpers/fixtures.js';
 
 const WITH_CAMERA = { permissions: ['camera'] };
 
 const press = ({ page }, name, role = 'button') => page.getByRole(role, { name }).click();
-const sees = ({ page }, text) =>
+const expectText = ({ page }, text) =>
   expect(page.getByText(text, { exact: true }).filter({ visible: true })).toBeVisible();
 
 async function photographCode(holder) {
@@ -31,7 +40,7 @@ test('acceptance 8: a courier scans leg 1 and the buyer leg 2, and leg 1’s cod
   await owner.page.getByRole('textbox', { name: 'Courier’s email' }).fill(courier.user.email);
   await press(owner, 'Send invitation');
   await press(courier, 'Accept');
-  await sees(owner, 'Tunde Bello');
+  await expectText(owner, 'Tunde Bello');
   await press(owner, 'Back');
 
   await press(owner, 'Jollof tray');
@@ -39,25 +48,25 @@ test('acceptance 8: a courier scans leg 1 and the buyer leg 2, and leg 1’s cod
   await press(owner, 'Tunde Bello', 'checkbox');
   await press(owner, 'Save');
   await press(courier, 'Jollof tray');
-  await sees(courier, '4 Palm Close');
+  await expectText(courier, '4 Palm Close');
 
   const firstCode = await photographCode(owner);
   await holdUp(firstCode);
   await press(courier, 'Scan to receive');
-  await sees(owner, 'Handed over to Tunde Bello');
-  await sees(courier, 'In transit');
+  await expectText(owner, 'Handed over to Tunde Bello');
+  await expectText(courier, 'In transit');
 
   await holdUp(await photographCode(courier));
   await expectAccessible(courier.page);
   await press(buyer, 'Jollof tray');
   await press(buyer, 'Scan to receive');
-  await sees(buyer, 'Delivered');
-  await sees(courier, 'Handed over to Chioma Eze');
+  await expectText(buyer, 'Delivered');
+  await expectText(courier, 'Handed over to Chioma Eze');
   expect((await seller.owner.get(`/orders/${order.id}`)).status).toBe('delivered');
 
   await holdUp(firstCode);
   await courier.page.goto(`/order/${order.id}/scan`);
-  await sees(courier, 'This code is not for this order');
+  await expectText(courier, 'This code is not for this order');
   await expectAccessible(courier.page);
 });
 
@@ -68,32 +77,32 @@ test('a buyer orders from a product, meets a changed price, and cancels', async 
   const seller = await openShop(api, { price: 150_000, stock: 5 });
   const owner = await person({ client: seller.owner, businessId: seller.id });
   await owner.page.goto('/orders');
-  await sees(owner, 'No orders yet');
+  await expectText(owner, 'No orders yet');
 
   const buyer = await person({ name: 'Chioma Eze' });
   await buyer.page.goto(`/products/${seller.product.id}?branchId=${seller.branch.id}`);
   await press(buyer, /^Order/);
   await press(buyer, 'One more');
   await buyer.page.getByRole('textbox', { name: 'Delivery address' }).fill('4 Palm Close');
-  await sees(buyer, '₦3,000');
-  await sees(buyer, /^Buyers pay sellers directly/);
+  await expectText(buyer, '₦3,000');
+  await expectText(buyer, /^Buyers pay sellers directly/);
 
   await seller.owner.patch(`/products/${seller.product.id}`, { price: 175_000 });
   await press(buyer, 'Place order');
-  await sees(buyer, /^The price has changed/);
-  await sees(buyer, '₦3,500');
+  await expectText(buyer, /^The price has changed/);
+  await expectText(buyer, '₦3,500');
   await expectAccessible(buyer.page);
   await press(buyer, 'Place order');
-  await sees(buyer, '2 × ₦1,750');
-  await sees(buyer, '4 Palm Close');
-  await sees(owner, 'For Chioma Eze');
+  await expectText(buyer, '2 × ₦1,750');
+  await expectText(buyer, '4 Palm Close');
+  await expectText(owner, 'For Chioma Eze');
   expect(await stockOf(api, seller)).toBe(3);
   await expectAccessible(buyer.page);
   await expectAccessible(owner.page);
 
   await press(buyer, 'Cancel order');
   await press(buyer, 'Yes, cancel it');
-  await sees(buyer, 'Cancelled');
+  await expectText(buyer, 'Cancelled');
   await expect(owner.page.getByRole('button', { name: 'Jollof tray' })).toContainText('Cancelled');
   expect(await stockOf(api, seller)).toBe(5);
 });
@@ -111,7 +120,63 @@ test('an accepted loan shows its terms, and a refused camera says how to allow i
 
   await buyer.page.goto(`/checkout?offerId=${offer.id}`);
   await press(buyer, 'Accept and order');
-  for (const text of ['Placed', '6 months', '₦56,000']) await sees(buyer, text);
+  for (const text of ['Placed', '6 months', '₦56,000']) await expectText(buyer, text);
   await press(buyer, 'Scan to receive');
-  await sees(buyer, /Open this site’s settings from the address bar, and allow the camera/);
+  await expectText(buyer, /Open this site’s settings from the address bar, and allow the camera/);
+});
+
+test('a broken camera is named as the problem, with the way out', async ({ api, person }) => {
+  const buyer = await person(WITH_CAMERA);
+  const order = await orderFrom(await openShop(api), buyer.client);
+  await buyer.context.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Could not start video source', 'NotReadableError'));
+  });
+  await buyer.page.goto(`/order/${order.id}/scan`);
+  await expectText(buyer, 'The camera isn’t working');
+  await expectText(buyer, /sign in on another phone/);
+});
+
+test('an owner takes an order back, and its courier’s screen drops the address', async ({
+  api,
+  person,
+}) => {
+  const seller = await openShop(api);
+  const owner = await person({ client: seller.owner, businessId: seller.id });
+  const courier = await person({ client: await hire(seller, await api.signIn()) });
+  const order = await orderFrom(seller, await api.signIn(), { note: '4 Palm Close' });
+  await handOver(await routeThrough(seller, order, courier), seller.owner, courier.client);
+  for (const { page } of [owner, courier]) await page.goto(`/order/${order.id}`);
+  await expectText(courier, '4 Palm Close');
+
+  await press(owner, 'Take the order back');
+  await press(owner, 'Yes, take it back');
+  await expectText(owner, 'Show handoff code');
+  await expectText(courier, /^The seller took this order back/);
+  await expect(courier.page.getByText('4 Palm Close')).toBeHidden();
+  await expectAccessible(courier.page);
+});
+
+test('ordering again after a lost response and a restart makes one order', async ({
+  api,
+  person,
+}) => {
+  const seller = await openShop(api);
+  const buyer = await person();
+  await buyer.page.route(
+    '**/orders',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await buyer.page.goto(`/checkout?productId=${seller.product.id}`);
+  await press(buyer, 'Place order');
+  await expectText(buyer, 'Retry');
+
+  await buyer.page.reload();
+  await press(buyer, 'Place order');
+  await expectText(buyer, /^Your earlier attempt went through/);
+  expect((await buyer.client.get('/orders')).items).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
 import { LIMITS } from '@askaround/common/limits';
 import { api, invalidateOnResponse, pagedQuery } from './api';
 
-const membersOf = (businessId) => `/businesses/${businessId}/members`;
+const getMembersUrl = (businessId) => `/businesses/${businessId}/members`;
 
 export const {
   useOrdersInfiniteQuery,
@@ -9,8 +9,10 @@ export const {
   usePlaceOrderMutation,
   useAcceptOfferMutation,
   useCancelOrderMutation,
+  useTakeBackOrderMutation,
+  useUpdateOrderNoteMutation,
   useSetCouriersMutation,
-  useMakeHandoffCodeMutation,
+  useCreateHandoffCodeMutation,
   useScanHandoffCodeMutation,
   useMembersInfiniteQuery,
   useMembershipsInfiniteQuery,
@@ -30,7 +32,12 @@ export const {
       providesTags: ['Order'],
     }),
     placeOrder: build.mutation({
-      query: (body) => ({ method: 'post', url: '/orders', body }),
+      query: (body) => ({
+        method: 'post',
+        url: '/orders',
+        body,
+        subject: `/orders ${body.productId}`,
+      }),
       invalidatesTags: invalidateOnResponse('Order', 'Product'),
     }),
     acceptOffer: build.mutation({
@@ -38,7 +45,19 @@ export const {
       invalidatesTags: invalidateOnResponse('Order', 'Request'),
     }),
     cancelOrder: build.mutation({
-      query: (orderId) => ({ method: 'post', url: `/orders/${orderId}/cancel` }),
+      query: ({ orderId, ...body }) => ({ method: 'post', url: `/orders/${orderId}/cancel`, body }),
+      invalidatesTags: invalidateOnResponse('Order', 'Product', 'Request'),
+    }),
+    takeBackOrder: build.mutation({
+      query: (orderId) => ({
+        method: 'post',
+        url: `/orders/${orderId}/take-back`,
+        isRepeatable: true,
+      }),
+      invalidatesTags: invalidateOnResponse('Order'),
+    }),
+    updateOrderNote: build.mutation({
+      query: ({ orderId, ...body }) => ({ method: 'patch', url: `/orders/${orderId}`, body }),
       invalidatesTags: invalidateOnResponse('Order'),
     }),
     setCouriers: build.mutation({
@@ -47,18 +66,23 @@ export const {
         url: `/orders/${orderId}/couriers`,
         body,
       }),
-      invalidatesTags: invalidateOnResponse('Order'),
+      invalidatesTags: invalidateOnResponse('Order', 'Member'),
     }),
-    makeHandoffCode: build.mutation({
-      query: (orderId) => ({ method: 'post', url: `/orders/${orderId}/code` }),
+    createHandoffCode: build.mutation({
+      query: (orderId) => ({ method: 'post', url: `/orders/${orderId}/code`, isRepeatable: true }),
       invalidatesTags: invalidateOnResponse('Order'),
     }),
     scanHandoffCode: build.mutation({
-      query: (body) => ({ method: 'post', url: '/handoffs/scan', body }),
+      query: (body) => ({
+        method: 'post',
+        url: '/handoffs/scan',
+        body,
+        subject: `/handoffs/scan ${body.token}`,
+      }),
       invalidatesTags: invalidateOnResponse('Order'),
     }),
     members: pagedQuery(build, {
-      query: ({ businessId, ...params }) => ({ url: membersOf(businessId), params }),
+      query: ({ businessId, ...params }) => ({ url: getMembersUrl(businessId), params }),
       providesTags: ['Member'],
     }),
     memberships: pagedQuery(build, {
@@ -66,15 +90,27 @@ export const {
       providesTags: ['Member'],
     }),
     inviteCourier: build.mutation({
-      query: ({ businessId, ...body }) => ({ method: 'post', url: membersOf(businessId), body }),
+      query: ({ businessId, ...body }) => ({
+        method: 'post',
+        url: getMembersUrl(businessId),
+        body,
+        subject: `${getMembersUrl(businessId)} ${body.email}`,
+      }),
       invalidatesTags: invalidateOnResponse('Member'),
     }),
     acceptInvitation: build.mutation({
-      query: ({ businessId }) => ({ method: 'post', url: `${membersOf(businessId)}/accept` }),
+      query: ({ businessId }) => ({
+        method: 'post',
+        url: `${getMembersUrl(businessId)}/accept`,
+        isRepeatable: true,
+      }),
       invalidatesTags: invalidateOnResponse('Member'),
     }),
     removeMember: build.mutation({
-      query: ({ businessId, id }) => ({ method: 'delete', url: `${membersOf(businessId)}/${id}` }),
+      query: ({ businessId, id }) => ({
+        method: 'delete',
+        url: `${getMembersUrl(businessId)}/${id}`,
+      }),
       invalidatesTags: invalidateOnResponse('Member', 'Order'),
     }),
   }),

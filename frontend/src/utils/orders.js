@@ -1,5 +1,5 @@
-/** Everyone who holds an order in turn, as `{userId, name, role, receivedAt}`. */
-export function stopsOf({ legs, business }) {
+/** Every holder of an order in route order, as `{userId, name, role, receivedAt}`. */
+export function getStops({ legs, business }) {
   const receivers = legs.map((leg) => ({
     userId: leg.toUserId,
     name: leg.toName,
@@ -9,15 +9,19 @@ export function stopsOf({ legs, business }) {
   return [{ userId: legs[0].fromUserId, name: business?.name, role: 'owner' }, ...receivers];
 }
 
-/** The leg that is due, whose sender has the order now. A finished order has none. */
-export const currentLegOf = (order) =>
-  order.isOpen ? order.legs.find((leg) => !leg.confirmedAt) : undefined;
+const findUnconfirmedLeg = ({ legs }) => legs.find((leg) => !leg.confirmedAt);
 
-/** What this person does to move the order on: "show" their code, "scan" one, or nothing. */
-export function turnOf(order, userId) {
-  const leg = currentLegOf(order);
+/** The next leg, whose sender holds the order. A finished order has none. */
+export const getCurrentLeg = (order) => (order.isOpen ? findUnconfirmedLeg(order) : undefined);
+
+/** The part of `userId` in the next handoff: "show" a code, "scan" one, or undefined. */
+export function getHandoffAction(order, userId) {
+  const leg = getCurrentLeg(order);
   return leg && { [leg.fromUserId]: 'show', [leg.toUserId]: 'scan' }[userId];
 }
 
-export const mayCancel = ({ role, status, isOpen }) =>
-  (role === 'owner' && isOpen) || (role === 'buyer' && status === 'placed');
+/** Whether `userId` is the courier who held the order when it was cancelled. */
+export const isHoldingCancelledOrder = (order, userId) =>
+  order.status === 'cancelled' &&
+  order.role === 'courier' &&
+  findUnconfirmedLeg(order).fromUserId === userId;

@@ -5,68 +5,21 @@ import QRCode from 'react-native-qrcode-svg';
 import { lightTheme } from '../../src/constants/theme';
 import { press, settle, type } from '../helpers/gestures';
 import { page, refuse, renderApp } from '../helpers/renderApp';
+import { createMember, createOrder, ITEM } from './fixtures';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
-
-const BUSINESS = { id: 'b1', name: 'Ember Kitchen', verified: true };
-const BRANCH = { id: 'br1', name: 'Sabo branch', address: '7 Herbert Way', hours: '' };
-const ITEM = {
-  title: 'Jollof tray',
-  category: 'food',
-  currency: 'NGN',
-  business: BUSINESS,
-  branch: BRANCH,
-};
-
-/** An order that passes through `holders` in turn, of which "me" is the reader. */
-function orderThrough(holders, confirmed = 0) {
-  const legs = holders.slice(1).map((toUserId, index) => ({
-    id: `leg${index + 1}`,
-    seq: index + 1,
-    fromUserId: holders[index],
-    toUserId,
-    toName: toUserId,
-    confirmedAt: index < confirmed ? '2027-03-01T12:00:00Z' : null,
-  }));
-  const status = { 0: 'placed', [legs.length]: 'delivered' }[confirmed] ?? 'in_transit';
-  return {
-    ...ITEM,
-    id: 'o1',
-    role: { 0: 'owner', [legs.length]: 'buyer' }[holders.indexOf('me')] ?? 'courier',
-    status,
-    isOpen: status !== 'delivered',
-    businessId: BUSINESS.id,
-    buyerId: holders.at(-1),
-    buyer: { id: holders.at(-1) },
-    quantity: 1,
-    total: 150_000,
-    createdAt: '2027-03-01T10:00:00Z',
-    legs,
-  };
-}
-
-const member = (name) => ({
-  id: name,
-  userId: name,
-  name,
-  email: `${name}@example.test`,
-  status: 'accepted',
-  businessId: BUSINESS.id,
-  businessName: BUSINESS.name,
-});
 
 const allowCamera = (permission) =>
   useCameraPermissions.mockReturnValue([permission, jest.fn(), jest.fn()]);
 const readCode = (data) => screen.UNSAFE_getByType('CameraView').props.onBarcodeScanned?.({ data });
-const button = (name) => screen.queryByRole('button', { name });
+const queryButton = (name) => screen.queryByRole('button', { name });
 
 test('the list filters by status, and a failure is not shown as having no orders', async () => {
   const { script } = await renderApp('/orders');
   expect(await screen.findByText('This didn’t load')).toBeVisible();
   expect(screen.queryByText('No orders yet')).toBeNull();
 
-  script['GET /orders'] = ({ params }) =>
-    page(params.status ? [] : [orderThrough(['Ngozi', 'me'])]);
+  script['GET /orders'] = ({ params }) => page(params.status ? [] : [createOrder(['Ngozi', 'me'])]);
   await press('Retry');
   expect(await screen.findByText('Scan when you receive it')).toBeVisible();
   await press('Cancelled', 'radio');
@@ -74,18 +27,18 @@ test('the list filters by status, and a failure is not shown as having no orders
 });
 
 test('accepting an invitation opens the deliveries', async () => {
-  let membership = { ...member('me'), status: 'invited' };
+  let membership = { ...createMember('me'), status: 'invited' };
   await renderApp('/orders', {
     replies: {
       'GET /me/memberships': () => page([membership]),
-      'POST /businesses/b1/members/accept': () => (membership = member('me')),
+      'POST /businesses/b1/members/accept': () => (membership = createMember('me')),
       'GET /orders': ({ params }) =>
-        page(params.role === 'courier' ? [orderThrough(['Ngozi', 'me', 'Chioma'])] : []),
+        page(params.role === 'courier' ? [createOrder(['Ngozi', 'me', 'Chioma'])] : []),
     },
   });
   await press('Accept');
   expect(await screen.findByText('For Chioma')).toBeVisible();
-  expect(button('Accept')).toBeNull();
+  expect(queryButton('Accept')).toBeNull();
 });
 
 test('checkout reads a grouped quantity, and keeps the address when stock runs short', async () => {
@@ -111,7 +64,7 @@ test('the code is dark on white in the dark theme, and gives way once it is scan
   const { script, socket } = await renderApp('/order/o1', {
     storage: { preferences: { theme: 'dark', language: 'en' } },
     replies: {
-      'GET /orders/o1': orderThrough(['me', 'Chioma']),
+      'GET /orders/o1': createOrder(['me', 'Chioma']),
       'POST /orders/o1/code': { token: 'c0de', handoffId: 'leg1', expiresAt: '2027-03-02T10:00Z' },
     },
   });
@@ -122,7 +75,7 @@ test('the code is dark on white in the dark theme, and gives way once it is scan
     backgroundColor: lightTheme.colors.card,
   });
 
-  script['GET /orders/o1'] = orderThrough(['me', 'Chioma'], 1);
+  script['GET /orders/o1'] = createOrder(['me', 'Chioma'], 1);
   await settle(() => socket.receive('stale', { tags: ['Order'] }));
   expect(await screen.findByText('Handed over to Chioma')).toBeVisible();
   expect(screen.UNSAFE_queryByType(QRCode)).toBeNull();
@@ -135,25 +88,25 @@ test.each([
   ['an owner in transit', ['me', 'Tunde', 'Chioma'], 1, ['Choose', 'Cancel order', 'Chat with']],
   ['an owner after delivery', ['me', 'Chioma'], 1, ['Chat with']],
 ])('%s is offered only what they may do', async (_who, holders, confirmed, expected) => {
-  await renderApp('/order/o1', { replies: { 'GET /orders/o1': orderThrough(holders, confirmed) } });
+  await renderApp('/order/o1', { replies: { 'GET /orders/o1': createOrder(holders, confirmed) } });
   await screen.findByText('Handoffs');
   const actions = ['Show handoff', 'Scan to', 'Choose', 'Cancel order', 'Chat with'];
-  expect(actions.filter((action) => button(new RegExp(action)))).toEqual(expected);
+  expect(actions.filter((action) => queryButton(new RegExp(action)))).toEqual(expected);
 });
 
 test('an offer’s order still opens after the seller has left', async () => {
-  const order = { ...orderThrough([null, 'me'], 1), business: null, branch: null };
+  const order = { ...createOrder([null, 'me'], 1), business: null, branch: null };
   await renderApp('/order?offerId=f1', { replies: { 'GET /offers/f1/order': order } });
   expect(await screen.findAllByText('Deleted account')).toHaveLength(2);
-  expect(button(/Chat with/)).toBeNull();
+  expect(queryButton(/Chat with/)).toBeNull();
 });
 
 test('couriers are sent in the order tapped, after the one who already has the order', async () => {
-  const order = orderThrough(['me', 'Tunde', 'Chioma'], 1);
+  const order = createOrder(['me', 'Tunde', 'Chioma'], 1);
   const { callsTo } = await renderApp('/order/o1', {
     replies: {
       'GET /orders/o1': order,
-      'GET /businesses/b1/members': page(['Amara', 'Bayo', 'Chioma', 'Tunde'].map(member)),
+      'GET /businesses/b1/members': page(['Amara', 'Bayo', 'Chioma', 'Tunde'].map(createMember)),
       'PUT /orders/o1/couriers': order,
     },
   });
@@ -175,7 +128,7 @@ test('the scanner sends a code once, shows a refusal, and reads again only when 
   expect(await screen.findByText('This code is not for this order')).toBeVisible();
   await settle(() => readCode('old'));
 
-  const delivered = orderThrough(['Ngozi', 'me'], 1);
+  const delivered = createOrder(['Ngozi', 'me'], 1);
   Object.assign(script, { 'POST /handoffs/scan': delivered, 'GET /orders/o1': delivered });
   await press('Scan again');
   await settle(() => readCode('new'));
@@ -194,7 +147,7 @@ test('a refused camera says how to allow it, and leads to Settings', async () =>
 test('removing a courier asks first, and a refusal is shown beside them', async () => {
   const { callsTo } = await renderApp('/businesses/b1/couriers', {
     replies: {
-      'GET /businesses/b1/members': page([member('Tunde')]),
+      'GET /businesses/b1/members': page([createMember('Tunde')]),
       'DELETE /businesses/b1/members/Tunde': refuse(409, { message: 'An order is still in hand.' }),
     },
   });
@@ -202,4 +155,44 @@ test('removing a courier asks first, and a refusal is shown beside them', async 
   expect(callsTo('DELETE /businesses/b1/members/Tunde')).toHaveLength(0);
   await press('Remove');
   expect(await screen.findByText('An order is still in hand.')).toBeVisible();
+});
+
+test('a camera that fails to start names the fault and the way out', async () => {
+  allowCamera({ granted: true });
+  await renderApp('/order/o1/scan');
+  await screen.findByText(/^Point the camera/);
+  await settle(screen.UNSAFE_getByType('CameraView').props.onMountError);
+  expect(screen.getByText('The camera isn’t working')).toBeVisible();
+  expect(screen.getByText(/sign in on another phone/)).toBeVisible();
+});
+
+test('an order’s row has its quantity, branch and number', async () => {
+  const order = { ...createOrder(['Ngozi', 'me']), quantity: 3 };
+  await renderApp('/orders', { replies: { 'GET /orders': page([order]) } });
+  expect(await screen.findByText('Qty 3 · Sabo branch')).toBeVisible();
+  expect(screen.getByText(/^#1042/)).toBeVisible();
+});
+
+test('a straight swap is not priced as zero', async () => {
+  const order = { ...createOrder(['Ngozi', 'me']), category: 'swap', total: 0 };
+  await renderApp('/order/o1', { replies: { 'GET /orders/o1': order } });
+  expect(await screen.findAllByText('Straight swap')).toHaveLength(2);
+  expect(screen.queryByText(/₦0/)).toBeNull();
+});
+
+test('a selected courier who leaves is dropped from the open picker', async () => {
+  const order = createOrder(['me', 'Chioma']);
+  const { script, socket, callsTo } = await renderApp('/order/o1', {
+    replies: {
+      'GET /orders/o1': order,
+      'GET /businesses/b1/members': page(['Amara', 'Bayo'].map(createMember)),
+      'PUT /orders/o1/couriers': order,
+    },
+  });
+  await press('Choose couriers');
+  for (const name of [/Bayo/, /Amara/]) await press(name, 'checkbox');
+  script['GET /businesses/b1/members'] = page([createMember('Amara')]);
+  await settle(() => socket.receive('stale', { tags: ['Member'] }));
+  await press('Save');
+  expect(callsTo('PUT /orders/o1/couriers')[0].body.userIds).toEqual(['Amara']);
 });

@@ -7,19 +7,19 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/Notice';
+import { PersonRow } from '../../components/PersonRow';
 import { Sheet } from '../../components/Sheet';
 import { SheetList } from '../../components/SheetList';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useMembersInfiniteQuery, useSetCouriersMutation } from '../../services/ordersApi';
-import { stopsOf } from '../../utils/orders';
+import { getStops } from '../../utils/orders';
 import { itemsOf } from '../../utils/pages';
 import { Marker } from './Marker';
-import { MemberRow } from './MemberRow';
 
-const idsOf = (stops) => stops.map((stop) => stop.userId);
+const getUserIds = (rows) => rows.map((row) => row.userId);
 
-/** The owner taps couriers in carrying order. Those who have had the order keep their place. */
+/** The owner taps couriers in carrying order. Those who have received the order stay first. */
 export function CourierPicker({ order, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,10 +27,15 @@ export function CourierPicker({ order, onClose }) {
   const query = useMembersInfiniteQuery({ businessId, status: 'accepted' });
   const members = itemsOf(query.currentData).filter((member) => member.userId !== order.buyerId);
 
-  const planned = stopsOf(order).filter((stop) => stop.role === 'courier');
-  const settled = idsOf(planned.filter((stop) => stop.receivedAt));
-  const [tapped, setTapped] = useState(idsOf(planned));
-  const userIds = union(settled, tapped);
+  const planned = getStops(order).filter((stop) => stop.role === 'courier' && stop.userId);
+  const carriedIds = getUserIds(planned.filter((stop) => stop.receivedAt));
+  const [selectedIds, setSelectedIds] = useState(getUserIds(planned));
+  // Drops a selected courier who has since left. A planned one may be on a page not yet loaded.
+  const availableIds = getUserIds([...planned, ...members]);
+  const userIds = union(
+    carriedIds,
+    selectedIds.filter((id) => availableIds.includes(id)),
+  );
 
   const [setCouriers] = useSetCouriersMutation();
   const save = useAction(async () => {
@@ -38,23 +43,23 @@ export function CourierPicker({ order, onClose }) {
     onClose();
   });
 
-  function invite() {
+  function openInvitations() {
     onClose();
     navigation.navigate('Couriers', { businessId });
   }
 
   function renderCourier({ item: { userId, name, email } }) {
-    const place = userIds.indexOf(userId) + 1;
-    const hasCarried = settled.includes(userId);
+    const position = userIds.indexOf(userId) + 1;
+    const hasCarried = carriedIds.includes(userId);
     return (
-      <MemberRow
+      <PersonRow
         role="checkbox"
-        aria-checked={place > 0}
+        aria-checked={position > 0}
         name={name || email}
         detail={hasCarried ? t('orders.picker.hasCarried') : name && email}
-        end={<Marker filled={place > 0} number={place} />}
-        disabled={hasCarried || (place === 0 && userIds.length >= COURIERS_PER_ORDER)}
-        onPress={() => setTapped(xor(userIds, [userId]))}
+        end={<Marker filled={position > 0} number={position} />}
+        disabled={hasCarried || (position === 0 && userIds.length >= COURIERS_PER_ORDER)}
+        onPress={() => setSelectedIds(xor(userIds, [userId]))}
       />
     );
   }
@@ -83,7 +88,7 @@ export function CourierPicker({ order, onClose }) {
             title={t('orders.couriers.none')}
             text={t('orders.picker.noneText')}
           >
-            <Button label={t('orders.picker.invite')} onPress={invite} />
+            <Button label={t('orders.picker.invite')} onPress={openInvitations} />
           </EmptyState>
         }
       />

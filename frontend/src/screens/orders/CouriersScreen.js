@@ -10,7 +10,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useToast } from '../../hooks/usePrompts';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useInviteCourierMutation, useMembersInfiniteQuery } from '../../services/ordersApi';
-import { RemovableMember } from './MemberRow';
+import { RemovableMember } from './RemovableMember';
 
 function InviteForm({ businessId }) {
   const { t } = useTranslation();

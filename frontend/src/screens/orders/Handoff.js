@@ -12,15 +12,15 @@ import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useSession';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
-import { useMakeHandoffCodeMutation } from '../../services/ordersApi';
-import { stopsOf, turnOf } from '../../utils/orders';
+import { useCreateHandoffCodeMutation } from '../../services/ordersApi';
+import { getStops, getHandoffAction } from '../../utils/orders';
 import { useStopName } from './useStopName';
 
 // With its margin, it fits a screen 320 wide.
 const QR_SIZE = 224;
 
-function useEndsOf(order, leg) {
-  const [from, to] = stopsOf(order)
+function useLegNames(order, leg) {
+  const [from, to] = getStops(order)
     .slice(leg.seq - 1)
     .map(useStopName());
   return { from, to };
@@ -32,7 +32,7 @@ function CodeSheet({ order, leg, code, onClose }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const format = useFormat();
-  const ends = useEndsOf(order, leg);
+  const names = useLegNames(order, leg);
   return (
     <Sheet title={t('orders.code.title')} onClose={onClose}>
       {leg.confirmedAt ? (
@@ -40,7 +40,7 @@ function CodeSheet({ order, leg, code, onClose }) {
           role="alert"
           icon="checkmark-circle"
           tint="green"
-          title={t('orders.code.done', ends)}
+          title={t('orders.code.done', names)}
         >
           <Button label={t('common.done')} onPress={onClose} />
         </EmptyState>
@@ -55,7 +55,7 @@ function CodeSheet({ order, leg, code, onClose }) {
             />
           </View>
           <Text variant="strong" center>
-            {t('orders.code.ask', ends)}
+            {t('orders.code.ask', names)}
           </Text>
           <Text variant="small" tone="muted" center>
             {t('orders.code.rule', { time: format.dateTime(code.expiresAt) })}
@@ -66,31 +66,31 @@ function CodeSheet({ order, leg, code, onClose }) {
   );
 }
 
-/** The foot of an order: the `leg` that is due, and the reader's part in it. */
+/** An order's footer: the next `leg`, and the user's part in it. */
 export function Handoff({ order, leg, onCode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ends = useEndsOf(order, leg);
-  const turn = turnOf(order, useMe().id);
-  const [makeCode] = useMakeHandoffCodeMutation();
-  const show = useAction(async () => onCode(await makeCode(order.id).unwrap()));
+  const names = useLegNames(order, leg);
+  const action = getHandoffAction(order, useMe().id);
+  const [createCode] = useCreateHandoffCodeMutation();
+  const show = useAction(async () => onCode(await createCode(order.id).unwrap()));
   const button = {
     show: { icon: 'qr-code', busy: show.busy, onPress: show.run },
     scan: { icon: 'scan', onPress: () => navigation.navigate('Scan', { orderId: order.id }) },
-  }[turn];
+  }[action];
 
   return (
     <>
       <ErrorNotice {...show} />
       <Text variant="small" tone="muted" center>
-        {t(turn ? `orders.turn.${turn}.hint` : 'orders.turn.others', ends)}
+        {t(action ? `orders.turn.${action}.hint` : 'orders.turn.others', names)}
       </Text>
-      {button && <Button label={t(`orders.turn.${turn}.action`)} {...button} />}
+      {button && <Button label={t(`orders.turn.${action}.action`)} {...button} />}
     </>
   );
 }
 
-/** The code that the holder opened. It is put away if its leg is replanned or the order cancelled. */
+/** The code that the holder opened. It closes if its leg is replaced or the order cancelled. */
 export function OpenCode({ order, code, onClose }) {
   const leg = order.status !== 'cancelled' && order.legs.find(({ id }) => id === code.handoffId);
   return leg && <CodeSheet order={order} leg={leg} code={code} onClose={onClose} />;

@@ -4,7 +4,7 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useMembershipsInfiniteQuery } from '../../services/ordersApi';
 import { InvitationCard } from './InvitationCard';
-import { RemovableMember } from './MemberRow';
+import { RemovableMember } from './RemovableMember';
 
 function Membership({ member }) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useSession';
-import { stopsOf, turnOf } from '../../utils/orders';
+import { getStops, getHandoffAction } from '../../utils/orders';
 import { useStopName } from './useStopName';
 
 const STATUS_TINTS = { placed: 'gold', in_transit: 'blue', delivered: 'green', cancelled: 'grey' };
@@ -23,14 +23,14 @@ export function ItemCard({ item, price, lines, tag, children, ...card }) {
     <Card style={styles.card} {...card}>
       <Row gap="md" style={styles.main}>
         <CategoryTile category={item.category} url={item.photo} size={64} />
-        <Stack gap="none" grow style={styles.words}>
+        <Stack gap="none" grow style={styles.texts}>
           <Text variant="strong" lines={3}>
             {item.title || t(`common.categories.${item.category}`)}
           </Text>
           {lines}
           <Row spread wrap>
             <Text variant="price" tone="accent">
-              {format.money(price, item.currency)}
+              {format.price({ ...item, price })}
             </Text>
             {tag}
           </Row>
@@ -41,13 +41,14 @@ export function ItemCard({ item, price, lines, tag, children, ...card }) {
   );
 }
 
-/** An order at a glance. As a row that opens it, it also says when it is the reader's turn. */
+/** An order's summary. With `onPress`, it also shows the user's part in the next handoff. */
 export function OrderCard({ order, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const nameOf = useStopName();
-  const turn = turnOf(order, useMe().id);
-  const stops = stopsOf(order);
+  const getStopName = useStopName();
+  const handoffAction = getHandoffAction(order, useMe().id);
+  const stops = getStops(order);
+  const summary = [t('orders.shortQuantity', { quantity: order.quantity }), order.branch?.name];
   return (
     <ItemCard
       item={order}
@@ -57,23 +58,26 @@ export function OrderCard({ order, onPress }) {
       lines={
         <>
           {order.role !== 'owner' && (
-            <SellerName business={{ ...order.business, name: nameOf(stops[0]) }} />
+            <SellerName business={{ ...order.business, name: getStopName(stops[0]) }} />
           )}
           {order.role !== 'buyer' && (
-            <Text variant="small">{t('orders.forBuyer', { name: nameOf(stops.at(-1)) })}</Text>
+            <Text variant="small">{t('orders.forBuyer', { name: getStopName(stops.at(-1)) })}</Text>
           )}
           <Text variant="small" tone="muted">
-            {format.dateTime(order.createdAt)}
+            {summary.filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="small" tone="muted">
+            {`${t('orders.number', { number: order.number })} · ${format.dateTime(order.createdAt)}`}
           </Text>
         </>
       }
     >
-      {onPress && turn && (
+      {onPress && handoffAction && (
         <>
           <Divider />
-          <Row style={styles.turn}>
+          <Row style={styles.action}>
             <Text variant="label" tone="accent" grow>
-              {t(`orders.turn.${turn}.row`)}
+              {t(`orders.turn.${handoffAction}.row`)}
             </Text>
             <Icon name="chevron-forward" size={16} tone="accent" />
           </Row>
@@ -86,6 +90,6 @@ export function OrderCard({ order, onPress }) {
 const styles = StyleSheet.create({
   card: { padding: space.md },
   main: { alignItems: 'flex-start' },
-  words: { gap: 2 },
-  turn: { paddingTop: 2, paddingHorizontal: space.xs },
+  texts: { gap: 2 },
+  action: { paddingTop: 2, paddingHorizontal: space.xs },
 });

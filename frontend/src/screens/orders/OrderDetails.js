@@ -5,17 +5,19 @@ import { Divider, Stack } from '../../components/Layout';
 import { Fact, Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { EditNoteButton } from './EditNoteButton';
 
-/** Text that someone typed, which can be long and is worth copying. Draws nothing if it is empty. */
-function Passage({ label, text }) {
-  if (!text) return null;
+/** Selectable user text with its label. Renders nothing without `text` or an `action`. */
+function LabelledText({ label, text, action }) {
+  if (!text && !action) return null;
   return (
     <>
       <Stack gap="none">
         <Text variant="small" tone="muted">
           {label}
         </Text>
-        <Text selectable>{text}</Text>
+        {Boolean(text) && <Text selectable>{text}</Text>}
+        {action}
       </Stack>
       <Divider />
     </>
@@ -25,17 +27,18 @@ function Passage({ label, text }) {
 export function OrderDetails({ order }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { branch, loan, currency, quantity, requestText } = order;
+  const { category, loan, currency, quantity, requestText } = order;
+  const formatPrice = (price) => format.price({ price, currency, category });
+  const editButton = order.role === 'buyer' && order.isOpen && <EditNoteButton order={order} />;
   return (
     <Section title={t('orders.details')}>
       <Card gap="md">
-        <Passage label={t('orders.note')} text={order.note} />
-        <Passage
-          label={t('orders.branch')}
-          text={[branch?.name, branch?.address, branch?.hours].filter(Boolean).join('\n')}
+        <LabelledText label={t('orders.note')} text={order.note} action={editButton} />
+        <LabelledText
+          label={t('orders.request')}
+          text={requestText !== order.title && requestText}
         />
-        <Passage label={t('orders.request')} text={requestText !== order.title && requestText} />
-        <Passage label={t('orders.offerNote')} text={order.offerNote} />
+        <LabelledText label={t('orders.offerNote')} text={order.offerNote} />
         {loan ? (
           <LoanFacts {...loan} price={loan.amount} currency={currency} />
         ) : (
@@ -44,10 +47,10 @@ export function OrderDetails({ order }) {
             {quantity > 1 && (
               <Fact
                 label={t('orders.quantity')}
-                value={`${format.number(quantity)} × ${format.money(order.unitPrice, currency)}`}
+                value={`${format.number(quantity)} × ${formatPrice(order.unitPrice)}`}
               />
             )}
-            <Fact label={t('orders.total')} value={format.money(order.total, currency)} />
+            <Fact label={t('orders.total')} value={formatPrice(order.total)} />
           </>
         )}
       </Card>

@@ -11,23 +11,47 @@ import { radius } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useToast } from '../../hooks/usePrompts';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
-import { CameraView, useCameraPermissions } from '../../services/camera';
+import { CameraView, detectCameraFault, useCameraPermissions } from '../../services/camera';
 import { useScanHandoffCodeMutation } from '../../services/ordersApi';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };
 
-/** Asks at once, and looks again when the person comes back from the device's settings. */
+/** Requests the permission on mount, and reads it again when the app returns from Settings. */
 function useCameraAccess() {
-  const [permission, ask, check] = useCameraPermissions({ request: true });
+  const [permission, requestPermission, getPermission] = useCameraPermissions({ request: true });
   useEffect(() => {
-    const watcher = AppState.addEventListener('change', (state) => state === 'active' && check());
-    return () => watcher.remove();
-  }, [check]);
-  return { ...permission, ask };
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && getPermission(),
+    );
+    return () => subscription.remove();
+  }, [getPermission]);
+  return { ...permission, requestPermission };
 }
 
-function CameraNeeded({ status, canAskAgain, ask }) {
+function CameraFault({ onRetry }) {
   const { t } = useTranslation();
+  return (
+    <EmptyState
+      role="alert"
+      icon="videocam-off"
+      tint="red"
+      title={t('orders.scan.failed')}
+      text={t('orders.scan.failedText')}
+    >
+      <Button kind="secondary" label={t('common.retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+function CameraNeeded({ status, canAskAgain, requestPermission }) {
+  const { t } = useTranslation();
+  const [hasFault, setFault] = useState(false);
+  useEffect(() => {
+    if (status === 'denied') detectCameraFault().then(setFault);
+  }, [status]);
+  if (hasFault) return <CameraFault onRetry={requestPermission} />;
+
   const howToAllow = Platform.select({ web: 'allowInBrowser', default: 'allowInSettings' });
   return (
     <EmptyState
@@ -38,7 +62,7 @@ function CameraNeeded({ status, canAskAgain, ask }) {
       {canAskAgain === false ? (
         <Button label={t('places.openSettings')} onPress={() => Linking.openSettings()} />
       ) : (
-        <Button label={t('orders.scan.allow')} onPress={ask} />
+        <Button label={t('orders.scan.allow')} onPress={requestPermission} />
       )}
     </EmptyState>
   );
@@ -49,18 +73,7 @@ function Viewfinder({ busy, onRead }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const [hasFailed, setFailed] = useState(false);
-  if (hasFailed) {
-    return (
-      <EmptyState
-        icon="videocam-off"
-        tint="red"
-        title={t('orders.scan.failed')}
-        text={t('orders.scan.failedText')}
-      >
-        <Button kind="secondary" label={t('common.retry')} onPress={() => setFailed(false)} />
-      </EmptyState>
-    );
-  }
+  if (hasFailed) return <CameraFault onRetry={() => setFailed(false)} />;
   return (
     <>
       <View style={styles.viewfinder}>
@@ -83,6 +96,9 @@ function Viewfinder({ busy, onRead }) {
       </View>
       <Text tone="muted" center>
         {t('orders.scan.hint')}
+      </Text>
+      <Text variant="small" tone="muted" center>
+        {t('orders.scan.otherPhone')}
       </Text>
     </>
   );

@@ -8,7 +8,7 @@ import { space } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useSession';
 import { makeStyles } from '../../hooks/useTheme';
-import { currentLegOf, stopsOf } from '../../utils/orders';
+import { getCurrentLeg, getStops } from '../../utils/orders';
 import { Marker } from './Marker';
 import { useStopName } from './useStopName';
 
@@ -44,8 +44,8 @@ function Stop({ stop, next, isHolder }) {
 
 /** An order's way from the seller to the buyer. Each line between two stops is one leg. */
 export function Timeline({ order }) {
-  const stops = stopsOf(order);
-  const holderId = currentLegOf(order)?.fromUserId;
+  const stops = getStops(order);
+  const holderId = getCurrentLeg(order)?.fromUserId;
   return (
     <Card role="list" gap="none">
       {stops.map((stop, index) => (

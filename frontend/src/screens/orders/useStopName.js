@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-/** Names a stop of an order, also when its person gave no name or has deleted their account. */
+/** Returns a function that names a stop, also when its name is empty or has been deleted. */
 export function useStopName() {
   const { t } = useTranslation();
-  return ({ userId, name, role }) => name || t(userId ? `orders.roles.${role}` : 'orders.deleted');
+  return function getStopName({ userId, name, role }) {
+    if (name) return name;
+    if (!userId) return t('orders.deleted');
+    return t(role === 'owner' ? 'orders.deletedBusiness' : `orders.roles.${role}`);
+  };
 }

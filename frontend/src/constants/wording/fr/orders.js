@@ -1,5 +1,7 @@
 export default {
   order: 'Commande',
+  number: 'N° {{number}}',
+  shortQuantity: 'Qté {{quantity, number}}',
   lists: { label: 'Type de commandes', buyer: 'Achats', owner: 'Ventes', courier: 'Livraisons' },
   statusFilter: 'État',
   all: 'Toutes',
@@ -34,6 +36,7 @@ export default {
   },
   roles: { owner: 'Vendeur', courier: 'Coursier', buyer: 'Acheteur' },
   deleted: 'Compte supprimé',
+  deletedBusiness: 'Commerce supprimé',
   forBuyer: 'Pour {{name}}',
   you: '{{name}} (vous)',
   handoffs: 'Trajet',
@@ -46,6 +49,15 @@ export default {
   request: 'Demande',
   offerNote: 'Note du vendeur',
   note: 'Adresse de livraison ou note',
+  addNote: 'Ajouter une adresse',
+  editNote: 'Modifier l’adresse',
+  cancelledBy: {
+    me: 'Vous avez annulé cette commande le {{time}}.',
+    buyer: 'L’acheteur a annulé cette commande le {{time}}.',
+    owner: 'Le vendeur a annulé cette commande le {{time}}.',
+    unknown: 'Cette commande a été annulée.',
+  },
+  returnGoods: 'Si vous avez encore la marchandise, rapportez-la au vendeur.',
   payDirectly: 'L’acheteur paie le vendeur directement. Askaround n’encaisse aucune commande.',
   chatAs: { buyer: 'Discuter avec le vendeur', owner: 'Discuter avec l’acheteur' },
   turn: {
@@ -84,8 +96,10 @@ export default {
     allowInBrowser:
       'L’accès est désactivé. Ouvrez les réglages de ce site depuis la barre d’adresse et autorisez la caméra.',
     allow: 'Autoriser l’accès',
-    failed: 'L’appareil photo n’a pas démarré',
-    failedText: 'Fermez toute autre application qui l’utilise, puis réessayez.',
+    failed: 'L’appareil photo ne fonctionne pas',
+    failedText:
+      'Il est en panne, absent ou utilisé par une autre application. Une remise exige un scan. S’il ne démarre pas, connectez-vous sur un autre téléphone et scannez depuis cette commande.',
+    otherPhone: 'Code illisible ? Connectez-vous sur un autre téléphone pour le scanner.',
   },
   cancel: {
     action: 'Annuler la commande',
@@ -93,6 +107,26 @@ export default {
     text: 'C’est définitif. Réglez entre vous ce qui a déjà été payé.',
     confirm: 'Oui, l’annuler',
     keep: 'Garder la commande',
+    restockQuestion: 'Le stock de ce produit est à 0. Voulez-vous le remettre en vente ?',
+    restock: 'Annuler et en remettre {{quantity, number}} en stock',
+    noRestock: 'Annuler et laisser le stock à 0',
+    availableAt: 'En route. Sans nouvelle remise d’ici le {{time}}, vous pourrez l’annuler ici.',
+  },
+  takeBack: {
+    action: 'Reprendre la commande',
+    title: 'Reprendre cette commande ?',
+    text: 'Le coursier ne pourra plus la remettre. Vous la livrerez vous-même ou choisirez un autre coursier. L’acheteur et le coursier seront prévenus.',
+    confirm: 'Oui, la reprendre',
+    dismiss: 'La laisser au coursier',
+    done: 'Le vendeur a repris cette commande à son coursier le {{time}}.',
+    doneByMe:
+      'Vous avez repris cette commande le {{time}}. Remettez-la vous-même ou choisissez un coursier.',
+  },
+  earlier: {
+    text: 'Votre tentative précédente a abouti. La commande est déjà passée, et une seule fois.',
+    applyNote: 'Utiliser ma nouvelle note',
+    open: 'Voir la commande',
+    orderAgain: 'Commander à nouveau',
   },
   checkout: {
     title: 'Votre commande',
@@ -100,6 +134,11 @@ export default {
     more: 'Un de plus',
     inStock: '{{stock, number}} en stock',
     noteHint: 'Visible, avec votre nom, par le vendeur et les coursiers de cette commande.',
+    closed:
+      '{{label}}. Vous pouvez commander, mais le vendeur ne le verra peut-être qu’à l’ouverture.',
+    temporarilyClosed: '{{label}} : ce point de vente ne prend pas de commandes d’ici là.',
+    otherBranch:
+      'Le point de vente choisi ne peut pas prendre cette commande. Elle ira à {{name}}.',
     toPay: 'À payer au vendeur',
     place: 'Commander',
     accept: 'Accepter et commander',
