@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import last from 'lodash/last';
 import pick from 'lodash/pick';
 import { useMemo } from 'react';
@@ -9,13 +8,21 @@ import {
   useConversationQuery,
   useEarlierMessagesMutation,
 } from '../services/chatApi';
+import { randomUUID } from '../services/randomUuid';
 import { chatCacheSlice } from '../store/offlineCacheSlices';
 import { messageDequeued, messageQueued, selectOutbox } from '../store/outboxSlice';
-import { toBubbles, trimToLatestPage } from '../utils/chatThread';
+import {
+  isMissingMessages,
+  toBubbles,
+  trimToLatestPage,
+  withListedMessage,
+} from '../utils/chatThread';
 import { itemsOf } from '../utils/pages';
+import { isGone as isGoneError } from '../utils/queries';
 import { useAction } from './useAction';
 import { useConversationList } from './useConversationList';
 import { useOfflineCache } from './useOfflineCache';
+import { useOnline } from './useOnline';
 import { useReadReceipt } from './useReadReceipt';
 import { useMe } from './useSession';
 
@@ -45,27 +52,39 @@ export function useChatThread(id) {
   );
 
   const error = [history, details].find((query) => query.error && !query.isFetching)?.error;
-  const isGone = error?.code === 'not_found';
-  const thread = isGone ? undefined : (history.currentData ?? saved?.thread);
+  const isGone = isGoneError(error);
+  const isUnreachable = !useOnline() || Boolean(history.error?.canRetry);
+  const knownThread = isGone ? undefined : (history.currentData ?? saved?.thread);
+  // The list can be newer than the thread. Its rows lack `number` if release 1.0.0 cached them.
+  const thread = useMemo(
+    () =>
+      isUnreachable && listed?.lastMessage.number
+        ? withListedMessage(knownThread, listed, userId)
+        : knownThread,
+    [isUnreachable, knownThread, listed, userId],
+  );
   const conversation =
     details.currentData ?? listed ?? saved?.conversation ?? last(queued)?.conversation;
   const bubbles = useMemo(() => toBubbles(thread, queued, userId), [thread, queued, userId]);
   useReadReceipt(bubbles.find(({ senderId }) => senderId !== userId));
 
   const earlier = useAction(async () => {
-    const place = { id, cursor: thread.nextCursor };
-    dispatch(earlierPageArrived(place, await fetchEarlier(place).unwrap()));
+    const page = { id, cursor: thread.nextCursor };
+    dispatch(earlierPageArrived(page, await fetchEarlier(page).unwrap()));
   });
 
-  /** Queues a new message, or a refused one again under its own `clientId`. */
-  const send = ({ body, photoUrl, clientId = randomUUID() }) =>
+  /** Queues a new message, or a rejected one again under its own `clientId`. */
+  const send = ({ body, photoId, photoUrl, product, clientId = randomUUID() }) =>
     dispatch(
       messageQueued({
         conversationId: id,
         senderId: userId,
         clientId,
         body,
-        photoUrl,
+        photoId,
+        // A local photo is uploaded again, since the server deletes uploads that stay unused.
+        photoUrl: photoId ? undefined : photoUrl,
+        product,
         sentAt: new Date().toISOString(),
         // So that the thread can be listed and opened after a restart with no connection.
         conversation: pick(conversation, 'id', 'side', 'buyer', 'business'),
@@ -78,6 +97,7 @@ export function useChatThread(id) {
     error,
     isGone,
     isLoaded: Boolean(thread),
+    isIncomplete: isUnreachable && isMissingMessages(thread),
     earlier: thread?.nextCursor ? earlier : null,
     send,
     discard: (message) => dispatch(messageDequeued(pick(message, 'senderId', 'clientId'))),

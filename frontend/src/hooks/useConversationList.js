@@ -2,12 +2,15 @@ import { useMemo } from 'react';
 import { useConversationsInfiniteQuery } from '../services/chatApi';
 import { chatCacheSlice } from '../store/offlineCacheSlices';
 import { useOfflineCache } from './useOfflineCache';
+import { useBusinessId } from './useSession';
 
-/** The paged query of the account's threads. Its first page stays readable offline. */
+/** The paged query of the current role's conversations. Its first page stays readable offline. */
 export function useConversationList() {
-  const query = useConversationsInfiniteQuery();
+  const businessId = useBusinessId();
+  const query = useConversationsInfiniteQuery(businessId);
   const firstPage = query.currentData?.pages[0];
   const data = useMemo(() => firstPage && { pages: [firstPage] }, [firstPage]);
-  const saved = useOfflineCache(chatCacheSlice, { query, key: 'list', data, pinned: true });
+  const key = businessId ? `list ${businessId}` : 'list';
+  const saved = useOfflineCache(chatCacheSlice, { query, key, data, pinned: true });
   return { ...query, currentData: query.currentData ?? saved };
 }

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import noop from 'lodash/noop';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { insist } from '../services/chatSocket';
+import { emitWithRetry } from '../services/chatSocket';
 import { useSocket } from './useSocket';
 
-function watchAppState(onChange) {
+function subscribeToAppState(onChange) {
   const subscription = AppState.addEventListener('change', onChange);
   return () => subscription.remove();
 }
@@ -14,10 +14,13 @@ function watchAppState(onChange) {
 export function useReadReceipt({ id: messageId, conversationId, readAt } = {}) {
   const socket = useSocket();
   const isFocused = useIsFocused();
-  const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
+  const isAppActive = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState === 'active',
+  );
 
   useEffect(() => {
-    if (!socket || !messageId || readAt || !isFocused || !isInFront) return undefined;
-    return insist(socket, 'message:read', { conversationId, messageId }, noop);
-  }, [socket, conversationId, messageId, readAt, isFocused, isInFront]);
+    if (!socket || !messageId || readAt || !isFocused || !isAppActive) return undefined;
+    return emitWithRetry(socket, 'message:read', { conversationId, messageId }, noop);
+  }, [socket, conversationId, messageId, readAt, isFocused, isAppActive]);
 }

@@ -1,4 +1,6 @@
 import { useUnreadMessagesQuery } from '../services/chatApi';
+import { useBusinessId } from './useSession';
 
-/** Unread messages across all of the person's threads. */
-export const useUnreadChats = () => useUnreadMessagesQuery().data?.unreadCount ?? 0;
+/** The number of unread messages in the current role's conversations. */
+export const useUnreadChats = () =>
+  useUnreadMessagesQuery(useBusinessId()).currentData?.unreadCount ?? 0;

@@ -1,50 +1,62 @@
 import { TIMEOUT_MS } from '@askaround/common/limits';
 import { i18n } from './i18n';
 
-const RETRY_SECONDS = 3;
+const RETRY_DELAY_SECONDS = 3;
 
-// An ended session is among these, because the same person may sign in again.
-const mayPass = ({ status }) => status >= 500 || status === 429 || status === 401;
+// 401 is included, because the same user may sign in again.
+const isRetryable = ({ status }) => status >= 500 || status === 429 || status === 401;
 
-/** Emits an event and returns its answer. It fails as a call does: `{code, message, canRetry}`. */
-export async function ask(socket, event, payload) {
-  const unreachable = { code: 'unreachable', message: i18n.t('common.unreachable'), status: 503 };
-  const unanswered = () => ({ error: unreachable });
-  // While offline, Socket.IO would hold the event and send it later by itself.
-  const { error, ...answer } = socket.connected
-    ? await socket.timeout(TIMEOUT_MS.api).emitWithAck(event, payload).catch(unanswered)
-    : unanswered();
-  if (error) throw Object.assign(new Error(), error, { canRetry: mayPass(error) });
-  return answer;
+/** Emits an event and resolves to its acknowledgement. Rejects with `{code, message, canRetry}`. */
+export async function emitWithAck(socket, event, payload) {
+  const unreachable = {
+    error: { code: 'unreachable', message: i18n.t('common.unreachable'), status: 503 },
+  };
+  // While disconnected, Socket.IO would buffer the event and send it later by itself.
+  const { error, ...response } = socket.connected
+    ? await socket
+        .timeout(TIMEOUT_MS.api)
+        .emitWithAck(event, payload)
+        .catch(() => unreachable)
+    : unreachable;
+  if (error) throw Object.assign(new Error(), error, { canRetry: isRetryable(error) });
+  return response;
 }
 
 /**
- * Repeats an event until the server takes it or refuses it for good, then calls `onOutcome` with
- * the answer or `{error}`. Returns a function that stops it.
+ * Repeats `sendRequest` while `socket` is connected, until it resolves or rejects
+ * without `canRetry`. Then calls `onSettled` with the response or `{error}`. Returns `cancel`.
  */
-export function insist(socket, event, payload, onOutcome) {
+export function retryUntilSettled(socket, sendRequest, onSettled) {
   let timer;
-  let isOver = false;
+  let isInFlight = false;
+  let isCancelled = false;
 
-  function stop() {
-    isOver = true;
+  function cancel() {
+    isCancelled = true;
     clearTimeout(timer);
-    socket.off('connect', attempt);
+    socket.off('connect', attemptRequest);
   }
 
-  async function attempt() {
-    const outcome = await ask(socket, event, payload).catch((error) => ({ error }));
-    if (isOver) return;
-    if (outcome.error?.canRetry) {
-      clearTimeout(timer);
-      timer = setTimeout(attempt, (outcome.error.retryAfter || RETRY_SECONDS) * 1000);
+  async function attemptRequest() {
+    if (isInFlight || !socket.connected) return;
+    clearTimeout(timer);
+    isInFlight = true;
+    const result = await sendRequest().catch((error) => ({ error }));
+    isInFlight = false;
+    if (isCancelled) return;
+    if (result.error?.canRetry) {
+      timer = setTimeout(attemptRequest, (result.error.retryAfter || RETRY_DELAY_SECONDS) * 1000);
     } else {
-      stop();
-      onOutcome(outcome);
+      cancel();
+      onSettled(result);
     }
   }
 
-  socket.on('connect', attempt);
-  attempt();
-  return stop;
+  socket.on('connect', attemptRequest);
+  attemptRequest();
+  return cancel;
 }
+
+/** `emitWithAck` under `retryUntilSettled`. */
+export const emitWithRetry = (socket, event, payload, onSettled) =>
+  retryUntilSettled(socket, () => emitWithAck(socket, event, payload), onSettled);

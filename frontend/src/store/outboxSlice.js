@@ -1,38 +1,43 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { signedOut } from './sessionSlice';
 
-const EMPTY = { queue: [], drafts: {} };
+const EMPTY_OUTBOX = { queue: [], drafts: {} };
 
-const boxOf = (state, senderId) => {
+function getOutbox(state, senderId) {
   state[senderId] ??= { queue: [], drafts: {} };
   return state[senderId];
-};
+}
 
-const without = (queue, { clientId }) => queue.filter((other) => other.clientId !== clientId);
+const omitMessage = (queue, { clientId }) => queue.filter((other) => other.clientId !== clientId);
 
-/** What each account has written and the server has not taken. It outlasts the account's session. */
+/**
+ * Each account's drafts and unsent messages, which outlast its session. In both, `photoId` is a
+ * photo stored on the device (see services/outboxPhotos.js) and `photoUrl` is an uploaded one.
+ */
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: {},
   reducers: {
-    draftChanged(state, { payload: { senderId, conversationId, ...change } }) {
-      const { drafts } = boxOf(state, senderId);
-      const draft = { ...drafts[conversationId], ...change };
-      if (draft.body || draft.photoUrl) drafts[conversationId] = draft;
+    draftChanged(state, { payload: { senderId, conversationId, ...changes } }) {
+      const { drafts } = getOutbox(state, senderId);
+      const draft = { ...drafts[conversationId], ...changes };
+      if (Object.values(draft).some(Boolean)) drafts[conversationId] = draft;
       else delete drafts[conversationId];
     },
-    /** A refused message that is queued again goes to the back. */
+    /** A rejected message that is queued again moves to the end. */
     messageQueued(state, { payload: message }) {
-      const box = boxOf(state, message.senderId);
-      box.queue = [...without(box.queue, message), message];
+      const outbox = getOutbox(state, message.senderId);
+      outbox.queue = [...omitMessage(outbox.queue, message), message];
     },
-    messageRefused(state, { payload: { senderId, clientId, refusal } }) {
-      const message = boxOf(state, senderId).queue.find((each) => each.clientId === clientId);
-      if (message) message.refusal = refusal;
+    /** `changes` is `{photoUrl}` after an upload, or `{refusal}`, the message of a final error. */
+    queuedMessageUpdated(state, { payload: { message, changes } }) {
+      const queue = state[message.senderId]?.queue ?? [];
+      const queued = queue.find(({ clientId }) => clientId === message.clientId);
+      if (queued) Object.assign(queued, changes);
     },
     messageDequeued(state, { payload: message }) {
-      const box = boxOf(state, message.senderId);
-      box.queue = without(box.queue, message);
+      const outbox = getOutbox(state, message.senderId);
+      outbox.queue = omitMessage(outbox.queue, message);
     },
   },
   extraReducers: (builder) =>
@@ -41,7 +46,8 @@ export const outboxSlice = createSlice({
     }),
 });
 
-export const { draftChanged, messageQueued, messageRefused, messageDequeued } = outboxSlice.actions;
+export const { draftChanged, messageQueued, queuedMessageUpdated, messageDequeued } =
+  outboxSlice.actions;
 
-/** The signed-in account's `{queue, drafts}`, and never another's. */
-export const selectOutbox = ({ outbox, session }) => outbox[session.user?.id] ?? EMPTY;
+/** The signed-in account's `{queue, drafts}`. */
+export const selectOutbox = ({ outbox, session }) => outbox[session.user?.id] ?? EMPTY_OUTBOX;

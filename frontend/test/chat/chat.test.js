@@ -1,59 +1,29 @@
 import { LIMITS } from '@askaround/common/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 import { AppState } from 'react-native';
-import { TEST_ID } from 'react-native-gifted-chat';
 import { outboxSlice } from '../../src/store/outboxSlice';
 import { signedOut } from '../../src/store/sessionSlice';
 import { toBubbles, toThread, trimToLatestPage } from '../../src/utils/chatThread';
 import { press, settle, type } from '../helpers/gestures';
 import { createMemorySocket } from '../helpers/memorySocket';
 import { ME, page, refuse, renderApp } from '../helpers/renderApp';
+import {
+  CONVERSATION,
+  createHistory,
+  createMessage,
+  createStoredMessage,
+  getLastSend,
+  getPayloads,
+  getSentBodies,
+  HISTORY,
+  openThread,
+  queryTicks,
+  sendText,
+} from './fixtures';
 
-const CONVERSATION = {
-  id: 'c1',
-  side: 'buyer',
-  buyer: { id: ME.id, name: ME.name },
-  business: { id: 'b1', name: 'Ember Kitchen' },
-};
-const HISTORY = 'GET /conversations/c1/messages';
-
-const message = (number, body, more) => ({
-  id: `m${number}`,
-  conversationId: 'c1',
-  clientId: `client${number}`,
-  senderId: 'owner',
-  sentAt: '2026-03-01T10:00:00Z',
-  reactions: {},
-  number,
-  revision: number,
-  body,
-  ...more,
-});
-const history = (items, revision, more) => page(items, { revision, readByOther: 0, ...more });
-const stored = (number, { payload }) => message(number, '', { ...payload, senderId: ME.id });
-const payloads = (socket, event) => socket.emitted(event).map(({ payload }) => payload);
-const sentBodies = (socket) => payloads(socket, 'message:send').map(({ body }) => body);
-const lastSend = (socket) => socket.emitted('message:send').at(-1);
-const ticks = (name) => screen.queryAllByRole('img', { name });
-
-async function openThread({ replies, ...options } = {}) {
-  const app = await renderApp('/chat/c1', {
-    replies: { 'GET /conversations/c1': CONVERSATION, [HISTORY]: history([], 0), ...replies },
-    ...options,
-  });
-  const chat = await screen.findByTestId(TEST_ID.WRAPPER);
-  await settle(() => fireEvent(chat, 'layout', { nativeEvent: { layout: { height: 700 } } }));
-  return app;
-}
-
-async function send(text) {
-  await type('Message', text);
-  await press('Send');
-}
-
-function moveApp(state) {
+function setAppState(state) {
   AppState.currentState = state;
   for (const [name, listener] of AppState.addEventListener.mock.calls) {
     if (name === 'change') listener(state);
@@ -62,66 +32,74 @@ function moveApp(state) {
 
 beforeEach(() => {
   AppState.addEventListener.mockClear();
-  moveApp('active');
+  setAppState('active');
 });
 
 test('acceptance 9: messages wait offline, go in order, and are ticked once read', async () => {
   const { socket } = await openThread();
   await settle(socket.cut);
-  await send('First');
-  await send('Second');
-  expect(ticks('Pending')).toHaveLength(2);
+  await sendText('First');
+  await sendText('Second');
+  expect(queryTicks('Pending')).toHaveLength(2);
 
   await settle(socket.restoreConnection);
-  expect(sentBodies(socket)).toEqual(['First']);
+  expect(getSentBodies(socket)).toEqual(['First']);
   for (const number of [1, 2]) {
-    await settle(() => lastSend(socket).acknowledge({ message: stored(number, lastSend(socket)) }));
+    await settle(() =>
+      getLastSend(socket).acknowledge({
+        message: createStoredMessage(number, getLastSend(socket)),
+      }),
+    );
   }
-  expect(sentBodies(socket)).toEqual(['First', 'Second']);
-  expect(ticks('Sent')).toHaveLength(2);
+  expect(getSentBodies(socket)).toEqual(['First', 'Second']);
+  expect(queryTicks('Sent')).toHaveLength(2);
 
   const receipt = { conversationId: 'c1', number: 1, readerId: 'owner' };
   await settle(() => socket.receive('message:read', receipt));
   await settle(() => socket.receive('message:read', { ...receipt, number: 2, readerId: ME.id }));
-  expect([ticks('Read').length, ticks('Sent').length]).toEqual([1, 1]);
+  expect([queryTicks('Read').length, queryTicks('Sent').length]).toEqual([1, 1]);
 });
 
 test('a message resent after its acknowledgement was lost is one bubble', async () => {
   const { socket } = await openThread();
-  await send('Once');
-  const copy = stored(1, lastSend(socket));
+  await sendText('Once');
+  const copy = createStoredMessage(1, getLastSend(socket));
   await settle(() => socket.receive('message:new', copy), 20_000);
   expect(screen.getAllByText('Once')).toHaveLength(1);
 
-  const [first, again] = payloads(socket, 'message:send');
+  const [first, again] = getPayloads(socket, 'message:send');
   expect(again).toEqual(first);
-  await settle(() => lastSend(socket).acknowledge({ message: copy }), 60_000);
+  await settle(() => getLastSend(socket).acknowledge({ message: copy }), 60_000);
   expect(screen.getAllByText('Once')).toHaveLength(1);
-  expect(sentBodies(socket)).toHaveLength(2);
+  expect(getSentBodies(socket)).toHaveLength(2);
 });
 
 test('a refused message says why, keeps its text and holds nothing up', async () => {
   const { socket } = await openThread();
-  await send('Refused');
-  await send('Next');
-  await settle(() => lastSend(socket).acknowledge({ error: { status: 403, message: 'No way.' } }));
+  await sendText('Refused');
+  await sendText('Next');
+  await settle(() =>
+    getLastSend(socket).acknowledge({ error: { status: 403, message: 'No way.' } }),
+  );
   expect(screen.getByText('No way.')).toBeVisible();
   expect(screen.getByText('Refused')).toBeVisible();
 
   await press('Send again');
-  await settle(() => lastSend(socket).acknowledge({ message: stored(1, lastSend(socket)) }));
-  expect(sentBodies(socket)).toEqual(['Refused', 'Next', 'Refused']);
+  await settle(() =>
+    getLastSend(socket).acknowledge({ message: createStoredMessage(1, getLastSend(socket)) }),
+  );
+  expect(getSentBodies(socket)).toEqual(['Refused', 'Next', 'Refused']);
   expect(screen.queryByText('No way.')).toBeNull();
 });
 
 test('over the rate limit, the queue waits as long as it is told', async () => {
   const { socket } = await openThread();
-  await send('Eager');
+  await sendText('Eager');
   const error = { status: 429, retryAfter: 30 };
-  await settle(() => lastSend(socket).acknowledge({ error }), 29_000);
-  expect(sentBodies(socket)).toEqual(['Eager']);
+  await settle(() => getLastSend(socket).acknowledge({ error }), 29_000);
+  expect(getSentBodies(socket)).toEqual(['Eager']);
   await settle(undefined, 2000);
-  expect(sentBodies(socket)).toEqual(['Eager', 'Eager']);
+  expect(getSentBodies(socket)).toEqual(['Eager', 'Eager']);
 });
 
 test('an overlong message names the limit and stays in the box', async () => {
@@ -135,8 +113,8 @@ describe('a message that was waiting when the session expired', () => {
   let storage;
   beforeEach(async () => {
     const { socket } = await openThread();
-    await send('Private');
-    await settle(() => lastSend(socket).acknowledge({ error: { status: 401 } }));
+    await sendText('Private');
+    await settle(() => getLastSend(socket).acknowledge({ error: { status: 401 } }));
     await settle(() => socket.receive('connect_error', { data: { code: 'signed_out' } }));
     await screen.findByRole('button', { name: 'Email me a code' });
     storage = { outbox: JSON.parse(await AsyncStorage.getItem('outbox')) };
@@ -147,7 +125,7 @@ describe('a message that was waiting when the session expired', () => {
     const replies = { 'GET /conversations': page([]) };
     const { socket } = await renderApp('/chats', { storage, replies, me: { id: 'other' } });
     expect(await screen.findByText('No chats yet')).toBeVisible();
-    expect(sentBodies(socket)).toEqual([]);
+    expect(getSentBodies(socket)).toEqual([]);
   });
 
   test('is listed offline and then sent for the same account', async () => {
@@ -155,7 +133,7 @@ describe('a message that was waiting when the session expired', () => {
     await renderApp('/chats', { storage, socket });
     expect(await screen.findByText('You: Private')).toBeVisible();
     await settle(socket.restoreConnection);
-    expect(sentBodies(socket)).toEqual(['Private']);
+    expect(getSentBodies(socket)).toEqual(['Private']);
   });
 
   test('is erased when its own account is deleted', () => {
@@ -179,11 +157,11 @@ describe('a thread that was opened before a restart', () => {
   let storage;
 
   beforeEach(async () => {
-    const lastMessage = message(2, 'Received live');
+    const lastMessage = createMessage(2, 'Received live');
     const listed = { ...CONVERSATION, lastMessage, lastMessageAt: lastMessage.sentAt };
     const { socket } = await openThread({
       replies: {
-        [HISTORY]: history([message(1, 'Fetched')], 1),
+        [HISTORY]: createHistory([createMessage(1, 'Fetched')], 1),
         'GET /conversations': page([listed]),
       },
     });
@@ -206,7 +184,7 @@ describe('a thread that was opened before a restart', () => {
   test('shows the server’s messages after a reconnect', async () => {
     const socket = createMemorySocket({ isCut: true });
     const { script } = await openThread({ storage, socket, replies: UNREACHABLE });
-    script[HISTORY] = history([message(3, 'Missed')], 3);
+    script[HISTORY] = createHistory([createMessage(3, 'Missed')], 3);
     await settle(socket.restoreConnection);
     expect(screen.getByText('Missed')).toBeOnTheScreen();
   });
@@ -227,49 +205,51 @@ describe('a thread that was opened before a restart', () => {
 });
 
 test('the saved copy of a long thread holds only its latest page', () => {
-  const items = range(1, 121).map((number) => message(number, 'Hello'));
-  const thread = { ...toThread(history(items, 120)), from: 1 };
+  const items = range(1, 121).map((number) => createMessage(number, 'Hello'));
+  const thread = { ...toThread(createHistory(items, 120)), from: 1 };
   const numbers = toBubbles(trimToLatestPage(thread), [], ME.id).map(({ number }) => number);
   expect(numbers).toEqual(range(120, 120 - LIMITS.pageRows));
 });
 
 test('a reconnect fetches the messages, reactions and reads that were missed', async () => {
-  const mine = message(1, 'Price?', { senderId: ME.id });
+  const mine = createMessage(1, 'Price?', { senderId: ME.id });
   const { socket, script, callsTo } = await openThread({
-    replies: { [HISTORY]: history([mine], 1) },
+    replies: { [HISTORY]: createHistory([mine], 1) },
   });
   await settle(socket.cut);
   const reacted = { ...mine, revision: 3, reactions: { owner: '👍' } };
-  script[HISTORY] = history([message(2, 'Ten'), reacted], 3, { readByOther: 1 });
+  script[HISTORY] = createHistory([createMessage(2, 'Ten'), reacted], 3, { readByOther: 1 });
   const earlierCalls = callsTo(HISTORY).length;
   await settle(socket.restoreConnection);
 
   expect(callsTo(HISTORY)[earlierCalls].params.since).toBe(1);
   expect(screen.getByText('Ten')).toBeVisible();
   expect(screen.getByLabelText('Ember Kitchen reacted with 👍')).toBeVisible();
-  expect(ticks('Read')).toHaveLength(1);
+  expect(queryTicks('Read')).toHaveLength(1);
 });
 
 test('a skipped event is fetched, and takes its own place in the order', async () => {
   const { socket, script } = await openThread();
-  script[HISTORY] = history([message(1, 'Line 1'), message(2, 'Line 2')], 2);
-  await settle(() => socket.receive('message:new', message(2, 'Line 2')));
+  script[HISTORY] = createHistory([createMessage(1, 'Line 1'), createMessage(2, 'Line 2')], 2);
+  await settle(() => socket.receive('message:new', createMessage(2, 'Line 2')));
   const fromTheBottom = screen.getAllByText(/^Line/).map(({ props }) => props.children);
   expect(fromTheBottom).toEqual(['Line 2', 'Line 1']);
 });
 
 test('messages are read only while the thread is focused and the app is in front', async () => {
-  const { socket } = await openThread({ replies: { [HISTORY]: history([message(1, 'A')], 1) } });
-  const readIds = () => payloads(socket, 'message:read').map(({ messageId }) => messageId);
+  const { socket } = await openThread({
+    replies: { [HISTORY]: createHistory([createMessage(1, 'A')], 1) },
+  });
+  const readIds = () => getPayloads(socket, 'message:read').map(({ messageId }) => messageId);
 
-  await settle(() => moveApp('background'));
-  await settle(() => socket.receive('message:new', message(2, 'B')));
+  await settle(() => setAppState('background'));
+  await settle(() => socket.receive('message:new', createMessage(2, 'B')));
   expect(readIds()).toEqual(['m1']);
-  await settle(() => moveApp('active'));
+  await settle(() => setAppState('active'));
   expect(readIds()).toEqual(['m1', 'm2']);
 
   await press('Chat options');
   await press('View business');
-  await settle(() => socket.receive('message:new', message(3, 'C')));
+  await settle(() => socket.receive('message:new', createMessage(3, 'C')));
   expect(readIds()).toEqual(['m1', 'm2']);
 });

@@ -11,6 +11,7 @@ import { useMe } from '../../hooks/useSession';
 import { makeStyles } from '../../hooks/useTheme';
 import { StatusTick } from './StatusTick';
 import { useChatWording } from './useChatWording';
+import { usePhotoUri } from './usePhotoUri';
 
 function Reactions({ reactions, otherName: name }) {
   const { t } = useTranslation();
@@ -53,11 +54,14 @@ function useLongPress(onHold) {
 export function Bubble({ message, otherName, endsRun, onHold, onOpenPhoto }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { time } = useChatWording();
-  const { _id, body, photoUrl, sentAt, status, reactions } = message;
+  const { formatTime } = useChatWording();
+  const { _id, body, product, sentAt, status, reactions } = message;
+  const hasPhoto = Boolean(message.photoId || message.photoUrl);
+  const photoUri = usePhotoUri(message);
   const side = status ? 'mine' : 'theirs';
   const isTeal = status && status !== 'refused';
   const quietTone = isTeal ? 'onBrand' : 'muted';
+  const productTone = isTeal ? 'onBrand' : 'accent';
   const hold = () => onHold(_id);
   const longPress = useLongPress(hold);
 
@@ -65,21 +69,31 @@ export function Bubble({ message, otherName, endsRun, onHold, onOpenPhoto }) {
     <View style={[styles[side], endsRun && styles.endOfRun]}>
       <Tap
         // A plain press works too, for keyboards and for anyone who can't hold.
-        onPress={photoUrl ? () => onOpenPhoto(photoUrl) : hold}
+        onPress={photoUri ? () => onOpenPhoto(photoUri) : hold}
         {...longPress}
         accessibilityActions={[{ name: 'longpress', label: t('chat.messageActions') }]}
         onAccessibilityAction={hold}
         style={[styles.bubble, isTeal && styles.teal, endsRun && styles[`${side}Corner`]]}
       >
-        {Boolean(photoUrl) && (
+        {product && (
+          <Row gap="xs" style={styles.body}>
+            <Icon name="pricetag" size={14} tone={productTone} />
+            <Text variant="tag" tone={productTone}>
+              {t('chat.aboutProduct', { title: product.title })}
+            </Text>
+          </Row>
+        )}
+        {hasPhoto && (
           <View style={styles.photo}>
             <Icon name="image-outline" size={40} tone="muted" />
-            <Picture
-              isPrivate
-              url={photoUrl}
-              label={t('chat.photo')}
-              style={StyleSheet.absoluteFill}
-            />
+            {Boolean(photoUri) && (
+              <Picture
+                isPrivate
+                url={photoUri}
+                label={t('chat.photo')}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
           </View>
         )}
         {Boolean(body) && (
@@ -89,7 +103,7 @@ export function Bubble({ message, otherName, endsRun, onHold, onOpenPhoto }) {
         )}
         <Row gap="xs" style={styles.stamp}>
           <Text variant="small" tone={quietTone}>
-            {time(sentAt)}
+            {formatTime(sentAt)}
           </Text>
           {status && <StatusTick status={status} tone={quietTone} />}
         </Row>

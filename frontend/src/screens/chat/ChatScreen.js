@@ -1,16 +1,19 @@
 import pick from 'lodash/pick';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { FailedState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useChatThread } from '../../hooks/useChatThread';
+import { useMe } from '../../hooks/useSession';
 import { useOpenConversationQuery } from '../../services/chatApi';
+import { draftChanged } from '../../store/outboxSlice';
 import { Messages } from './Messages';
 import { ThreadMenu } from './ThreadMenu';
 import { ThreadSkeleton } from './ThreadSkeleton';
 import { useChatWording } from './useChatWording';
 
-function Waiting({ error, retry }) {
+function ThreadPlaceholder({ error, retry }) {
   const { t } = useTranslation();
   return (
     <Screen title={t('common.chat')} scroll={Boolean(error)}>
@@ -19,25 +22,33 @@ function Waiting({ error, retry }) {
   );
 }
 
-/** Finds the thread of a business, offer or order, and makes it the screen's own link. */
-function Opening({ subject, navigation }) {
+/**
+ * Finds the thread of a business, offer or order, and replaces the route's params with its id.
+ * The product that the chat was opened from is attached to the draft.
+ */
+function ThreadResolver({ subject, navigation }) {
   const { currentData, isFetching, error, refetch } = useOpenConversationQuery(subject);
+  const dispatch = useDispatch();
+  const { id: senderId } = useMe();
   useEffect(() => {
-    if (currentData) navigation.replaceParams({ conversationId: currentData.id });
-  }, [navigation, currentData]);
-  return <Waiting error={!isFetching && error} retry={refetch} />;
+    if (!currentData) return;
+    const { id: conversationId, product } = currentData;
+    dispatch(draftChanged({ senderId, conversationId, product }));
+    navigation.replaceParams({ conversationId });
+  }, [dispatch, navigation, senderId, currentData]);
+  return <ThreadPlaceholder error={!isFetching && error} retry={refetch} />;
 }
 
 function Thread({ id }) {
   const { t } = useTranslation();
-  const { otherParty } = useChatWording();
+  const { getOtherParty } = useChatWording();
   const thread = useChatThread(id);
   const { conversation, isGone, bubbles, error, retry } = thread;
   if (!conversation || (isGone && bubbles.length === 0)) {
-    return <Waiting error={error} retry={retry} />;
+    return <ThreadPlaceholder error={error} retry={retry} />;
   }
 
-  const { name, about, verified } = otherParty(conversation);
+  const { name, about, verified } = getOtherParty(conversation);
   return (
     <Screen
       title={name}
@@ -54,6 +65,8 @@ export function ChatScreen({ route: { params }, navigation }) {
   const id = params?.conversationId;
   if (id) return <Thread key={id} id={id} />;
   const subject = pick(params, 'businessId', 'offerId', 'orderId');
-  if (Object.keys(subject).length !== 1) return <Waiting error={{ code: 'not_found' }} />;
-  return <Opening subject={subject} navigation={navigation} />;
+  if (Object.keys(subject).length !== 1) return <ThreadPlaceholder error={{ code: 'not_found' }} />;
+  return (
+    <ThreadResolver subject={{ ...subject, productId: params.productId }} navigation={navigation} />
+  );
 }

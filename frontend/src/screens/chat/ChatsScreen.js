@@ -12,8 +12,8 @@ import { selectOutbox } from '../../store/outboxSlice';
 import { itemsOf } from '../../utils/pages';
 import { ConversationRow } from './ConversationRow';
 
-/** Threads with an unsent message come first, refused ones on top, even if the list didn't load. */
-function withUnsent(listed, queue) {
+/** Threads with an unsent message come first, rejected ones on top, even if the list didn't load. */
+function prependUnsent(listed, queue) {
   const unsent = sortBy([...queue].reverse(), ({ refusal }) => !refusal).map((message) => ({
     ...(listed.find(({ id }) => id === message.conversationId) ?? message.conversation),
     lastMessage: message,
@@ -22,13 +22,21 @@ function withUnsent(listed, queue) {
   return uniqBy([...unsent, ...listed], 'id');
 }
 
+const belongsToRole = ({ side, business }, businessId) =>
+  businessId ? side === 'business' && business.id === businessId : side === 'buyer';
+
 export function ChatsScreen() {
   const { t } = useTranslation();
+  const businessId = useBusinessId();
   const query = useConversationList();
   const queue = useSelector((state) => selectOutbox(state).queue);
   const { currentData } = query;
-  const items = useMemo(() => withUnsent(itemsOf(currentData), queue), [currentData, queue]);
-  const advice = t(useBusinessId() ? 'chat.none.selling' : 'chat.none.buying');
+  const items = useMemo(
+    () =>
+      prependUnsent(itemsOf(currentData), queue).filter((row) => belongsToRole(row, businessId)),
+    [currentData, queue, businessId],
+  );
+  const emptyText = t(businessId ? 'chat.none.selling' : 'chat.none.buying');
 
   return (
     <Screen title={t('common.tabs.Chats')} scroll={false}>
@@ -36,7 +44,7 @@ export function ChatsScreen() {
         query={query}
         items={items}
         renderItem={({ item }) => <ConversationRow conversation={item} />}
-        empty={<EmptyState icon="chatbubbles" title={t('chat.none.title')} text={advice} />}
+        empty={<EmptyState icon="chatbubbles" title={t('chat.none.title')} text={emptyText} />}
       />
     </Screen>
   );

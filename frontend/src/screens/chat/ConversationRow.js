@@ -10,12 +10,12 @@ import { Text } from '../../components/Text';
 import { radius, space } from '../../constants/theme';
 import { useMe } from '../../hooks/useSession';
 import { makeStyles } from '../../hooks/useTheme';
-import { statusOfQueued } from '../../utils/chatThread';
+import { getQueuedStatus } from '../../utils/chatThread';
 import { StatusTick } from './StatusTick';
 import { useChatWording } from './useChatWording';
 
-function statusOf(message) {
-  if (!message.id) return statusOfQueued(message);
+function getMessageStatus(message) {
+  if (!message.id) return getQueuedStatus(message);
   return message.read ? 'read' : 'sent';
 }
 
@@ -34,9 +34,9 @@ export function ConversationRow({ conversation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const { otherParty, timeOrDay } = useChatWording();
+  const { getOtherParty, formatTimeOrDay } = useChatWording();
   const { id, lastMessage, lastMessageAt, unreadCount, blockedByMe } = conversation;
-  const { name, logoUrl, verified, about } = otherParty(conversation);
+  const { name, logoUrl, verified } = getOtherParty(conversation);
   const isMine = lastMessage.senderId === useMe().id;
   const isUnread = unreadCount > 0;
   const text = lastMessage.body.replace(/\s+/g, ' ') || t('chat.photo');
@@ -55,16 +55,16 @@ export function ConversationRow({ conversation }) {
               {blockedByMe && <Tag tint="grey" icon="ban" label={t('chat.blocked')} />}
             </Row>
             <Text variant={isUnread ? 'tag' : 'small'} tone={isUnread ? 'accent' : 'muted'}>
-              {timeOrDay(lastMessageAt)}
+              {formatTimeOrDay(lastMessageAt)}
             </Text>
           </Row>
-          {Boolean(about) && (
+          {lastMessage.product && (
             <Text variant="small" tone="accent" lines={1}>
-              {about}
+              {t('chat.aboutProduct', { title: lastMessage.product.title })}
             </Text>
           )}
           <Row gap="xs" style={styles.preview}>
-            {isMine && <StatusTick status={statusOf(lastMessage)} tone="muted" />}
+            {isMine && <StatusTick status={getMessageStatus(lastMessage)} tone="muted" />}
             {Boolean(lastMessage.photoUrl) && <Icon name="image-outline" size={16} tone="muted" />}
             <Text
               variant={isUnread ? 'tag' : 'small'}

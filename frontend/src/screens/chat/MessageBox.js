@@ -2,42 +2,25 @@ import { messageSchema } from '@askaround/common/schemas/chat';
 import { inLanguage } from '@askaround/common/schemas/problems';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { Composer } from 'react-native-gifted-chat';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
-import { Tile } from '../../components/Pictures';
-import { Text } from '../../components/Text';
 import { fonts, radius, space, TOUCH_SIZE } from '../../constants/theme';
-import { usePhotoUpload } from '../../hooks/usePhotoUpload';
+import { useAction } from '../../hooks/useAction';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { useToast } from '../../hooks/usePrompts';
 import { useMe } from '../../hooks/useSession';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { saveOutboxPhoto } from '../../services/outboxPhotos';
+import { resizePhoto } from '../../services/photos';
+import { randomUUID } from '../../services/randomUuid';
 import { draftChanged, selectOutbox } from '../../store/outboxSlice';
+import { PhotoAttachment, ProductAttachment } from './Attachments';
 
-function Attachment({ url, upload: { busy, error, retry }, onRemove }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const outcome = error ? 'chat.photoFailed' : 'chat.photoReady';
-  return (
-    <Card style={useStyles().attachment}>
-      <Row gap="md">
-        <Tile isPrivate url={url} icon="image" tint="grey" size={56} />
-        <Text variant="label" grow>
-          {t(busy ? 'common.photos.uploading' : outcome)}
-        </Text>
-        {busy ? (
-          <ActivityIndicator aria-hidden color={colors.accent} />
-        ) : (
-          <IconButton icon="close" tone="muted" label={t('chat.removePhoto')} onPress={onRemove} />
-        )}
-      </Row>
-      <ErrorNotice error={error} retry={retry} />
-    </Card>
-  );
-}
+const NO_PHOTO = { photoId: null, photoUrl: null };
+const EMPTY_DRAFT = { body: '', product: null, ...NO_PHOTO };
 
 /** Where a message is written. The draft stays when the person leaves, or the app closes. */
 export function MessageBox({ conversationId, onSend }) {
@@ -47,28 +30,44 @@ export function MessageBox({ conversationId, onSend }) {
   const dispatch = useDispatch();
   const { id: senderId } = useMe();
   const [isFocused, setFocused] = useState(false);
-  const draft = useSelector((state) => selectOutbox(state).drafts[conversationId]);
-  const change = (parts) => dispatch(draftChanged({ senderId, conversationId, ...parts }));
-  const upload = usePhotoUpload('chat', (photoUrl) => change({ photoUrl }));
+  const toast = useToast();
+  const draft = useSelector((state) => selectOutbox(state).drafts[conversationId] ?? EMPTY_DRAFT);
+  const updateDraft = (changes) => dispatch(draftChanged({ senderId, conversationId, ...changes }));
 
-  const { body = '', photoUrl } = draft ?? {};
-  const photo = upload.draft ?? photoUrl;
+  const attachPhoto = useAction(async (asset) => {
+    const photoId = randomUUID();
+    try {
+      await saveOutboxPhoto(photoId, await resizePhoto(asset));
+      updateDraft({ photoId });
+    } catch {
+      toast(t('common.photos.unreadable'));
+    }
+  });
+  const pickPhoto = usePhotoPicker(attachPhoto.run);
+
+  const { body = '', product } = draft;
+  // A draft saved by release 1.0.0 has a `photoUrl` instead of a `photoId`.
+  const hasPhoto = Boolean(draft.photoId || draft.photoUrl) || attachPhoto.busy;
   const { data: text, error } = messageSchema.shape.body.safeParse(body, inLanguage(i18n.language));
-  const canSend = Boolean(text || photoUrl) && !error && !upload.draft;
+  const canSend = (Boolean(text) || hasPhoto) && !error && !attachPhoto.busy;
 
-  function send() {
-    onSend({ body: text, photoUrl });
-    change({ body: '', photoUrl: null });
-  }
-
-  function removePhoto() {
-    upload.discard();
-    change({ photoUrl: null });
+  function sendDraft() {
+    onSend({ ...draft, body: text });
+    updateDraft(EMPTY_DRAFT);
   }
 
   return (
     <>
-      {Boolean(photo) && <Attachment url={photo} upload={upload} onRemove={removePhoto} />}
+      {product && (
+        <ProductAttachment product={product} onRemove={() => updateDraft({ product: null })} />
+      )}
+      {hasPhoto && (
+        <PhotoAttachment
+          draft={draft}
+          busy={attachPhoto.busy}
+          onRemove={() => updateDraft(NO_PHOTO)}
+        />
+      )}
       <ErrorNotice error={error?.issues[0]} />
       <Row style={styles.line}>
         <Row grow gap="none" style={[styles.line, styles.field, isFocused && styles.focused]}>
@@ -77,24 +76,24 @@ export function MessageBox({ conversationId, onSend }) {
             textInputProps={{
               placeholder: t('chat.message'),
               placeholderTextColor: colors.muted,
-              onChangeText: (typed) => change({ body: typed }),
+              onChangeText: (typed) => updateDraft({ body: typed }),
               onFocus: () => setFocused(true),
               onBlur: () => setFocused(false),
               style: styles.input,
             }}
           />
-          {!photo && !body && (
+          {!hasPhoto && !body && (
             <IconButton
               icon="camera-outline"
               label={t('common.photos.take')}
-              onPress={() => upload.pick('camera')}
+              onPress={() => pickPhoto('camera')}
             />
           )}
-          {!photo && (
+          {!hasPhoto && (
             <IconButton
               icon="images-outline"
               label={t('common.photos.pick')}
-              onPress={() => upload.pick('library')}
+              onPress={() => pickPhoto('library')}
             />
           )}
         </Row>
@@ -104,7 +103,7 @@ export function MessageBox({ conversationId, onSend }) {
           tone="onBrand"
           label={t('chat.send')}
           disabled={!canSend}
-          onPress={send}
+          onPress={sendDraft}
           style={styles.send}
         />
       </Row>

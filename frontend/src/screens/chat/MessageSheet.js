@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -14,7 +15,7 @@ import { useMe } from '../../hooks/useSession';
 import { useSocket } from '../../hooks/useSocket';
 import { makeStyles } from '../../hooks/useTheme';
 import { messageArrived } from '../../services/chatApi';
-import { ask } from '../../services/chatSocket';
+import { emitWithAck } from '../../services/chatSocket';
 
 const REACTIONS = { like: '👍', love: '❤️', laugh: '😂', surprise: '😮', sad: '😢', thanks: '🙏' };
 
@@ -22,21 +23,27 @@ const REACTIONS = { like: '👍', love: '❤️', laugh: '😂', surprise: '😮
 export function MessageSheet({ message, canReact, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const dispatch = useDispatch();
   const socket = useSocket();
   const toast = useToast();
   const me = useMe();
-  const mine = message.reactions?.[me.id];
+  const ownEmoji = message.reactions?.[me.id];
 
   const react = useAction(async (emoji) => {
-    const reaction = await ask(socket, 'message:react', { messageId: message.id, emoji });
+    const reaction = await emitWithAck(socket, 'message:react', { messageId: message.id, emoji });
     dispatch(messageArrived(reaction.message));
     onClose();
   });
 
-  async function copy() {
+  async function copyText() {
     if (await setStringAsync(message.body)) toast(t('chat.copied'));
     onClose();
+  }
+
+  function viewProduct() {
+    onClose();
+    navigation.navigate('Product', { productId: message.product.id });
   }
 
   return (
@@ -50,11 +57,11 @@ export function MessageSheet({ message, canReact, onClose }) {
             <Tap
               key={name}
               role="checkbox"
-              aria-checked={emoji === mine}
+              aria-checked={emoji === ownEmoji}
               label={t(`chat.reactions.${name}`)}
               disabled={react.busy}
-              onPress={() => react.run(emoji === mine ? null : emoji)}
-              style={[styles.choice, emoji === mine && styles.chosen]}
+              onPress={() => react.run(emoji === ownEmoji ? null : emoji)}
+              style={[styles.choice, emoji === ownEmoji && styles.chosen]}
             >
               <Text allowFontScaling={false} style={styles.emoji}>
                 {emoji}
@@ -65,7 +72,15 @@ export function MessageSheet({ message, canReact, onClose }) {
       )}
       <ErrorNotice {...react} />
       {Boolean(message.body) && (
-        <Button kind="secondary" icon="copy-outline" label={t('chat.copy')} onPress={copy} />
+        <Button kind="secondary" icon="copy-outline" label={t('chat.copy')} onPress={copyText} />
+      )}
+      {message.product && (
+        <Button
+          kind="secondary"
+          icon="pricetag-outline"
+          label={t('chat.viewProduct')}
+          onPress={viewProduct}
+        />
       )}
     </Sheet>
   );

@@ -4,23 +4,22 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { GiftedChat } from 'react-native-gifted-chat';
 import { TextButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorNotice } from '../../components/Notice';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { Picture } from '../../components/Pictures';
 import { Sheet } from '../../components/Sheet';
 import { Tag } from '../../components/Tag';
 import { space, TOUCH_SIZE } from '../../constants/theme';
-import { useOnline } from '../../hooks/useOnline';
 import { useMe } from '../../hooks/useSession';
 import { useTheme } from '../../hooks/useTheme';
+import { BlockedNotice } from './BlockedNotice';
 import { Bubble } from './Bubble';
 import { MessageBox } from './MessageBox';
 import { MessageSheet } from './MessageSheet';
-import { Refusal } from './Refusal';
-import { BlockedNotice } from './ThreadMenu';
+import { SendFailure } from './SendFailure';
 import { ThreadSkeleton } from './ThreadSkeleton';
 import { useChatWording } from './useChatWording';
 
-function Earlier({ busy, error, run }) {
+function LoadEarlier({ busy, error, run }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (error) return <ErrorNotice error={error} retry={run} />;
@@ -34,7 +33,7 @@ function Earlier({ busy, error, run }) {
   );
 }
 
-function Unstarted({ thread: { conversation, isLoaded, error }, name }) {
+function EmptyThread({ thread: { conversation, isLoaded, error }, name }) {
   const { t } = useTranslation();
   if (!isLoaded) return error ? null : <ThreadSkeleton />;
   const text = t(`chat.start.${conversation.side}`, { name });
@@ -45,12 +44,12 @@ function Unstarted({ thread: { conversation, isLoaded, error }, name }) {
 export function Messages({ thread, name }) {
   const { t } = useTranslation();
   const { dark } = useTheme();
-  const { day } = useChatWording();
+  const { formatDay } = useChatWording();
   const me = useMe();
   const [heldId, setHeldId] = useState(null);
   const [photoUrl, setPhotoUrl] = useState(null);
-  const { conversation, bubbles, earlier, error, isGone, send, discard, retry } = thread;
-  const isExplainedByBanner = !useOnline() && !isGone && bubbles.length > 0;
+  const { conversation, bubbles, earlier, error, isGone, isIncomplete, send, discard, retry } =
+    thread;
   const held = bubbles.find(({ _id }) => _id === heldId);
 
   function renderInputToolbar({ onSend }) {
@@ -75,23 +74,26 @@ export function Messages({ thread, name }) {
         onHold={setHeldId}
         onOpenPhoto={setPhotoUrl}
       />
-      {Boolean(message.refusal) && <Refusal message={message} onSend={send} onDiscard={discard} />}
+      {Boolean(message.refusal) && (
+        <SendFailure message={message} onSend={send} onDiscard={discard} />
+      )}
     </>
   );
 
   // Laid over the list, which would draw its own empty state upside down.
   const renderChatFooter = () =>
     bubbles.length === 0 && (
-      <ScrollView style={StyleSheet.absoluteFill} contentContainerStyle={styles.unstarted}>
-        <Unstarted thread={thread} name={name} />
+      <ScrollView style={StyleSheet.absoluteFill} contentContainerStyle={styles.empty}>
+        <EmptyThread thread={thread} name={name} />
       </ScrollView>
     );
 
   return (
     <>
-      {error && !isExplainedByBanner && (
-        <View style={styles.error}>
+      {(error || isIncomplete) && (
+        <View style={styles.notices}>
           <ErrorNotice error={error} retry={retry} />
+          {isIncomplete && <Notice tint="grey" text={t('chat.incomplete')} />}
         </View>
       )}
       <GiftedChat
@@ -112,10 +114,10 @@ export function Messages({ thread, name }) {
             onPress: earlier.run,
           }
         }
-        renderLoadEarlier={() => <Earlier {...earlier} />}
+        renderLoadEarlier={() => <LoadEarlier {...earlier} />}
         renderDay={({ createdAt }) => (
           <View style={styles.day}>
-            <Tag tint="grey" label={day(createdAt)} />
+            <Tag tint="grey" label={formatDay(createdAt)} />
           </View>
         )}
         renderMessage={renderMessage}
@@ -146,10 +148,10 @@ export function Messages({ thread, name }) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-  unstarted: { flexGrow: 1, paddingHorizontal: space.lg },
+  empty: { flexGrow: 1, paddingHorizontal: space.lg },
   day: { alignItems: 'center', paddingTop: space.xs, paddingBottom: space.md },
   busy: { height: TOUCH_SIZE },
-  error: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  notices: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
   foot: { gap: space.sm, padding: space.md, paddingTop: space.xs },
   photo: { flex: 1 },
 });

@@ -1,47 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { Menu, MenuRow } from '../../components/Menu';
-import { ErrorNotice, Notice } from '../../components/Notice';
+import { ReportButton } from '../../components/moderation/ReportButton';
+import { ErrorNotice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
-import { useAction } from '../../hooks/useAction';
-import { useBlockInChatMutation } from '../../services/chatApi';
+import { Text } from '../../components/Text';
+import { useBlocking } from './useBlocking';
 
-function useBlocking({ id }, onDone) {
-  const [setBlocked] = useBlockInChatMutation();
-  return useAction(async (blocked) => {
-    await setBlocked({ id, blocked }).unwrap();
-    onDone?.();
-  });
-}
-
-/** In place of the box to write in. */
-export function BlockedNotice({ conversation, name }) {
+function BlockConfirmation({ conversation, onClose }) {
   const { t } = useTranslation();
-  const blocking = useBlocking(conversation);
-  const { blockedByMe } = conversation;
+  const { action, cancellableOrderCount: count } = useBlocking(conversation, onClose);
   return (
     <>
-      <ErrorNotice {...blocking} />
-      <Notice
-        tint="grey"
-        icon="ban"
-        text={t(blockedByMe ? 'chat.blockedByMe' : 'chat.blockedByOther', { name })}
-        action={blockedByMe && { label: t('chat.unblock'), onPress: () => blocking.run(false) }}
+      <Text tone="muted">{t('chat.blockEffect')}</Text>
+      <ErrorNotice {...action} />
+      <Button
+        kind="danger"
+        label={t('chat.block')}
+        busy={action.busy}
+        onPress={() => action.run({ blocked: true })}
       />
+      {count > 0 && (
+        <Button
+          kind="danger"
+          label={t('chat.blockAndCancel', { count })}
+          disabled={action.busy}
+          onPress={() => action.run({ blocked: true, cancelOrders: true })}
+        />
+      )}
+      <Button kind="secondary" label={t('chat.dontBlock')} onPress={onClose} />
     </>
   );
 }
 
-function Options({ conversation, name, onClose }) {
+function Options({ conversation, onBlock, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const blocking = useBlocking(conversation, onClose);
-  const { side, business, blockedByMe } = conversation;
-  const blockLook = blockedByMe
-    ? { title: t('chat.unblock') }
-    : { title: t('chat.block'), detail: t('chat.blockEffect'), tone: 'danger' };
+  const { action } = useBlocking(conversation, onClose);
+  const { id, side, business, blockedByMe } = conversation;
+  const blockRow = blockedByMe
+    ? { title: t('chat.unblock'), onPress: () => action.run({ blocked: false }) }
+    : { title: t('chat.block'), tone: 'danger', onPress: onBlock };
 
   function viewBusiness() {
     onClose();
@@ -49,7 +50,7 @@ function Options({ conversation, name, onClose }) {
   }
 
   return (
-    <Sheet title={name} onClose={onClose}>
+    <>
       <Menu>
         {side === 'buyer' && (
           <MenuRow
@@ -58,31 +59,42 @@ function Options({ conversation, name, onClose }) {
             onPress={viewBusiness}
           />
         )}
-        <MenuRow
-          {...blockLook}
-          icon="ban"
-          arrow={false}
-          disabled={blocking.busy}
-          onPress={() => blocking.run(!blockedByMe)}
-        />
+        <MenuRow {...blockRow} icon="ban" arrow={false} disabled={action.busy} />
       </Menu>
-      <ErrorNotice {...blocking} />
-    </Sheet>
+      <ErrorNotice {...action} />
+      <ReportButton subject="conversation" id={id} />
+    </>
   );
 }
 
-export function ThreadMenu(props) {
+export function ThreadMenu({ conversation, name }) {
   const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(false);
+  const [step, setStep] = useState(null);
+  const closeSheet = () => setStep(null);
   return (
     <>
       <IconButton
         icon="ellipsis-vertical"
         tone="onBrand"
         label={t('chat.options')}
-        onPress={() => setOpen(true)}
+        onPress={() => setStep('options')}
       />
-      {isOpen && <Options {...props} onClose={() => setOpen(false)} />}
+      {step && (
+        <Sheet
+          title={step === 'block' ? t('chat.blockTitle', { name }) : name}
+          onClose={closeSheet}
+        >
+          {step === 'block' ? (
+            <BlockConfirmation conversation={conversation} onClose={closeSheet} />
+          ) : (
+            <Options
+              conversation={conversation}
+              onBlock={() => setStep('block')}
+              onClose={closeSheet}
+            />
+          )}
+        </Sheet>
+      )}
     </>
   );
 }

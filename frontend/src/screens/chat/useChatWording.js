@@ -7,20 +7,25 @@ import { useFormat } from '../../hooks/useFormat';
 export function useChatWording() {
   const { t } = useTranslation();
   const format = useFormat();
-  const time = (value) => format.date(value, 'p');
+  const formatTime = (value) => format.date(value, 'p');
 
-  function day(value) {
+  function formatDay(value) {
     if (isToday(value)) return t('chat.today');
     if (isYesterday(value)) return t('chat.yesterday');
     return format.date(value, isThisYear(value) ? 'd MMM' : 'PP');
   }
 
   /** Who the thread is with. An owner is also told which of their businesses it is about. */
-  function otherParty({ side, buyer, business }) {
+  function getOtherParty({ side, buyer, business }) {
     if (side === 'buyer') return business;
     const about = t('chat.customerOf', { name: business.name });
     return { name: buyer.name || t('common.buyer'), about };
   }
 
-  return { time, day, timeOrDay: (value) => (isToday(value) ? time : day)(value), otherParty };
+  return {
+    formatTime,
+    formatDay,
+    formatTimeOrDay: (value) => (isToday(value) ? formatTime : formatDay)(value),
+    getOtherParty,
+  };
 }

@@ -4,11 +4,11 @@ import { TextButton } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 
-/** Under a message that the server refused: why, and what can be done about it. */
-export function Refusal({ message, onSend, onDiscard }) {
+/** Under a message that the server rejected: the error, with Discard and Send again. */
+export function SendFailure({ message, onSend, onDiscard }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.refusal}>
+    <View style={styles.failure}>
       <Text role="alert" variant="small" tone="danger" style={styles.reason}>
         {message.refusal}
       </Text>
@@ -21,6 +21,6 @@ export function Refusal({ message, onSend, onDiscard }) {
 }
 
 const styles = StyleSheet.create({
-  refusal: { alignItems: 'flex-end' },
+  failure: { alignItems: 'flex-end' },
   reason: { maxWidth: '82%', textAlign: 'right' },
 });
