@@ -1,12 +1,16 @@
 // Builds the tsvector columns that search reads. Write them with the text that they come from.
 import { extractTerms, listTokenTerms } from '@askaround/common/words';
 import { splitClauses } from './clauses.js';
-import { toCategoryLexeme, toNameLexeme } from './lexemes.js';
+import { SERVICE_LEXEME, toCategoryLexeme, toNameLexeme } from './lexemes.js';
 import { listAbsenceEntries, listPairEntries, weighTitleTokens } from './title.js';
 import { isFunctionWord, tokenizeText } from './tokens.js';
-import { STOP_WORDS } from './wordLists.js';
+import { ACTION_TERMS, STOP_WORDS } from './wordLists.js';
 
 const PACKAGED_CATEGORIES = ['food', 'bulk'];
+const SERVICE_CATEGORIES = ['services', 'move'];
+
+const isActionHead = ({ term, weight }) =>
+  weight === 'A' && ACTION_TERMS.has(term.replace(/s$/, ''));
 
 // Lexemes hold no quote or backslash, so they need no escaping.
 const formatVector = (entries) =>
@@ -30,6 +34,9 @@ export function buildProductTerms({ title, description = '', category }) {
     ...listAbsenceEntries(tokens),
     [toCategoryLexeme(category), 'A'],
   ];
+  if (SERVICE_CATEGORIES.includes(category) || tokens.some(isActionHead)) {
+    entries.push([SERVICE_LEXEME, 'B']);
+  }
   const lexemes = [
     ...entries.map(([lexeme]) => lexeme),
     ...extractTerms(description).filter((term) => !STOP_WORDS.has(term)),

@@ -1,9 +1,9 @@
-import { GOODS, GRAMMAR, SERVICES, STOP_WORDS } from './wordLists.js';
+import { ACTIONS, GOODS, GRAMMAR, SERVICES, STOP_WORDS } from './wordLists.js';
 
 const collectTerms = (language, markers) =>
   new Set([
     ...markers,
-    ...[...GOODS, ...SERVICES]
+    ...[...GOODS, ...SERVICES, ...ACTIONS]
       .flatMap((group) => group[language].flat())
       .filter((term) => !STOP_WORDS.has(term)),
   ]);

@@ -2,6 +2,9 @@
 
 const MAX_NAME_TERMS = 8;
 
+/** Marks a listing of a service, as opposed to goods. */
+export const SERVICE_LEXEME = 'kind:service';
+
 export const toPairLexeme = (first, second) => `${first} ${second}`;
 
 export const toCategoryLexeme = (category) => `category:${category}`;

@@ -60,3 +60,8 @@ export function parseWordGroup(line) {
 
 export const GOODS = readDataLines('goods.txt').map(parseWordGroup);
 export const SERVICES = readDataLines('services.txt').map(parseWordGroup);
+export const ACTIONS = readDataLines('actions.txt').map(parseWordGroup);
+
+export const listSynonyms = (group) => [...group.english, ...group.french];
+
+export const ACTION_TERMS = new Set(ACTIONS.flatMap(listSynonyms).flat());

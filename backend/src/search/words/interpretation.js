@@ -68,16 +68,13 @@ function toTermLists(resolved, maxChars) {
  */
 function describeThing(word, vocabulary) {
   const all = [...word.typed, ...word.synonyms];
-  const isAction = hasKind(word, 'action');
-  const isLoose = !namesThing(word) && !hasKind(word, 'category');
-  const isService = hasKind(word, 'service');
-  const looseVariants = isAction || isService ? all : word.typed;
+  const isLoose = !namesThing(word) && !hasKind(word, 'category', 'trade', 'service', 'action');
   const trailingPairs = vocabulary.getTrailingPairs(word.term);
   const pairs = trailingPairs.terms.map((term) => [{ terms: [term] }]);
   return {
     asHead: toTermLists([...all, ...pairs], MAX_HEAD_CHARS),
-    inMainClause: toTermLists(isLoose ? looseVariants : [], MAX_HEAD_CHARS),
-    inServices: toTermLists((isAction || isService) && !isLoose ? all : [], MAX_HEAD_CHARS),
+    inMainClause: toTermLists(isLoose ? word.typed : [], MAX_HEAD_CHARS),
+    inServices: toTermLists(hasKind(word, 'service', 'action') ? all : [], MAX_HEAD_CHARS),
     titleCount: word.counts.title,
   };
 }

@@ -6,16 +6,19 @@ const MAX_PHRASE_TOKENS = 4;
 
 /** One word, or several that act as one. It takes its place in the sentence from the last. */
 function createPhrase(tokens, properties) {
-  const last = tokens.at(-1);
+  const contentTokens = tokens.filter((token) => !isFunctionWord(token));
+  const last = contentTokens.at(-1) ?? tokens.at(-1);
   const text = tokens.map((token) => token.text).join(' ');
-  return { ...last, text, tokens, kind: tokens.length > 1 ? 'noun' : last.kind, ...properties };
+  const isCompoundNoun =
+    contentTokens.length > 1 && contentTokens.some(({ kind }) => kind !== 'modifier');
+  return { ...last, text, tokens, kind: isCompoundNoun ? 'noun' : last.kind, ...properties };
 }
 
 function findLongestPhrase(tokens, thesaurus) {
   for (let length = tokens.length; length > 0 && tokens[0].kind !== 'stop'; length -= 1) {
     const candidate = tokens.slice(0, length);
     const crossesPunctuation = candidate.slice(1).some((token) => token.boundary);
-    if (crossesPunctuation || isFunctionWord(candidate.at(-1))) continue;
+    if (crossesPunctuation || candidate.every(isFunctionWord)) continue;
     const entry = thesaurus.findEntry(candidate.map((token) => token.term));
     if (entry) return createPhrase(candidate, { entry });
   }

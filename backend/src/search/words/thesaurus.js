@@ -1,6 +1,8 @@
 import {
+  ACTIONS,
   GOODS,
   GRAMMAR,
+  listSynonyms,
   parseWordGroup,
   readDataLines,
   readLines,
@@ -14,7 +16,7 @@ const tagGroups = (groups, tags) => groups.map((group) => ({ ...group, ...tags }
 const BUILT_IN_GROUPS = [
   ...tagGroups(GOODS, { kind: 'goods' }),
   ...tagGroups(SERVICES, { kind: 'service' }),
-  ...tagGroups(readDataLines('actions.txt').map(parseWordGroup), { kind: 'action' }),
+  ...tagGroups(ACTIONS, { kind: 'action' }),
   ...tagGroups(readDataLines('trades.txt').map(parseWordGroup), { kind: 'trade' }),
   ...Object.entries(readSections('categories.txt')).flatMap(([category, lines]) =>
     tagGroups(lines.map(parseWordGroup), { kind: 'category', category }),
@@ -28,14 +30,16 @@ const removePluralEnding = (term) =>
 const removeStopWords = (terms) =>
   terms.length > 1 ? terms.filter((term) => !STOP_WORDS.has(term)) : terms;
 
-const isOptional = (term, index) =>
-  index > 0 && (GRAMMAR.determiners.has(term) || GRAMMAR.partitives.has(term));
+const isOptional = (term, index, terms) =>
+  index > 0 &&
+  index < terms.length - 1 &&
+  (GRAMMAR.determiners.has(term) || GRAMMAR.partitives.has(term));
 
 /** "Wash my clothes" has the key of "wash clothes", and "guest house" that of "guesthouse". */
 const toKey = (terms) =>
-  terms.map((term, index) => (isOptional(term, index) ? '' : removePluralEnding(term))).join('');
-
-const listSynonyms = (group) => [...group.english, ...group.french];
+  terms
+    .map((term, index) => (isOptional(term, index, terms) ? '' : removePluralEnding(term)))
+    .join('');
 
 function createThesaurus(groups) {
   const groupsByKey = new Map();
@@ -50,8 +54,15 @@ function createThesaurus(groups) {
   function listAlternatives(terms) {
     const ownGroups = findWordGroups(terms);
     const narrower = ownGroups.flatMap((group) => group.narrower);
+    // A "shoe shop" is also any seller of shoes.
+    const specificTerms = removeStopWords(terms).filter((term) => !GRAMMAR.vagueWords.has(term));
+    const hasVagueTerm =
+      specificTerms.length > 0 && terms.some((term) => GRAMMAR.vagueWords.has(term));
     return [
       ...ownGroups.flatMap(listSynonyms),
+      ...(hasVagueTerm && findGroups(specificTerms).length > 0
+        ? [specificTerms, ...listAlternatives(specificTerms)]
+        : []),
       ...narrower,
       ...narrower.flatMap(findWordGroups).flatMap(listSynonyms),
     ].map(removeStopWords);

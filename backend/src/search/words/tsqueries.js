@@ -1,6 +1,6 @@
 // Builds tsquery text. Null stands for a query that nothing matches. Lexemes hold no quote or
 // backslash, so quoting them is enough.
-import { toAbsenceLexeme, toCategoryLexeme } from '../../catalogue/terms/lexemes.js';
+import { SERVICE_LEXEME, toAbsenceLexeme } from '../../catalogue/terms/lexemes.js';
 
 const join = (queries, operator) =>
   queries.length > 1 ? `(${queries.join(operator)})` : queries[0];
@@ -30,14 +30,12 @@ function matchAsHead(parts) {
   return parts.length > 1 ? matchAll([matchVariant(parts, 'AB'), anyPartIsHead]) : anyPartIsHead;
 }
 
-const IS_SERVICE = matchPart(['services', 'move'].map(toCategoryLexeme));
-
 /** For `title_terms`: the title names this thing. */
 export const matchThing = ({ asHead, inMainClause, inServices }) =>
   matchAny([
     ...asHead.map(matchAsHead),
     matchVariants(inMainClause, 'AB'),
-    matchAll([matchVariants(inServices, 'AB'), IS_SERVICE]),
+    matchAll([matchVariants(inServices, 'AB'), matchLexeme(SERVICE_LEXEME)]),
   ]);
 
 /** For `title_terms`: the title lacks this word, or says that the thing is without it. */

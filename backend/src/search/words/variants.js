@@ -1,13 +1,12 @@
 // A variant is one way to write a phrase: a list of parts, all of which a listing must have. A part
 // is `{terms, counts}`, and any of its terms will do.
 import { isUnspaced, splitCompound, toTerm } from '@askaround/common/words';
-import { toCategoryLexeme, toPairLexeme } from '../../catalogue/terms/lexemes.js';
+import { SERVICE_LEXEME, toCategoryLexeme, toPairLexeme } from '../../catalogue/terms/lexemes.js';
 import { isFunctionWord } from '../../catalogue/terms/tokens.js';
 
 const MAX_PARTS = 6;
 const MIN_SPLIT_CHARS = 3;
 const COUNT_NAMES = ['head', 'mainClause', 'title', 'product', 'sellerName', 'seller', 'branch'];
-const SERVICES_LEXEME = toCategoryLexeme('services');
 
 /** Each way to cut a word in two: "bar" and "stool", "bars" and "tool", and so on. */
 export function listSplits(term) {
@@ -43,7 +42,7 @@ export function listLookupTerms(phrase) {
     ...[...listSpellings(phrase), ...alternatives].flat(),
     ...(category ? [toCategoryLexeme(category)] : []),
     toActivity(phrase.term),
-    SERVICES_LEXEME,
+    SERVICE_LEXEME,
   ];
 }
 
@@ -101,7 +100,7 @@ export function resolvePhrase(phrase, vocabulary, { isHead }) {
   if (isHead && !phrase.entry && phrase.tokens.length === 1) {
     const isDerived = (form) => !isSameNoun(phrase.term, form);
     const activity = vocabulary.getFamily(toActivity(phrase.term), isDerived);
-    candidates.push([activity, resolveTerm(SERVICES_LEXEME)]);
+    candidates.push([activity, resolveTerm(SERVICE_LEXEME)]);
   }
   const synonyms = candidates.filter(isNewAndInUse);
   return { ...phrase, typed, synonyms, counts: countVariants([...typed, ...synonyms]) };
