@@ -87,6 +87,21 @@ test('the reviewer has an application waiting', async () => {
   assert.equal((await reviewer.get('/verifications')).items.length, 1);
 });
 
+test('the reviewer has a report waiting', async () => {
+  const reviewer = await api.signIn('reviewer@example.test');
+  assert.equal((await reviewer.get('/reports')).items.length, 1);
+});
+
+test('the owner has a finished boost that beat the days before it', async () => {
+  const owner = await api.signIn('owner@example.test');
+  const charge = (await owner.get('/credits')).items.find(({ kind }) => kind === 'boost');
+  const [{ running, impressions, comparison }] = (
+    await owner.get(`/products/${charge.refId}/stats`)
+  ).boosts;
+  assert.deepEqual([running, impressions], [false, 145]);
+  assert.ok(comparison.during.impressions > comparison.before.impressions);
+});
+
 test('the demo is added once, even after a part of it is deleted', async () => {
   await api.db.rows(`DELETE FROM users WHERE email = 'lagoon@example.test'`);
   assert.equal(await seedDemo(api), false);
