@@ -9,6 +9,7 @@ export { default as flow } from './flow';
 export { default as hours } from './hours';
 export { default as legal } from './legal';
 export { default as moderation } from './moderation';
+export { default as notifications } from './notifications';
 export { default as orders } from './orders';
 export { default as places } from './places';
 export { default as requests } from './requests';
