@@ -1,6 +1,8 @@
 export const NOW = new Date(2027, 2, 1, 12);
 const NEXT_WEEK = new Date(2027, 2, 8, 12).toISOString();
 
+export const inMinutes = (minutes) => new Date(NOW.getTime() + minutes * 60_000).toISOString();
+
 export const request = (given) => ({
   id: 'r1',
   category: 'food',
@@ -19,7 +21,7 @@ export const request = (given) => ({
 
 /** A request as a business sees it. */
 export const demand = (given) =>
-  request({ businessId: 'b1', score: 0, distanceM: 1500, offer: null, ...given });
+  request({ businessId: 'b1', score: 0, distanceM: 1500, inReach: true, offer: null, ...given });
 
 export const offer = (name, given) => ({
   id: name,
@@ -34,6 +36,6 @@ export const offer = (name, given) => ({
   validUntil: NEXT_WEEK,
   distanceM: 1200,
   business: { id: name, name, verified: false },
-  branch: { id: name, name: 'Main', address: '', hours: '' },
+  branch: { id: name, name: 'Main', address: '', hours: '', schedule: null, closedUntil: null },
   ...given,
 });

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { ChipGroup } from '../../components/Chip';
+import { LegalMenu } from '../../components/LegalLinks';
 import { Menu, MenuRow, SwitchRow } from '../../components/Menu';
 import { ErrorNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { useAccountDeletion } from '../../hooks/useAccountDeletion';
 import { useAction } from '../../hooks/useAction';
-import { useConfirm, useToast } from '../../hooks/usePrompts';
 import { useMe } from '../../hooks/useSession';
-import { useDeleteAccountMutation, useUpdateProfileMutation } from '../../services/accountApi';
+import { useUpdateProfileMutation } from '../../services/accountApi';
 import { preferred } from '../../store/preferencesSlice';
-import { signedOut } from '../../store/sessionSlice';
 
 // Each in its own language, so that anyone can find theirs.
 const LANGUAGE_NAMES = [
@@ -59,27 +59,6 @@ function NotificationChannels() {
   );
 }
 
-function useAccountDeletion() {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const confirm = useConfirm();
-  const toast = useToast();
-  const { id, creditBalance } = useMe();
-  const [deleteAccount] = useDeleteAccountMutation();
-  return useAction(async () => {
-    const isConfirmed = await confirm({
-      title: t('account.delete.title'),
-      text: t('account.delete.text', { credits: t('common.credits', { count: creditBalance }) }),
-      action: t('account.delete.confirm'),
-      danger: true,
-    });
-    if (!isConfirmed) return;
-    await deleteAccount().unwrap();
-    dispatch(signedOut({ forGood: true, userId: id }));
-    toast(t('account.delete.done'));
-  });
-}
-
 export function SettingsScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const theme = useSelector((state) => state.preferences.theme);
@@ -93,7 +72,13 @@ export function SettingsScreen({ navigation }) {
         options={THEMES.map((value) => ({ value, label: t(`account.themes.${value}`) }))}
       />
       <NotificationChannels />
+      <LegalMenu />
       <Menu>
+        <MenuRow
+          icon="ban-outline"
+          title={t('chat.blockedList.title')}
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
         <MenuRow
           icon="library-outline"
           title={t('account.credits.title')}
