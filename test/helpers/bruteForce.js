@@ -1,10 +1,11 @@
-// The order of results, worked out the slow and obvious way from catalogue lines. It shares only
-// the splitting of text into terms with the product, so that the two can check each other.
-import { termsOf } from '@askaround/common/words';
+// The rows of a search, computed the slow and obvious way from catalogue lines. It shares no code
+// with the product, so that the two can check each other.
+import lookUpTimeZone from '@photostructure/tz-lookup';
 
 const COUNT_CAP = 100;
+const DAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 
-function haversine(from, to) {
+function getHaversineMetres(from, to) {
   const [lat1, lng1, lat2, lng2] = [from.lat, from.lng, to.lat, to.lng].map(
     (degrees) => (degrees * Math.PI) / 180,
   );
@@ -14,13 +15,31 @@ function haversine(from, to) {
   return Math.round(2 * 6_371_008.8 * Math.asin(Math.min(1, Math.sqrt(h))));
 }
 
-function hasWords(words, ...texts) {
-  if (words.length === 0) return true;
-  const terms = texts.flatMap((text) => termsOf(text));
+const formatsByZone = {};
+
+/** The branch's wall clock as `['YYYY-MM-DD', 'HH:MM']`. */
+function getLocalDateTime({ lat, lng }, instant) {
+  const timeZone = lookUpTimeZone(lat, lng);
+  const options = { timeZone, dateStyle: 'short', timeStyle: 'short' };
+  formatsByZone[timeZone] ??= new Intl.DateTimeFormat('sv', options);
+  return formatsByZone[timeZone].format(new Date(instant)).split(' ');
+}
+
+function isOpen(branch, instant) {
+  if (!branch.schedule) return false;
+  const [date, time] = getLocalDateTime(branch, instant);
+  const day = new Date(date).getUTCDay();
+  const [today, yesterday] = [day, (day + 6) % 7].map((index) => branch.schedule[DAYS[index]]);
   return (
-    words.slice(0, -1).every((word) => terms.includes(word)) &&
-    terms.some((term) => term.startsWith(words.at(-1)))
+    today.some(([start, end]) => time >= start && (time < end || end <= start)) ||
+    yesterday.some(([start, end]) => end <= start && time < end)
   );
+}
+
+function isBranchEligible(branch, { openNow, startedAt }) {
+  const isClosed =
+    branch.closedUntil && branch.closedUntil > getLocalDateTime(branch, startedAt)[0];
+  return !isClosed && (!openNow || isOpen(branch, startedAt));
 }
 
 const isVisible = (shop, item) =>
@@ -31,64 +50,93 @@ const passesFilters = (item, { category, minPrice, maxPrice }) =>
   item.price >= (minPrice ?? 0) &&
   item.price <= (maxPrice ?? Infinity);
 
-const matchesWords = (shop, item, { words }) =>
-  hasWords(words, item.title, item.description, shop.name);
+/** The first match level of an item or a seller, or Infinity if it has none. */
+const getLevel = ({ id }, { levelById }) => (levelById ? (levelById.get(id) ?? Infinity) : 0);
 
 const isBoosted = (item, { now }) => new Date(item.boostedUntil ?? 0) > new Date(now);
-const isSoldAt = (item, place) => item.branchIds?.includes(place.branchId) ?? true;
 
-const rowAt = (shop, place, places) => ({
+const isAvailableAt = (item, { branchId }) =>
+  (item.branchIds?.includes(branchId) ?? true) && !item.soldOutBranchIds?.includes(branchId);
+
+const createRow = (shop, branch, branches) => ({
   businessId: shop.id,
-  ...place,
-  band: Math.floor(place.distanceM / 2000),
-  otherBranches: Math.min(places.length - 1, COUNT_CAP),
+  ...branch,
+  band: Math.floor(branch.distanceM / 2000),
+  otherBranches: Math.min(branches.length - 1, COUNT_CAP),
   moreFromSeller: 0,
 });
 
-function itemRows(shop, places, items, search) {
-  const turnOf = new Map(places.map((place, turn) => [place.branchId, turn]));
+function listItemRows({ shop, inRange, items }, search) {
+  const indexByBranchId = new Map(inRange.map(({ branchId }, index) => [branchId, index]));
   return items
-    .filter((item) => matchesWords(shop, item, search))
+    .filter((item) => getLevel(item, search) === search.level)
     .flatMap((item) => {
-      const selling = places.filter((place) => isSoldAt(item, place));
+      const selling = inRange.filter((branch) => isAvailableAt(item, branch));
       if (selling.length === 0) return [];
-      return { id: item.id, ...rowAt(shop, selling[0], selling), boosted: isBoosted(item, search) };
+      const row = createRow(shop, selling[0], selling);
+      return { id: item.id, ...row, boosted: isBoosted(item, search) };
     })
-    .sort((a, b) => turnOf.get(a.branchId) - turnOf.get(b.branchId));
+    .sort((a, b) => indexByBranchId.get(a.branchId) - indexByBranchId.get(b.branchId));
 }
 
-function sellerRows(shop, places, items, search) {
-  if (search.category && !shop.categories.includes(search.category)) return [];
-  const passing = items.filter((item) => matchesWords(shop, item, search));
-  const visible = shop.products.filter((item) => isVisible(shop, item));
-  const { minPrice, maxPrice } = search;
-  const hasMatch =
-    hasWords(search.words, shop.name, shop.description) ||
-    visible.some((item) => matchesWords(shop, item, search));
-  const hasPrice =
-    (minPrice ?? maxPrice) == null ||
-    visible.some((item) => passesFilters(item, { minPrice, maxPrice }));
-  if (!hasMatch || !hasPrice) return [];
+function hasSellerRow({ shop, eligible, inRange, items }, search) {
+  const { type, level, category, minPrice, maxPrice } = search;
+  const passesAlone =
+    (minPrice ?? maxPrice) == null && (!category || shop.categories.includes(category));
+  const ownLevel = passesAlone ? getLevel(shop, search) : Infinity;
+  const getItemLevel = (branches) =>
+    items
+      .filter((item) => branches.some((branch) => isAvailableAt(item, branch)))
+      .reduce((best, item) => Math.min(best, getLevel(item, search)), Infinity);
 
-  const nearest = places.filter((place) => place.distanceM === places[0].distanceM);
-  const withBoost = nearest.find((place) =>
-    passing.some((item) => isBoosted(item, search) && isSoldAt(item, place)),
+  return type === 'all'
+    ? ownLevel === level && getItemLevel(inRange) > level
+    : Math.min(ownLevel, getItemLevel(eligible)) === level;
+}
+
+function listSellerRows(seller, search) {
+  if (!hasSellerRow(seller, search)) return [];
+  const { shop, inRange, items } = seller;
+  const boostedItems = items.filter(
+    (item) => isBoosted(item, search) && getLevel(item, search) === search.level,
   );
-  return { id: shop.id, ...rowAt(shop, withBoost ?? nearest[0], places), boosted: !!withBoost };
+  const withBoost = inRange
+    .filter((branch) => branch.distanceM === inRange[0].distanceM)
+    .find((branch) => boostedItems.some((item) => isAvailableAt(item, branch)));
+  const row = createRow(shop, withBoost ?? inRange[0], inRange);
+  return [{ id: shop.id, ...row, boosted: Boolean(withBoost) }];
+}
+
+function listShopRows(shop, search) {
+  const eligible = shop.branches
+    .filter((branch) => isBranchEligible(branch, search))
+    .map((branch) => ({ branchId: branch.id, distanceM: getHaversineMetres(search, branch) }))
+    .sort((a, b) => a.distanceM - b.distanceM);
+  const inRange = eligible.filter((branch) => branch.distanceM <= search.radiusKm * 1000);
+  if (inRange.length === 0) return [];
+
+  const items = shop.products.filter(
+    (item) => isVisible(shop, item) && passesFilters(item, search),
+  );
+  const seller = { shop, eligible, inRange, items };
+  return [
+    ...(search.type === 'businesses' ? [] : listItemRows(seller, search)),
+    ...(search.type === 'items' ? [] : listSellerRows(seller, search)),
+  ];
 }
 
 // The sort is stable, so one seller's ties stay in its line's order: by branch, then by product.
-const byRank = (a, b) =>
+const compareRows = (a, b) =>
   a.band - b.band ||
   b.boosted - a.boosted ||
   a.distanceM - b.distanceM ||
   (a.businessId > b.businessId) - (a.businessId < b.businessId);
 
-function fold(rows, perSeller) {
-  const keptOf = {};
+function foldRows(rows, perSeller) {
+  const keptByBusinessId = {};
   return rows.filter((row) => {
     if (row.boosted) return true;
-    const kept = (keptOf[row.businessId] ??= []);
+    const kept = (keptByBusinessId[row.businessId] ??= []);
     if (kept.length < perSeller) return kept.push(row);
     kept.at(-1).moreFromSeller = Math.min(kept.at(-1).moreFromSeller + 1, COUNT_CAP);
     return false;
@@ -96,41 +144,32 @@ function fold(rows, perSeller) {
 }
 
 /**
- * Every row of a search, on all its pages. It takes the parameters of `GET /search`, and `now`
- * for the clock. All the words of `q` must match: none is dropped or corrected.
+ * Every row of one match `level` of a search, on all its pages. `query` has the parameters of
+ * `GET /search`, with `levelById` (see matchLevels.js) in place of `q`. Boosts are evaluated at
+ * `now`, and hours at `startedAt`.
  */
-export function bruteForce(shops, given) {
-  const search = { now: Date.now(), words: termsOf(given.q ?? ''), ...given };
-  const isSellers = search.type === 'businesses';
+export function bruteForce(shops, query) {
+  const { type = 'items', radiusKm = 25, level = 0, now = Date.now(), startedAt = now } = query;
+  const search = { ...query, type, radiusKm, level, now, startedAt };
   const rows = shops
     .filter((shop) => !search.verified || shop.verification === 'verified')
     .filter((shop) => !search.businessId || shop.id === search.businessId)
-    .flatMap((shop) => {
-      const places = shop.branches
-        .map((branch) => ({ branchId: branch.id, distanceM: haversine(search, branch) }))
-        .filter((place) => place.distanceM <= (search.radiusKm ?? 25) * 1000)
-        .sort((a, b) => a.distanceM - b.distanceM);
-      if (places.length === 0) return [];
-      const items = shop.products.filter(
-        (item) => isVisible(shop, item) && passesFilters(item, search),
-      );
-      return (isSellers ? sellerRows : itemRows)(shop, places, items, search);
-    })
-    .sort(byRank);
-  return search.perSeller && !isSellers ? fold(rows, search.perSeller) : rows;
+    .flatMap((shop) => listShopRows(shop, search))
+    .sort(compareRows);
+  return search.perSeller ? foldRows(rows, search.perSeller) : rows;
 }
 
-/** A row of the API's reply, cut down to the form that `bruteForce` gives. */
-export const outline = (row) => ({
+/** A row of the API's response, reduced to the form that `bruteForce` returns. */
+export const summarizeRow = (row) => ({
   id: row.id,
   businessId: row.business.id,
   branchId: row.branch.id,
   distanceM: row.distanceM,
   band: row.band,
-  otherBranches: Math.min(row.otherBranches, COUNT_CAP),
-  moreFromSeller: Math.min(row.moreFromSeller ?? 0, COUNT_CAP),
+  otherBranches: row.otherBranches,
+  moreFromSeller: row.moreFromSeller ?? 0,
   boosted: row.boosted,
 });
 
-/** The nearest of these rows, whatever is boosted. Of several as near, the first listed. */
-export const closestOf = (rows) => rows.toSorted((a, b) => a.distanceM - b.distanceM)[0] ?? null;
+/** The nearest of `rows`, whatever is boosted. Of equally near rows, the first. */
+export const findClosest = (rows) => rows.toSorted((a, b) => a.distanceM - b.distanceM)[0] ?? null;

@@ -1,7 +1,7 @@
 import { paging } from '@askaround/common/schemas/fields';
 import { searchSchema } from '@askaround/common/schemas/search';
 import { z } from 'zod';
-import { flowPage } from './page.js';
+import { getFlowPage } from './page.js';
 import { listSaved, readSaved, saveProduct, unsaveProduct } from './saved.js';
 
 const { lat, lng, radiusKm } = searchSchema.shape;
@@ -13,7 +13,7 @@ export const routes = [
     path: '/flow',
     query: z.object({ lat, lng, radiusKm, ...paging }),
     rate: 'too_many_searches',
-    handle: ({ db, query }) => flowPage(db, query),
+    handle: ({ searchDb, query, user }) => getFlowPage(searchDb, { ...query, userId: user.id }),
   },
   // The caller's saved products, with those that are hidden for now.
   {

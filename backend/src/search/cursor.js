@@ -1,32 +1,35 @@
-import { id, latitude, longitude, text } from '@askaround/common/schemas/fields';
+import { id, latitude, longitude } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
 import { readCursor, writeCursor } from '../core/paging.js';
+import { interpretationSchema } from './words/index.js';
+
+const timestamp = z.iso.datetime({ offset: true }).startsWith('2');
+
+/** What page one fixes for all later pages. */
+export const firstPageSchema = z.object({
+  lat: latitude,
+  lng: longitude,
+  startedAt: timestamp,
+  boostClock: timestamp,
+});
 
 /** The fields of a row that a cursor needs to continue after it. */
-export const rowPosition = z.object({
+export const rowPositionSchema = z.object({
   boosted: z.boolean(),
   metres: z.int().min(0).max(1e6),
   businessId: id,
-  slot: z.int32(),
+  slot: z.int().min(0).max(32_767),
   seq: z.int(),
 });
 
-const cursorSchema = z.compile(
-  z.object({
-    lat: latitude,
-    lng: longitude,
-    clock: z.int().min(0),
-    amended: z.object({ text: text(0, 4000), prefix: z.boolean() }).optional(),
-    isSparse: z.boolean(),
-    after: rowPosition,
-  }),
-);
+const cursorSchema = firstPageSchema.extend({
+  interpretation: interpretationSchema.optional(),
+  levelIndex: z.int().min(0),
+  after: rowPositionSchema.optional(),
+});
 
-/** What page one fixed and where the last page ended, or null on page one. */
+/** The cursor's fields, or null on page one. */
 export const readSearchCursor = (cursor) => readCursor(cursor, cursorSchema);
 
-export function writeSearchCursor({ lat, lng, amended }, { clock, isSparse }, lastRow) {
-  const { boosted, metres, businessId, slot, seq } = lastRow;
-  const after = { boosted, metres, businessId, slot, seq };
-  return writeCursor({ lat, lng, clock, amended, isSparse, after });
-}
+/** Encodes the cursor's fields of `values`, and drops the others. */
+export const writeSearchCursor = (values) => writeCursor(cursorSchema.parse(values));

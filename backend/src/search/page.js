@@ -1,52 +1,91 @@
+import { ApiError } from '../core/apiError.js';
 import { readSearchCursor, writeSearchCursor } from './cursor.js';
-import { createSearch, findNearestOutOfRange, findRows, parseResult } from './ranking.js';
-import { readingsOf } from './words/readings.js';
+import { readResultRows } from './details.js';
+import { findNearestOutOfRange, findRows } from './ranking.js';
+import { createSearch, EVERYTHING } from './search.js';
+import { buildLevels, interpretQuery } from './words/index.js';
 
-// Each row's `json` is already serialized, and is sent without being parsed.
-function serializePage({
-  rows = [],
-  closest,
-  nextCursor = null,
-  searchedFor = null,
-  wider = null,
-}) {
-  const items = rows.map((row) => row.json).join(',');
-  const otherFields = JSON.stringify({ nextCursor, searchedFor, wider }).slice(1, -1);
-  return `{"items":[${items}],"closest":${closest?.json ?? null},${otherFields}}`;
+/** Adds the `filters` found in the words to those of `params`. The tighter price bound holds. */
+function mergeFilters(params, filters) {
+  const getTighterBound = (name, choose) => {
+    const bounds = [params[name], filters[name]].filter((bound) => bound != null);
+    return bounds.length > 0 ? choose(...bounds) : undefined;
+  };
+  return {
+    ...params,
+    ...filters,
+    openNow: params.openNow || filters.openNow,
+    minPrice: getTighterBound('minPrice', Math.max),
+    maxPrice: getTighterBound('maxPrice', Math.min),
+  };
 }
 
-async function suggestWiderRadius(db, search, lastPage) {
-  const row = await findNearestOutOfRange(db, search, lastPage);
-  return row && { distanceM: row.metres, radiusKm: Math.ceil(row.metres / 1000) };
+/** One search for each match level. The first finds the matches, and the rest related rows. */
+async function createLevelSearches(db, query) {
+  const { filters = {}, levels = [EVERYTHING] } = query.interpretation
+    ? buildLevels(query.interpretation)
+    : {};
+  const search = await createSearch(db, mergeFilters(query, filters));
+  return levels.map((level, levelIndex) => ({
+    ...search,
+    level,
+    levelIndex,
+    earlierLevels: levels.slice(0, levelIndex),
+  }));
 }
 
-async function buildPage(db, search, result, limit) {
-  const rows = result.rows.slice(0, limit);
-  const hasNextPage = result.rows.length > limit;
-  return serializePage({
-    rows,
-    closest: result.closest,
-    searchedFor: search.amended?.text || null,
-    nextCursor: hasNextPage ? writeSearchCursor(search, result, parseResult(rows.at(-1))) : null,
-    wider: hasNextPage ? null : await suggestWiderRadius(db, search, result),
-  });
+/** The first of `searches` that has a row, with its first `limit` rows. */
+async function findFirstLevelWithRows(db, searches, limit) {
+  for (const search of searches) {
+    const { rows } = await findRows(db, search, { limit });
+    if (rows.length > 0) return { search, rows };
+  }
+  return null;
 }
 
-/** One page, as JSON text, for the parameters of `GET /search` and the buyer's `language`. */
+async function createRelatedCursor(db, searches) {
+  const next = await findFirstLevelWithRows(db, searches, 1);
+  return next && writeSearchCursor(next.search);
+}
+
+async function suggestWiderRadius(db, search) {
+  const row = await findNearestOutOfRange(db, search);
+  return row ? { distanceM: row.metres, radiusKm: Math.ceil(row.metres / 1000) } : null;
+}
+
+/** One page for the parameters of `GET /search`, the `userId`, `language` and `currency`. */
 export async function searchPage(db, { cursor, limit, ...params }) {
-  const query = { ...params, ...readSearchCursor(cursor) };
-  const emptySearches = [];
-  const wordSets = query.q ? readingsOf(db, createSearch(query)) : [{ words: [] }];
-  for await (const { words, amended, dropsWords } of wordSets) {
-    const search = createSearch({ amended, dropsWords, ...query }, words);
-    const result = await findRows(db, search, { rowLimit: limit + 1, needsClosest: !query.after });
-    if (result.rows.length > 0 || query.after) return buildPage(db, search, result, limit);
-    emptySearches.push({ search, result });
-  }
+  const { after, levelIndex = 0, ...firstPage } = readSearchCursor(cursor) ?? {};
+  const { conditions = [], interpretation } =
+    params.q && !cursor
+      ? await interpretQuery(db, { ...params, radiusM: params.radiusKm * 1000 })
+      : {};
+  const searches = await createLevelSearches(db, { ...params, interpretation, ...firstPage });
+  if (levelIndex >= searches.length) throw new ApiError('bad_cursor');
 
-  for (const { search, result } of emptySearches) {
-    const wider = await suggestWiderRadius(db, search, result);
-    if (wider) return serializePage({ wider });
-  }
-  return serializePage({});
+  const requested = await findRows(db, searches[levelIndex], { after, limit: limit + 1 });
+  const hasNoMatch = !cursor && requested.rows.length === 0;
+  const fallback = hasNoMatch && (await findFirstLevelWithRows(db, searches.slice(1), limit + 1));
+  const { search, rows } = fallback || { search: searches[levelIndex], rows: requested.rows };
+
+  const hasNextPage = rows.length > limit;
+  const isEndOfMatches = levelIndex === 0 && requested.rows.length <= limit;
+  const isEndOfLevel = !hasNextPage && (rows.length > 0 || cursor);
+  const pageRows = rows.slice(0, limit);
+  const closestRows = !cursor && requested.closest ? [requested.closest] : [];
+  const [results, wider, relatedCursor] = await Promise.all([
+    readResultRows(db, search, [...pageRows, ...closestRows]),
+    isEndOfMatches ? suggestWiderRadius(db, searches[0]) : null,
+    isEndOfLevel ? createRelatedCursor(db, searches.slice(search.levelIndex + 1)) : null,
+  ]);
+
+  return {
+    items: results.slice(0, pageRows.length).filter(Boolean),
+    nextCursor: hasNextPage ? writeSearchCursor({ ...search, after: pageRows.at(-1) }) : null,
+    relatedCursor,
+    closest: results[pageRows.length] ?? null,
+    searchedFor: (rows.length > 0 && search.level.searchedFor) || null,
+    conditions,
+    wider,
+  };
 }

@@ -1,100 +1,73 @@
-import { SEARCH_DEFAULTS } from '@askaround/common/schemas/search';
-import { runPlan } from './runPlan.js';
-import { getStartDistances, MAX_RADIUS_M } from './sql/order.js';
-import { chooseInitialPlan, chooseNextPlan, recordWordFrequency } from './strategy.js';
-import { askFor } from './words/tsquery.js';
+import { LIMITS } from '@askaround/common/limits';
+import { findReach } from './candidates.js';
+import { selectItemRows } from './itemRows.js';
+import { compareRows, getBandEnd, getPositionBefore, getStartPositions } from './order.js';
+import { chooseCandidates, estimateBranchCount } from './planning.js';
+import { selectSellerRows } from './sellerRows.js';
 
-/** Adds defaults and the tsquery of `words` to the parameters in `query`. */
-export function createSearch(query, words = []) {
-  const { type = SEARCH_DEFAULTS.type, radiusKm = SEARCH_DEFAULTS.radiusKm } = query;
-  return { words, radiusM: Math.round(radiusKm * 1000), ...askFor(words), ...query, type };
-}
+const MAX_ATTEMPTS = 6;
+const REACH_GROWTH = 4;
 
 /** The nearest of `rows`. Of equally near rows, the first. */
 const findClosestRow = (rows) =>
   rows.reduce((closest, row) => (row.metres < closest.metres ? row : closest), rows[0]);
 
-/** Whether no unscanned row can change the answer for `range`. */
-function isComplete({ rows, exactCount, coveredM }, { rowLimit, maxMetres, needsClosest }) {
-  if (coveredM >= maxMetres) return true;
-  if (exactCount < rowLimit) return false;
-  return !needsClosest || findClosestRow(rows).metres <= coveredM;
+/** Reads unboosted rows up to `reachM`, and boosted rows up to the end of its band. */
+async function selectRows(db, search, { starts, reachM, limit }) {
+  const { type, only, radiusM, perSeller = null } = search;
+  const unboosted = { boosted: false, start: starts.unboosted, reachM, perSeller, limit };
+  const boosted = {
+    boosted: true,
+    start: starts.boosted,
+    reachM: Math.min(getBandEnd(reachM), radiusM),
+    perSeller: only === 'boosted' ? perSeller : null,
+    limit,
+  };
+  const scans = only ? [{ boosted, unboosted }[only]] : [boosted, unboosted];
+  const select = type === 'businesses' ? selectSellerRows : selectItemRows;
+
+  const results = await Promise.all([
+    ...scans.map((scan) => (scan.start.metres <= scan.reachM ? select(db, search, scan) : [])),
+    // In the one list a seller's own row has no matching item, so it is never boosted.
+    type === 'all' && search.level.seller ? selectSellerRows(db, search, unboosted) : [],
+  ]);
+  return results.flat().sort(compareRows);
 }
 
 /**
- * Runs larger plans until the result is complete. `range` asks for `rowLimit` rows, from
- * `unboostedStartM` and `boostedStartM` up to `maxMetres`.
+ * Finds the first `limit` rows from `starts` on, and the `closest` row. Every row that `selectRows`
+ * has not read sorts after all that it has, so the reach grows only until the page is full.
  */
-async function scanRange(db, search, range) {
-  let plan = chooseInitialPlan(search, range);
-  for (;;) {
-    const result = await runPlan(db, search, range, plan);
-    recordWordFrequency(search.words, result.wordFrequency);
-    if (isComplete(result, range)) return result;
-    plan = chooseNextPlan(search, range, plan, result);
+async function findRowsFrom(db, givenSearch, starts, limit) {
+  const { type, level, only, radiusM } = givenSearch;
+  if (!level.item && (type === 'items' || !level.seller)) return { rows: [] };
+
+  const search = { ...givenSearch, candidates: chooseCandidates(givenSearch) };
+  const origin = { boosted: only === 'boosted', start: starts[only ?? 'unboosted'] };
+  let branchCount = estimateBranchCount(search, limit);
+  for (let attempt = 1; ; attempt++, branchCount *= REACH_GROWTH) {
+    const readsWholeRadius = search.candidates || attempt === MAX_ATTEMPTS;
+    const reachM = readsWholeRadius
+      ? radiusM
+      : await findReach(db, search, { ...origin, branchCount });
+
+    const rows = await selectRows(db, search, { starts, reachM, limit });
+    const closest = findClosestRow(rows);
+    if (reachM === radiusM || (rows.length >= limit && closest.metres <= reachM)) {
+      return { rows: rows.slice(0, limit), closest };
+    }
   }
 }
 
-/**
- * Finds the next `rowLimit` rows after `search.after`, as `rows`. With `needsClosest`, `closest` is
- * the nearest row of the search.
- */
-export async function findRows(db, search, { rowLimit, needsClosest = false }) {
-  const { after, radiusM, only } = search;
-  const range = {
-    rowLimit,
-    needsClosest,
-    maxMetres: radiusM,
-    ...getStartDistances(after, radiusM),
-  };
-  if (only === 'boosted') range.unboostedStartM = MAX_RADIUS_M + 1;
-  if (only === 'unboosted') range.boostedStartM = MAX_RADIUS_M + 1;
+/** The next `limit` rows after the row `after`, as `rows`, and the nearest of all, as `closest`. */
+export const findRows = (db, search, { after, limit }) =>
+  findRowsFrom(db, search, getStartPositions(after), limit);
 
-  const { rows, exactCount, coveredM, clock, isSparse } = await scanRange(db, search, range);
-  const rowsInRange = rows.filter((row) => row.metres <= radiusM);
-  return {
-    rows: rowsInRange.slice(0, rowLimit),
-    closest: needsClosest ? findClosestRow(rowsInRange) : undefined,
-    firstOutOfRange: rows.slice(0, exactCount).at(rowsInRange.length),
-    coveredM,
-    clock,
-    isSparse,
-  };
-}
-
-/** The nearest row beyond the radius, if any. `lastPage` is the last result of `findRows`. */
-export async function findNearestOutOfRange(db, search, lastPage) {
-  const { firstOutOfRange, coveredM, isSparse } = lastPage;
-  if (firstOutOfRange || coveredM >= MAX_RADIUS_M) return firstOutOfRange;
-
-  const range = {
-    rowLimit: 1,
-    needsClosest: false,
-    maxMetres: MAX_RADIUS_M,
-    unboostedStartM: coveredM + 1,
-    boostedStartM: coveredM + 1,
-  };
-  const { rows } = await scanRange(db, { ...search, isSparse }, range);
-  return rows[0];
-}
-
-/** Adds the parsed `json` to a row as `result`, with its `id` and `businessId`. */
-export function parseResult(row) {
-  const result = JSON.parse(row.json);
-  return { result, id: result.id, businessId: result.business.id, ...row };
-}
-
-/**
- * The first `query.limit` rows of a search without words, as `parseResult` returns them. `query`
- * takes the filters of `GET /search`, and:
- *
- * - `only`: 'boosted' or 'unboosted'
- * - `after`: the row to continue after
- * - `clock`: the time at which boosts are evaluated, in microseconds since 1970
- * - `skipPerSeller`: with `only`, the number of each seller's items to skip before `perSeller`
- * - `assume`: `{productId, businessId, boosted}`, which overrides one product's boost state
- */
-export async function rankRows(db, query) {
-  const { rows } = await findRows(db, createSearch(query), { rowLimit: query.limit });
-  return rows.map(parseResult);
+/** The nearest row that is beyond the search's radius and within the largest radius, if any. */
+export async function findNearestOutOfRange(db, search) {
+  const radiusM = LIMITS.radiusKm * 1000;
+  if (search.radiusM === radiusM) return undefined;
+  const start = getPositionBefore(search.radiusM + 1);
+  const starts = { boosted: start, unboosted: start };
+  return (await findRowsFrom(db, { ...search, radiusM }, starts, 1)).closest;
 }

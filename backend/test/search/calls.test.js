@@ -6,7 +6,7 @@ import { product } from '@askaround/test/helpers/catalogue.js';
 import { assertApiError } from '@askaround/test/helpers/client.js';
 import fc from 'fast-check';
 import { writeCursor } from '../../src/core/paging.js';
-import { sellersWithin } from '../../src/search/sellers.js';
+import { findSellersInRange } from '../../src/search/index.js';
 import { openTown, readPages, rowsOf, titlesOf } from './pages.js';
 
 const api = await startTestApi();
@@ -30,13 +30,22 @@ test('rows have the documented fields', async () => {
   const [{ id, branches, products }] = shops;
   const business = { id, name: 'Ember', verified: true };
   const placed = {
+    related: false,
     boosted: false,
     distanceM: 1240,
     band: 0,
     otherBranches: 1,
-    branch: branches[0],
+    branch: {
+      ...branches[0],
+      phone: null,
+      schedule: null,
+      closedUntil: null,
+      timeZone: 'Etc/GMT+11',
+      utcOffsets: [{ minutes: -660 }],
+    },
   };
   const row = {
+    kind: 'item',
     id: products[0].id,
     title: 'Jollof',
     price: 1000,
@@ -50,12 +59,19 @@ test('rows have the documented fields', async () => {
   assert.deepEqual(await search({ q: 'jollof' }), {
     items: [row],
     nextCursor: null,
+    relatedCursor: null,
+    conditions: [],
     closest: row,
     searchedFor: null,
     wider: null,
   });
   assert.deepEqual((await search({ type: 'businesses', verified: true })).items, [
-    { id, business: { ...business, logoUrl: null, categories: ['food'] }, ...placed },
+    {
+      kind: 'business',
+      id,
+      business: { ...business, logoUrl: null, categories: ['food'] },
+      ...placed,
+    },
   ]);
 });
 
@@ -65,7 +81,7 @@ test('filters take any case, and blank ones are not set', async () => {
     'Suya',
   ]);
   const names =
-    'q type category radiusKm verified minPrice maxPrice businessId perSeller limit cursor';
+    'q type category radiusKm verified openNow minPrice maxPrice businessId perSeller limit cursor';
   const blanks = Object.fromEntries(names.split(' ').map((name) => [name, '']));
   assert.deepEqual(await search(blanks), await search());
 });
@@ -105,7 +121,7 @@ test('a cursor that is cut short, or over a day old, is refused', async () => {
   const fields = JSON.parse(Buffer.from(nextCursor, 'base64url'));
   const hoursOld = (hours) => ({
     limit: 1,
-    cursor: writeCursor({ ...fields, clock: fields.clock - hours * 3600e6 }),
+    cursor: writeCursor({ ...fields, boostClock: new Date(Date.now() - hours * 3_600_000) }),
   });
   assert.deepEqual(titlesOf(await search(hoursOld(23))), ['Suya']);
   await assertApiError(search(hoursOld(25)), 'bad_cursor');
@@ -139,21 +155,16 @@ test('any text can be searched and paged', async () => {
   await fc.assert(findsCoins, { seed: 1, numRuns: 80 });
 });
 
-test('the sellers of a category within a radius come with their nearest branch', async () => {
-  const within = (category, radiusKm) => sellersWithin(api.db, { ...from, category, radiusKm });
-  const [{ id, branches }] = shops;
-  assert.deepEqual(await within('food', 10), [
-    { businessId: id, branchId: branches[0].id, metres: 1240 },
-  ]);
-  assert.equal((await within('stuffs', 5)).length, 1);
-  assert.deepEqual(await within('stuffs', 4), []);
-});
+test('findSellersInRange gives each seller of a category at its nearest distance', async () => {
+  const findSellers = (category, radiusKm) =>
+    findSellersInRange(api.db, { ...from, category, radiusKm });
 
-test('every layer has a distinct projection offset', async () => {
-  const layers = ['all', ...CATEGORIES].flatMap((name) => [name, `+${name}`]);
-  const offsets = await api.db.rows(
-    'SELECT DISTINCT project_position(unnest($1::text[]), 90, 0)::text',
-    [layers],
+  const sellers = await findSellers('food', 10);
+
+  assert.deepEqual(
+    sellers.map((row) => [row.businessId, row.metres]),
+    [[shops[0].id, 1240]],
   );
-  assert.equal(offsets.length, layers.length);
+  assert.equal((await findSellers('stuffs', 5)).length, 1);
+  assert.deepEqual(await findSellers('stuffs', 4), []);
 });

@@ -3,7 +3,6 @@ import { after, test } from 'node:test';
 import { pointAt } from '@askaround/common/distance';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { branch, inDays, product } from '@askaround/test/helpers/catalogue.js';
-import { searchPage } from '../../src/search/page.js';
 import { openTown, readPages, rowsOf, times, titlesOf } from './pages.js';
 
 const api = await startTestApi();
@@ -16,6 +15,7 @@ const stall = (title, metres, given) => [
   { branches: [metres], products: [product(title, given)] },
 ];
 const boosted = { boosted: true };
+const keepMatches = (page) => ({ items: page.items.filter((row) => !row.related) });
 const countIds = (rows) => [rows.length, new Set(rows.map((row) => row.id)).size];
 
 for (const [name, from, places, distances] of [
@@ -127,17 +127,58 @@ test('of two equally near branches, a seller shows the one that sells its booste
   assert.deepEqual([row.branch.name, row.boosted], ['East', true]);
 });
 
-test('a seller may pass the category, the words and the price with different items', async () => {
-  const products = [
-    product('Chair', { category: 'stuffs', price: 9000 }),
-    product('Rice', { price: 100 }),
-  ];
-  const { search } = await town([['Mixed', { categories: ['food', 'stuffs'], products }]]);
-  const sellers = async (query) => titlesOf(await search({ type: 'businesses', ...query }));
-  assert.deepEqual(await sellers({ q: 'chair', category: 'food', maxPrice: 500 }), ['Mixed']);
-  assert.deepEqual(await sellers({ category: 'food', minPrice: 5000 }), ['Mixed']);
-  assert.deepEqual(await sellers({ q: 'chair', maxPrice: 50 }), []);
-  assert.deepEqual(await sellers({ q: 'chair', category: 'bulk' }), []);
+test('a seller passes the words and the price with the same item', async () => {
+  const products = [product('Laptop', { price: 310_000 }), product('Mouse', { price: 2000 })];
+  const { search } = await town([['Laptop World', { products }]]);
+  const findSellers = async (maxPrice) =>
+    titlesOf(await search({ type: 'businesses', q: 'laptop', maxPrice }).then(keepMatches));
+
+  assert.deepEqual(await findSellers(25_000), []);
+  assert.deepEqual(await findSellers(400_000), ['Laptop World']);
+});
+
+test('a seller is in the category of each of its items', async () => {
+  const products = [product('Chair', { category: 'stuffs' })];
+  const { search } = await town([['Canteen', { categories: ['food'], products }]]);
+
+  assert.deepEqual(titlesOf(await search({ type: 'businesses', category: 'stuffs' })), ['Canteen']);
+});
+
+test('in the one list, a seller has a row only when it has no item there', async () => {
+  const { search } = await town([
+    ['New Canteen', { branches: [80], products: [] }],
+    ['Old Canteen', { branches: [200], products: ['Suya'] }],
+  ]);
+
+  const page = await search({ type: 'all', category: 'food' });
+
+  assert.deepEqual(titlesOf(page), ['New Canteen', 'Suya']);
+  assert.deepEqual(
+    page.items.map((row) => row.kind),
+    ['business', 'item'],
+  );
+});
+
+test('a boost never lifts a related row among the matches', async () => {
+  const { search } = await town([stall('Cover for sofa', 100, boosted), stall('Sofa', 900)]);
+
+  const matches = await search({ q: 'sofa' });
+  const related = await search({ q: 'sofa', cursor: matches.relatedCursor });
+
+  assert.deepEqual([matches, related].map(titlesOf), [['Sofa'], ['Cover for sofa']]);
+  assert.equal(related.relatedCursor, null);
+});
+
+test('with no match in range, page one has related rows and the distance to a match', async () => {
+  const { search } = await town([stall('Cover for sofa', 100), stall('Sofa', 7100)]);
+
+  const { items, closest, wider } = await search({ q: 'sofa', radiusKm: 5 });
+
+  assert.deepEqual(
+    items.map((row) => [row.title, row.related]),
+    [['Cover for sofa', true]],
+  );
+  assert.deepEqual([closest, wider], [null, { distanceM: 7100, radiusKm: 8 }]);
 });
 
 test('items and shops on one pin each come once', async () => {
@@ -145,22 +186,6 @@ test('items and shops on one pin each come once', async () => {
   assert.deepEqual(countIds(rowsOf(await readPages(oneShop.search))), [45, 45]);
   const mall = await town(times(250, () => stall('Stall', 100)));
   assert.deepEqual(countIds(rowsOf(await readPages(mall.search))), [250, 250]);
-});
-
-test('250 sellers at one position need a single statement', async () => {
-  const { from } = await town(times(250, () => stall('Stall', 500)));
-  let statementCount = 0;
-  const countingDb = {
-    rows(...args) {
-      statementCount += 1;
-      return api.db.rows(...args);
-    },
-  };
-
-  const page = JSON.parse(await searchPage(countingDb, { ...from, limit: 20 }));
-
-  assert.equal(page.items.length, 20);
-  assert.equal(statementCount, 1);
 });
 
 test('300 chains of four branches are 300 sellers', async () => {

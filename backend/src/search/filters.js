@@ -1,0 +1,89 @@
+// What a search selects, as SQL conditions. Every statement of the search uses these, so a new
+// filter is one condition here.
+import { LIMITS } from '@askaround/common/limits';
+import sql, { raw } from 'sql-template-tag';
+import { IS_VISIBLE } from '../catalogue/visibility.js';
+import { joinConditions } from './statement.js';
+
+/** The search's origin as a point. The subquery makes PostgreSQL compute it once. */
+export const buildOrigin = ({ lat, lng }) => sql`(SELECT point_at(${lat}, ${lng}))`;
+
+/** The distance from the origin to a row of `branches`, in whole metres. */
+export const buildDistance = (search) =>
+  sql`metres_between(branches.point, ${buildOrigin(search)})`;
+
+/** The condition that a row of `branches` is in the cube around the origin, for the GiST index. */
+export const buildBoundingBox = (search, metres) =>
+  sql`branches.point <@ cube_enlarge(${buildOrigin(search)}, ${metres + 1}, 3)`;
+
+/** The condition on a row of `branches`, apart from its distance. */
+export const buildBranchFilter = (search) =>
+  joinConditions([
+    sql`NOT is_temporarily_closed(closed_until, time_zone, ${search.startedAt})`,
+    search.openNow && sql`is_open_at(open_minutes, time_zone, ${search.startedAt})`,
+    search.alwaysOpen && sql`is_always_open(open_minutes)`,
+    search.branchQuery && sql`branches.terms @@ ${search.branchQuery}::tsquery`,
+    search.branchId && sql`branches.id = ${search.branchId}`,
+  ]);
+
+/** The condition on a row of `businesses`, for its items as well as its own row. */
+export const buildBusinessFilter = (search) =>
+  joinConditions([
+    sql`NOT businesses.hidden_by_staff`,
+    sql`owner_id <> ALL (ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = ${search.userId}))`,
+    search.verified && sql`verification = 'verified'`,
+  ]);
+
+// `ts_match_vq` is `@@` without its index. These conditions check the rows of one business, where a
+// GIN scan would read the matches of every business.
+const buildTextMatch = (column, tsquery) =>
+  tsquery && sql`ts_match_vq(${raw(column)}, ${tsquery}::tsquery)`;
+
+const buildItemTextMatch = ({ item }) =>
+  joinConditions([
+    item ? sql`true` : sql`false`,
+    buildTextMatch('businesses.terms', item?.seller),
+    buildTextMatch('title_terms', item?.title),
+    buildTextMatch('products.description_terms', item?.description),
+    buildTextMatch('title_terms || products.description_terms || businesses.terms', item?.allText),
+  ]);
+
+/** The condition on a row of `products` of the current `businesses` row, at one match `level`. */
+export const buildItemMatch = (search, level) =>
+  joinConditions([
+    sql`products.business_id = businesses.id`,
+    raw(IS_VISIBLE),
+    search.category && sql`products.category = ${search.category}`,
+    hasPriceFilter(search) &&
+      sql`products.price BETWEEN ${search.minPrice ?? 0} AND ${search.maxPrice ?? LIMITS.amount}`,
+    buildItemTextMatch(level),
+  ]);
+
+/** The same at `search.level`, without the items that an earlier level has shown. */
+export const buildItemFilter = (search) =>
+  joinConditions([
+    buildItemMatch(search, search.level),
+    ...search.earlierLevels.map((level) => sql`NOT ${buildItemTextMatch(level)}`),
+  ]);
+
+/** The condition that a row of `businesses` itself matches at `level`. Only items have a price. */
+export const buildSellerMatch = (search, { seller }) =>
+  joinConditions([
+    seller && !hasPriceFilter(search) ? sql`true` : sql`false`,
+    search.category && sql`${search.category} = ANY (businesses.categories)`,
+    buildTextMatch('businesses.terms', seller?.terms),
+  ]);
+
+/** The condition that a row of `products` is `boosted`, or is not, at the search's clock. */
+export const buildBoostFilter = ({ boostClock }, boosted) =>
+  boosted
+    ? sql`boost_periods @> ${boostClock}::timestamptz`
+    : sql`(boost_periods @> ${boostClock}::timestamptz) IS NOT TRUE`;
+
+/** The slots of the branches of the current `businesses` row that are in range. */
+export const buildSlotsInRange = (search) => sql`ARRAY(
+  SELECT slot FROM branches
+  WHERE branches.business_id = businesses.id
+    AND ${buildDistance(search)} <= ${search.radiusM} AND ${buildBranchFilter(search)})`;
+
+export const hasPriceFilter = ({ minPrice, maxPrice }) => minPrice != null || maxPrice != null;
