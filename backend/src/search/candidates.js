@@ -1,7 +1,7 @@
 // The two paths that find candidate businesses: by location, and by text.
 import { CATEGORIES } from '@askaround/common/categories';
 import { LIMITS } from '@askaround/common/limits';
-import sql, { empty, join } from 'sql-template-tag';
+import sql, { empty, join, raw } from 'sql-template-tag';
 import {
   buildBoundingBox,
   buildBranchFilter,
@@ -15,16 +15,14 @@ const joinSelects = (selects) => join(selects.filter(Boolean), '\n UNION ALL ');
 
 /** The ids of the businesses that have a listing with the level's words, from the GIN indexes. */
 export function buildWordCandidates({ type, level: { item, seller } }) {
-  const itemConditions = [
-    item?.title && sql`title_terms @@ ${item.title}::tsquery`,
-    item?.description && sql`description_terms @@ ${item.description}::tsquery`,
-  ];
+  const selectProducts = (column, tsquery) =>
+    tsquery && sql`SELECT business_id FROM products WHERE ${raw(column)} @@ ${tsquery}::tsquery`;
   const selectBusinesses = (tsquery) =>
     tsquery && sql`SELECT id FROM businesses WHERE terms @@ ${tsquery}::tsquery`;
   return joinSelects([
-    itemConditions.some(Boolean)
-      ? sql`SELECT business_id FROM products WHERE ${itemConditions.find(Boolean)}`
-      : selectBusinesses(item?.seller),
+    selectProducts('description_terms', item?.description) ??
+      selectProducts('title_terms', item?.title) ??
+      selectBusinesses(item?.seller),
     type !== 'items' && selectBusinesses(seller?.terms),
   ]);
 }

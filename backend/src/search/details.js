@@ -1,5 +1,5 @@
 import { bandOf } from '@askaround/common/distance';
-import { COUNT_CAP } from '@askaround/common/schemas/search';
+import { COUNT_CAP } from '@askaround/common/searchConstants';
 import sql, { raw } from 'sql-template-tag';
 import { BRANCH_COLUMNS, toBranchView } from '../catalogue/branchView.js';
 import { buildBoostFilter, buildItemFilter, buildSlotsInRange } from './filters.js';

@@ -10,6 +10,12 @@ export const routes = [
     query: z.compile(searchSchema),
     rate: 'too_many_searches',
     handle: ({ searchDb, query, user, language, settings }) =>
-      searchPage(searchDb, { ...query, userId: user.id, language, currency: settings.CURRENCY }),
+      searchPage(searchDb, {
+        ...query,
+        userId: user.id,
+        language,
+        currency: settings.CURRENCY,
+        localWordsFile: settings.LOCAL_WORDS_FILE,
+      }),
   },
 ];

@@ -1,4 +1,4 @@
-import { SEARCH_DEFAULTS } from '@askaround/common/schemas/search';
+import { SEARCH_DEFAULTS } from '@askaround/common/searchConstants';
 import sql from 'sql-template-tag';
 import { ApiError } from '../core/apiError.js';
 import { buildFilterCandidates } from './candidates.js';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
+import { SEARCH_DEFAULTS } from '../searchConstants.js';
 import {
   amount,
   category,
@@ -11,14 +12,6 @@ import {
   paging,
   text,
 } from './fields.js';
-
-export const SEARCH_DEFAULTS = { type: 'items', radiusKm: 25 };
-
-/** How many of a seller's unboosted items the app shows before "N more from…". */
-export const ITEMS_PER_SELLER = 3;
-
-/** Where the server stops counting a row's other branches and folded items. */
-export const COUNT_CAP = 100;
 
 const PRICE_ORDER = {
   en: 'The highest price can’t be below the lowest.',
