@@ -2,7 +2,7 @@ import { EARTH_RADIUS_M } from '@askaround/common/distance';
 import { blockedSql } from '../accounts/blocks.js';
 import { TAKES_ORDERS } from '../catalogue/visibility.js';
 import { emitCacheInvalidation } from '../core/sockets.js';
-import { sellersWithin } from '../search/sellers.js';
+import { findSellersInRange } from '../search/index.js';
 
 const DISTANCE_STEP_M = 500;
 
@@ -48,15 +48,15 @@ export const findCellCentre = (db, { lat, lng }) =>
  * `lng` must be the centre of the request's cell.
  */
 export async function findBusinessesInReach(db, { lat, lng, radiusKm, category, buyerId }) {
-  const sellers = await sellersWithin(db, { lat, lng, radiusKm, category });
-  const allowed = await db.rows(
-    `SELECT id, owner_id FROM businesses WHERE id = ANY ($1) AND ${canDealSql('owner_id', '$2')}`,
-    [sellers.map(({ businessId }) => businessId), buyerId],
+  const sellers = await findSellersInRange(db, { lat, lng, radiusKm, category });
+  const blocks = await db.rows(
+    'SELECT blocker_id, blocked_id FROM blocks WHERE $1 IN (blocker_id, blocked_id)',
+    [buyerId],
   );
-  const ownerIds = new Map(allowed.map(({ id, ownerId }) => [id, ownerId]));
+  const excludedOwnerIds = new Set([buyerId, ...blocks.flatMap(Object.values)]);
   return sellers
-    .map(({ businessId: id, metres }) => ({ id, ownerId: ownerIds.get(id), distanceM: metres }))
-    .filter(({ ownerId }) => ownerId);
+    .filter(({ ownerId }) => !excludedOwnerIds.has(ownerId))
+    .map(({ businessId, ownerId, metres }) => ({ id: businessId, ownerId, distanceM: metres }));
 }
 
 /** How many businesses a request of the caller's, from this position, reaches. */
