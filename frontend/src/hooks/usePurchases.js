@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTopUpMutation } from '../services/creditsApi';
 import { useAction } from './useAction';
-import { useToast } from './usePrompts';
+import { useConfirm, useToast } from './usePrompts';
 import { useServices } from './useServices';
 import { useMe } from './useSession';
 import { useSocketEvent } from './useSocket';
@@ -20,6 +20,12 @@ import { useSocketEvent } from './useSocket';
  * A purchase is `{packId, receipt, finish()}`.
  */
 
+// Nothing is owed for these, so finishing the purchase loses nothing.
+const SETTLED_ERRORS = ['already_credited', 'purchase_refunded'];
+// Another account, or a server whose settings are corrected, could still credit these. Only the
+// buyer may give one up, which they must do before the store sells them that pack again.
+const DISCARDABLE_ERRORS = ['bad_receipt', 'bought_by_other_account'];
+
 /** Has a paid purchase credited. Until then it stays unfinished, so the store offers it again. */
 function useRedeem() {
   const { t } = useTranslation();
@@ -30,27 +36,47 @@ function useRedeem() {
   return async ({ packId, receipt, finish }) => {
     const { data: line, error } = await topUp({ packId, store: billing.store, receipt });
     // On Android, finishing fails when the server has consumed the purchase first.
-    if (line || error.code === 'already_credited') await finish().catch(() => {});
+    if (line || SETTLED_ERRORS.includes(error.code)) await finish().catch(() => {});
     if (error) throw error;
     toast(t('credits.added', { credits: line.amount }));
   };
 }
 
-/** Two actions, so that retrying a failed `crediting` never opens the payment sheet again. */
+/**
+ * Two actions, so that retrying a failed `crediting` never opens the payment sheet again.
+ * `discardPurchase` is set while the server refuses a purchase that blocks its pack.
+ */
 export function useCheckout() {
   const { t } = useTranslation();
   const { billing } = useServices();
   const { id: accountId } = useMe();
   const toast = useToast();
+  const askToConfirm = useConfirm();
+  const [lastPurchase, setLastPurchase] = useState(null);
   const crediting = useAction(useRedeem());
   const paying = useAction(async (packId) => {
     const { status, purchase } = await billing.buy(packId, accountId).catch((cause) => {
       throw new Error(t('credits.storeFailed'), { cause });
     });
     if (status === 'pending') toast(t('credits.paymentPending'));
-    if (status === 'paid') await crediting.run(purchase);
+    if (status !== 'paid') return;
+    setLastPurchase(purchase);
+    await crediting.run(purchase);
   });
-  return { paying, crediting };
+
+  async function discardPurchase() {
+    const isConfirmed = await askToConfirm({
+      title: t('credits.discard.title'),
+      text: t('credits.discard.text'),
+      action: t('credits.discard.action'),
+      danger: true,
+    });
+    if (!isConfirmed) return;
+    await lastPurchase.finish().then(crediting.reset, () => toast(t('credits.discard.failed')));
+  }
+
+  const canDiscard = DISCARDABLE_ERRORS.includes(crediting.error?.code);
+  return { paying, crediting, discardPurchase: canDiscard ? discardPurchase : null };
 }
 
 /** Credits what was paid while the app was closed or cut off. A failure waits for the next try. */

@@ -5,6 +5,7 @@ export const {
   usePacksOnSaleQuery,
   useTopUpMutation,
   useBoostPreviewQuery,
+  useProductStatsQuery,
   useBuyBoostMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -25,7 +26,7 @@ export const {
       },
     }),
     topUp: build.mutation({
-      query: (body) => ({ method: 'post', url: '/credits/topup', body }),
+      query: (body) => ({ method: 'post', url: '/credits/topup', body, isRepeatable: true }),
       invalidatesTags: invalidateOnSuccess('Credits'),
     }),
     boostPreview: build.query({
@@ -34,10 +35,15 @@ export const {
       // Nobody should pay on the strength of ranks from an earlier visit.
       keepUnusedDataFor: 0,
     }),
+    productStats: build.query({
+      query: (productId) => ({ url: `/products/${productId}/stats` }),
+      providesTags: ['Product'],
+    }),
     buyBoost: build.mutation({
       query: (boost) => ({
         method: 'post',
         url: '/credits/spend',
+        subject: `/credits/spend/${boost.productId}`,
         body: { kind: 'boost', ...boost },
       }),
       // A refusal means that the balance or the product is not what the screen showed.

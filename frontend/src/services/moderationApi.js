@@ -8,7 +8,9 @@ export const {
   useModerationNoticesInfiniteQuery,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    createReport: build.mutation({ query: (body) => ({ method: 'post', url: '/reports', body }) }),
+    createReport: build.mutation({
+      query: (body) => ({ method: 'post', url: '/reports', body, isRepeatable: true }),
+    }),
     reports: pagedQuery(build, {
       query: (status) => ({ url: '/reports', params: { status } }),
       providesTags: ['Report'],

@@ -4,7 +4,12 @@ import { api } from './api';
 const { endpoints } = api.injectEndpoints({
   endpoints: (build) => ({
     sendProductEvents: build.mutation({
-      query: (events) => ({ method: 'post', url: '/product-events', body: { events } }),
+      query: (events) => ({
+        method: 'post',
+        url: '/product-events',
+        body: { events },
+        isRepeatable: true,
+      }),
     }),
   }),
 });

@@ -13,6 +13,8 @@ export const {
         method: 'post',
         url: `/businesses/${businessId}/verification`,
         body,
+        // A second application replaces the first.
+        isRepeatable: true,
       }),
       invalidatesTags: ['Business'],
     }),

@@ -2,12 +2,11 @@ import { BOOST_DAYS, boostCost } from '@askaround/common/credits';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
-import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { space } from '../../constants/theme';
+import { radius, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 
-function Length({ days, selected, onPress }) {
+function LengthOption({ days, selected, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const length = t('credits.boost.days', { count: days });
@@ -32,15 +31,17 @@ function Length({ days, selected, onPress }) {
 
 export function BoostLengths({ value, onChange }) {
   const { t } = useTranslation();
-  const title = t('credits.boost.howLong');
   return (
-    <Section title={title}>
-      <Row role="radiogroup" aria-label={title} style={useStyles().lengths}>
-        {BOOST_DAYS.map((days) => (
-          <Length key={days} days={days} selected={days === value} onPress={() => onChange(days)} />
-        ))}
-      </Row>
-    </Section>
+    <Row role="radiogroup" aria-label={t('credits.boost.howLong')} style={useStyles().lengths}>
+      {BOOST_DAYS.map((days) => (
+        <LengthOption
+          key={days}
+          days={days}
+          selected={days === value}
+          onPress={() => onChange(days)}
+        />
+      ))}
+    </Row>
   );
 }
 
@@ -49,9 +50,10 @@ const useStyles = makeStyles(({ colors, tints }) => ({
   length: {
     flex: 1,
     justifyContent: 'center',
-    gap: 2,
+    gap: 0,
     paddingHorizontal: space.xs,
-    paddingVertical: space.md,
+    paddingVertical: space.xs + 2,
+    borderRadius: radius.md,
     borderWidth: 2,
     borderColor: colors.card,
   },

@@ -1,5 +1,6 @@
 import { boostCost } from '@askaround/common/credits';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/Notice';
@@ -9,19 +10,23 @@ import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/usePrompts';
 import { useMe } from '../../hooks/useSession';
 import { useBuyBoostMutation } from '../../services/creditsApi';
-import { endOfBoost, formatEnd } from './boostEnd';
+import { getBoostEnd, formatEnd } from './boostEnd';
+import { BoostLengths } from './BoostLengths';
 
-/** What paying would do, and the button for it, or the way to top up first. */
-export function BoostPayment({ product, days }) {
+const DEFAULT_DAYS = 3;
+
+/** The choice of days, what paying would do, and the button for it or for topping up first. */
+export function BoostPayment({ product }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const toast = useToast();
   const { creditBalance } = useMe();
   const [buyBoost] = useBuyBoostMutation();
+  const [days, setDays] = useState(DEFAULT_DAYS);
   const credits = boostCost(days);
-  const pay = useAction(async (boost) => {
-    const { boostedUntil } = await buyBoost(boost).unwrap();
+  const pay = useAction(async () => {
+    const { boostedUntil } = await buyBoost({ productId: product.id, days }).unwrap();
     toast(t('credits.boost.done', { end: formatEnd(format, boostedUntil) }));
     if (navigation.isFocused()) navigation.goBack();
   });
@@ -29,7 +34,8 @@ export function BoostPayment({ product, days }) {
   return (
     <>
       <ErrorNotice {...pay} />
-      <Fact label={t('credits.boost.ends')} value={formatEnd(format, endOfBoost(product, days))} />
+      <BoostLengths value={days} onChange={setDays} />
+      <Fact label={t('credits.boost.ends')} value={formatEnd(format, getBoostEnd(product, days))} />
       {creditBalance >= credits ? (
         <>
           <Fact
@@ -41,7 +47,7 @@ export function BoostPayment({ product, days }) {
               credits,
             })}
             busy={pay.busy}
-            onPress={() => pay.run({ productId: product.id, days })}
+            onPress={pay.run}
           />
         </>
       ) : (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -12,15 +11,13 @@ import { CategoryTile } from '../../components/Pictures';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { useBoostPreviewQuery } from '../../services/creditsApi';
+import { useBoostPreviewQuery, useProductStatsQuery } from '../../services/creditsApi';
 import { unlessGone } from '../../utils/queries';
 import { dotted } from '../../utils/results';
 import { formatEnd } from './boostEnd';
-import { BoostLengths } from './BoostLengths';
+import { BoostForecast } from './BoostForecast';
 import { BoostPayment } from './BoostPayment';
-import { BoostRanks } from './BoostRanks';
-
-const USUAL_DAYS = 3;
+import { BoostResults } from './BoostResults';
 
 function ProductCard({ product: { title, category, photos, price, currency, branchCount } }) {
   const { t } = useTranslation();
@@ -47,49 +44,56 @@ function RunningBoost({ until }) {
   return <Notice icon="flash" tint="orange" text={t('credits.boost.running', { end })} />;
 }
 
-function HiddenProduct({ product: { id, businessId, hiddenBecause } }) {
+/** The wording key and route of the button that helps with a hidden product. */
+function getRemedy({ id: productId, businessId, hiddenBecause }) {
+  if (hiddenBecause === 'unverified') return ['verify', 'Verification', { businessId }];
+  if (hiddenBecause === 'hidden_by_staff') return ['readReason', 'ModerationNotices'];
+  if (hiddenBecause === 'branches_closed') return ['branches', 'Branches', { businessId }];
+  return ['edit', 'ProductForm', { businessId, productId }];
+}
+
+function HiddenProduct({ product }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [label, ...destination] =
-    hiddenBecause === 'unverified'
-      ? [t('credits.boost.hidden.verify'), 'Verification', { businessId }]
-      : [t('credits.boost.hidden.edit'), 'ProductForm', { businessId, productId: id }];
+  const [labelKey, ...destination] = getRemedy(product);
   return (
     <EmptyState
       icon="eye-off"
       tint="grey"
       title={t('credits.boost.hidden.title')}
-      text={t(`credits.boost.hidden.${hiddenBecause}`)}
+      text={t(`credits.boost.hidden.${product.hiddenBecause}`)}
     >
-      <Button kind="secondary" label={label} onPress={() => navigation.navigate(...destination)} />
+      <Button
+        kind="secondary"
+        label={t(`credits.boost.hidden.${labelKey}`)}
+        onPress={() => navigation.navigate(...destination)}
+      />
     </EmptyState>
   );
 }
 
 export function BoostScreen({ route }) {
   const { t } = useTranslation();
-  const [days, setDays] = useState(USUAL_DAYS);
   const preview = useBoostPreviewQuery(route.params.productId);
+  const stats = useProductStatsQuery(route.params.productId);
   const product = unlessGone(preview)?.product;
+  // An owner who has already paid looks for the results first.
+  const hasBoosts = stats.currentData?.boosts.length > 0;
 
   return (
     <Screen
       title={t('credits.boost.title')}
-      footer={product?.available && <BoostPayment product={product} days={days} />}
+      footer={product?.available && <BoostPayment product={product} />}
     >
       <Loaded query={preview}>
         {({ branches }) => (
           <>
             <ProductCard product={product} />
-            {product.available ? (
-              <>
-                {product.boosted && <RunningBoost until={product.boostedUntil} />}
-                <BoostRanks product={product} branches={branches} />
-                <BoostLengths value={days} onChange={setDays} />
-              </>
-            ) : (
-              <HiddenProduct product={product} />
-            )}
+            {product.boosted && <RunningBoost until={product.boostedUntil} />}
+            {!product.available && <HiddenProduct product={product} />}
+            {hasBoosts && <BoostResults query={stats} />}
+            {branches.length > 0 && <BoostForecast product={product} branches={branches} />}
+            {!hasBoosts && <BoostResults query={stats} />}
           </>
         )}
       </Loaded>

@@ -7,9 +7,9 @@ import { Tag } from '../../components/Tag';
 import { useCheckout } from '../../hooks/usePurchases';
 import { usePacksOnSaleQuery } from '../../services/creditsApi';
 
-function Shelf({ packs }) {
+function PackList({ packs }) {
   const { t } = useTranslation();
-  const { paying, crediting } = useCheckout();
+  const { paying, crediting, discardPurchase } = useCheckout();
   const isOwed = Boolean(crediting.error?.canRetry);
   const uncredited = isOwed ? { canRetry: true, message: t('credits.owed') } : crediting.error;
   return (
@@ -28,6 +28,13 @@ function Shelf({ packs }) {
         ))}
       </Menu>
       <ErrorNotice error={paying.error ?? uncredited} retry={crediting.retry} />
+      {discardPurchase && (
+        <Notice
+          tint="gold"
+          text={t('credits.discard.notice')}
+          action={{ label: t('credits.discard.start'), onPress: discardPurchase }}
+        />
+      )}
     </>
   );
 }
@@ -37,7 +44,7 @@ export function Packs() {
   const { data: packs, error, isFetching, refetch } = usePacksOnSaleQuery();
 
   function content() {
-    if (packs?.length > 0) return <Shelf packs={packs} />;
+    if (packs?.length > 0) return <PackList packs={packs} />;
     if (packs) return <Notice tint="grey" text={t('credits.unavailable')} />;
     return error && !isFetching ? (
       <ErrorNotice error={error} retry={refetch} />

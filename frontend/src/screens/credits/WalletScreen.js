@@ -1,25 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Row, Stack } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { Tile } from '../../components/Pictures';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { space } from '../../constants/theme';
-import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useSession';
 import { useLedgerInfiniteQuery } from '../../services/creditsApi';
+import { LedgerLine } from './LedgerLine';
 import { Packs } from './Packs';
 import { Referral } from './Referral';
-
-const LINE_LOOK = {
-  topup: { icon: 'add', tint: 'teal' },
-  referral: { icon: 'people', tint: 'purple' },
-  refund: { icon: 'arrow-undo', tint: 'blue' },
-  boost: { icon: 'flash', tint: 'orange' },
-  raise: { icon: 'arrow-up', tint: 'orange' },
-};
 
 function Balance({ credits }) {
   const { t } = useTranslation();
@@ -32,27 +22,6 @@ function Balance({ credits }) {
       <Text variant="small" tone="muted">
         {t('credits.about')}
       </Text>
-    </Card>
-  );
-}
-
-function LedgerLine({ line: { kind, amount, createdAt } }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  return (
-    <Card accessible style={styles.line}>
-      <Row gap="md">
-        <Tile {...LINE_LOOK[kind]} size={40} />
-        <Stack gap="none" grow>
-          <Text variant="strong">{t(`credits.kinds.${kind}`)}</Text>
-          <Text variant="small" tone="muted">
-            {format.date(createdAt, 'PPp')}
-          </Text>
-        </Stack>
-        <Text variant="price" tone={amount > 0 ? 'accent' : 'text'}>
-          {(amount > 0 ? '+' : '−') + format.number(Math.abs(amount))}
-        </Text>
-      </Row>
     </Card>
   );
 }
@@ -82,5 +51,3 @@ export function WalletScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ line: { padding: space.md, paddingRight: space.lg } });

@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 /** When a boost bought now would end. It starts once the running one is over. */
-export const endOfBoost = ({ boostedUntil }, days) =>
+export const getBoostEnd = ({ boostedUntil }, days) =>
   addHours(boostedUntil ?? Date.now(), 24 * days);
 
 /** "Sunday, 10:30", or with the date from a week on, where a weekday alone could mean today. */
