@@ -55,7 +55,7 @@ async function emit(client, name, payload) {
 }
 
 /** Makes a call of the table, over HTTP or a socket: `{status, text}`. */
-export async function makeCall(client, name, { id, memberId, ...input }) {
+export async function makeCall(client, name, { id, memberId, ...input }, headers) {
   const { method, path } = ACTIONS[name];
   if (!method) return emit(client, name, input);
 
@@ -63,6 +63,6 @@ export async function makeCall(client, name, { id, memberId, ...input }) {
   const asText = ([key, value]) => [key, typeof value === 'string' ? value : JSON.stringify(value)];
   const response = await (method === 'get'
     ? client.send(method, `${address}?${new URLSearchParams(Object.entries(input).map(asText))}`)
-    : client.send(method, address, input));
+    : client.send(method, address, input, headers));
   return { status: response.status, text: await response.text() };
 }

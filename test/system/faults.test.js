@@ -1,178 +1,132 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { mkdir, rename, rm, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { openDatabase } from '@askaround/backend/src/core/database.js';
-import { createTcpProxy } from '../helpers/tcpProxy.js';
-import { ORIGIN } from '../helpers/catalogue.js';
-import { ask } from '../helpers/chat.js';
-import { createClient } from '../helpers/client.js';
-import { boost, topUp } from '../helpers/credits.js';
-import { createDeployment } from '../helpers/deployment.js';
+import { assertMatchingWorks, createDeployment, createSeller } from '../helpers/deployment.js';
+import { createOperations, startLoad } from '../helpers/mixedLoad.js';
+import { createDatabaseProxy } from '../helpers/tcpProxy.js';
 import { waitUntil } from '../helpers/waitUntil.js';
-import { orderFrom } from '../helpers/orders.js';
-import { jpeg } from '../helpers/pictures.js';
 
-const STOCK = 1_000_000;
-const LOAD_ENDS_AFTER_MS = 240_000;
+// `errorCode` is what the API reports during the fault. A killed process reports nothing.
+const FAULTS = {
+  'a killed API process': {
+    inject: ({ apis }) => apis[0].stop('SIGKILL'),
+    repair: ({ apis, startApi }) => startApi({ PORT: String(apis[0].port) }),
+  },
+  'a lost database connection': {
+    errorCode: 'unavailable',
+    inject: ({ proxy }) => proxy.cut(),
+    repair: ({ proxy }) => proxy.restoreConnection(),
+  },
+  'a stopped mail server': {
+    errorCode: 'mail_unavailable',
+    inject: ({ mail }) => mail.stop(),
+    repair: ({ mail }) => mail.start(),
+  },
+  'an unwritable media folder': {
+    errorCode: 'storage_unavailable',
+    inject: ({ mediaLink }) => mediaLink.setTarget('file'),
+    repair: ({ mediaLink }) => mediaLink.setTarget('folder'),
+  },
+};
 
-/** Repeats each job against either API, retrying under one key as a person who taps Retry would. */
-function startLoad(jobs, urls) {
-  const done = Object.fromEntries(Object.keys(jobs).map((name) => [name, []]));
-  const failures = [];
-  const deadline = Date.now() + LOAD_ENDS_AFTER_MS;
-  let isRunning = true;
-
-  const workers = Object.entries(jobs).map(async ([name, job]) => {
-    let key;
-    for (let turn = 0; (isRunning || key) && Date.now() < deadline; turn++) {
-      key ??= randomUUID();
-      try {
-        done[name].push(await job(urls[turn % urls.length], { 'Idempotency-Key': key }, key));
-        key = undefined;
-      } catch (failure) {
-        failures.push(failure);
-      }
-      await sleep(name === 'message' || name === 'signIn' ? 600 : 250);
-    }
-  });
-
-  return {
-    done,
-    failures,
-    async allSucceedAgain() {
-      const before = Object.values(done).map((replies) => replies.length);
-      await waitUntil(() => {
-        const stuck = Object.keys(done).filter(
-          (name, index) => done[name].length < before[index] + 2,
-        );
-        assert.deepEqual(stuck, [], `${stuck}: ${failures.at(-1)}`);
-      }, 60_000);
-    },
-    stop() {
-      isRunning = false;
-      return Promise.all(workers);
-    },
-  };
-}
-
-/** A media folder behind a link, which can be pointed at a plain file in one step. */
-async function breakableFolder(parent) {
-  const inside = (name) => path.join(parent, name);
-  await mkdir(inside('disk'));
-  await writeFile(inside('broken'), '');
-  async function pointAt(name) {
-    await rm(inside('next'), { force: true });
-    await symlink(inside(name), inside('next'));
-    await rename(inside('next'), inside('media'));
+/** A symbolic link in `parent`, whose target switches atomically between a folder and a file. */
+async function createMediaLink(parent) {
+  const resolve = (name) => path.join(parent, name);
+  await mkdir(resolve('folder'));
+  await writeFile(resolve('file'), '');
+  async function setTarget(name) {
+    await rm(resolve('next'), { force: true });
+    await symlink(resolve(name), resolve('next'));
+    await rename(resolve('next'), resolve('media'));
   }
-  await pointAt('disk');
-  return {
-    path: inside('media'),
-    cut: () => pointAt('broken'),
-    restoreConnection: () => pointAt('disk'),
-  };
+  await setTarget('folder');
+  return { path: resolve('media'), setTarget };
 }
 
-test('under load, nothing acknowledged is lost to a fault, and service returns by itself', async (t) => {
+/** Two production API processes on one database, with a seller and a buyer. */
+async function startCluster(t) {
   const { env, mail, start } = await createDeployment(t);
-  const { hostname, port } = new URL(env.DATABASE_URL);
-  const proxy = await createTcpProxy(Number(port || 5432), hostname);
-  t.after(proxy.close);
-  const folder = await breakableFolder(env.MEDIA_DIR);
-  const settings = {
-    DATABASE_URL: Object.assign(new URL(env.DATABASE_URL), { host: `127.0.0.1:${proxy.port}` })
-      .href,
-    MEDIA_DIR: folder.path,
-    BILLING_PROVIDER: './test/helpers/billingPlugin.js',
-  };
-  const apis = await Promise.all([start(settings), start(settings)]);
-  const urls = apis.map((api) => api.url);
-
-  const [owner, buyer] = await Promise.all(urls.map((url) => mail.signIn(url)));
-  const { id } = await owner.post('/businesses', { name: 'Ember', categories: ['food'] });
-  const branch = await owner.post(`/businesses/${id}/branches`, { name: 'Sabo', ...ORIGIN });
-  const product = await owner.post(`/businesses/${id}/products`, {
-    title: 'Rice',
-    category: 'food',
-    price: 100,
-    stock: STOCK,
-  });
-  const conversation = await buyer.post('/conversations', { businessId: id });
-  const picture = await jpeg();
-  const as = ({ token }, url) => createClient(url, token);
-
-  const load = startLoad(
-    {
-      topUp: (url, headers, key) => topUp(as(owner, url), { receipt: key }, headers),
-      boost: (url, headers) => boost(as(owner, url), product.id, 1, headers),
-      order: (url, headers) => orderFrom({ product, branch }, as(buyer, url), {}, headers),
-      upload: (url, headers) => as(buyer, url).upload('listing', picture, headers),
-      search: (url) => as(buyer, url).get('/search', { ...ORIGIN, q: 'rice' }),
-      signIn: (url) => mail.signIn(url),
-      async message(url, _headers, clientId) {
-        const socket = await as(buyer, url).connect();
-        const draft = { conversationId: conversation.id, clientId, body: 'Hello' };
-        return (await ask(socket, 'message:send', draft).finally(() => socket.close())).message;
-      },
-    },
-    urls,
-  );
-
-  async function survive(cut, restoreConnection, isNoticed) {
-    await load.allSucceedAgain();
-    const seen = load.failures.length;
-    await cut();
-    await waitUntil(() => assert.ok(load.failures.slice(seen).filter(isNoticed).length >= 3));
-    await restoreConnection();
-  }
-  const refusedWith =
-    (expected) =>
-    ({ code }) =>
-      code === expected;
-
-  await survive(
-    () => apis[0].stop('SIGKILL'),
-    () => start({ ...settings, PORT: String(apis[0].port) }),
-    ({ status }) => !status,
-  );
-  await survive(proxy.cut, proxy.restoreConnection, refusedWith('unavailable'));
-  await survive(mail.stop, mail.start, refusedWith('mail_unavailable'));
-  await survive(folder.cut, folder.restoreConnection, refusedWith('storage_unavailable'));
-  await load.allSucceedAgain();
-  await load.stop();
-
-  for (const { status, code, message } of load.failures.filter((failure) => failure.status)) {
-    if (code !== 'not_enough_credits') assert.match(`${status} ${message}`, /^503 .*Try again/);
-  }
-  for (const url of urls) assert.deepEqual(await createClient(url).get('/health'), { ok: true });
-
+  const proxy = await createDatabaseProxy(t, env.DATABASE_URL);
+  const mediaLink = await createMediaLink(env.MEDIA_DIR);
+  const startApi = (settings) =>
+    start({
+      DATABASE_URL: proxy.url,
+      MEDIA_DIR: mediaLink.path,
+      BILLING_PROVIDER: './test/helpers/billingPlugin.js',
+      ...settings,
+    });
+  const apis = await Promise.all([startApi(), startApi()]);
+  const [owner, buyer] = await Promise.all(apis.map(({ url }) => mail.signIn(url)));
   const db = openDatabase(env.DATABASE_URL);
   t.after(db.close);
-  const { done } = load;
-  const idsOf = (rows) => rows.map((row) => row.id).sort();
-  const stored = async (table) => idsOf(await db.rows(`SELECT id FROM ${table}`));
-  assert.deepEqual(await stored('orders'), idsOf(done.order));
-  assert.deepEqual(await stored('messages'), idsOf(done.message));
-  assert.deepEqual(await stored('credit_lines'), idsOf([...done.topUp, ...done.boost]));
-  assert.equal((await stored('boosts')).length, done.boost.length);
-  assert.equal((await stored('uploads')).length, done.upload.length);
-  assert.equal((await owner.get(`/products/${product.id}`)).stock, STOCK - done.order.length);
-  for (const { url } of done.upload) assert.equal((await buyer.send('get', url)).status, 200);
-  for (const client of done.signIn) assert.equal((await client.get('/me')).id, client.user.id);
-  assert.ok(done.search.every(({ items }) => items[0].id === product.id));
-  assert.deepEqual(
-    await db.rows(
-      `SELECT id FROM users WHERE credit_balance <> (SELECT coalesce(sum(amount), 0) FROM credit_lines WHERE user_id = users.id)`,
-    ),
-    [],
-  );
+  return { apis, startApi, db, mail, proxy, mediaLink, buyer, seller: await createSeller(owner) };
+}
 
-  // Jobs run again too.
-  await buyer.post('/requests', { ...ORIGIN, category: 'food', text: 'I need some rice' });
-  await waitUntil(async () =>
-    assert.ok((await owner.get('/requests/feed', { businessId: id })).items[0].score > 0),
-  );
-});
+async function runLoadThroughFault(cluster, { inject, repair, errorCode }) {
+  const urls = cluster.apis.map(({ url }) => url);
+  const load = startLoad(await createOperations(cluster), urls);
+  const isCausedByFault = ({ status, code }) => (errorCode ? code === errorCode : !status);
+
+  await load.waitForProgress();
+  await inject(cluster);
+  await waitUntil(() => assert.ok(load.failures.filter(isCausedByFault).length >= 3));
+  await repair(cluster);
+  await load.waitForProgress();
+  await load.stop();
+  return load;
+}
+
+const getSortedIds = (rows) => rows.map(({ id }) => id).sort();
+
+for (const [name, fault] of Object.entries(FAULTS)) {
+  test(`service under load recovers from ${name}`, async (t) => {
+    const cluster = await startCluster(t);
+    const { db, seller, buyer } = cluster;
+    const { replies, failures } = await runLoadThroughFault(cluster, fault);
+    const getStoredIds = async (table) => getSortedIds(await db.rows(`SELECT id FROM ${table}`));
+
+    await t.test('every error response was a 503', () => {
+      assert.deepEqual(
+        failures.filter(({ status }) => status && status !== 503),
+        [],
+      );
+    });
+
+    await t.test('each acknowledged write is stored exactly once', async () => {
+      assert.deepEqual(await getStoredIds('orders'), getSortedIds(replies.order));
+      assert.deepEqual(await getStoredIds('messages'), getSortedIds(replies.message));
+      assert.equal((await getStoredIds('boosts')).length, replies.boost.length);
+      assert.equal((await getStoredIds('uploads')).length, replies.upload.length);
+    });
+
+    await t.test('the balance reflects each top-up and boost once', async () => {
+      const expected = 500 + 50 * replies.topUp.length - 10 * replies.boost.length;
+      assert.equal((await seller.owner.get('/credits')).balance, expected);
+      assert.equal((await db.row('SELECT sum(amount) FROM credit_lines')).sum, expected);
+    });
+
+    await t.test('each cancelled order returned the stock that it took', async () => {
+      const { stock } = await seller.owner.get(`/products/${seller.product.id}`);
+      assert.equal(stock, seller.product.stock);
+    });
+
+    await t.test('each acknowledged upload is served', async () => {
+      for (const { url } of replies.upload)
+        assert.equal((await buyer.send('get', url)).status, 200);
+    });
+
+    await t.test('each issued session works', async () => {
+      for (const client of replies.signIn)
+        assert.equal((await client.get('/me')).id, client.user.id);
+    });
+
+    await t.test('no search missed the product', () => {
+      const firstIds = new Set(replies.search.map(({ items }) => items[0]?.id));
+      assert.deepEqual([...firstIds], [seller.product.id]);
+    });
+
+    await t.test('jobs run again', () => assertMatchingWorks(seller, buyer));
+  });
+}

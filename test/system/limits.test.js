@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { after, before, describe, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { openDatabase } from '@askaround/backend/src/core/database.js';
 import { loadShops, ORIGIN, shop } from '../helpers/catalogue.js';
@@ -23,99 +23,154 @@ after(async () => {
   await sandbox.remove();
 });
 
-const person = () => signIn(api.url);
-const many = (length, make) => Array.from({ length }, (_, index) => make(index));
+const createUser = () => signIn(api.url);
+const times = (length, create) => Array.from({ length }, (_, index) => create(index));
 
-/** Asserts a refusal whose sentence states the limit. */
-const states = (limit, call) =>
+/** Asserts that `call` is refused with a message that names `limit`. */
+const assertNamesLimit = (limit, call) =>
   assert.rejects(call, ({ status, message }) => {
     assert.match(`${status} ${message}`, new RegExp(`^4\\d\\d .*\\b${limit}\\b`));
     return true;
   });
 
-/** Asserts that exactly `limit` calls get through. */
-async function allows(limit, call) {
-  for (let made = 0; made < limit; made += 10) await Promise.all(many(10, call));
-  await states(limit, call());
+/** Asserts that `makeCall` succeeds exactly `limit` times, a multiple of ten. */
+async function assertAllowsExactly(limit, makeCall) {
+  for (let count = 0; count < limit; count += 10) await Promise.all(times(10, makeCall));
+  await assertNamesLimit(limit, makeCall());
 }
 
-test('search: characters, radius, page size and calls a minute', async () => {
-  const buyer = await person();
-  const search = (query) => buyer.get('/search', { ...ORIGIN, ...query });
-  await states(500, search({ q: 'a'.repeat(501) }));
-  await states(100, search({ radiusKm: 101 }));
-  await states(1, search({ radiusKm: 0.5 }));
-  await states(50, search({ limit: 51 }));
-  await allows(300, () => search());
-});
+describe('search', () => {
+  for (const [name, limit, query] of [
+    ['at most 500 characters', 500, { q: 'a'.repeat(501) }],
+    ['at most 100 km', 100, { radiusKm: 101 }],
+    ['at least 1 km', 1, { radiusKm: 0.5 }],
+    ['at most 50 rows a page', 50, { limit: 51 }],
+  ]) {
+    test(name, async () => {
+      const buyer = await createUser();
+      await assertNamesLimit(limit, buyer.get('/search', { ...ORIGIN, ...query }));
+    });
+  }
 
-test('business: businesses, branches, products, members, photos and amounts', async () => {
-  const owner = await person();
-  await allows(20, () => owner.post('/businesses', { name: 'Stall', categories: ['food'] }));
-
-  const big = await person();
-  const [{ id, products }] = await loadShops(
-    { db, settings: { CURRENCY: 'NGN' } },
-    shop('Everywhere', {
-      ownerEmail: big.user.email,
-      branches: many(5000, (index) => 10 * index),
-      products: many(10_000, (index) => `Item ${index}`),
-    }),
-  );
-  await states('5,000', big.post(`/businesses/${id}/branches`, { name: 'More', ...ORIGIN }));
-  await states(
-    '10,000',
-    big.post(`/businesses/${id}/products`, { title: 'More', category: 'food', price: 1 }),
-  );
-  await allows(200, () => big.post(`/businesses/${id}/members`, { email: newEmail() }));
-  assert.equal((await big.get('/search', { ...ORIGIN, limit: 50 })).items.length, 50);
-
-  const change = (changes) => big.patch(`/products/${products[0].id}`, changes);
-  await states(6, change({ photos: many(7, () => `/media/${randomUUID()}`) }));
-  await states(6, change({ photos: many(400_000, () => 0) }));
-  await states('1,000,000,000,000', change({ price: 10 ** 12 + 1 }));
-});
-
-test('bodies: JSON, file size, pixels and uploads a day', async () => {
-  const client = await person();
-  await states('1 MB', client.patch('/me', { name: 'a'.repeat(2 ** 20) }));
-  const inflating = await fetch(`${api.url}/auth/email-code`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
-    body: gzipSync(Buffer.alloc(300 * 2 ** 20, ' ')),
+  test('300 a minute', async () => {
+    const buyer = await createUser();
+    await assertAllowsExactly(300, () => buyer.get('/search', ORIGIN));
   });
-  assert.equal(inflating.status, 413);
-
-  await states('10 MB', client.upload('listing', Buffer.alloc(10 * 2 ** 20 + 1)));
-  await states(
-    '50 megapixels',
-    client.upload('listing', await canvas(10_000, 5001).png().toBuffer()),
-  );
-  await client.upload('listing', await jpeg(10_000, 5000));
-
-  const busy = await person();
-  await allows(500, () => busy.upload('document', '%PDF-1.4'));
 });
 
-test('demand: requests and descriptions a day, and legs of an order', async () => {
-  const buyer = await person();
-  await allows(50, () => askFor(buyer, { category: 'swap' }));
-  const { url: photoUrl } = await buyer.upload('request', await jpeg());
-  await allows(50, () => buyer.post('/photo-description', { photoUrl }));
-  await states(
-    '6 legs',
-    buyer.put(`/orders/${randomUUID()}/couriers`, { userIds: many(6, () => randomUUID()) }),
+test('an owner has at most 20 businesses', async () => {
+  const owner = await createUser();
+  await assertAllowsExactly(20, () =>
+    owner.post('/businesses', { name: 'Stall', categories: ['food'] }),
   );
 });
 
-test('chat: characters and messages a minute', async () => {
-  const { buyer } = await startThread(await person(), await person());
-  await states('2,000', buyer.say('a'.repeat(2001)));
-  await allows(120, () => buyer.say('Hello'));
+describe('the largest business', () => {
+  let owner;
+  let business;
+  before(async () => {
+    owner = await createUser();
+    [business] = await loadShops(
+      { db, settings: { CURRENCY: 'NGN' } },
+      shop('Everywhere', {
+        ownerEmail: owner.user.email,
+        branches: times(5000, (index) => 10 * index),
+        products: times(10_000, (index) => `Item ${index}`),
+      }),
+    );
+  });
+  const addTo = (list, body) => owner.post(`/businesses/${business.id}/${list}`, body);
+  const editProduct = (changes) => owner.patch(`/products/${business.products[0].id}`, changes);
+
+  test('has 5,000 branches', () =>
+    assertNamesLimit('5,000', addTo('branches', { name: 'More', ...ORIGIN })));
+
+  test('has 10,000 products', () =>
+    assertNamesLimit('10,000', addTo('products', { title: 'More', category: 'food', price: 1 })));
+
+  test('has 200 couriers', () =>
+    assertAllowsExactly(200, () => addTo('members', { email: newEmail() })));
+
+  test('can be searched', async () => {
+    assert.equal((await owner.get('/search', { ...ORIGIN, limit: 50 })).items.length, 50);
+  });
+
+  test('has 6 photos a product', () =>
+    assertNamesLimit(6, editProduct({ photos: times(7, () => `/media/${randomUUID()}`) })));
+
+  test('is refused a huge invalid list within the memory limit', () =>
+    assertNamesLimit(6, editProduct({ photos: times(400_000, () => 0) })));
+
+  test('has prices up to 10¹²', () =>
+    assertNamesLimit('1,000,000,000,000', editProduct({ price: 10 ** 12 + 1 })));
 });
 
-test('SQL that waits too long is given up, and the call can be retried', async () => {
-  const client = await person();
+describe('bodies', () => {
+  let client;
+  before(async () => (client = await createUser()));
+
+  test('1 MB of JSON', () =>
+    assertNamesLimit('1 MB', client.patch('/me', { name: 'a'.repeat(2 ** 20) })));
+
+  test('1 MB of JSON after decompression', async () => {
+    const response = await fetch(`${api.url}/auth/email-code`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
+      body: gzipSync(Buffer.alloc(300 * 2 ** 20, ' ')),
+    });
+    assert.equal(response.status, 413);
+  });
+
+  test('10 MB a file', () =>
+    assertNamesLimit('10 MB', client.upload('listing', Buffer.alloc(10 * 2 ** 20 + 1))));
+
+  test('50 megapixels a picture', async () => {
+    await client.upload('listing', await jpeg(10_000, 5000));
+    const oversized = await canvas(10_000, 5001).png().toBuffer();
+    await assertNamesLimit('50 megapixels', client.upload('listing', oversized));
+  });
+
+  test('500 uploads a day', async () => {
+    const uploader = await createUser();
+    await assertAllowsExactly(500, () => uploader.upload('document', '%PDF-1.4'));
+  });
+});
+
+describe('requests', () => {
+  test('50 a day', async () => {
+    const buyer = await createUser();
+    await assertAllowsExactly(50, () => askFor(buyer, { category: 'swap' }));
+  });
+
+  test('50 photo descriptions a day', async () => {
+    const buyer = await createUser();
+    const { url: photoUrl } = await buyer.upload('request', await jpeg());
+    await assertAllowsExactly(50, () => buyer.post('/photo-description', { photoUrl }));
+  });
+});
+
+test('an order has at most 6 legs', async () => {
+  const owner = await createUser();
+  const userIds = times(6, () => randomUUID());
+  await assertNamesLimit('6 legs', owner.put(`/orders/${randomUUID()}/couriers`, { userIds }));
+});
+
+describe('chat', () => {
+  const openThread = async () => startThread(await createUser(), await createUser());
+
+  test('2,000 characters a message', async () => {
+    const { buyer } = await openThread();
+    await assertNamesLimit('2,000', buyer.say('a'.repeat(2001)));
+  });
+
+  test('120 messages a minute', async () => {
+    const { buyer } = await openThread();
+    await assertAllowsExactly(120, () => buyer.say('Hello'));
+  });
+});
+
+test('a statement that times out gives 503, and the call can be retried', async () => {
+  const client = await createUser();
   await db.transaction(async (holder) => {
     await holder.rows('SELECT FROM users WHERE id = $1 FOR UPDATE', [client.user.id]);
     await assert.rejects(client.patch('/me', { name: 'Ada' }), {
@@ -126,7 +181,7 @@ test('SQL that waits too long is given up, and the call can be retried', async (
   assert.equal((await client.patch('/me', { name: 'Ada' })).name, 'Ada');
 });
 
-test('sign-in: attempts an hour from one network address', async () => {
+test('a network address has 600 sign-in calls an hour', async () => {
   await db.rows('DELETE FROM rate_limits');
-  await allows(600, () => createClient(api.url).post('/auth/nonce'));
+  await assertAllowsExactly(600, () => createClient(api.url).post('/auth/nonce'));
 });

@@ -15,6 +15,7 @@ const signInStep = {
   method: 'post',
   isPublic: true,
   transaction: false,
+  rateLimitExemption: 'There is no user yet, so `prepare` limits each network address.',
   prepare: ({ rateLimits, ip }) => rateLimits.consumeQuota('too_many_sign_ins', ip),
 };
 
@@ -60,9 +61,20 @@ export const routes = [
     },
   },
   // Ends this device's session and closes its sockets.
-  { method: 'post', path: '/auth/sign-out', handle: endSession },
+  {
+    method: 'post',
+    path: '/auth/sign-out',
+    allowSuspended: true,
+    skipIdempotency: true,
+    handle: endSession,
+  },
   // The caller's own account.
-  { method: 'get', path: '/me', handle: (ctx) => readProfile(ctx, ctx.user.id) },
+  {
+    method: 'get',
+    path: '/me',
+    allowSuspended: true,
+    handle: (ctx) => readProfile(ctx, ctx.user.id),
+  },
   // Changes only the fields that are sent.
   {
     method: 'patch',

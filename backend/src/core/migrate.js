@@ -6,7 +6,7 @@ import { SetupError } from './program.js';
 
 const quiet = () => {};
 
-/** One connection, or a one-line account of which address failed. */
+/** Opens one connection, or throws a SetupError that names the address. */
 export async function connect(connectionString) {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 5000 });
   try {
@@ -22,8 +22,11 @@ export async function connect(connectionString) {
   }
 }
 
-/** Brings our tables and the queue's up to date. Processes that start together take turns. */
-export async function migrate(connectionString) {
+/**
+ * Runs the job queue's migrations, then all or the next `count` of ours. An advisory lock
+ * serializes processes that start together.
+ */
+export async function migrate(connectionString, { count } = {}) {
   const client = await connect(connectionString);
   try {
     await client.query(`SELECT pg_advisory_lock(hashtext('askaround migrations'))`);
@@ -32,6 +35,7 @@ export async function migrate(connectionString) {
       dbClient: client,
       dir: fileURLToPath(new URL('../../migrations', import.meta.url)),
       direction: 'up',
+      count,
       migrationsTable: 'migrations',
       singleTransaction: true,
       noLock: true,

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { HeaderBand } from '../../components/Header';
 import { Stack } from '../../components/Layout';
+import { LegalLinks } from '../../components/LegalLinks';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -34,6 +35,7 @@ export function Entrance({ title, intro, children }) {
         <Text tone="muted">{intro}</Text>
       </Stack>
       {children}
+      <LegalLinks />
     </Screen>
   );
 }

@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { startTestApi } from '../helpers/api.js';
+import { ACTIONS, CALLS, makeCall } from '../helpers/callTable.js';
+import { openMarket } from '../helpers/market.js';
+import { waitUntil } from '../helpers/waitUntil.js';
+
+const api = await startTestApi();
+after(api.close);
+
+const settle = (client, idempotencyKey) => client.post('/writes/settle', { idempotencyKey });
+const rename = (client, key) => client.patch('/me', { name: 'Ada' }, { 'Idempotency-Key': key });
+
+const waitForBlockedQueries = (expectedCount) =>
+  waitUntil(async () => {
+    const { count } = await api.db.row(
+      `SELECT count(*) FROM pg_stat_activity
+       WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+    );
+    assert.equal(count, expectedCount);
+  });
+
+test('settling waits for the outcome of a write that is in progress', async () => {
+  const client = await api.signIn();
+  const calls = [];
+  await api.db.transaction(async (db) => {
+    await db.rows('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [client.user.id]);
+    calls.push(rename(client, 'slow'));
+    await waitForBlockedQueries(1);
+    calls.push(settle(client, 'slow'));
+    await waitForBlockedQueries(2);
+  });
+  const [reply, outcome] = await Promise.all(calls);
+  assert.deepEqual(outcome, { committed: true, reply });
+});
+
+test('a user cannot read the outcome of another user’s key', async () => {
+  await rename(await api.signIn(), 'shared');
+  assert.deepEqual(await settle(await api.signIn(), 'shared'), { committed: false, reply: null });
+});
+
+const storesResponse = ({ method, isPublic, skipIdempotency, transaction = true }) =>
+  method && method !== 'get' && !isPublic && !skipIdempotency && transaction;
+
+for (const [name, { actor, sample }] of Object.entries(CALLS)) {
+  if (!storesResponse(ACTIONS[name])) continue;
+
+  test(name, async (t) => {
+    const market = await openMarket(api);
+    const [client, input] = [market[actor], sample(market)];
+    const send = (key) => makeCall(client, name, input, { 'Idempotency-Key': key });
+
+    await t.test('is refused when it arrives after being settled', async () => {
+      assert.equal((await settle(client, 'late')).committed, false);
+      assert.match((await send('late')).text, /key_reused/);
+    });
+
+    const lostResponse = await send('lost');
+
+    await t.test('gives a retry the same response', async () => {
+      assert.deepEqual(await send('lost'), lostResponse);
+    });
+
+    await t.test('settles as committed only if it succeeded', async () => {
+      assert.equal((await settle(client, 'lost')).committed, lostResponse.status === 200);
+    });
+  });
+}
