@@ -3,6 +3,7 @@ import { api } from '../services/api';
 import { getDeviceLanguage } from '../services/deviceLanguage';
 import { i18n } from '../services/i18n';
 import { chatCacheSlice, searchCacheSlice } from './offlineCacheSlices';
+import { outboxPhotoCleanup } from './outboxPhotoCleanup';
 import { outboxSlice } from './outboxSlice';
 import { createPersistenceMiddleware, loadState } from './persistence';
 import { positionRestored, positionSlice } from './positionSlice';
@@ -55,6 +56,7 @@ export async function openStore(services) {
         api.middleware,
         createQueryRefreshMiddleware(extraArgument),
         createPersistenceMiddleware(SLICES),
+        outboxPhotoCleanup,
       ),
   });
   store.dispatch(positionRestored());
