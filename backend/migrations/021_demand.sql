@@ -66,6 +66,10 @@ BEGIN
   END IF;
 END $$;
 
+SELECT withdraw_offers(ARRAY(
+  SELECT offers.id FROM offers JOIN products ON products.id = product_id WHERE stock = 0 OR NOT active
+), 'product_unavailable');
+
 CREATE FUNCTION withdraw_changed_product_offers() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   PERFORM withdraw_offers(ARRAY(

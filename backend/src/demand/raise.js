@@ -1,5 +1,4 @@
-import { RAISE_CREDITS, RAISE_HOURS } from '@askaround/common/credits';
-import { readProfile } from '../accounts/users.js';
+import { RAISE_HOURS } from '@askaround/common/credits';
 import { ApiError } from '../core/apiError.js';
 import { readOwnRequest } from './buyerView.js';
 import { emitRequestChange } from './reach.js';
@@ -18,10 +17,5 @@ export async function raiseRequest(ctx, requestId) {
     [requestId, RAISE_HOURS],
   );
   const businesses = await emitRequestChange(ctx, request);
-  const { creditBalance } = await readProfile(ctx, ctx.user.id);
-  // With a low balance, the payment fails with not_enough_credits, which takes precedence.
-  if (businesses.length === 0 && creditBalance >= RAISE_CREDITS) {
-    throw new ApiError('request_reaches_nobody');
-  }
   return readOwnRequest(ctx, requestId, businesses.length);
 }

@@ -34,11 +34,6 @@ export default {
     en: 'The check-in date has passed. Post a new request with new dates.',
     fr: 'La date d’arrivée est passée. Publiez une nouvelle demande avec d’autres dates.',
   },
-  request_reaches_nobody: {
-    status: 409,
-    en: 'No business can see this request yet, so raising it would change nothing.',
-    fr: 'Aucun commerce ne voit encore cette demande : la mettre en avant ne changerait rien.',
-  },
   seller_out_of_reach: {
     status: 409,
     en: 'This seller has no open branch for this category within the radius. Widen it, or ask without this seller.',
