@@ -120,7 +120,7 @@ BEGIN
 END $$;
 
 CREATE FUNCTION rebuild_term_counts() RETURNS void
-LANGUAGE sql AS $$
+LANGUAGE sql SET work_mem = '64MB' AS $$
   TRUNCATE term_counts;
   INSERT INTO term_counts (source, term, weight, row_count)
   SELECT source, term COLLATE "C", weight, count(*)

@@ -86,10 +86,3 @@ export function extractTerms(text) {
   }
   return [...terms];
 }
-
-export {
-  splitTokens as tokensOf,
-  toTerm as wholeOf,
-  splitCompound as piecesOf,
-  extractTerms as termsOf,
-};

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { foldText, termsOf } from '../src/words.js';
+import { extractTerms, foldText } from '../src/words.js';
 
 test('folding removes case and accents, and spells out special letters', () => {
   assert.equal(
@@ -24,7 +24,7 @@ test('a compound is found whole and by its pieces', () => {
     ['rice.Beans, rice', 'ricebeans rice beans'],
     ['新iPad用品', '新 ipad 用 品 用品'],
   ]) {
-    assert.equal(termsOf(text).join(' '), terms);
+    assert.equal(extractTerms(text).join(' '), terms);
   }
 });
 
@@ -33,8 +33,8 @@ test('terms are short, free of syntax, and the same in every Unicode form', () =
     ...['binary', 'grapheme', 'grapheme-ascii'].map((unit) => fc.string({ unit, size: 'medium' })),
   );
   const property = fc.property(texts, (text) => {
-    for (const term of termsOf(text)) assert.match(term, /^[\p{L}\p{M}\p{N}.]{1,40}$/u);
-    assert.deepEqual(termsOf(text.normalize('NFD')), termsOf(text.normalize('NFC')));
+    for (const term of extractTerms(text)) assert.match(term, /^[\p{L}\p{M}\p{N}.]{1,40}$/u);
+    assert.deepEqual(extractTerms(text.normalize('NFD')), extractTerms(text.normalize('NFC')));
   });
   fc.assert(property, { seed: 1, numRuns: 1000 });
 });

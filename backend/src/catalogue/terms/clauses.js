@@ -3,6 +3,8 @@ import { GRAMMAR } from './wordLists.js';
 
 export const isNoun = ({ kind }) => kind === 'noun';
 
+export const countNouns = (tokens) => tokens.filter(isNoun).length;
+
 const isConnective = ({ term }) =>
   GRAMMAR.links.has(term) || GRAMMAR.conjunctions.has(term) || GRAMMAR.partitives.has(term);
 

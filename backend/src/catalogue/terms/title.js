@@ -1,11 +1,14 @@
 import { splitCompound } from '@askaround/common/words';
-import { isNoun, isStopWordPhrase, splitClauses } from './clauses.js';
+import { countNouns, isNoun, isStopWordPhrase, splitClauses } from './clauses.js';
 import { toAbsenceLexeme, toPairLexeme } from './lexemes.js';
 import { GRAMMAR } from './wordLists.js';
 
 /** The head of a clause is its last noun and what trails it. French has the reverse order. */
-function findHeadTokens({ tokens }, language) {
-  if (!tokens.some(isNoun)) return [];
+function findHeadTokens({ tokens }, previousClause, language) {
+  if (countNouns(tokens) === 0) return previousClause ? [] : tokens;
+  // In "Jollof rice and chicken", the shorter clause only accompanies the longer.
+  const isConjunct = previousClause && tokens[0].kind === 'conjunction';
+  if (isConjunct && countNouns(tokens) < countNouns(previousClause.tokens)) return [];
   return language === 'fr'
     ? tokens.slice(0, tokens.findIndex(isNoun) + 1)
     : tokens.slice(tokens.findLastIndex(isNoun));
@@ -16,9 +19,8 @@ function findHeadTokens({ tokens }, language) {
  * clause, and C in a subordinate one. "Leather case for iPhone" gives B, A, C, C.
  */
 export function weighTitleTokens({ tokens, language }) {
-  return splitClauses(tokens).flatMap((clause, clauseIndex) => {
-    const isWholeName = clauseIndex === 0 && !clause.tokens.some(isNoun);
-    const headTokens = isWholeName ? clause.tokens : findHeadTokens(clause, language);
+  return splitClauses(tokens).flatMap((clause, index, clauses) => {
+    const headTokens = findHeadTokens(clause, clauses[index - 1], language);
     return clause.tokens.map((token) => {
       if (clause.isSubordinate) return { ...token, weight: 'C' };
       return { ...token, weight: headTokens.includes(token) ? 'A' : 'B' };
