@@ -14,7 +14,7 @@ const MATCHING_SELLERS = 'SELECT id FROM businesses WHERE $1::tsquery IS NULL OR
  * `maxLevel`. It uses the product's word analysis, but none of its search statements.
  */
 export async function readMatchLevels(db, query, maxLevel = Infinity) {
-  if (!query.q) return { levelCount: 1 };
+  if (!query.q) return { levels: [{}] };
   const radiusM = query.radiusKm * 1000;
   const { interpretation } = await interpretQuery(db, { language: 'en', ...query, radiusM });
   const { levels } = buildLevels(interpretation);
@@ -26,5 +26,5 @@ export async function readMatchLevels(db, query, maxLevel = Infinity) {
     const sellers = seller ? await db.rows(MATCHING_SELLERS, [seller.terms]) : [];
     for (const { id } of items.concat(sellers)) levelById.set(id, levelById.get(id) ?? level);
   }
-  return { levelCount: levels.length, levelById };
+  return { levels, levelById };
 }

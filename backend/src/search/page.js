@@ -43,8 +43,10 @@ async function findFirstLevelWithRows(db, searches, limit) {
   return null;
 }
 
+// A fallback level is too loose to follow other rows: only an otherwise empty search shows it.
 async function createRelatedCursor(db, searches) {
-  const next = await findFirstLevelWithRows(db, searches, 1);
+  const closeSearches = searches.filter(({ level }) => !level.isFallback);
+  const next = await findFirstLevelWithRows(db, closeSearches, 1);
   return next && writeSearchCursor(next.search);
 }
 
