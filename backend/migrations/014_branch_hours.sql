@@ -69,8 +69,8 @@ LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
   SELECT CASE
     WHEN product.hidden_by_staff OR business.hidden_by_staff THEN 'hidden_by_staff'
     WHEN NOT product.active THEN 'inactive'
-    WHEN product.stock = 0 THEN 'out_of_stock'
     WHEN product.category = 'cash' AND business.verification <> 'verified' THEN 'unverified'
+    WHEN product.stock = 0 THEN 'out_of_stock'
   END
 $$;
 

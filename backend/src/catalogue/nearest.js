@@ -18,36 +18,22 @@ export const CANDIDATE_BRANCHES = `(
   WHERE branches.business_id = $1 AND is_sold_at(products.sold_at, branches.slot)
 ) AS candidates`;
 
-const findFirstBranch = (db, { businessId, productId, branchId, lat, lng }, priority) =>
-  db.row(
-    `SELECT ${BRANCH_COLUMNS}, distance_m, takes_orders, sold_out
-     FROM (
-       SELECT id, distance_m, takes_orders, sold_out, id = $5 AS is_requested
-       FROM ${CANDIDATE_BRANCHES}
-       ORDER BY ${priority}, distance_m, name, id LIMIT 1
-     ) AS first JOIN branches USING (id)`,
-    [businessId, productId, lat, lng, branchId],
-  );
-
-/**
- * Among the branches that take orders (for `productId`, if given), the one with `branchId` or else
- * the nearest, with its `distanceM`. Undefined when there is none.
- */
-export async function findOrderBranch(db, criteria) {
-  const row = await findFirstBranch(db, criteria, 'takes_orders DESC, is_requested DESC');
-  return row?.takesOrders ? { ...toBranchView(row), distanceM: row.distanceM } : undefined;
-}
-
 /**
  * `{branch, distanceM}` for a business's or product's page. A branch that takes no orders is shown
  * only if no other does, or if it is requested on the business's page.
  */
-export async function findDisplayedBranch(db, criteria) {
-  const { businessId, productId } = criteria;
+export async function findDisplayedBranch(db, { businessId, productId, branchId, lat, lng }) {
   const priority = productId
     ? 'takes_orders DESC, is_requested DESC'
     : 'is_requested DESC, takes_orders DESC';
-  const row = await findFirstBranch(db, criteria, priority);
+  const row = await db.row(
+    `SELECT ${BRANCH_COLUMNS}, distance_m, sold_out
+     FROM (
+       SELECT id, distance_m, sold_out, id = $5 AS is_requested FROM ${CANDIDATE_BRANCHES}
+       ORDER BY ${priority}, distance_m, name, id LIMIT 1
+     ) AS displayed JOIN branches USING (id)`,
+    [businessId, productId, lat, lng, branchId],
+  );
   if (!row) return { branch: null, distanceM: null };
   const branch = { ...toBranchView(row), businessId, ...(productId && { soldOut: row.soldOut }) };
   return { branch, distanceM: row.distanceM };

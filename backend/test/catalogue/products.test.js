@@ -127,3 +127,17 @@ test('bad input is refused at its field, and nothing is listed', async () => {
   }
   assert.equal((await seller.get(seller.path)).productCount, 0);
 });
+
+test('a product in a new category lists its seller in that category', async () => {
+  const seller = await newSeller(api);
+  await seller.addBranch(100);
+  await seller.addProduct('Rice, 50 kg', { category: 'bulk' });
+  assert.equal((await seller.search({ type: 'businesses', category: 'bulk' })).length, 1);
+});
+
+test('moving a product to another category adds that category to its business', async () => {
+  const seller = await newSeller(api);
+  const { id } = await seller.addProduct('Rice');
+  await seller.patch(`/products/${id}`, { category: 'bulk' });
+  assert.deepEqual((await seller.get(seller.path)).categories, ['food', 'bulk']);
+});

@@ -38,7 +38,7 @@ const RULES = [
   ['week ?days|en semaine', () => createDayRange(0, 4)],
   ['week-?ends?', () => createDayRange(5, 6)],
   [
-    '24 ?(?:h|heures)? ?(?:/|sur) ?24h?|24 ?[/x-] ?7(?!\\d)|24 ?(?:hours?|hrs?|heures|h)|always open',
+    '24 ?(?:h|heures)? ?(?:/|sur) ?24h?|24 ?[/x-] ?7(?!\\d)|24 ?(?:hours?|hrs?|heures|h)|always open|all day and night',
     () => ({ times: ['00:00', '24:00'], isAllDay: true }),
   ],
   [`${TIME}${RANGE_MARK}${TIME}(?!\\d)`, (opens, closes) => ({ times: [opens, closes] })],
