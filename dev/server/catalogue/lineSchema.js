@@ -13,7 +13,7 @@ const toIso = (value) =>
     .replace(' ', 'T')
     .replace(/(T.+[+-]\d\d)(\d\d)?$/, (_, start, minutes = '00') => `${start}:${minutes}`);
 
-const moment = z
+const timestamp = z
   .string()
   .trim()
   .toUpperCase()
@@ -30,13 +30,22 @@ const branch = branchFieldsSchema.extend({ id });
 
 const product = productSchema
   .omit({ photos: true })
-  .extend({ id, boostedUntil: moment.nullable().default(null) });
+  .extend({ id, boostedUntil: timestamp.nullable().default(null) });
+
+// As in the API, a business is listed in the category of each of its products.
+const addProductCategories = (line) => ({
+  ...line,
+  categories: [...new Set([...line.categories, ...line.products.map(({ category }) => category)])],
+});
 
 /** One line of a catalogue file: a business with its branches and products, and no pictures. */
-export const lineSchema = businessSchema.omit({ logoUrl: true }).extend({
-  id,
-  verification: choice(['none', 'pending', 'verified', 'rejected']).default('none'),
-  ownerEmail: email,
-  branches: z.array(branch).max(LIMITS.branchesPerBusiness),
-  products: z.array(product).max(LIMITS.productsPerBusiness),
-});
+export const lineSchema = businessSchema
+  .omit({ logoUrl: true })
+  .extend({
+    id,
+    verification: choice(['none', 'pending', 'verified', 'rejected']).default('none'),
+    ownerEmail: email,
+    branches: z.array(branch).max(LIMITS.branchesPerBusiness),
+    products: z.array(product).max(LIMITS.productsPerBusiness),
+  })
+  .transform(addProductCategories);

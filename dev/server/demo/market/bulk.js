@@ -41,6 +41,7 @@ export const bulk = [
   {
     name: 'Clearspring Water',
     description: 'Table water for offices and events.',
+    hours: 'Open 24 hours',
     branches: [at('Isheri plant', 6400, 35, '1 Spring Road, Isheri')],
     products: [
       item('Bottled water, 50 packs', 85_000, 'boxes', 'Twelve 75 cl bottles in each.'),

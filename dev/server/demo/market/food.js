@@ -10,7 +10,10 @@ export const food = [
     branches: [
       at('Sabo branch', 1240, 45, '14 Sabo Road, Ikeja'),
       at('Harbour branch', 9000, 170, '3 Harbour Close, Surulere'),
-      at('Airport branch', 4600, 235, 'Shop 6, Airport Road, Mafoluku'),
+      {
+        ...at('Airport branch', 4600, 235, 'Shop 6, Airport Road, Mafoluku'),
+        hours: 'Open 24 hours',
+      },
     ],
     products: [
       item('Party jollof tray', 18_500, 'tray', 'Smoky rice and chicken for eight.', BOOSTED),
@@ -67,7 +70,7 @@ export const food = [
   {
     name: 'Firewood Corner',
     description: 'Cooked outdoors in iron pots, the old way.',
-    hours: 'Daily 10:00–21:00',
+    hours: 'Open 24 hours',
     branches: [at('Bus Park', 2130, 174, 'Stall 4, Bus Park, Ikeja')],
     products: [
       item('Smoky jollof rice', 2200, 'pot', 'From the bottom of the pot, with beef.'),
@@ -86,7 +89,7 @@ export const food = [
   {
     name: 'Arewa Suya Spot',
     description: 'Suya and kilishi with our own groundnut spice.',
-    hours: 'Daily 16:00–24:00',
+    hours: 'Daily 16:00–04:00',
     branches: [
       at('Food Court', 3680, 319, 'Unit 7, Food Court, Agege'),
       at('Roundabout stand', 900, 110, 'Allen Roundabout, Ikeja'),

@@ -12,9 +12,18 @@ const SELLERS = { food, stuffs, services, stay, bulk, move, cash, swap };
 const USUAL_HOURS = 'Mon–Sat 9:00–18:00';
 const BOOST_MS = 365 * 86_400_000;
 
-function toLine(category, { verified, hours = USUAL_HOURS, also = [], ...seller }) {
-  const branches = seller.branches.map((branch) => ({ id: randomUUID(), hours, ...branch }));
-  const idOf = (name) => branches.find((branch) => branch.name === name).id;
+// No Nigerian number starts with 000, so calling a demo branch rings nobody.
+const createPhoneNumber = (sellerIndex, branchIndex) =>
+  `+234000555${String(sellerIndex * 10 + branchIndex).padStart(4, '0')}`;
+
+function toLine({ category, verified, hours = USUAL_HOURS, also = [], ...seller }, sellerIndex) {
+  const branches = seller.branches.map((branch, branchIndex) => ({
+    id: randomUUID(),
+    hours,
+    phone: createPhoneNumber(sellerIndex, branchIndex),
+    ...branch,
+  }));
+  const findBranchId = (name) => branches.find((branch) => branch.name === name).id;
   return {
     id: randomUUID(),
     categories: [category, ...also],
@@ -28,14 +37,17 @@ function toLine(category, { verified, hours = USUAL_HOURS, also = [], ...seller 
       stock: null,
       active: true,
       boostedUntil: boosted ? new Date(Date.now() + BOOST_MS) : null,
-      branchIds: only?.map(idOf),
+      branchIds: only?.map(findBranchId),
       ...product,
     })),
   };
 }
 
-/** The invented market as catalogue lines. Each product also names its `drawing`. */
+/**
+ * The invented market as catalogue lines. The loader parses each branch's `hours` into its
+ * schedule. Each product also names its `drawing`.
+ */
 export const demoMarket = () =>
-  Object.entries(SELLERS).flatMap(([category, sellers]) =>
-    sellers.map((seller) => toLine(category, seller)),
-  );
+  Object.entries(SELLERS)
+    .flatMap(([category, sellers]) => sellers.map((seller) => ({ category, ...seller })))
+    .map(toLine);

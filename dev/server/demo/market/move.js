@@ -30,7 +30,7 @@ export const move = [
   {
     name: 'Skyline Cabs',
     description: 'Booked rides at a price agreed beforehand.',
-    hours: 'Open all day and night',
+    hours: 'Open 24 hours',
     branches: [at('Bank Anthony Way', 1780, 205, '29 Bank Anthony Way, Ikeja')],
     products: [
       item('Airport taxi', 12_000, 'car', 'We wait if your flight is late.'),

@@ -17,6 +17,7 @@ export const services = [
   {
     name: 'Pipeworks Plumbing',
     description: 'Bathrooms, tanks and boreholes.',
+    hours: 'Open 24 hours',
     branches: [at('Ogba', 2900, 345, '33 Ijaiye Road, Ogba')],
     products: [
       item('Leaking tap repair', 6500, 'tap', 'A plumber at your door in two hours.', BOOSTED),
@@ -26,6 +27,7 @@ export const services = [
   {
     name: 'Handy Musa',
     description: 'Small jobs around the house, from taps to curtain rails.',
+    hours: 'By appointment',
     branches: [at('Onigbongbo', 2500, 158, '10 Church Street, Onigbongbo')],
     products: [item('Handyman, half a day', 9000, 'wrench', 'Plumber, painter and carpenter.')],
   },

@@ -1,6 +1,6 @@
 import { at, BOOSTED, item } from './builders.js';
 
-const hours = 'Open all day and night';
+const hours = 'Open 24 hours';
 
 export const stay = [
   {

@@ -37,6 +37,7 @@ export const stuffs = [
   {
     name: 'Adire House',
     description: 'Hand-dyed cloth and ready-to-wear from Abeokuta.',
+    hours: 'Mon–Fri 9:00–13:00, 14:00–18:00; Sat 10:00–16:00',
     branches: [at('Opebi', 1580, 140, '31 Opebi Road, Ikeja')],
     products: [
       item('Adire shirt', 14_000, 'shirt', 'Dyed cotton. No two are alike.'),
@@ -49,6 +50,7 @@ export const stuffs = [
     description: 'Generators, solar kits and pumps, delivered and installed.',
     verified: true,
     also: ['services'],
+    hours: 'Open 24 hours',
     branches: [
       at('Oregun showroom', 2350, 80, '70 Kudirat Abiola Way, Oregun'),
       at('Egbeda depot', 7100, 262, '15 Idimu Road, Egbeda'),
