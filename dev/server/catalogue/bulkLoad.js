@@ -1,6 +1,7 @@
 import { openDatabase } from '@askaround/backend/src/core/database.js';
 import { migrate } from '@askaround/backend/src/core/migrate.js';
 import { createDatabaseIfMissing } from '../databases.js';
+import { deferTermIndexing } from '../deferTermIndexing.js';
 
 const REPORT_EVERY_MS = 2000;
 
@@ -23,7 +24,9 @@ export async function bulkLoad(url, load) {
 
   const db = openDatabase(url, { statement_timeout: 0 });
   try {
-    const totals = await load(db, { onProgress, onStored: () => console.log('Indexing') });
+    const totals = await deferTermIndexing(db, (transaction) =>
+      load(transaction, { onProgress, onStored: () => console.log('Indexing') }),
+    );
     console.log('Analysing');
     await db.rows('VACUUM ANALYZE');
     console.log(`Loaded in ${Math.ceil((Date.now() - started) / 1000)} s: ${describe(totals)}`);
