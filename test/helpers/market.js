@@ -55,6 +55,12 @@ export async function openMarket(api) {
     courier: await hire(seller, rider),
     offer: await offerOn(request, seller, { note: PRIVATE }),
     token: await showCode(order, owner),
+    report: await buyer.post('/reports', {
+      subject: 'product',
+      subjectId: seller.product.id,
+      reason: 'scam',
+      note: PRIVATE,
+    }),
     application: await owner.post(
       `/businesses/${seller.id}/verification`,
       { docUrls },
