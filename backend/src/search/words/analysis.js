@@ -1,11 +1,12 @@
-import { toCategoryLexeme } from '../../catalogue/terms/lexemes.js';
 import { CATEGORIES } from '@askaround/common/categories';
+import { toCategoryLexeme } from '../../catalogue/terms/lexemes.js';
 import { isFunctionWord, tokenizeText } from '../../catalogue/terms/tokens.js';
 import { GRAMMAR, STOP_WORDS } from '../../catalogue/terms/wordLists.js';
 import { correctTokens } from './corrections.js';
 import { chooseHead, hasKind, rankPhrases } from './head.js';
-import { getJoinedLexeme, groupPhrases, joinPhrases } from './phrases.js';
+import { getJoinedLexeme, groupPhrases, joinPhrases, listCompoundLexemes } from './phrases.js';
 import { findPlace } from './place.js';
+import { assignRoles } from './roles.js';
 import { parseSentences } from './sentences.js';
 import { readVocabulary } from './termCounts.js';
 import { getThesaurus } from './thesaurus.js';
@@ -50,6 +51,7 @@ async function lookUpWords(db, tokens, { language, thesaurus, extraTerms = [] })
     terms: [
       ...contentPhrases.slice(0, MAX_WORDS).flatMap(listLookupTerms),
       ...phrases.flatMap((phrase, index) => getJoinedLexeme(phrase, phrases[index + 1]) ?? []),
+      ...phrases.slice(1).flatMap((phrase, index) => listCompoundLexemes(phrases[index], phrase)),
       ...(contentPhrases.length > 1 ? CATEGORY_LEXEMES : []),
       ...extraTerms,
     ],
@@ -73,10 +75,10 @@ function isVague(word, index, words) {
 /**
  * Analyses a search or a request. A word is a phrase with its variants (see `resolvePhrase`).
  *
- * - `head`: the word that names the thing, if there is one
- * - `words`: every word that counts, in the order written, including the head
+ * - `words`: every word that counts, in the order written, with its role
  * - `place`: the words that name a place, which are not among `words`
  * - `isAmended`: words were corrected, or left out of a long text
+ * - `productTotal`: the size of the catalogue, which is read only if there are several words
  */
 export async function analyzeText(db, text, { isPartial, localWordsFile, ...given }) {
   const tokenized = tokenizeText(text, { defaultLanguage: given.language });
@@ -90,22 +92,23 @@ export async function analyzeText(db, text, { isPartial, localWordsFile, ...give
   const asTyped = await lookUpWords(db, tokens, options);
   const correctedTokens = await correctTokens(db, asTyped, options);
   const lookup = correctedTokens ? await lookUpWords(db, correctedTokens, options) : asTyped;
+  const { vocabulary } = lookup;
   const place = await findPlace(db, lookup, options);
 
   const thingWords = lookup.words.filter((word) => !place?.words.includes(word));
   const specificWords = thingWords.filter((...args) => !isVague(...args));
   const words = specificWords.length > 0 || place ? specificWords : thingWords;
   const headWord = chooseHead({ ...lookup, words });
-  const head = headWord && resolvePhrase(headWord, lookup.vocabulary, { isHead: true });
+  const head = headWord && resolvePhrase(headWord, vocabulary, { isHead: true });
+  const wordsWithHead = words.map((word) => (word === headWord ? head : word));
   return {
-    head,
-    words: words.map((word) => (word === headWord ? head : word)),
+    words: assignRoles(wordsWithHead, head, vocabulary),
     place,
     isAmended: Boolean(correctedTokens) || lookup.isTruncated,
-    vocabulary: lookup.vocabulary,
+    productTotal: CATEGORY_LEXEMES.reduce(
+      (sum, lexeme) => sum + vocabulary.getFamily(lexeme).counts.title,
+      0,
+    ),
+    vocabulary,
   };
 }
-
-/** How many products there are, as of an analysis of several words. */
-export const countProducts = (vocabulary) =>
-  CATEGORY_LEXEMES.reduce((sum, lexeme) => sum + vocabulary.getFamily(lexeme).counts.title, 0);

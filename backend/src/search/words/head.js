@@ -12,10 +12,11 @@ export const namesThing = (word) =>
 
 /**
  * Orders phrases by how likely each is to name the thing, from word order alone: the last noun of
- * the first clause, or in French the first.
+ * the longest main clause ("salt and pepper grinder"), or in French its first noun.
  */
 export function rankPhrases(phrases, language) {
   const isNoun = (phrase) => KIND_RANKS.indexOf(phrase.kind) < KIND_RANKS.indexOf('modifier');
+  const getMainClauseLength = (phrase) => (phrase.isSubordinate ? 0 : phrase.clauseNounCount);
   return (language === 'fr' ? phrases : phrases.toReversed()).toSorted(
     (a, b) =>
       a.isContext - b.isContext ||
@@ -23,6 +24,7 @@ export function rankPhrases(phrases, language) {
       isNoun(b) - isNoun(a) ||
       a.isSubordinate - b.isSubordinate ||
       KIND_RANKS.indexOf(a.kind) - KIND_RANKS.indexOf(b.kind) ||
+      getMainClauseLength(b) - getMainClauseLength(a) ||
       a.clauseIndex - b.clauseIndex,
   );
 }

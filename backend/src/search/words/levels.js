@@ -1,6 +1,8 @@
+import { buildItemLevel, listExclusions } from './itemLevel.js';
+import { selectWords } from './roles.js';
 import {
-  matchAbsence,
   matchAll,
+  matchAllButOne,
   matchAny,
   matchLexeme,
   matchThing,
@@ -10,106 +12,76 @@ import {
 
 const MAX_RELATED_LEVELS = 4;
 
-const selectWords = (words, ...roles) => words.filter((word) => roles.includes(word.role));
+const matchInMainClause = (word) => matchVariants(word.variants, 'AB');
 
-/** Words are correlated, so each more frequent one narrows the estimate less than the last. */
-function estimateFrequency(counts, total) {
-  const [rarest, ...others] = counts.toSorted((a, b) => a - b);
-  const getShare = (count, index) => Math.min(1, count / Math.max(1, total)) ** (1 / (index + 1.5));
-  return Math.ceil(others.map(getShare).reduce((product, share) => product * share, rarest));
-}
-
-/**
- * The level of items whose title passes `title` and that have all of `words` somewhere, with
- * `item: null` if there can be none. Without `title`, the words may be in the description alone.
- */
-function buildItemLevel(interpretation, { title, titleCount = Infinity, words }) {
-  const ownWords = words.filter((word) => word.role === 'head' || !word.isSellerName);
-  const sellerWords = words.filter((word) => !ownWords.includes(word) && word.productCount === 0);
-  const sharedWords = words.filter((word) => !ownWords.includes(word) && word.productCount > 0);
-  const titleQueries = [...(title === undefined ? [] : [title]), ...listExclusions(interpretation)];
-  const needsDescription = title === undefined || ownWords.length > 1;
-  const queries = Object.entries({
-    title: matchAll(titleQueries),
-    description: needsDescription ? matchAll(ownWords.map(matchWord)) : undefined,
-    seller: matchAll(sellerWords.map(matchWord)),
-    allText: matchAll(sharedWords.map(matchWord)),
-  }).filter(([, query]) => query !== undefined);
-
-  const counts = ownWords.map((word) =>
-    word.role === 'head' ? Math.min(titleCount, word.productCount) : word.productCount,
-  );
-  const frequency = estimateFrequency(counts, interpretation.productTotal);
-  const isPossible = frequency > 0 && queries.every(([, query]) => query);
-  return {
-    item: isPossible ? Object.fromEntries(queries) : null,
-    seller: null,
-    frequency,
-    searchedFor: describeWords(interpretation, words),
-  };
-}
-
-const listExclusions = ({ words }) =>
-  selectWords(words, 'excluded').filter(matchWord).map(matchAbsence);
-
-/** The words that a level uses, or null if those are the words as typed. */
-function describeWords({ words, isAmended }, usedWords) {
-  const usedTexts = new Set(usedWords.map((word) => word.text));
-  const texts = [
-    ...new Set(words.filter((word) => word.role !== 'excluded').map(({ text }) => text)),
-  ];
-  const kept = texts.filter((text) => usedTexts.has(text));
-  return isAmended || kept.length < texts.length ? kept.join(' ') : null;
-}
+/** The title names the thing, with the other half of a compound name if there is one. */
+const listNameQueries = (words) => [
+  ...selectWords(words, 'head').map(matchThing),
+  ...selectWords(words, 'compound').map(matchInMainClause),
+];
 
 /** A seller is the thing if its name or a main clause of its description says so. */
 function buildSellerQuery({ sellerName }, words) {
   const matchInSeller = (word) =>
-    word.sellerCount > 0 ? matchVariants(word.variants, word.role === 'head' ? 'AB' : '') : null;
-  return matchAny([matchAll(words.map(matchInSeller)), sellerName && matchLexeme(sellerName)]);
+    word.role === 'head' ? matchInMainClause(word) : matchWord(word);
+  return matchAny([
+    words.every((word) => word.sellerCount > 0) && matchAll(words.map(matchInSeller)),
+    sellerName && matchLexeme(sellerName),
+  ]);
 }
 
-/** One word that stands for any of `words`. */
-const mergeWords = (words) => ({
-  variants: words.flatMap((word) => word.variants),
-  productCount: words.reduce((sum, word) => sum + word.productCount, 0),
-});
-
-function buildThingLevels(interpretation) {
-  const { thing, objectThing } = interpretation;
-  const words = selectWords(interpretation.words, 'head', 'object', 'main', 'subordinate');
+/** The matches, and the related levels that also have every word. */
+function buildAllWordsLevels(interpretation, words) {
   const [head] = selectWords(words, 'head');
-  const essentialWords = selectWords(words, 'head', 'object');
-  const optionalWords = selectWords(words, 'main', 'subordinate').filter(
-    (word) => word.productCount > 0,
-  );
-  const buildLevel = (named, usedWords) =>
-    buildItemLevel(interpretation, { ...named, title: matchThing(named), words: usedWords });
-  const buildFewerWordsLevel = (...kept) => buildLevel(thing, [...essentialWords, ...kept]);
-
-  const matches = buildLevel(thing, words);
+  const titleWords = selectWords(words, 'detail').filter((word) => word.scope === 'title');
   const sellerQuery = buildSellerQuery(interpretation, words);
   const sellerCount = Math.min(...words.map((word) => word.sellerCount));
+  const buildLevel = (...titleQueries) => buildItemLevel(interpretation, titleQueries, words);
+
+  const items = buildLevel(...listNameQueries(words), ...titleWords.map(matchWord));
   return [
     {
-      ...matches,
+      ...items,
       seller: sellerQuery && { terms: sellerQuery },
-      frequency: matches.frequency + sellerCount,
+      frequency: items.frequency + sellerCount,
     },
-    buildItemLevel(interpretation, { ...thing, title: matchWord(head), words }),
-    { ...matches, item: sellerQuery && { seller: sellerQuery }, frequency: sellerCount },
-    buildFewerWordsLevel(...selectWords(optionalWords, 'main')),
-    optionalWords.length > 1 && buildFewerWordsLevel(mergeWords(optionalWords)),
-    buildFewerWordsLevel(),
-    objectThing &&
-      buildLevel(
-        objectThing,
-        words
-          .filter((word) => word !== head)
-          .map((word) => (word.role === 'object' ? { ...word, role: 'head' } : word)),
-      ),
-    buildItemLevel(interpretation, { words }),
+    // The thing with its details only in the description, or something else: "Case for iPhone".
+    buildLevel(matchAny([matchThing(head), matchAll(words.map(matchWord))])),
+    // Whatever a matching seller lists.
+    { ...items, item: sellerQuery && { seller: sellerQuery }, frequency: sellerCount },
+    // A mention in the description.
+    buildLevel(),
   ];
+}
+
+/** The related levels that name the thing, with fewer and fewer of the other words. */
+function buildFewerWordsLevels(interpretation, words) {
+  const nameWords = selectWords(words, 'head', 'object', 'compound');
+  const knownWords = words.filter((word) => nameWords.includes(word) || word.productCount > 0);
+  const details = selectWords(knownWords, 'detail');
+  const buildLevel = (keptWords) =>
+    buildItemLevel(interpretation, listNameQueries(keptWords), keptWords);
+
+  const levels = [];
+  if (details.length > 1) {
+    const counts = details.map((word) => word.productCount).sort((a, b) => a - b);
+    const query = matchAllButOne(details.map(matchWord));
+    levels.push(buildLevel([...nameWords, { query, productCount: counts[0] + counts[1] }]));
+  } else if (knownWords.length < words.length) {
+    levels.push(buildLevel(knownWords));
+  }
+  levels.push(buildLevel(nameWords));
+
+  // A compound falls back to its head, and an action to its object: "jollof delivery" to jollof.
+  const [object] = selectWords(words, 'object');
+  const fallback = object
+    ? buildItemLevel(
+        interpretation,
+        [matchThing(object)],
+        selectWords(knownWords, 'object', 'detail'),
+      )
+    : buildLevel(selectWords(words, 'head'));
+  return [...levels, { ...fallback, isFallback: true }];
 }
 
 function buildSellerNameLevels(sellerName) {
@@ -127,7 +99,13 @@ function buildUnfilteredLevel(interpretation) {
 }
 
 function listCandidateLevels(interpretation) {
-  if (interpretation.thing) return buildThingLevels(interpretation);
+  const words = selectWords(interpretation.words, 'head', 'object', 'compound', 'detail');
+  if (words.some((word) => word.role === 'head')) {
+    return [
+      ...buildAllWordsLevels(interpretation, words),
+      ...buildFewerWordsLevels(interpretation, words),
+    ];
+  }
   if (interpretation.sellerName) return buildSellerNameLevels(interpretation.sellerName);
   return [buildUnfilteredLevel(interpretation)];
 }
@@ -141,16 +119,18 @@ function listCandidateLevels(interpretation) {
  * - `seller`: null, `{}` for every seller, or `{terms}`, a tsquery on `businesses.terms`
  * - `frequency`: an estimate of how many rows the indexed queries match
  * - `searchedFor`: the words used, if any were corrected or dropped
+ * - `isFallback`: the level is for a search that finds nothing else
  */
 export function buildLevels(interpretation) {
-  const [matches, ...candidates] = listCandidateLevels(interpretation);
-  const seenItems = new Set([JSON.stringify(matches.item)]);
-  const related = candidates.filter((level) => {
-    const key = JSON.stringify(level?.item);
-    return level?.item && !seenItems.has(key) && seenItems.add(key);
-  });
+  const candidates = listCandidateLevels(interpretation);
+  const itemKeys = candidates.map((level) => JSON.stringify(level.item));
+  const levels = candidates.filter(
+    (level, index) => index === 0 || (level.item && itemKeys.indexOf(itemKeys[index]) === index),
+  );
+  // The last level is kept, since it has the most rows.
+  const excessCount = Math.max(0, levels.length - 1 - MAX_RELATED_LEVELS);
   return {
     filters: interpretation.filters,
-    levels: [matches, ...related.slice(0, MAX_RELATED_LEVELS)],
+    levels: levels.toSpliced(MAX_RELATED_LEVELS, excessCount),
   };
 }

@@ -9,9 +9,8 @@ function createPhrase(tokens, properties) {
   const contentTokens = tokens.filter((token) => !isFunctionWord(token));
   const last = contentTokens.at(-1) ?? tokens.at(-1);
   const text = tokens.map((token) => token.text).join(' ');
-  const isCompoundNoun =
-    contentTokens.length > 1 && contentTokens.some(({ kind }) => kind !== 'modifier');
-  return { ...last, text, tokens, kind: isCompoundNoun ? 'noun' : last.kind, ...properties };
+  const kind = ['noun', 'weakNoun'].find((each) => tokens.some((token) => token.kind === each));
+  return { ...last, text, tokens, kind: kind ?? last.kind, ...properties };
 }
 
 function findLongestPhrase(tokens, thesaurus) {
@@ -51,12 +50,19 @@ export function joinPhrases(phrases, isInUse) {
     const [first, second] = phrases.slice(index, index + 2);
     const joinedLexeme = getJoinedLexeme(first, second);
     if (joinedLexeme && isInUse(joinedLexeme)) {
-      const kind = [first, second].every((word) => word.kind === 'modifier') ? 'modifier' : 'noun';
-      joined.push(createPhrase([...first.tokens, ...second.tokens], { joinedLexeme, kind }));
+      const phrase = createPhrase([...first.tokens, ...second.tokens], { joinedLexeme });
+      joined.push(isFunctionWord(phrase) ? { ...phrase, kind: 'noun' } : phrase);
       index += 1;
     } else if (!isFunctionWord(first)) {
       joined.push(first);
     }
   }
   return joined;
+}
+
+/** The pair lexemes of titles that end with two adjacent nouns, as in "card table". */
+export function listCompoundLexemes(first, second) {
+  if (second.boundary || first.kind !== 'noun' || second.kind !== 'noun') return [];
+  const singular = second.term.replace(/s$/, '');
+  return [singular, `${singular}s`].map((form) => toPairLexeme(first.term, form));
 }

@@ -21,11 +21,11 @@ export async function interpretQuery(db, { q = '', currency, ...options }) {
     isPartial: true,
     extraTerms: [nameLexeme],
   });
-  const { head, place, vocabulary } = analysis;
+  const { words, place, vocabulary } = analysis;
   const [sellerName] = vocabulary.getFamily(nameLexeme).terms;
 
   // These would otherwise be read as filler or a condition: "Just For You", "24 Hour Fitness".
-  if (sellerName && (conditions.length > 0 || !head || head.kind === 'modifier')) {
+  if (sellerName && (conditions.length > 0 || words.every((word) => word.kind === 'modifier'))) {
     return { conditions: [], interpretation: { ...NO_WORDS, sellerName } };
   }
 

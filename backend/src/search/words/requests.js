@@ -1,6 +1,7 @@
 import { IS_VISIBLE } from '../../catalogue/visibility.js';
 import { analyzeText } from './analysis.js';
 import { toInterpretation } from './interpretation.js';
+import { selectWords } from './roles.js';
 import { matchAll, matchAny, matchThing, matchVariants, matchWord } from './tsqueries.js';
 
 const LISTINGS_PER_BUSINESS = 3;
@@ -38,13 +39,14 @@ export async function findListingsForRequest(db, request, { businessIds, localWo
   const interpretation = toInterpretation(await analyzeText(db, text, options));
   const words = interpretation.words.filter((word) => word.role !== 'excluded');
   const wordQueries = words.map(matchWord).filter(Boolean);
-  if (wordQueries.length === 0 || !interpretation.thing) return [];
+  const [head] = selectWords(words, 'head');
+  if (!head || wordQueries.length === 0) return [];
 
-  const essentialWords = words.filter((word) => ['head', 'object'].includes(word.role));
+  const essentialWords = selectWords(words, 'head', 'object');
   const listings = await db.rows(FIND_LISTINGS, [
     businessIds,
     matchAny(wordQueries),
-    matchThing(interpretation.thing),
+    matchThing(head),
     matchAll(essentialWords.map(matchWord)),
     matchAll(essentialWords.map((word) => matchVariants(word.variants, 'AB'))),
     wordQueries,

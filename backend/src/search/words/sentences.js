@@ -1,5 +1,5 @@
 import { isUnspaced } from '@askaround/common/words';
-import { splitClauses } from '../../catalogue/terms/clauses.js';
+import { countNouns, splitClauses } from '../../catalogue/terms/clauses.js';
 import { isFunctionWord, tokenizeText } from '../../catalogue/terms/tokens.js';
 import { GRAMMAR, readSections } from '../../catalogue/terms/wordLists.js';
 
@@ -47,18 +47,20 @@ const isNegation = (token, index, tokens) =>
 /**
  * A buyer's tokens without filler. Each gains:
  *
- * - `clauseIndex` and `isSubordinate`, from `splitClauses`
+ * - `clauseIndex`, `clauseNounCount` and `isSubordinate`, from `splitClauses`
  * - `isContext`: it is outside the sentence that asks for the thing
  * - `isNegated`: it follows "without" or the like in its clause
  */
 export function parseSentences(tokens) {
   const clauses = splitClauses(removeFiller(tokens.flatMap(segmentToken)));
   const parsed = clauses.flatMap(({ tokens: clauseTokens, ...clause }, clauseIndex) => {
+    const clauseNounCount = countNouns(clauseTokens);
     const negationIndex = clauseTokens.findIndex(isNegation);
     return clauseTokens.map((token, index) => ({
       ...token,
       ...clause,
       clauseIndex,
+      clauseNounCount,
       kind: index === negationIndex ? 'link' : token.kind,
       isNegated: negationIndex >= 0 && index > negationIndex,
     }));

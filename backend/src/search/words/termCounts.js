@@ -4,7 +4,7 @@ const MAX_PREFIX_ROWS = 200;
 const MAX_PAIRS_PER_TERM = 100;
 
 /** A word names a thing if it is the head of this share of the main clauses that have it. */
-export const MIN_HEAD_SHARE = 0.25;
+export const MIN_HEAD_SHARE = 0.15;
 
 // In the "C" collation, '!' follows the space of a pair lexeme, and U+10FFFF every letter.
 const FIND_TERMS = prepared(`

@@ -9,6 +9,17 @@ export const matchAll = (queries) => (queries.includes(null) ? null : join(queri
 
 export const matchAny = (queries) => join(queries.filter(Boolean), ' | ') ?? null;
 
+/** Splitting in halves keeps the text near n log n, where listing each choice would take n². */
+export function matchAllButOne(queries) {
+  if (queries.length <= 2) return matchAny(queries);
+  const middle = Math.ceil(queries.length / 2);
+  const [left, right] = [queries.slice(0, middle), queries.slice(middle)];
+  return matchAny([
+    matchAll([matchAllButOne(left), ...right]),
+    matchAll(right.length > 1 ? [...left, matchAllButOne(right)] : left),
+  ]);
+}
+
 /** A trailing `*` makes `lexeme` a prefix. */
 export function matchLexeme(lexeme, weights = '') {
   const flags = (lexeme.endsWith('*') ? '*' : '') + weights;
@@ -22,7 +33,7 @@ const matchVariant = (parts, weights) => matchAll(parts.map((terms) => matchPart
 export const matchVariants = (variants, weights) =>
   matchAny(variants.map((parts) => matchVariant(parts, weights)));
 
-export const matchWord = (word) => matchVariants(word.variants);
+export const matchWord = (word) => word.query ?? matchVariants(word.variants);
 
 /** A phrase is the head if it is in the main clause and any of its parts is the head. */
 function matchAsHead(parts) {
@@ -31,11 +42,12 @@ function matchAsHead(parts) {
 }
 
 /** For `title_terms`: the title names this thing. */
-export const matchThing = ({ asHead, inMainClause, inServices }) =>
+export const matchThing = ({ variants, thing }) =>
   matchAny([
-    ...asHead.map(matchAsHead),
-    matchVariants(inMainClause, 'AB'),
-    matchAll([matchVariants(inServices, 'AB'), matchLexeme(SERVICE_LEXEME)]),
+    matchVariants(variants.slice(0, thing.looseVariantCount), 'AB'),
+    ...variants.slice(thing.looseVariantCount).map(matchAsHead),
+    matchPart(thing.trailingPairs),
+    thing.isService && matchAll([matchVariants(variants, 'AB'), matchLexeme(SERVICE_LEXEME)]),
   ]);
 
 /** For `title_terms`: the title lacks this word, or says that the thing is without it. */
