@@ -1,25 +1,27 @@
 import { ApiError } from '../core/apiError.js';
 import { digest, keyedDigest } from '../core/secrets.js';
 
-const LINK_LASTS_MS = 5 * 60_000;
+const SIGNED_URL_TTL_MS = 5 * 60_000;
 
-export const isPublic = (file) => file.purpose === 'listing';
-
-/** The uploader may read a file, and so may anyone whom a later domain vouches for. */
+/**
+ * Throws `not_found` unless `file` is public, a later domain's `mayRead` allows the caller, or the
+ * caller uploaded it. A removed listing picture is gone for its uploader too.
+ */
 export async function requireReader(ctx, file) {
-  if (isPublic(file) || file.ownerId === ctx.user.id) return;
+  if (file.isPublic) return;
+  if (file.ownerId === ctx.user.id && file.purpose !== 'listing') return;
   for (const domain of ctx.domains) if (await domain.mayRead?.(ctx, file)) return;
   throw new ApiError('not_found');
 }
 
-const signatureOf = (settings, file, until) => keyedDigest(settings, 'media', file.id, until);
+const computeSignature = (settings, file, until) => keyedDigest(settings, 'media', file.id, until);
 
-/** An address that works briefly with no token, for viewers that can't send a header. */
-export function signedUrl(settings, file) {
-  const until = Date.now() + LINK_LASTS_MS;
-  return `${file.url}?until=${until}&signature=${signatureOf(settings, file, until)}`;
+/** A URL that works briefly with no token, for viewers that can't send a header. */
+export function createSignedUrl(settings, file) {
+  const until = Date.now() + SIGNED_URL_TTL_MS;
+  return `${file.url}?until=${until}&signature=${computeSignature(settings, file, until)}`;
 }
 
 // Digests are compared, so the time that it takes says nothing about the signature.
-export const isSigned = (settings, file, { until, signature = '' }) =>
-  until > Date.now() && digest(signature) === digest(signatureOf(settings, file, until));
+export const hasValidSignature = (settings, file, { until, signature = '' }) =>
+  until > Date.now() && digest(signature) === digest(computeSignature(settings, file, until));

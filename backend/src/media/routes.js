@@ -4,10 +4,10 @@ import { choice, numeric, text } from '@askaround/common/schemas/fields';
 import multer from 'multer';
 import { z } from 'zod';
 import { ApiError } from '../core/apiError.js';
-import { isPublic, isSigned, requireReader, signedUrl } from './access.js';
+import { createSignedUrl, hasValidSignature, requireReader } from './access.js';
 import { cleanContent } from './content.js';
 import { readBytes } from './fileStorage.js';
-import { findUploads, storeUpload } from './uploads.js';
+import { requireUpload, storeUpload } from './uploads.js';
 
 const limits = { fileSize: LIMITS.fileBytes, files: 1, fields: 4, fieldSize: 100 };
 const parseForm = promisify(multer({ limits }).single('file'));
@@ -22,11 +22,11 @@ async function readForm(request, response) {
   if (!request.file) throw new ApiError('file_missing');
 }
 
-async function requireFile({ db, params }) {
-  const [file] = await findUploads(db, [`/media/${params.id}`]);
-  if (!file) throw new ApiError('not_found');
-  return file;
-}
+/** A removed listing picture is `not_found`, where a private file would ask for a session. */
+const identifyReader = (ctx, file) =>
+  ctx.identify().catch((error) => {
+    throw file.purpose === 'listing' && error.code === 'signed_out' ? new ApiError('not_found') : error;
+  });
 
 export const routes = [
   // Stores one picture or document and returns its address, relative to the API.
@@ -36,10 +36,10 @@ export const routes = [
     read: readForm,
     body: z.object({ purpose: choice(['listing', 'request', 'chat', 'document']) }),
     rate: 'too_many_uploads',
-    prepare: ({ file, body }) => cleanContent(file.buffer, body.purpose),
+    prepare: ({ file, body, user }) => cleanContent(file.buffer, body.purpose, user.id),
     handle: (ctx) => storeUpload(ctx, ctx.body.purpose, ctx.prepared),
   },
-  // Listing pictures are public. The rest need a reader's token or a signed address.
+  // Listing pictures are public until removed. The rest need a reader's token or a signed address.
   {
     method: 'get',
     path: '/media/:id',
@@ -51,15 +51,15 @@ export const routes = [
     }),
     async handle(ctx) {
       const { settings, query } = ctx;
-      const file = await requireFile(ctx);
-      if (!isPublic(file) && !isSigned(settings, file, query)) {
-        await requireReader({ ...ctx, user: await ctx.identify() }, file);
+      const file = await requireUpload(ctx.db, ctx.params.id);
+      if (!file.isPublic && !hasValidSignature(settings, file, query)) {
+        await requireReader({ ...ctx, user: await identifyReader(ctx, file) }, file);
       }
       const size = file.contentType.startsWith('image/') ? query.size : 'full';
       return { file, bytes: await readBytes(settings, file, size) };
     },
     send(response, { file, bytes }) {
-      const caching = isPublic(file) ? 'public, max-age=86400, immutable' : 'no-store';
+      const caching = file.isPublic ? 'public, max-age=86400, immutable' : 'no-store';
       response.type(file.contentType).set('Cache-Control', caching).send(bytes);
     },
   },
@@ -68,9 +68,9 @@ export const routes = [
     method: 'get',
     path: '/media/:id/link',
     async handle(ctx) {
-      const file = await requireFile(ctx);
+      const file = await requireUpload(ctx.db, ctx.params.id);
       await requireReader(ctx, file);
-      return { url: signedUrl(ctx.settings, file) };
+      return { url: createSignedUrl(ctx.settings, file) };
     },
   },
 ];

@@ -13,7 +13,7 @@ export const { useUploadMutation } = api.injectEndpoints({
           method: 'post',
           url: '/media',
           body,
-          subject: uri,
+          isRepeatable: true,
           headers: { 'Content-Type': 'multipart/form-data' },
           timeout: TIMEOUT_MS.upload,
         });

@@ -29,6 +29,16 @@ export default {
     en: 'Use a JPEG, PNG or WebP picture. Documents can also be PDF.',
     fr: 'Utilisez une image JPEG, PNG ou WebP. Les documents peuvent aussi être en PDF.',
   },
+  upload_quota_exceeded: {
+    status: 429,
+    en: 'You can upload {limit} MB a day.',
+    fr: 'Vous pouvez envoyer {limit} Mo par jour.',
+  },
+  upload_queue_full: {
+    status: 429,
+    en: 'You can upload {limit} MB of pictures at a time. Wait for the others to finish.',
+    fr: 'Vous pouvez envoyer {limit} Mo d’images à la fois. Attendez la fin des autres envois.',
+  },
   storage_unavailable: {
     status: 503,
     en: 'Files are briefly unavailable. Try again in a moment.',
