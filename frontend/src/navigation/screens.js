@@ -119,6 +119,15 @@ export const SCREENS = {
     path: 'reviews/:applicationId',
     getComponent: () => require('../screens/verification/ReviewScreen').ReviewScreen,
   },
+  Report: {
+    path: 'reports/:reportId',
+    getComponent: () => require('../screens/moderation/ReportScreen').ReportScreen,
+  },
+  ModerationNotices: {
+    path: 'account/staff-decisions',
+    getComponent: () =>
+      require('../screens/moderation/ModerationNoticesScreen').ModerationNoticesScreen,
+  },
 
   // The account
   Account: {
