@@ -10,11 +10,12 @@ import pick from 'lodash/pick';
 import { useSelector } from 'react-redux';
 import { SocketContext, useLiveSocket } from '../hooks/useSocket';
 import { useTheme } from '../hooks/useTheme';
-import { forgetUnconfirmedWrites } from '../services/api';
+import { endRetryWindow } from '../services/writes';
 import { BackgroundWork } from './BackgroundWork';
 import { keepTabsAtStackRoot } from './keepTabsAtStackRoot';
 import { SCREENS } from './screens';
 import { TAB_NAMES, Tabs } from './Tabs';
+import { useReturnAfterExpiry } from '../hooks/useReturnAfterExpiry';
 import { whileFocused } from './whileFocused';
 
 const STACK_SCREENS = omit(SCREENS, TAB_NAMES);
@@ -27,6 +28,7 @@ const linking = {
     screens: {
       SignIn: 'sign-in',
       Welcome: 'welcome',
+      Suspended: 'suspended',
       Tabs: { screens: mapValues(pick(SCREENS, TAB_NAMES), 'path') },
       ...mapValues(STACK_SCREENS, 'path'),
     },
@@ -40,16 +42,20 @@ const Stack = createStackNavigator();
 
 const getSignInScreen = () => require('../screens/signIn/SignInScreen').SignInScreen;
 const getWelcomeScreen = () => require('../screens/signIn/WelcomeScreen').WelcomeScreen;
+const getSuspendedScreen = () => require('../screens/signIn/SuspendedScreen').SuspendedScreen;
 
 // Selecting the whole user would re-render the navigator at each profile refresh.
 function selectAuthStage({ session: { user } }) {
   if (!user) return 'signedOut';
+  if (user.suspendedAt) return 'suspended';
   return user.name ? 'signedIn' : 'needsProfile';
 }
 
 function renderScreens(authStage) {
   if (authStage === 'signedOut')
     return <Stack.Screen name="SignIn" getComponent={getSignInScreen} />;
+  if (authStage === 'suspended')
+    return <Stack.Screen name="Suspended" getComponent={getSuspendedScreen} />;
   if (authStage === 'needsProfile')
     return <Stack.Screen name="Welcome" getComponent={getWelcomeScreen} />;
   return (
@@ -67,6 +73,7 @@ export function AppNavigator() {
   const isSignedIn = authStage === 'signedIn';
   const socket = useLiveSocket();
   const navigationRef = useNavigationContainerRef();
+  useReturnAfterExpiry(navigationRef);
   const { dark, colors } = useTheme();
   const theme = {
     ...DefaultTheme,
@@ -87,7 +94,7 @@ export function AppNavigator() {
         theme={theme}
         documentTitle={documentTitle}
         onReady={commitInitialState}
-        onStateChange={forgetUnconfirmedWrites}
+        onStateChange={endRetryWindow}
       >
         <Stack.Navigator
           screenOptions={screenOptions}

@@ -1,20 +1,16 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 import { LANGUAGES } from '@askaround/common/languages';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import * as en from '../constants/wording/en';
 import * as fr from '../constants/wording/fr';
-
-const deviceLanguage = getLocales()
-  .map(({ languageCode }) => languageCode)
-  .find((code) => LANGUAGES.includes(code));
+import { getDeviceLanguage } from './deviceLanguage';
 
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  lng: deviceLanguage ?? LANGUAGES[0],
+  lng: getDeviceLanguage(),
   fallbackLng: LANGUAGES[0],
   resources: { en: { translation: { ...en } }, fr: { translation: { ...fr } } },
   // React already shows values as plain text.
