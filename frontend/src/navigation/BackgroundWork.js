@@ -1,5 +1,5 @@
+import { NotificationBanner } from '../components/notifications/NotificationBanner';
 import { useChatSync } from '../hooks/useChatSync';
-import { useMatchAlerts } from '../hooks/useMatchAlerts';
 import { usePhotoRecovery } from '../hooks/usePhotoRecovery';
 import { usePositionTracking } from '../hooks/usePositionTracking';
 import { useProductEventDelivery } from '../hooks/useProductEvents';
@@ -11,9 +11,8 @@ export function BackgroundWork() {
   useProfileSync();
   usePositionTracking();
   useChatSync();
-  useMatchAlerts();
   useUnfinishedPurchases();
   useProductEventDelivery();
   usePhotoRecovery();
-  return null;
+  return <NotificationBanner />;
 }

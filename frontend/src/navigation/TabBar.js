@@ -8,6 +8,7 @@ import { radius, space, TOUCH_SIZE } from '../constants/theme';
 import { makeStyles } from '../hooks/useTheme';
 import { useUnreadChats } from '../hooks/useUnreadChats';
 import { useUnreadDemand } from '../hooks/useUnreadDemand';
+import { useUnreadNotifications } from '../hooks/useUnreadNotifications';
 import { useWaitingOrders } from '../hooks/useWaitingOrders';
 
 const ICONS = {
@@ -52,6 +53,7 @@ const TabButton = memo(function TabButton({ route, isActive, unread, onPress }) 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const unread = {
+    Account: useUnreadNotifications().total,
     Chats: useUnreadChats(),
     Demand: useUnreadDemand(),
     Orders: useWaitingOrders(),

@@ -138,6 +138,10 @@ export const SCREENS = {
     path: 'account/profile',
     getComponent: () => require('../screens/account/ProfileScreen').ProfileScreen,
   },
+  Notifications: {
+    path: 'account/notifications',
+    getComponent: () => require('../screens/account/NotificationsScreen').NotificationsScreen,
+  },
   Settings: {
     path: 'account/settings',
     getComponent: () => require('../screens/account/SettingsScreen').SettingsScreen,
