@@ -146,6 +146,10 @@ export const SCREENS = {
     path: 'account/settings',
     getComponent: () => require('../screens/account/SettingsScreen').SettingsScreen,
   },
+  BlockedUsers: {
+    path: 'account/blocked',
+    getComponent: () => require('../screens/chat/BlockedUsersScreen').BlockedUsersScreen,
+  },
   DataCredits: {
     path: 'account/data-credits',
     getComponent: () => require('../screens/account/DataCreditsScreen').DataCreditsScreen,
