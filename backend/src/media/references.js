@@ -15,19 +15,17 @@ export const UPLOAD_REFERENCES = [
 
 export const UPLOAD_URL = `'/media/' || uploads.id`;
 
-function buildExistsCondition(references) {
-  const conditions = references.map(({ table, column, isArray }) => {
-    // The inequality lets PostgreSQL use a partial index.
-    const holdsUrl = isArray
-      ? `${column} <> '{}' AND ${column} @> ARRAY[${UPLOAD_URL}]`
-      : `${column} = ${UPLOAD_URL}`;
-    return `EXISTS (SELECT FROM ${table} WHERE ${holdsUrl})`;
-  });
-  return `(${conditions.join(' OR ')})`;
+function buildCondition({ table, column, isArray }) {
+  if (!isArray) return `EXISTS (SELECT FROM ${table} WHERE ${column} = ${UPLOAD_URL})`;
+  // With EXISTS, the planner expects an early match and scans the table instead of the partial index.
+  return `(SELECT count(*) > 0 FROM ${table}
+           WHERE ${column} <> '{}' AND ${column} @> ARRAY[${UPLOAD_URL}])`;
 }
 
+const joinConditions = (references) => `(${references.map(buildCondition).join(' OR ')})`;
+
 /** SQL conditions over a row of `uploads`. */
-export const IS_REFERENCED = buildExistsCondition(UPLOAD_REFERENCES);
-export const IS_PUBLICLY_REFERENCED = buildExistsCondition(
+export const IS_REFERENCED = joinConditions(UPLOAD_REFERENCES);
+export const IS_PUBLICLY_REFERENCED = joinConditions(
   UPLOAD_REFERENCES.filter(({ isPublic }) => isPublic),
 );
