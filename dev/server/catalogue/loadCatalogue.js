@@ -43,13 +43,13 @@ const INSERT_BOOSTS = `
   SELECT id, least(now(), "boostedUntil") - interval '1 day', "boostedUntil"
   FROM json_to_recordset($1) AS given (id uuid, "boostedUntil" timestamptz)`;
 
-const rowsIn = (business) => 1 + business.branches.length + business.products.length;
+const countRows = (business) => 1 + business.branches.length + business.products.length;
 
 async function* splitIntoBatches(businesses) {
   let [batch, rows] = [[], 0];
   for await (const business of businesses) {
     batch.push(business);
-    rows += rowsIn(business);
+    rows += countRows(business);
     if (rows < BATCH_ROWS) continue;
     yield batch;
     [batch, rows] = [[], 0];
@@ -109,8 +109,8 @@ async function insertBatch(db, batch, currency) {
 
 /**
  * Stores catalogue lines, given as any iterable or stream, in one transaction. Owners are found or
- * created by email. `onProgress` hears the counts so far. `onStored` is called before the commit,
- * which builds the search's own tables and is the slow part. Returns the totals.
+ * created by email. `onProgress` receives the counts so far, and `onStored` is called after the last
+ * insert. Returns the totals.
  */
 export const loadCatalogue = (database, businesses, { currency, onProgress, onStored }) =>
   database.transaction(async (db) => {

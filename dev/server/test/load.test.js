@@ -6,7 +6,7 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { promisify } from 'node:util';
 import { startTestApi } from '../../../test/helpers/api.js';
-import { bruteForce, outline } from '../../../test/helpers/bruteForce.js';
+import { bruteForce, summarizeRow } from '../../../test/helpers/bruteForce.js';
 import { branch, inDays, ORIGIN, product, shop } from '../../../test/helpers/catalogue.js';
 import { PROJECT_ROOT } from '../../../test/helpers/processes.js';
 import { loadFile } from '../catalogue/loadFile.js';
@@ -38,7 +38,7 @@ async function assertSearchable(line) {
   const search = { ...ORIGIN, businessId: line.id };
   const { items } = await buyer.get('/search', search);
   assert.notEqual(items.length, 0);
-  assert.deepEqual(items.map(outline), bruteForce([line], search));
+  assert.deepEqual(items.map(summarizeRow), bruteForce([line], search));
 }
 
 const countRows = () =>
@@ -96,6 +96,32 @@ test('a time means the same however its zone is spelled', async () => {
   }
 });
 
+test('a file takes a branch’s schedule, closure and phone as the API does', async () => {
+  const fields = { hours: 'Mon 8am-6pm', closedUntil: '2099-01-01', phone: '+234 000 555 0001' };
+  const branches = [branch(100, fields), branch(200, { schedule: { sun: [['22:00', '03:00']] } })];
+  await load(toText(shop('Hours', { branches })));
+  const [typed, scheduled] = await Promise.all(
+    branches.map(({ id }) => buyer.get(`/branches/${id}`)),
+  );
+  assert.deepEqual(
+    [typed.schedule.mon, typed.closedUntil, typed.phone, scheduled.schedule.sun],
+    [[['08:00', '18:00']], '2099-01-01', '+2340005550001', [['22:00', '03:00']]],
+  );
+});
+
+test('a product is not shown from a branch where its file says that it is sold out', async () => {
+  const near = branch(100);
+  const rice = product('Rice', { soldOutAt: [near] });
+  await load(toText(shop('Sold out', { branches: [near, 900], products: [rice] })));
+  assert.equal((await buyer.get(`/products/${rice.id}`, ORIGIN)).distanceM, 900);
+});
+
+test('a file’s business is listed in the category of each of its products', async () => {
+  const line = shop('Mixed', { products: ['Stew', product('Rice, 50 kg', { category: 'bulk' })] });
+  await load(toText(line));
+  assert.deepEqual((await buyer.get(`/businesses/${line.id}`)).categories, ['food', 'bulk']);
+});
+
 const withProduct = (given) => toText(shop('Bad', { products: [product('Item', given)] }));
 const twin = product();
 
@@ -111,6 +137,15 @@ const BAD_LINES = {
   'an unknown category': [withProduct({ category: 'toys' }), /category: Choose one of/],
   'a time with no zone': [withProduct({ boostedUntil: '2030-01-02T10:00' }), /with its zone/],
   'another business’s branch': [withProduct({ at: [branch()] }), /not a branch of this business/],
+  'another business’s sold-out branch': [
+    withProduct({ soldOutAt: [branch()] }),
+    /not a branch of this business/,
+  ],
+  'a misspelt day': [
+    toText(shop('Bad', { branches: [branch(0, { schedule: { monday: [] } })] })),
+    /schedule: .*monday/,
+  ],
+  'an invisible name': [toText(shop('\u200b')), /name: This is required/],
   'a product listed twice': [toText(shop('Bad', { products: [twin, twin] })), /used on line 3/],
 };
 
