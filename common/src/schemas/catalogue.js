@@ -10,6 +10,10 @@ const NEEDS_PIN = {
   en: 'Place the pin, so that buyers can find this branch.',
   fr: 'Placez le repère, pour que les acheteurs trouvent ce point de vente.',
 };
+const NEEDS_LATER_DATE = {
+  en: 'Choose a day after today.',
+  fr: 'Choisissez un jour après aujourd’hui.',
+};
 
 const distinct = (list) => list.overwrite((values) => [...new Set(values)]);
 
@@ -68,9 +72,17 @@ export const branchSchema = branchFieldsSchema.extend({
 export const branchChangeSchema = branch.partial().extend({ scheduleForAll });
 
 /** A branch as its form holds it, with one field for the pin. */
-export const pinnedBranchSchema = branchSchema.omit({ lat: true, lng: true }).extend({
-  pin: branch.pick({ lat: true, lng: true }).nullable().refine(Boolean, { params: NEEDS_PIN }),
-});
+export const pinnedBranchSchema = branchSchema
+  .omit({ lat: true, lng: true, closedUntil: true })
+  .extend({
+    pin: branch.pick({ lat: true, lng: true }).nullable().refine(Boolean, { params: NEEDS_PIN }),
+  });
+
+/** A temporary closure as its form holds it. `today` is the branch's local date. */
+export const closureSchema = (today) =>
+  z.object({
+    closedUntil: z.iso.date().refine((date) => date > today, { params: NEEDS_LATER_DATE }),
+  });
 
 const branchIdList = distinct(z.array(id).max(LIMITS.branchesPerBusiness));
 

@@ -2,51 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { press, settle, type } from '../helpers/gestures';
 import { page, refuse, renderApp } from '../helpers/renderApp';
+import { EMBER, renderAsOwner, RICE, SABO } from './samples';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const MINUTE_MS = 60_000;
-
-const EMBER = {
-  id: 'ember',
-  name: 'Ember',
-  description: '',
-  categories: ['food'],
-  logoUrl: null,
-  verification: 'none',
-  isOwn: true,
-  branchCount: 2,
-  productCount: 1,
-  limitedProductCount: 0,
-};
-const SABO = { id: 'sabo', name: 'Sabo', lat: 6.6, lng: 3.35, address: '', hours: '' };
-const RICE = {
-  id: 'rice',
-  businessId: 'ember',
-  title: 'Rice',
-  description: '',
-  category: 'food',
-  price: 150_050,
-  currency: 'NGN',
-  photos: [],
-  stock: 5,
-  active: true,
-  branchIds: null,
-  branchCount: 2,
-};
-
-const renderAsOwner = (path, replies) =>
-  renderApp(path, {
-    businessId: 'ember',
-    replies: {
-      'GET /businesses': page([EMBER]),
-      'GET /businesses/ember': EMBER,
-      'GET /businesses/ember/branches': page([SABO]),
-      'GET /businesses/ember/products': page([RICE]),
-      'GET /products/rice': RICE,
-      ...replies,
-    },
-  });
 
 test('a new business leads on to its first branch and product, then to the selling tabs', async () => {
   const fresh = { ...EMBER, branchCount: 0, productCount: 0 };
@@ -115,7 +75,10 @@ test('a branch can’t be removed until the owner has been told what it would hi
   await press('Remove Sabo');
   expect(screen.getByRole('button', { name: 'Remove branch' })).toBeDisabled();
 
-  script['GET /branches/sabo/removal'] = page([RICE], { count: 1 });
+  script['GET /branches/sabo/removal'] = page([RICE], {
+    count: 1,
+    boosts: { count: 0, items: [] },
+  });
   await press('Retry');
   expect(await screen.findByText(/sold only here/)).toBeVisible();
   await press('Remove branch');
@@ -151,7 +114,10 @@ test('an application needs both documents, and keeps them through a failed uploa
   const urls = ['/media/certificate', '/media/passport'];
   script['POST /media'] = () => ({ url: urls[callsTo('POST /media').length - 2] });
   await press('Retry');
-  expect(callsTo('POST /businesses/ember/verification')[0].body).toEqual({ docUrls: urls });
+  expect(callsTo('POST /businesses/ember/verification')[0].body).toEqual({
+    docUrls: urls,
+    docKinds: ['registration', 'identity'],
+  });
 });
 
 test('a reviewer whose application was replaced is told so, and can decide no more', async () => {

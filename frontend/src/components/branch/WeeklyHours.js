@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row, Stack } from '../Layout';
 import { Text } from '../Text';
-import { formatDays, formatInterval, groupDays } from './scheduleText';
+import { formatDayHours, formatDays, groupDays } from './scheduleText';
 
 /** A branch's week as a small table, or its typed hours when it has no schedule. */
 export function WeeklyHours({ branch: { schedule, hours } }) {
@@ -22,8 +22,7 @@ export function WeeklyHours({ branch: { schedule, hours } }) {
             {formatDays(days, t)}
           </Text>
           <Text variant="small" style={styles.times}>
-            {intervals.map((interval) => formatInterval(interval, t)).join('\n') ||
-              t('hours.status.closed')}
+            {formatDayHours(intervals, t)}
           </Text>
         </Row>
       ))}

@@ -3,8 +3,12 @@ import isEqual from 'lodash/isEqual';
 
 export const isAllDay = (interval) => isEqual(interval, ALL_DAY);
 
-export const formatInterval = (interval, t) =>
-  isAllDay(interval) ? t('hours.allDay') : interval.join('–');
+/** A day's intervals, one per line, or "Closed". */
+export function formatDayHours(intervals, t) {
+  if (intervals.length === 0) return t('hours.status.closed');
+  if (intervals.some(isAllDay)) return t('hours.allDay');
+  return intervals.map((interval) => interval.join('–')).join('\n');
+}
 
 /** Runs of consecutive days with the same hours, as `[{days, intervals}]`. */
 export function groupDays(schedule) {

@@ -2,21 +2,18 @@ import difference from 'lodash/difference';
 import union from 'lodash/union';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button, TextButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
-import { Divider, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { MenuRow } from '../../components/Menu';
 import { ErrorNotice } from '../../components/Notice';
-import { PagedList } from '../../components/PagedList';
 import { Sheet } from '../../components/Sheet';
 import { useAction } from '../../hooks/useAction';
 import { useLazyBranchIdsQuery } from '../../services/businessApi';
-import { useBranchesNearInfiniteQuery } from '../../services/searchApi';
+import { BranchOptionList } from './BranchOptionList';
 import { FindBox } from './FindBox';
 
-function Choice({ branch, isChosen, onChange }) {
+function BranchCheckbox({ branch, isChosen, onChange }) {
   const box = isChosen
     ? { name: 'checkbox', tone: 'accent' }
     : { name: 'square-outline', tone: 'muted' };
@@ -33,17 +30,18 @@ function Choice({ branch, isChosen, onChange }) {
   );
 }
 
-/** Ticks branches one by one, or every match of a search at once, loaded or not. */
+/** Selects branches one by one, or every match of a search at once, loaded or not. */
 export function BranchChooser({ title, business, value, onChange, onClose }) {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
-  const matching = { businessId: business.id, q };
-  const branches = useBranchesNearInfiniteQuery(matching);
+  const filter = { businessId: business.id, q };
   const [fetchIds] = useLazyBranchIdsQuery();
-  const chosen = useMemo(() => new Set(value), [value]);
+  const chosenIds = useMemo(() => new Set(value), [value]);
 
-  const tick = (ids, isOn) => onChange((isOn ? union : difference)(value, ids));
-  const all = useAction(async (isOn) => tick((await fetchIds(matching).unwrap()).ids, isOn));
+  const setChosen = (ids, isOn) => onChange((isOn ? union : difference)(value, ids));
+  const bulkSelection = useAction(async (isOn) =>
+    setChosen((await fetchIds(filter).unwrap()).ids, isOn),
+  );
   const scope = q ? 'matches' : 'all';
 
   return (
@@ -51,7 +49,7 @@ export function BranchChooser({ title, business, value, onChange, onClose }) {
       tall
       title={title}
       onClose={onClose}
-      footer={<Button label={t('common.done')} busy={all.busy} onPress={onClose} />}
+      footer={<Button label={t('common.done')} busy={bulkSelection.busy} onPress={onClose} />}
     >
       <FindBox
         label={t('business.branches.find')}
@@ -60,21 +58,26 @@ export function BranchChooser({ title, business, value, onChange, onClose }) {
         onFind={setQ}
       />
       <Row spread>
-        <TextButton label={t(`business.soldAt.select.${scope}`)} onPress={() => all.run(true)} />
-        <TextButton label={t(`business.soldAt.clear.${scope}`)} onPress={() => all.run(false)} />
+        <TextButton
+          label={t(`business.soldAt.select.${scope}`)}
+          onPress={() => bulkSelection.run(true)}
+        />
+        <TextButton
+          label={t(`business.soldAt.clear.${scope}`)}
+          onPress={() => bulkSelection.run(false)}
+        />
       </Row>
-      <ErrorNotice {...all} />
-      <PagedList
-        query={branches}
-        contentContainerStyle={styles.list}
-        ItemSeparatorComponent={Divider}
-        renderItem={({ item }) => (
-          <Choice branch={item} isChosen={chosen.has(item.id)} onChange={tick} />
+      <ErrorNotice {...bulkSelection} />
+      <BranchOptionList
+        filter={filter}
+        renderBranch={(branch) => (
+          <BranchCheckbox
+            branch={branch}
+            isChosen={chosenIds.has(branch.id)}
+            onChange={setChosen}
+          />
         )}
-        empty={<EmptyState icon="search" title={t('business.noMatch', { words: q })} />}
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ list: { flexGrow: 1 } });

@@ -1,65 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { OwnerGate } from '../../components/business/OwnerGate';
-import { Button, IconButton } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Stack } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
-import { Tile } from '../../components/Pictures';
 import { Screen } from '../../components/Screen';
-import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
-import { space } from '../../constants/theme';
 import { useBranchesNearInfiniteQuery, useBusinessNearQuery } from '../../services/searchApi';
+import { BranchRow } from './BranchRow';
+import { CloseBranchSheet } from './CloseBranchSheet';
 import { FindBox } from './FindBox';
 import { RemoveBranchSheet } from './RemoveBranchSheet';
-
-function BranchRow({ branch, onEdit, onRemove }) {
-  const { t } = useTranslation();
-  const { name, address, hours } = branch;
-  const details = [address, hours].filter(Boolean).join('\n');
-  return (
-    <Card gap="none" style={styles.card}>
-      <Tap onPress={onEdit} style={styles.main}>
-        <Tile icon="location" tint="teal" size={48} />
-        <Stack gap="none" grow>
-          <Text variant="strong">{name}</Text>
-          {Boolean(details) && (
-            <Text variant="small" tone="muted" lines={4}>
-              {details}
-            </Text>
-          )}
-        </Stack>
-      </Tap>
-      <IconButton
-        icon="trash-outline"
-        size={20}
-        tone="muted"
-        label={t('business.removal.open', { name })}
-        onPress={onRemove}
-      />
-    </Card>
-  );
-}
 
 function Branches({ business }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: businessId, name, branchCount } = business;
   const [q, setQ] = useState('');
-  const [leaving, setLeaving] = useState(null);
+  const [branchToClose, setBranchToClose] = useState(null);
+  const [branchToRemove, setBranchToRemove] = useState(null);
   const branches = useBranchesNearInfiniteQuery({ businessId, q });
-  const edit = (branchId) =>
+  const openForm = (branchId) =>
     navigation.navigate('BranchForm', { businessId, ...(branchId && { branchId }) });
   return (
     <Screen
       title={t('business.branches.title')}
       subtitle={name}
       scroll={false}
-      footer={<Button icon="add" label={t('business.branches.add')} onPress={edit} />}
+      footer={<Button icon="add" label={t('business.branches.add')} onPress={openForm} />}
     >
       <PagedList
         query={branches}
@@ -79,7 +48,12 @@ function Branches({ business }) {
           )
         }
         renderItem={({ item }) => (
-          <BranchRow branch={item} onEdit={() => edit(item.id)} onRemove={() => setLeaving(item)} />
+          <BranchRow
+            branch={item}
+            onEdit={() => openForm(item.id)}
+            onEditClosure={() => setBranchToClose(item)}
+            onRemove={() => setBranchToRemove(item)}
+          />
         )}
         empty={
           <EmptyState
@@ -89,7 +63,12 @@ function Branches({ business }) {
           />
         }
       />
-      {leaving && <RemoveBranchSheet branch={leaving} onClose={() => setLeaving(null)} />}
+      {branchToClose && (
+        <CloseBranchSheet branch={branchToClose} onClose={() => setBranchToClose(null)} />
+      )}
+      {branchToRemove && (
+        <RemoveBranchSheet branch={branchToRemove} onClose={() => setBranchToRemove(null)} />
+      )}
     </Screen>
   );
 }
@@ -103,8 +82,3 @@ export function BranchesScreen({ route }) {
     </OwnerGate>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: space.sm },
-  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
-});

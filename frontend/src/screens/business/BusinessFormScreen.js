@@ -13,18 +13,26 @@ import { useSaveBusinessMutation } from '../../services/businessApi';
 import { useBusinessNearQuery } from '../../services/searchApi';
 import { switchedTo } from '../../store/sessionSlice';
 import { categoryOptions } from '../../utils/categories';
+import { useBusinessChangeWarning } from './useChangeWarnings';
 
 const NEW_BUSINESS = { name: '', categories: [], description: '' };
 const schema = businessSchema.omit({ logoUrl: true }).extend({ logo: mediaUrl.array() });
+
+const toRequestBody = ({ logo, ...fields }) => ({
+  ...fields,
+  ...(logo && { logoUrl: logo[0] ?? null }),
+});
 
 function BusinessForm({ title, business = NEW_BUSINESS }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const [save] = useSaveBusinessMutation();
+  const confirmChange = useBusinessChangeWarning(business);
   const { id, name, categories, description, logoUrl, verification } = business;
 
-  function leadOnToFirstBranch(businessId) {
+  function openFirstBranchForm({ id: businessId }) {
+    if (!navigation.isFocused()) return;
     dispatch(switchedTo(businessId));
     navigation.reset({
       index: 1,
@@ -35,15 +43,21 @@ function BusinessForm({ title, business = NEW_BUSINESS }) {
     });
   }
 
+  async function createBusiness(values) {
+    openFirstBranchForm(await save(toRequestBody(values)).unwrap());
+  }
+
+  async function updateBusiness(values, editedValues) {
+    if (!(await confirmChange(values))) return;
+    await save({ id, ...toRequestBody(editedValues) }).unwrap();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   const form = useSchemaForm({
     schema,
     defaultValues: { name, categories, description, logo: logoUrl ? [logoUrl] : [] },
-    async onSubmit({ logo, ...details }) {
-      const saved = await save({ id, ...details, logoUrl: logo[0] ?? null }).unwrap();
-      if (!navigation.isFocused()) return;
-      if (id) navigation.goBack();
-      else leadOnToFirstBranch(saved.id);
-    },
+    onSubmit: id ? updateBusiness : createBusiness,
+    onAlreadyDone: openFirstBranchForm,
   });
 
   return (

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { OwnerGate } from '../../components/business/OwnerGate';
@@ -7,12 +8,15 @@ import { useBusinessNearQuery } from '../../services/searchApi';
 import { switchedTo } from '../../store/sessionSlice';
 import { categoryNames } from '../../utils/categories';
 import { BusinessCard } from './BusinessCard';
+import { DeleteBusinessSheet } from './DeleteBusinessSheet';
+import { StaffNotice } from './StaffNotice';
 
 export function ManageBusinessScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { businessId } = route.params;
   const query = useBusinessNearQuery({ businessId });
+  const [isDeleting, setDeleting] = useState(false);
   const title = t('business.manage.title');
   const open = (screen) => () => navigation.navigate(screen, { businessId });
 
@@ -26,6 +30,9 @@ export function ManageBusinessScreen({ navigation, route }) {
       {(business) => (
         <Screen title={title}>
           <BusinessCard business={business} />
+          {business.hiddenByStaff && (
+            <StaffNotice subject="business" reason={business.hiddenReason} />
+          )}
           <Menu>
             <MenuRow
               icon="create-outline"
@@ -64,7 +71,17 @@ export function ManageBusinessScreen({ navigation, route }) {
               title={t('business.manage.preview')}
               onPress={open('Business')}
             />
+            <MenuRow
+              icon="trash-outline"
+              tone="danger"
+              title={t('business.erasure.open')}
+              arrow={false}
+              onPress={() => setDeleting(true)}
+            />
           </Menu>
+          {isDeleting && (
+            <DeleteBusinessSheet business={business} onClose={() => setDeleting(false)} />
+          )}
         </Screen>
       )}
     </OwnerGate>

@@ -2,10 +2,8 @@ import { LIMITS } from '@askaround/common/limits';
 import { amountToText } from '@askaround/common/money';
 import { typedProductSchema } from '@askaround/common/schemas/catalogue';
 import { useNavigation } from '@react-navigation/native';
-import isEqual from 'lodash/isEqual';
-import omitBy from 'lodash/omitBy';
 import pick from 'lodash/pick';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { OwnerGate } from '../../components/business/OwnerGate';
@@ -15,55 +13,56 @@ import { PhotosField } from '../../components/form/PhotosField';
 import { TextField } from '../../components/form/TextField';
 import { Menu, MenuRow } from '../../components/Menu';
 import { ErrorNotice } from '../../components/Notice';
-import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
-import { useConfirm, useToast } from '../../hooks/usePrompts';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useMe } from '../../hooks/useSession';
-import {
-  useDeleteProductMutation,
-  useProductToEditQuery,
-  useSaveOwnProductMutation,
-} from '../../services/businessApi';
+import { useProductToEditQuery, useSaveOwnProductMutation } from '../../services/businessApi';
 import { useBusinessNearQuery } from '../../services/searchApi';
 import { categoryOptions } from '../../utils/categories';
 import { SoldAtField } from './SoldAtField';
+import { StaffNotice } from './StaffNotice';
+import { useProductChangeWarning } from './useChangeWarnings';
+import { formatStock, useLiveStock } from './useLiveStock';
+import { useProductDeletion } from './useProductDeletion';
 
 const BLANK = { title: '', description: '', photos: [], branchIds: null, active: true };
-
-function useDeletion(product) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-  const toast = useToast();
-  const [deleteProduct] = useDeleteProductMutation();
-  return useAction(async () => {
-    const isSure = await confirm({
-      title: t('business.deletion.title', { name: product.title }),
-      text: t(product.boosted ? 'business.deletion.boostedText' : 'business.deletion.text'),
-      action: t('business.deletion.confirm'),
-      danger: true,
-    });
-    if (!isSure) return;
-    const { refunded: count } = await deleteProduct(product.id).unwrap();
-    toast(t(count > 0 ? 'business.deletion.refunded' : 'business.deletion.done', { count }));
-    // The screen underneath may be this very product's.
-    if (navigation.isFocused()) navigation.popToTop();
-  });
-}
+const ZERO_PRICE_CATEGORIES = ['swap', 'services'];
 
 function PriceField({ form, schema, currency }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const typed = useWatch({ control: form.control, name: 'price' });
-  const { success, data } = schema.shape.price.safeParse(typed);
+  const [typed, category] = useWatch({ control: form.control, name: ['price', 'category'] });
+  const { success, data: price } = schema.shape.price.safeParse(typed);
+  const hint = success
+    ? t('business.product.priceHint', { price: format.price({ price, currency, category }) })
+    : ZERO_PRICE_CATEGORIES.includes(category) && t(`business.product.zeroPriceHint.${category}`);
   return (
     <TextField
       form={form}
       name="price"
       label={t('business.product.price', { currency })}
-      hint={success && t('business.product.priceHint', { price: format.money(data, currency) })}
+      hint={hint}
       inputMode="decimal"
+    />
+  );
+}
+
+function CategoryField({ form, business, savedCategory }) {
+  const { t } = useTranslation();
+  const category = useWatch({ control: form.control, name: 'category' });
+  const hints = [
+    category !== savedCategory &&
+      !business.categories.includes(category) &&
+      t('business.product.newCategoryHint', { category: t(`common.categories.${category}`) }),
+    category === 'cash' && !business.verified && t('business.product.cashHint'),
+  ];
+  return (
+    <ChoiceField
+      form={form}
+      name="category"
+      label={t('business.product.category')}
+      hint={hints.filter(Boolean).join(' ')}
+      options={categoryOptions(t)}
     />
   );
 }
@@ -73,11 +72,15 @@ function ProductForm({ title, business, product = {} }) {
   const navigation = useNavigation();
   const me = useMe();
   const [save] = useSaveOwnProductMutation();
-  const deletion = useDeletion(product);
+  const deletion = useProductDeletion(product);
+  const confirmChange = useProductChangeWarning(product, business);
   const { id, currency = me.currency } = product;
-  const [opened] = useState(product);
   const isSettingUp = !id && business.branchCount === 1 && business.productCount === 0;
   const schema = useMemo(() => typedProductSchema(currency), [currency]);
+
+  function leaveForm() {
+    if (navigation.isFocused()) navigation.goBack();
+  }
 
   const form = useSchemaForm({
     schema,
@@ -86,16 +89,16 @@ function ProductForm({ title, business, product = {} }) {
       ...pick(product, Object.keys(BLANK)),
       category: product.category ?? business.categories[0],
       price: amountToText(product.price, currency, i18n.language),
-      stock: String(product.stock ?? ''),
+      stock: formatStock(product.stock),
     },
-    async onSubmit(values) {
-      // Orders may have lowered the stock since the form opened, so only changes are sent.
-      const changes = omitBy(values, (value, name) => isEqual(value, opened[name]));
-      await save({ id, businessId: business.id, ...changes }).unwrap();
-      if (navigation.isFocused()) navigation.goBack();
+    async onSubmit(values, editedValues) {
+      if (!(await confirmChange(editedValues))) return;
+      await save({ id, businessId: business.id, ...(id ? editedValues : values) }).unwrap();
+      leaveForm();
     },
+    onAlreadyDone: leaveForm,
   });
-  const isCash = useWatch({ control: form.control, name: 'category' }) === 'cash';
+  useLiveStock(form, product.stock);
 
   return (
     <FormScreen
@@ -105,6 +108,12 @@ function ProductForm({ title, business, product = {} }) {
       subtitle={isSettingUp ? t('business.step', { step: 3 }) : business.name}
       footer={<ErrorNotice {...deletion} />}
     >
+      {product.hiddenBecause === 'hidden_by_staff' && (
+        <StaffNotice
+          subject={business.hiddenByStaff ? 'business' : 'product'}
+          reason={product.hiddenReason}
+        />
+      )}
       <TextField form={form} name="title" label={t('business.product.title')} />
       <PriceField form={form} schema={schema} currency={currency} />
       <PhotosField
@@ -116,13 +125,7 @@ function ProductForm({ title, business, product = {} }) {
         hint={t('business.product.photosHint', { limit: LIMITS.photosPerProduct })}
         optional
       />
-      <ChoiceField
-        form={form}
-        name="category"
-        label={t('business.product.category')}
-        hint={isCash && !business.verified && t('business.product.cashHint')}
-        options={categoryOptions(t)}
-      />
+      <CategoryField form={form} business={business} savedCategory={product.category} />
       <TextField
         form={form}
         name="description"

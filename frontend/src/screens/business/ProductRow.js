@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { TextButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
@@ -8,51 +9,65 @@ import { CategoryTile } from '../../components/Pictures';
 import { Tag } from '../../components/Tag';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
-import { space, TOUCH_SIZE } from '../../constants/theme';
+import { space } from '../../constants/theme';
+import { useMinutesLeft } from '../../hooks/useDeadline';
 import { useFormat } from '../../hooks/useFormat';
-import { makeStyles } from '../../hooks/useTheme';
 import { dotted } from '../../utils/results';
+import { CardFooter } from './CardFooter';
 
-/** Leads to Boost, or says why buyers can't see the product, since then it can't be boosted. */
-function Foot({ product, isBoosted }) {
+function HiddenCause({ product: { hiddenBecause, hiddenReason } }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const styles = useStyles();
-  if (product.hiddenBecause) {
-    return (
-      <View style={styles.foot}>
-        <Icon name="eye-off-outline" size={16} tone="muted" />
-        <Text variant="small" tone="muted">
-          {t(`business.hidden.${product.hiddenBecause}`)}
-        </Text>
-      </View>
-    );
-  }
-  const action = t(isBoosted ? 'business.products.extendBoost' : 'business.products.boost');
   return (
-    <Tap
-      label={`${action}, ${product.title}`}
-      onPress={() => navigation.navigate('Boost', { productId: product.id })}
-      style={styles.foot}
-    >
-      <Icon name="flash" size={16} tone="boostText" />
-      <Text variant="label" tone="boostText" grow>
-        {action}
+    <Row grow style={styles.hiddenCause}>
+      <Icon name="eye-off-outline" size={16} tone="muted" />
+      <Text variant="small" tone={hiddenBecause === 'hidden_by_staff' ? 'danger' : 'muted'}>
+        {t(`business.hidden.${hiddenBecause}`)}
+        {Boolean(hiddenReason) && `\n${t('business.staff.reason', { reason: hiddenReason })}`}
       </Text>
-      <Icon name="chevron-forward" size={16} tone="muted" />
-    </Tap>
+    </Row>
   );
 }
 
-export function ProductRow({ product, now }) {
+/** A hidden product can't be boosted, so the cause replaces its Boost button. */
+function ProductActions({ product, isBoosted, onEditSoldOut }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: productId, title, hiddenBecause, soldOutCount } = product;
+  const boostLabel = t(isBoosted ? 'business.products.extendBoost' : 'business.products.boost');
+  const soldOutLabel = t(soldOutCount > 0 ? 'business.soldOut.edit' : 'business.soldOut.open');
+  return (
+    <CardFooter>
+      {hiddenBecause ? (
+        <HiddenCause product={product} />
+      ) : (
+        <TextButton
+          icon="flash"
+          tone="boostText"
+          label={boostLabel}
+          aria-label={`${boostLabel}, ${title}`}
+          onPress={() => navigation.navigate('Boost', { productId })}
+        />
+      )}
+      {(!hiddenBecause || soldOutCount > 0) && (
+        <TextButton
+          label={soldOutLabel}
+          aria-label={`${soldOutLabel}, ${title}`}
+          onPress={onEditSoldOut}
+        />
+      )}
+    </CardFooter>
+  );
+}
+
+export function ProductRow({ product, onEditSoldOut }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const styles = useStyles();
-  const { id: productId, businessId, branchCount, stock, boostedUntil } = product;
-  const isBoosted = product.boosted && Date.parse(boostedUntil) > now;
+  const { id: productId, businessId, branchCount, soldOutCount, stock, boostedUntil } = product;
+  const isBoosted = useMinutesLeft(boostedUntil) > 0;
   const facts = [
     t('business.branchCount', { count: branchCount }),
+    soldOutCount > 0 && t('business.soldOut.count', { count: soldOutCount }),
     stock !== null && t('business.products.inStock', { count: stock }),
   ];
   return (
@@ -62,7 +77,7 @@ export function ProductRow({ product, now }) {
         style={styles.main}
       >
         <CategoryTile category={product.category} url={product.photos[0]} size={68} />
-        <Stack gap="none" grow style={styles.words}>
+        <Stack gap="none" grow style={styles.details}>
           <Text variant="strong" lines={2}>
             {product.title}
           </Text>
@@ -71,29 +86,20 @@ export function ProductRow({ product, now }) {
           </Text>
           <Row spread wrap gap="xs">
             <Text variant="price" tone="accent">
-              {format.money(product.price, product.currency)}
+              {format.price(product)}
             </Text>
             {isBoosted && <Tag icon="flash" tint="orange" label={format.left(boostedUntil)} />}
           </Row>
         </Stack>
       </Tap>
-      <Foot product={product} isBoosted={isBoosted} />
+      <ProductActions product={product} isBoosted={isBoosted} onEditSoldOut={onEditSoldOut} />
     </Card>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { padding: 0 },
   main: { flexDirection: 'row', gap: space.md, padding: 10, paddingRight: space.md },
-  words: { justifyContent: 'space-between', gap: 2 },
-  foot: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    minHeight: TOUCH_SIZE,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
-}));
+  details: { justifyContent: 'space-between', gap: 2 },
+  hiddenCause: { paddingVertical: space.sm },
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button';
 import { ChipGroup } from '../../components/Chip';
@@ -13,18 +13,8 @@ import { useBusinessNearQuery } from '../../services/searchApi';
 import { BusinessCard } from './BusinessCard';
 import { FindBox, SHORT_LIST } from './FindBox';
 import { ProductRow } from './ProductRow';
-
-const MINUTE_MS = 60_000;
-
-// A tab stays mounted for hours, while its boosts run down.
-function useMinuteClock() {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), MINUTE_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return now;
-}
+import { SoldOutSheet } from './SoldOutSheet';
+import { StaffNotice } from './StaffNotice';
 
 function Overview({ business, show, onShow, ...find }) {
   const { t } = useTranslation();
@@ -37,6 +27,7 @@ function Overview({ business, show, onShow, ...find }) {
         label={t('business.manage.open', { name: business.name })}
         onPress={open('ManageBusiness')}
       />
+      {business.hiddenByStaff && <StaffNotice subject="business" reason={business.hiddenReason} />}
       {business.branchCount === 0 && (
         <Notice
           tint="gold"
@@ -61,11 +52,10 @@ function Overview({ business, show, onShow, ...find }) {
   );
 }
 
-function ProductList({ businessId, onAdd }) {
+function ProductList({ businessId, onAdd, onEditSoldOut }) {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
   const [show, setShow] = useState('all');
-  const now = useMinuteClock();
   const { currentData: business, refetch: refetchBusiness } = useBusinessNearQuery({ businessId });
   const products = useOwnProductsInfiniteQuery({ businessId, q, show });
   const refetch = () => Promise.all([refetchBusiness(), products.refetch()]);
@@ -77,7 +67,9 @@ function ProductList({ businessId, onAdd }) {
           <Overview business={business} show={show} onShow={setShow} words={q} onFind={setQ} />
         )
       }
-      renderItem={({ item }) => <ProductRow product={item} now={now} />}
+      renderItem={({ item }) => (
+        <ProductRow product={item} onEditSoldOut={() => onEditSoldOut(item)} />
+      )}
       empty={
         q || show === 'boosted' ? (
           <EmptyState
@@ -101,7 +93,8 @@ function ProductList({ businessId, onAdd }) {
 export function ProductsScreen({ navigation }) {
   const { t } = useTranslation();
   const businessId = useBusinessId();
-  const add = () => navigation.navigate('ProductForm', { businessId });
+  const [soldOutProduct, setSoldOutProduct] = useState(null);
+  const addProduct = () => navigation.navigate('ProductForm', { businessId });
   return (
     <Screen
       title={t('common.tabs.Products')}
@@ -112,11 +105,19 @@ export function ProductsScreen({ navigation }) {
           size={34}
           tone="onBrand"
           label={t('business.products.add')}
-          onPress={add}
+          onPress={addProduct}
         />
       }
     >
-      <ProductList key={businessId} businessId={businessId} onAdd={add} />
+      <ProductList
+        key={businessId}
+        businessId={businessId}
+        onAdd={addProduct}
+        onEditSoldOut={setSoldOutProduct}
+      />
+      {soldOutProduct && (
+        <SoldOutSheet product={soldOutProduct} onClose={() => setSoldOutProduct(null)} />
+      )}
     </Screen>
   );
 }

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Button, TextButton } from '../../components/Button';
+import { TextButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
-import { ErrorNotice, Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
+import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useBranchRemovalInfiniteQuery, useRemoveBranchMutation } from '../../services/businessApi';
 import { itemsOf } from '../../utils/pages';
+import { DeletionSheet } from './DeletionSheet';
+import { DependentBoostsNotice } from './DependentBoostsNotice';
 
-function Stranded({ preview }) {
+function ProductsSoldOnlyHere({ preview }) {
   const { t } = useTranslation();
   const [{ count }] = preview.currentData.pages;
   if (count === 0) return <Text tone="muted">{t('business.removal.harmless')}</Text>;
@@ -34,7 +35,7 @@ function Stranded({ preview }) {
   );
 }
 
-/** Removes a branch, but only after showing which products would be left with none. */
+/** Removes a branch, but only after showing the products and boosts that depend on it. */
 export function RemoveBranchSheet({ branch, onClose }) {
   const { t } = useTranslation();
   const preview = useBranchRemovalInfiniteQuery(branch.id);
@@ -44,27 +45,22 @@ export function RemoveBranchSheet({ branch, onClose }) {
     onClose();
   });
   return (
-    <Sheet
+    <DeletionSheet
       title={t('business.removal.title', { name: branch.name })}
+      confirmLabel={t('business.removal.confirm')}
+      action={removal}
+      disabled={!preview.currentData}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorNotice {...removal} />
-          <Button
-            kind="danger"
-            label={t('business.removal.confirm')}
-            disabled={!preview.currentData}
-            busy={removal.busy}
-            onPress={removal.run}
-          />
-          <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
-        </>
-      }
     >
       <Text tone="muted">{t('business.removal.effect')}</Text>
       <Loaded query={preview} rows={1}>
-        {() => <Stranded preview={preview} />}
+        {({ pages }) => (
+          <>
+            <DependentBoostsNotice boosts={pages[0].boosts} />
+            <ProductsSoldOnlyHere preview={preview} />
+          </>
+        )}
       </Loaded>
-    </Sheet>
+    </DeletionSheet>
   );
 }

@@ -1,6 +1,7 @@
 export default {
   step: 'Step {{step}} of 3',
   description: 'Description',
+  saveAnyway: 'Save anyway',
   notYours: 'Only its owner can manage this business',
   noMatch: 'Nothing matches “{{words}}”',
   branchCount_one: '{{count, number}} branch',
@@ -14,6 +15,9 @@ export default {
     renameHint: 'A new name must be reviewed before buyers see it as verified.',
     categories: 'Categories',
     categoriesHint: 'Choose all that fit. You will see nearby requests in these categories.',
+    leaveCategoryTitle: 'Leave {{categories}}?',
+    leaveCategoryText:
+      'You still have products there. They stay on sale, but your business will no longer be listed among those sellers or see those requests.',
     logo: 'Logo',
   },
   manage: {
@@ -32,6 +36,7 @@ export default {
     addFirst: 'Add one',
     find: 'Find a branch',
     rule: 'Each buyer sees a product from the nearest branch that sells it.',
+    noHours: 'No opening hours yet',
     empty: 'No branches yet',
     needed: 'Buyers can’t find this business until it has a branch.',
   },
@@ -41,8 +46,11 @@ export default {
     name: 'Branch name',
     nameExample: 'Such as Market Road',
     address: 'Address',
-    hours: 'Opening hours',
-    hoursExample: 'Such as Mon–Sat, 8:00–18:00',
+    phone: 'Phone',
+    phoneHint: 'Anyone can see this number and call it.',
+    hours: 'Opening hours in words',
+    hoursExample: 'Such as By appointment',
+    hoursHint: 'Buyers see this only when no weekly hours are set.',
     wholeRange: 'Sell the whole range here',
     wholeRangeDetail_one:
       'Adds the product that you keep to chosen branches. The rest are sold here anyway.',
@@ -78,6 +86,66 @@ export default {
     out_of_stock: 'Hidden: out of stock',
     unverified: 'Hidden until the business is verified',
     no_branch: 'Hidden: no branch sells it',
+    sold_out: 'Hidden: sold out at every branch',
+    branches_closed: 'Hidden until a branch that has it reopens',
+    hidden_by_staff: 'Hidden by Askaround staff',
+  },
+  staff: {
+    product: 'Askaround staff have hidden this product from buyers.',
+    business: 'Askaround staff have hidden this business and its products from buyers.',
+    reason: 'Reason: {{reason}}',
+  },
+  closure: {
+    open: 'Close for a while',
+    edit: 'Reopen or change the date',
+    title: 'Close {{name}} for a while',
+    closedTitle: '{{name}} is closed',
+    effect:
+      'While it is closed, buyers see your next nearest branch. It takes no new orders, and its open offers are withdrawn.',
+    duration: 'How long',
+    durations: { today: 'Today', week: '1 week', twoWeeks: '2 weeks' },
+    date: 'Opens again on',
+    confirm: 'Close branch',
+    saveDate: 'Save this date',
+    reopen: 'Reopen now',
+  },
+  soldOut: {
+    open: 'Mark sold out',
+    edit: 'Restock',
+    title: 'Where is {{name}} sold out?',
+    effect: 'Buyers see it from the nearest branch that still has it.',
+    here: 'Sold out here',
+    onSale: 'On sale',
+    count: 'sold out at {{count, number}}',
+  },
+  boostWarning: {
+    title: 'Hide a boosted product?',
+    causes: {
+      inactive: 'Buyers won’t see {{title}} while it is turned off.',
+      outOfStock: 'Buyers won’t see {{title}} while its stock is 0.',
+      unverified: 'Buyers won’t see {{title}} in Cash until your business is verified.',
+      soldOut: '{{title}} is sold out at every branch that you chose, so buyers won’t see it.',
+      renamed:
+        'Buyers won’t see {{title}} or your other Cash products until the new name is verified.',
+    },
+    effect: 'Its boost keeps running until {{date}}, and that time is not refunded.',
+    soldOut:
+      'Boosted until {{date}}. If it is sold out everywhere, buyers won’t see it, and that time is not refunded.',
+    branch_one:
+      'Without this branch, buyers won’t see a boosted product. Its boost keeps running and is not refunded.',
+    branch_other:
+      'Without this branch, buyers won’t see {{count, number}} boosted products. Their boosts keep running and are not refunded.',
+    item: '• {{title}}, until {{date}}',
+  },
+  erasure: {
+    open: 'Delete business',
+    title: 'Delete {{name}}?',
+    effect:
+      'Its branches, products, offers and chats are deleted, and its couriers leave. Buyers keep their finished orders, and unused whole days of boosts are refunded. This can’t be undone.',
+    alternative: 'To take a break instead, close its branches for a while.',
+    confirm: 'Delete for good',
+    done: 'Business deleted',
+    refunded: 'Business deleted, and {{count, number}} credits refunded',
   },
   product: {
     new: 'New product',
@@ -85,9 +153,14 @@ export default {
     title: 'Title',
     price: 'Price in {{currency}}',
     priceHint: 'Buyers will see {{price}}',
+    zeroPriceHint: {
+      swap: 'Enter 0 for a straight swap.',
+      services: 'Enter 0 if you give the price after seeing the job.',
+    },
     photos: 'Photos',
     photosHint: 'Up to {{limit}}. The first is shown in results.',
     category: 'Category',
+    newCategoryHint: '{{category}} will be added to your business’s categories.',
     cashHint: 'Buyers see Cash products only once your business is verified.',
     stock: 'Stock',
     stockHint: 'Leave blank if you don’t count it. At 0, the product is hidden.',

@@ -1,6 +1,7 @@
 export default {
   step: 'Étape {{step}} sur 3',
   description: 'Description',
+  saveAnyway: 'Enregistrer quand même',
   notYours: 'Seul son propriétaire peut gérer ce commerce',
   noMatch: 'Aucun résultat pour « {{words}} »',
   branchCount_one: '{{count, number}} point de vente',
@@ -15,6 +16,9 @@ export default {
     categories: 'Catégories',
     categoriesHint:
       'Choisissez toutes celles qui conviennent. Vous verrez les demandes proches dans ces catégories.',
+    leaveCategoryTitle: 'Quitter {{categories}}\u00a0?',
+    leaveCategoryText:
+      'Vous y avez encore des produits. Ils restent en vente, mais votre commerce ne figurera plus parmi ces vendeurs et ne verra plus ces demandes.',
     logo: 'Logo',
   },
   manage: {
@@ -33,6 +37,7 @@ export default {
     addFirst: 'Ajouter',
     find: 'Chercher un point de vente',
     rule: 'Chaque acheteur voit un produit depuis le point de vente le plus proche qui le propose.',
+    noHours: 'Pas encore d’horaires',
     empty: 'Aucun point de vente',
     needed: 'Sans point de vente, les acheteurs ne peuvent pas trouver ce commerce.',
   },
@@ -42,8 +47,11 @@ export default {
     name: 'Nom du point de vente',
     nameExample: 'Ex. : Rue du Marché',
     address: 'Adresse',
-    hours: 'Horaires',
-    hoursExample: 'Ex. : lun.–sam., 8 h–18 h',
+    phone: 'Téléphone',
+    phoneHint: 'Tout le monde peut voir ce numéro et l’appeler.',
+    hours: 'Horaires en toutes lettres',
+    hoursExample: 'Ex. : Sur rendez-vous',
+    hoursHint: 'Les acheteurs ne voient ce texte qu’en l’absence d’horaires par jour.',
     wholeRange: 'Vendre toute la gamme ici',
     wholeRangeDetail_one:
       'Ajoute le produit réservé à certains points de vente. Les autres y sont vendus d’office.',
@@ -81,6 +89,68 @@ export default {
     out_of_stock: 'Masqué : stock épuisé',
     unverified: 'Masqué tant que le commerce n’est pas vérifié',
     no_branch: 'Masqué : aucun point de vente',
+    sold_out: 'Masqué : épuisé partout',
+    branches_closed: 'Masqué jusqu’à la réouverture d’un point de vente qui en a',
+    hidden_by_staff: 'Masqué par l’équipe Askaround',
+  },
+  staff: {
+    product: 'L’équipe Askaround a masqué ce produit aux acheteurs.',
+    business: 'L’équipe Askaround a masqué ce commerce et ses produits aux acheteurs.',
+    reason: 'Motif\u00a0: {{reason}}',
+  },
+  closure: {
+    open: 'Fermer temporairement',
+    edit: 'Rouvrir ou changer la date',
+    title: 'Fermer {{name}} temporairement',
+    closedTitle: '{{name}} est fermé',
+    effect:
+      'Pendant la fermeture, les acheteurs voient votre autre point de vente le plus proche. Celui-ci ne prend plus de commandes, et ses offres en cours sont retirées.',
+    duration: 'Durée',
+    durations: { today: 'Aujourd’hui', week: '7 jours', twoWeeks: '14 jours' },
+    date: 'Réouverture le',
+    confirm: 'Fermer le point de vente',
+    saveDate: 'Enregistrer cette date',
+    reopen: 'Rouvrir maintenant',
+  },
+  soldOut: {
+    open: 'Épuisé\u00a0?',
+    edit: 'Réassort',
+    title: '{{name}}\u00a0: épuisé où\u00a0?',
+    effect: 'Les acheteurs le voient depuis le point de vente le plus proche qui en a encore.',
+    here: 'Épuisé ici',
+    onSale: 'En vente',
+    count: 'épuisé dans {{count, number}}',
+  },
+  boostWarning: {
+    title: 'Masquer un produit boosté\u00a0?',
+    causes: {
+      inactive: 'Les acheteurs ne verront pas {{title}} tant que ce produit est désactivé.',
+      outOfStock: 'Les acheteurs ne verront pas {{title}} tant que son stock est à 0.',
+      unverified:
+        'Les acheteurs ne verront pas {{title}} parmi les prêts tant que votre commerce n’est pas vérifié.',
+      soldOut:
+        'Aucun des points de vente choisis n’a {{title}} en stock\u00a0: les acheteurs ne le verront pas.',
+      renamed:
+        'Les acheteurs ne verront ni {{title}} ni vos autres prêts tant que le nouveau nom n’est pas vérifié.',
+    },
+    effect: 'Son boost continue jusqu’au {{date}}, et ce temps n’est pas remboursé.',
+    soldOut:
+      'Boosté jusqu’au {{date}}. S’il est épuisé partout, les acheteurs ne le verront pas, et ce temps n’est pas remboursé.',
+    branch_one:
+      'Sans ce point de vente, les acheteurs ne verront plus un produit boosté. Son boost continue et n’est pas remboursé.',
+    branch_other:
+      'Sans ce point de vente, les acheteurs ne verront plus {{count, number}} produits boostés. Leurs boosts continuent et ne sont pas remboursés.',
+    item: '• {{title}}, jusqu’au {{date}}',
+  },
+  erasure: {
+    open: 'Supprimer le commerce',
+    title: 'Supprimer {{name}}\u00a0?',
+    effect:
+      'Ses points de vente, produits, offres et discussions sont supprimés, et ses coursiers le quittent. Les acheteurs gardent leurs commandes terminées, et les jours entiers de boost non utilisés sont remboursés. Cette action est définitive.',
+    alternative: 'Pour faire une pause, fermez plutôt ses points de vente temporairement.',
+    confirm: 'Supprimer définitivement',
+    done: 'Commerce supprimé',
+    refunded: 'Commerce supprimé, et {{count, number}} crédits remboursés',
   },
   product: {
     new: 'Nouveau produit',
@@ -88,9 +158,14 @@ export default {
     title: 'Titre',
     price: 'Prix en {{currency}}',
     priceHint: 'Les acheteurs verront {{price}}',
+    zeroPriceHint: {
+      swap: 'Saisissez 0 pour un troc simple.',
+      services: 'Saisissez 0 si vous fixez le prix après avoir vu le travail.',
+    },
     photos: 'Photos',
     photosHint: 'Jusqu’à {{limit}}. La première apparaît dans les résultats.',
     category: 'Catégorie',
+    newCategoryHint: 'La catégorie {{category}} sera ajoutée à votre commerce.',
     cashHint: 'Les acheteurs ne voient vos prêts qu’une fois votre commerce vérifié.',
     stock: 'Stock',
     stockHint: 'Laissez vide si vous ne le comptez pas. À 0, le produit est masqué.',
