@@ -1,23 +1,36 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { PREVIEW_RADIUS_M, PREVIEW_RANKS } from '@askaround/common/credits';
-import { BAND_M, metresBetween, pointAt } from '@askaround/common/distance';
+import { BAND_M, EARTH_RADIUS_M, pointAt } from '@askaround/common/distance';
 import { ITEMS_PER_SELLER } from '@askaround/common/searchConstants';
 import { compareRows } from '../search/index.js';
 
 const UNRANKED = PREVIEW_RANKS + 1;
+const BUYERS_PER_TICK = 36;
 
-// Rivals only gain on a branch as a buyer moves straight away from it, so the worst rank is nearly
-// always on the outer ring, whose buyers are 9 m apart.
+// The best rank is close to the branch, where the inner rings are densest. Rivals only gain as a
+// buyer moves straight away from it, so the worst is near the outer ring, whose buyers are 9 m apart.
 const RINGS = [
-  { metres: 0, buyerCount: 1 },
-  ...[1, 2, 3, 4, 5, 6, 7, 8, 9].map((step) => ({
-    metres: (PREVIEW_RADIUS_M * step) / 10,
-    buyerCount: 24,
+  ...Array.from({ length: 20 }, (_, index) => ({
+    metres: PREVIEW_RADIUS_M * (index / 20) ** 2,
+    buyerCount: 36,
   })),
   { metres: PREVIEW_RADIUS_M, buyerCount: 720 },
 ];
 // An odd count, so that the median is a rank that some buyer really gets.
 const MEDIAN_RING = { metres: PREVIEW_RADIUS_M, buyerCount: 5 };
+
+function toCartesian({ lat, lng }) {
+  const [latitude, longitude] = [lat, lng].map((degrees) => (degrees * Math.PI) / 180);
+  return {
+    x: EARTH_RADIUS_M * Math.cos(latitude) * Math.cos(longitude),
+    y: EARTH_RADIUS_M * Math.cos(latitude) * Math.sin(longitude),
+    z: EARTH_RADIUS_M * Math.sin(latitude),
+  };
+}
+
+// Within a band, the chord differs from the haversine distance by under 0.01 mm, and is far cheaper.
+const getChordMetres = (a, b) =>
+  Math.round(Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2 + (a.z - b.z) ** 2));
 
 const toRow = ({ businessId, slot }, metres, seq, boosted) => ({
   businessId,
@@ -27,44 +40,64 @@ const toRow = ({ businessId, slot }, metres, seq, boosted) => ({
   boosted,
 });
 
-/** Counts the rows that precede `target`, given the `{branch, metres}` in a buyer's first band. */
-function countRowsBefore(target, nearby) {
-  // Sets of `seq`, because an item is one row however many branches sell it.
-  const boosted = new Set();
-  const unboostedBySeller = new Map();
-  for (const { branch, metres } of nearby) {
-    const precedes = (seq, isBoosted) =>
-      compareRows(toRow(branch, metres, seq, isBoosted), target) < 0;
-    for (const seq of branch.boostedSeqs) if (precedes(seq, true)) boosted.add(seq);
-    for (const seq of branch.unboostedSeqs) {
-      if (!precedes(seq, false)) break;
-      const seqs = unboostedBySeller.get(branch.businessId) ?? new Set();
-      unboostedBySeller.set(branch.businessId, seqs.add(seq));
+function countBoostedBefore(target, buyer, branches) {
+  // A set, because an item is one row however many branches sell it.
+  const seqs = new Set();
+  for (const branch of branches) {
+    const metres = getChordMetres(buyer, branch.point);
+    if (metres >= BAND_M) continue;
+    for (const seq of branch.boostedSeqs) {
+      if (!seqs.has(seq) && compareRows(toRow(branch, metres, seq, true), target) < 0)
+        seqs.add(seq);
     }
   }
-  let total = boosted.size;
-  for (const seqs of unboostedBySeller.values()) total += Math.min(seqs.size, ITEMS_PER_SELLER);
-  return { total, boosted: boosted.size, own: unboostedBySeller.get(target.businessId)?.size ?? 0 };
+  return seqs.size;
 }
 
-/** The product's rank in one buyer's search of its category, without a boost and with one. */
-function rankForBuyer(buyer, branches, productSeq) {
-  const nearby = branches
-    .map((branch) => ({ branch, metres: metresBetween(buyer, branch) }))
-    .filter(({ metres }) => metres < BAND_M);
-  const [target] = nearby
-    .filter(({ branch }) => branch.sellsProduct)
-    .map(({ branch, metres }) => toRow(branch, metres, productSeq, false))
-    .sort(compareRows);
+/** Counts at most `ITEMS_PER_SELLER` for each seller, and stops at `PREVIEW_RANKS`. */
+function countUnboostedBefore(target, buyer, branches) {
+  const seqsBySeller = new Map();
+  let rowCount = 0;
+  for (const branch of branches) {
+    const metres = getChordMetres(buyer, branch.point);
+    if (metres > target.metres) continue;
+    const seqs = seqsBySeller.get(branch.businessId) ?? [];
+    seqsBySeller.set(branch.businessId, seqs);
+    for (const seq of branch.unboostedSeqs) {
+      if (seqs.length === ITEMS_PER_SELLER || seqs.includes(seq)) continue;
+      if (compareRows(toRow(branch, metres, seq, false), target) > 0) continue;
+      seqs.push(seq);
+      rowCount += 1;
+    }
+    if (rowCount >= PREVIEW_RANKS) break;
+  }
+  return rowCount;
+}
 
-  const withoutBoost = countRowsBefore(target, nearby);
-  const withBoost = countRowsBefore({ ...target, boosted: true }, nearby);
-  const folded = withoutBoost.own >= ITEMS_PER_SELLER;
-  return {
-    rank: folded ? UNRANKED : Math.min(withoutBoost.total + 1, UNRANKED),
-    boostedRank: Math.min(withBoost.total + 1, UNRANKED),
-    folded,
-    otherBoosts: withoutBoost.boosted,
+/** Returns a function from a buyer's position to the product's rank, without a boost and with one. */
+function createRanker(competingBranches, productSeq) {
+  const branches = competingBranches.map((branch) => ({ point: toCartesian(branch), ...branch }));
+  const selling = branches.filter(({ sellsProduct }) => sellsProduct);
+  const own = branches.filter(({ businessId }) => businessId === selling[0].businessId);
+  const boosting = branches.filter(({ boostedSeqs }) => boostedSeqs.length > 0);
+
+  return (position) => {
+    const buyer = toCartesian(position);
+    const [target] = selling
+      .map((branch) => toRow(branch, getChordMetres(buyer, branch.point), productSeq, false))
+      .sort(compareRows);
+    const folded = countUnboostedBefore(target, buyer, own) === ITEMS_PER_SELLER;
+    const otherBoosts = countBoostedBefore(target, buyer, boosting);
+    const rank = folded
+      ? UNRANKED
+      : 1 + otherBoosts + countUnboostedBefore(target, buyer, branches);
+    const boostedRank = 1 + countBoostedBefore({ ...target, boosted: true }, buyer, boosting);
+    return {
+      rank: Math.min(rank, UNRANKED),
+      boostedRank: Math.min(boostedRank, UNRANKED),
+      folded,
+      otherBoosts,
+    };
   };
 }
 
@@ -79,16 +112,18 @@ function getRange(results, field) {
 
 /**
  * The ranks that buyers around `centre` get for a product, among `branches` (see listings.js).
- * About a thousand buyers are ranked in memory, since that many searches would take seconds.
+ * Over a thousand buyers are ranked in memory, since that many searches would take seconds.
  */
 export async function forecastRanks(centre, branches, productSeq) {
+  const rankForBuyer = createRanker(branches, productSeq);
+
   async function rankRings(...rings) {
     const results = [];
     for (const { metres, buyerCount } of rings) {
       for (let index = 0; index < buyerCount; index++) {
         const buyer = pointAt(centre, metres, (360 * index) / buyerCount);
-        results.push(rankForBuyer(buyer, branches, productSeq));
-        await yieldToEventLoop();
+        results.push(rankForBuyer(buyer));
+        if (index % BUYERS_PER_TICK === 0) await yieldToEventLoop();
       }
     }
     return results;

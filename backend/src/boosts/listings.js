@@ -7,6 +7,7 @@ import { rankItems } from '../search/index.js';
 // The product is in each buyer's first band, so nothing beyond that band can precede it.
 const RIVAL_RADIUS_M = PREVIEW_RADIUS_M + BAND_M;
 const MAX_RIVAL_ITEMS = 2000;
+const MAX_BRANCHES_PER_SELLER = 100;
 
 // Folding shows at most $7 unboosted items of a seller, so no branch needs more than that.
 const LIST_BRANCHES = `
@@ -30,9 +31,13 @@ const LIST_BRANCHES = `
            ORDER BY seq LIMIT $7
          )) AS unboosted_seqs
   FROM businesses
-  JOIN branches ON branches.business_id = businesses.id
+  CROSS JOIN LATERAL (
+    SELECT * FROM branches
+    WHERE business_id = businesses.id AND metres_between(point, point_at($1, $2)) <= $3
+    ORDER BY metres_between(point, point_at($1, $2)), slot LIMIT ${MAX_BRANCHES_PER_SELLER}
+  ) AS branches
   LEFT JOIN boosted ON boosted.business_id = businesses.id
-  WHERE businesses.id = ANY ($4) AND metres_between(branches.point, point_at($1, $2)) <= $3`;
+  WHERE businesses.id = ANY ($4)`;
 
 /**
  * The branches whose items can precede `product` for a buyer near `centre`, and those that sell it:
