@@ -41,3 +41,6 @@ CREATE INDEX ON moderation_decisions (reviewer_id);
 
 -- Parallel to doc_urls: 'registration' or 'identity'. Empty when the applicant did not say.
 ALTER TABLE verification_applications ADD doc_kinds text[] NOT NULL DEFAULT '{}';
+
+-- For media/references.js.
+CREATE INDEX ON reports USING gin (photo_urls) WITH (fastupdate = off) WHERE photo_urls <> '{}';

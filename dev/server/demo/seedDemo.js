@@ -4,7 +4,7 @@ import {
   updateProfile,
 } from '@askaround/backend/src/accounts/users.js';
 import { cleanContent } from '@askaround/backend/src/media/content.js';
-import { storeUpload } from '@askaround/backend/src/media/uploads.js';
+import { requireOwnUploads, storeUpload } from '@askaround/backend/src/media/uploads.js';
 import { loadCatalogue } from '../catalogue/loadCatalogue.js';
 import { addActivity } from './activity/index.js';
 import { draw } from './drawings/index.js';
@@ -38,6 +38,7 @@ async function addPhotos(db, settings, market) {
     const user = { id: await findOrCreateUser(db, ownerEmail) };
     const { url } = await storeUpload({ db, settings, user }, 'listing', contents[turn]);
     product.photos = [url];
+    await requireOwnUploads({ db, user }, product.photos, 'listing');
   }
 }
 
