@@ -1,5 +1,6 @@
 import { readCursor, toSeqPage } from '../core/paging.js';
 import { emitCacheInvalidation } from '../core/sockets.js';
+import { resetMailInterval } from './mail.js';
 import { IS_CURRENT, IS_UNREAD, NOTIFICATION_COLUMNS, toNotificationView } from './views.js';
 
 const MAX_SUBJECT_IDS = 200;
@@ -37,6 +38,8 @@ export async function summarizeUnreadNotifications({ db, user }, kinds) {
 
 /** Marks the caller's notifications as read. Each filter that is given narrows the set. */
 export async function markNotificationsRead(ctx, { subjectId, businessId, kinds }) {
+  // The caller is back in the app, so their next absence starts with an immediate mail.
+  await resetMailInterval(ctx.db, ctx.user.id);
   const updated = await ctx.db.rows(
     `UPDATE notifications SET is_read = true
      WHERE user_id = $1 AND NOT is_read AND ($2::uuid IS NULL OR subject_id = $2)

@@ -1,5 +1,5 @@
 import { deleteExpiredNotifications } from './inbox.js';
-import { batchNotificationMail } from './mail.js';
+import { batchNotificationMail, sendNotificationMail } from './mail.js';
 
 export {
   summarizeUnreadNotifications,
@@ -14,6 +14,6 @@ export const tasks = {
   cleanup_notifications: deleteExpiredNotifications,
 };
 
-export const mailTasks = { send_notification_mail: ({ mail }, message) => mail.send(message) };
+export const mailTasks = { send_notification_mail: sendNotificationMail };
 
 export const schedule = ['*/10 * * * * cleanup_notifications'];

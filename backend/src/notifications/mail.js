@@ -8,6 +8,15 @@ const DEFAULT_MAIL_INTERVAL_MINUTES = 15;
 
 export const queueNotificationMail = (db, userId) => enqueue(db, TASK, { userId });
 
+/** Lets the user's next notification be mailed at once. */
+export const resetMailInterval = (db, userId) =>
+  db.rows('DELETE FROM notification_mails WHERE user_id = $1', [userId]);
+
+const findMailRecipient = (db, userId) =>
+  db.row(`SELECT email, language FROM users WHERE id = $1 AND notifications @> '{"email": true}'`, [
+    userId,
+  ]);
+
 /** The shortest mail interval of the user's pending notifications, or null if there are none. */
 async function getPendingInterval(db, userId) {
   const rows = await db.rows(
@@ -56,10 +65,7 @@ const takePendingNotifications = (db, userId) =>
 export async function batchNotificationMail(services, { userId }) {
   const sockets = await services.io.in(userId).fetchSockets();
   await services.db.transaction(async (db) => {
-    const recipient = await db.row(
-      `SELECT email, language FROM users WHERE id = $1 AND notifications @> '{"email": true}'`,
-      [userId],
-    );
+    const recipient = await findMailRecipient(db, userId);
     if (!recipient || sockets.length > 0) return takePendingNotifications(db, userId);
 
     const intervalMinutes = await getPendingInterval(db, userId);
@@ -69,7 +75,13 @@ export async function batchNotificationMail(services, { userId }) {
     }
     const rows = await takePendingNotifications(db, userId);
     if (rows.length === 0) return;
-    const message = { to: recipient.email, ...composeNotificationMail(rows, recipient.language) };
-    await enqueue(db, 'send_notification_mail', message);
+    const content = composeNotificationMail(rows, recipient.language);
+    await enqueue(db, 'send_notification_mail', { userId, content });
   });
+}
+
+// The address is read on each attempt, so that a retry respects a deletion or an opt-out.
+export async function sendNotificationMail({ db, mail }, { userId, content }) {
+  const recipient = await findMailRecipient(db, userId);
+  if (recipient) await mail.send({ to: recipient.email, ...content });
 }

@@ -157,6 +157,15 @@ for (const [name, cancelBatch] of Object.entries(BATCH_CANCELLATIONS)) {
   });
 }
 
+test('a user who has been back in the app is mailed at once again', async () => {
+  const { seller, owner, buyer } = await createMarket();
+  await orderFrom(seller, buyer);
+  await waitForDueJobs(api);
+  await owner.post('/notifications/read');
+  await orderFrom(seller, buyer);
+  assert.deepEqual(await readSubjects(owner), ['New order', 'New order']);
+});
+
 test('a connected user gets an event and no mail', async (t) => {
   const { seller, owner, buyer } = await createMarket();
   const events = await recordEvents(t, owner, 'notification:new');

@@ -47,8 +47,8 @@ async function receiveOnScreen(path, notification) {
 
 test('each role shows its count, and the Account tab their total', async () => {
   await renderWithUnread('/account');
-  expect(await screen.findByRole('radio', { name: /Ember.*2 new/ })).toBeOnTheScreen();
-  expect(screen.getByRole('radio', { name: /Buyer.*1 new/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Ember' })).toHaveTextContent(/2 new/);
+  expect(screen.getByRole('radio', { name: 'Buyer' })).toHaveTextContent(/1 new/);
   expect(screen.getByRole('tab', { name: 'Account, 3 new' })).toBeOnTheScreen();
 });
 

@@ -63,7 +63,7 @@ test.each([
 test('an offer ends on screen when its time does', async () => {
   await openRequest({ offers: [offer('Near', { validUntil: inMinutes(5) })] });
   await advanceMinutes(5);
-  expect(screen.getByRole('button', { name: /Near.*Expired/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Near' })).toHaveTextContent(/Expired/);
 });
 
 test('a request ends on screen when its time does', async () => {
