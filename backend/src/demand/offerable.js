@@ -1,5 +1,5 @@
 import { requireOwner } from '../catalogue/owners.js';
-import { holdsWords } from '../catalogue/sql.js';
+import { containsWords } from '../catalogue/sql.js';
 import { IS_VISIBLE } from '../catalogue/visibility.js';
 import { readCursor, toSeqPage } from '../core/paging.js';
 
@@ -20,7 +20,7 @@ export const findOfferableProduct = (db, { businessId, category, productId }) =>
 export async function listOfferableProducts(ctx, { businessId, category, q, limit, cursor }) {
   await requireOwner(ctx, businessId);
   const rows = await ctx.db.rows(
-    `${OFFERABLE} AND ${holdsWords('title', '$3')} AND ($4::bigint IS NULL OR seq < $4)
+    `${OFFERABLE} AND ${containsWords('title', '$3')} AND ($4::bigint IS NULL OR seq < $4)
      ORDER BY seq DESC LIMIT $5`,
     [businessId, category, q, readCursor(cursor), limit + 1],
   );
