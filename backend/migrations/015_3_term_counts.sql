@@ -14,7 +14,7 @@ CREATE INDEX branches_terms ON branches USING gin (terms) WITH (fastupdate = off
 CREATE FUNCTION stem_term(term text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN coalesce((CASE
-  WHEN term ~ '[ :0-9]' THEN NULL
+  WHEN term ~ '[:0-9]' THEN NULL
   WHEN term ~ '^[\u0400-\u04ff]' THEN ts_lexize('russian_stem', term)
   WHEN term ~ '^[\u0600-\u06ff]' THEN ts_lexize('arabic_stem', term)
   WHEN term ~ 'aux$' THEN ts_lexize('english_stem', (ts_lexize('french_stem', term))[1])

@@ -1,6 +1,6 @@
 // Builds the tsvector columns that search reads. Write them with the text that they come from.
 import { extractTerms, listTokenTerms } from '@askaround/common/words';
-import { splitClauses } from './clauses.js';
+import { isNoun, splitClauses } from './clauses.js';
 import { SERVICE_LEXEME, toCategoryLexeme, toNameLexeme } from './lexemes.js';
 import { listAbsenceEntries, listPairEntries, weighTitleTokens } from './title.js';
 import { isFunctionWord, tokenizeText } from './tokens.js';
@@ -44,6 +44,13 @@ export function buildProductTerms({ title, description = '', category }) {
   return { titleTerms: formatVector(entries), descriptionTerms: `'${lexemes.join("' '")}'` };
 }
 
+/** The whole name, and any start that is all filler: the "Just For You" of "Just For You Salon". */
+function listNameEntries(tokens) {
+  const start = tokens.slice(0, Math.max(0, tokens.findIndex(isNoun)));
+  const names = start.length > 1 && start.some(isFunctionWord) ? [tokens, start] : [tokens];
+  return names.map((name) => [toNameLexeme(name), 'A']);
+}
+
 /** The name has weight A, the description's main clauses B, and its subordinate clauses C. */
 export function buildBusinessTerms({ name, description = '', categories }) {
   const nameTokens = tokenizeText(name).tokens.map((token) => ({ ...token, weight: 'A' }));
@@ -51,7 +58,7 @@ export function buildBusinessTerms({ name, description = '', categories }) {
     clause.tokens.map((token) => ({ ...token, weight: clause.isSubordinate ? 'C' : 'B' })),
   );
   return formatVector([
-    [toNameLexeme(nameTokens), 'A'],
+    ...listNameEntries(nameTokens),
     ...[nameTokens, descriptionTokens].flatMap(listWordEntries),
     ...listPairEntries(nameTokens),
     ...categories.map((category) => [toCategoryLexeme(category), 'A']),

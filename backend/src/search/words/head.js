@@ -1,9 +1,8 @@
 import { GRAMMAR } from '../../catalogue/terms/wordLists.js';
-import { MIN_HEAD_SHARE } from './termCounts.js';
+import { hasKind } from './phrases.js';
+import { MIN_HEAD_SHARE } from './vocabulary.js';
 
 const KIND_RANKS = ['noun', 'weakNoun', 'modifier', 'stop', 'link', 'conjunction'];
-
-export const hasKind = (word, ...kinds) => kinds.some((kind) => word.entry?.kinds.includes(kind));
 
 /** Whether titles use a word as the name of a thing, as with "sofa" but not "samsung". */
 export const namesThing = (word) =>

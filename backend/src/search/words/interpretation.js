@@ -2,8 +2,9 @@
 // is small, and its schema accepts only text that is safe inside a tsquery.
 import { amount } from '@askaround/common/schemas/fields';
 import { z } from 'zod';
-import { MAX_WORDS } from './analysis.js';
-import { hasKind, namesThing } from './head.js';
+import { namesThing } from './head.js';
+import { MAX_WORDS } from './lookup.js';
+import { hasKind } from './phrases.js';
 import { ROLES } from './roles.js';
 
 const MAX_THING_JSON_CHARS = 500;
@@ -94,7 +95,7 @@ function describeWord(word, analysis) {
     parts.map(({ terms }) => terms),
   );
   return {
-    text: [...word.text].slice(0, MAX_TEXT_CHARS).join(''),
+    text: [...(word.respacedText ?? word.text)].slice(0, MAX_TEXT_CHARS).join(''),
     role: word.role,
     variants: takeWithinBudget(variants, isThing ? MAX_THING_JSON_CHARS : MAX_WORD_JSON_CHARS),
     scope: getScope(word),

@@ -4,15 +4,11 @@ import {
   matchAll,
   matchAllButOne,
   matchAny,
+  matchInMainClause,
   matchLexeme,
   matchThing,
-  matchVariants,
   matchWord,
 } from './tsqueries.js';
-
-const MAX_RELATED_LEVELS = 4;
-
-const matchInMainClause = (word) => matchVariants(word.variants, 'AB');
 
 /** The title names the thing, with the other half of a compound name if there is one. */
 const listNameQueries = (words) => [
@@ -127,10 +123,5 @@ export function buildLevels(interpretation) {
   const levels = candidates.filter(
     (level, index) => index === 0 || (level.item && itemKeys.indexOf(itemKeys[index]) === index),
   );
-  // The last level is kept, since it has the most rows.
-  const excessCount = Math.max(0, levels.length - 1 - MAX_RELATED_LEVELS);
-  return {
-    filters: interpretation.filters,
-    levels: levels.toSpliced(MAX_RELATED_LEVELS, excessCount),
-  };
+  return { filters: interpretation.filters, levels };
 }

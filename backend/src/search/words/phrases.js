@@ -3,6 +3,10 @@ import { toPairLexeme } from '../../catalogue/terms/lexemes.js';
 import { isFunctionWord } from '../../catalogue/terms/tokens.js';
 
 const MAX_PHRASE_TOKENS = 4;
+const JOINABLE_PAIR = /^\p{L}+ \p{L}{2,}$|^\p{L}{1,2} \d+$/u;
+
+export const hasKind = (phrase, ...kinds) =>
+  kinds.some((kind) => phrase?.entry?.kinds.includes(kind));
 
 /** One word, or several that act as one. It takes its place in the sentence from the last. */
 function createPhrase(tokens, properties) {
@@ -28,7 +32,10 @@ function findLongestPhrase(tokens, thesaurus) {
 export function groupPhrases(tokens, thesaurus) {
   const phrases = [];
   for (let index = 0; index < tokens.length; index += phrases.at(-1).tokens.length) {
-    phrases.push(findLongestPhrase(tokens.slice(index, index + MAX_PHRASE_TOKENS), thesaurus));
+    const phrase = findLongestPhrase(tokens.slice(index, index + MAX_PHRASE_TOKENS), thesaurus);
+    // "Service" is vague in "laundry service", but names the thing in "generator service".
+    const actsOnGoods = hasKind(phrase, 'action') && hasKind(phrases.at(-1), 'goods');
+    phrases.push(actsOnGoods ? { ...phrase, kind: 'noun' } : phrase);
   }
   return phrases;
 }
@@ -38,9 +45,8 @@ export function getJoinedLexeme(first, second) {
   if (!second || second.boundary || first.tokens.length + second.tokens.length > 2)
     return undefined;
   if (isStopWordPhrase(first, second)) return toPairLexeme(first.term, second.term);
-  const joined = first.term + second.term;
-  const isOneWord = /^\p{L}+$|^\p{L}\d+$/u.test(joined) && ![first, second].some(isFunctionWord);
-  return isOneWord ? joined : undefined;
+  const isOneWord = JOINABLE_PAIR.test(`${first.term} ${second.term}`);
+  return isOneWord && ![first, second].some(isFunctionWord) ? first.term + second.term : undefined;
 }
 
 /** Merges each pair of words whose joined lexeme is in use, and drops other function words. */
@@ -60,9 +66,8 @@ export function joinPhrases(phrases, isInUse) {
   return joined;
 }
 
-/** The pair lexemes of titles that end with two adjacent nouns, as in "card table". */
-export function listCompoundLexemes(first, second) {
-  if (second.boundary || first.kind !== 'noun' || second.kind !== 'noun') return [];
-  const singular = second.term.replace(/s$/, '');
-  return [singular, `${singular}s`].map((form) => toPairLexeme(first.term, form));
+/** The lexeme of titles that end with two adjacent nouns, as in "card table". */
+export function getCompoundLexeme(first, second) {
+  const isCompound = first?.kind === 'noun' && second?.kind === 'noun' && !second.boundary;
+  return isCompound ? toPairLexeme(first.term, second.term) : undefined;
 }

@@ -1,5 +1,5 @@
 import { toNameLexeme } from '../../catalogue/terms/lexemes.js';
-import { tokenizeText } from '../../catalogue/terms/tokens.js';
+import { isFunctionWord, tokenizeText } from '../../catalogue/terms/tokens.js';
 import { analyzeText } from './analysis.js';
 import { extractConditions, toConditionView } from './conditions.js';
 import { toInterpretation } from './interpretation.js';
@@ -24,8 +24,9 @@ export async function interpretQuery(db, { q = '', currency, ...options }) {
   const { words, place, vocabulary } = analysis;
   const [sellerName] = vocabulary.getFamily(nameLexeme).terms;
 
-  // These would otherwise be read as filler or a condition: "Just For You", "24 Hour Fitness".
-  if (sellerName && (conditions.length > 0 || words.every((word) => word.kind === 'modifier'))) {
+  // A name with no noun would otherwise be read as filler: "Just For You", "The Place".
+  const hasNoun = words.some((word) => word.kind !== 'modifier');
+  if (sellerName && !hasNoun && !place && conditions.length === 0 && tokens.some(isFunctionWord)) {
     return { conditions: [], interpretation: { ...NO_WORDS, sellerName } };
   }
 

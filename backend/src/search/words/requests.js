@@ -1,8 +1,9 @@
 import { IS_VISIBLE } from '../../catalogue/visibility.js';
 import { analyzeText } from './analysis.js';
+import { namesThing } from './head.js';
 import { toInterpretation } from './interpretation.js';
 import { selectWords } from './roles.js';
-import { matchAll, matchAny, matchThing, matchVariants, matchWord } from './tsqueries.js';
+import { matchAll, matchAny, matchInMainClause, matchThing, matchWord } from './tsqueries.js';
 
 const LISTINGS_PER_BUSINESS = 3;
 
@@ -25,6 +26,20 @@ const FIND_LISTINGS = `
   ) AS ranked
   WHERE turn <= ${LISTINGS_PER_BUSINESS}`;
 
+/** A request may list several things, and a seller of any can answer: "rice, beans and oil". */
+function markListedHeads(analysis) {
+  const words = analysis.words.map((word, index, all) => {
+    const endsMainClause = !word.isSubordinate && all[index + 1]?.clauseIndex !== word.clauseIndex;
+    const sharesClauseWithHead = all.some(
+      (other) => other.role === 'head' && other.clauseIndex === word.clauseIndex,
+    );
+    const isListed =
+      word.role === 'detail' && word.kind === 'noun' && endsMainClause && !sharesClauseWithHead;
+    return isListed && namesThing(word) ? { ...word, role: 'head' } : word;
+  });
+  return { ...analysis, words };
+}
+
 /**
  * The best few listings of each business that share words with a request:
  *
@@ -35,20 +50,30 @@ const FIND_LISTINGS = `
  */
 export async function findListingsForRequest(db, request, { businessIds, localWordsFile }) {
   const { text, language, lat, lng, radiusKm } = request;
-  const options = { language, lat, lng, radiusM: radiusKm * 1000, localWordsFile };
-  const interpretation = toInterpretation(await analyzeText(db, text, options));
-  const words = interpretation.words.filter((word) => word.role !== 'excluded');
+  const options = {
+    language,
+    lat,
+    lng,
+    radiusM: radiusKm * 1000,
+    localWordsFile,
+  };
+  const analysis = markListedHeads(await analyzeText(db, text, options));
+  const words = toInterpretation(analysis).words.filter((word) => word.role !== 'excluded');
   const wordQueries = words.map(matchWord).filter(Boolean);
-  const [head] = selectWords(words, 'head');
-  if (!head || wordQueries.length === 0) return [];
+  if (wordQueries.length === 0) return [];
 
-  const essentialWords = selectWords(words, 'head', 'object');
+  // In Services, "my generator is noisy" asks for whoever services generators.
+  const isService = request.category === 'services';
+  const heads = selectWords(words, 'head').map((head) =>
+    isService ? { ...head, thing: { ...head.thing, isService } } : head,
+  );
+  const objectQueries = selectWords(words, 'object').map(matchWord);
   const listings = await db.rows(FIND_LISTINGS, [
     businessIds,
     matchAny(wordQueries),
-    matchThing(head),
-    matchAll(essentialWords.map(matchWord)),
-    matchAll(essentialWords.map((word) => matchVariants(word.variants, 'AB'))),
+    matchAny(heads.map(matchThing)),
+    matchAll([matchAny(heads.map(matchWord)), ...objectQueries]),
+    matchAll([matchAny(heads.map(matchInMainClause)), ...objectQueries]),
     wordQueries,
   ]);
   return listings.map(({ wordCount, ...listing }) => ({

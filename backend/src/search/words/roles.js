@@ -1,5 +1,4 @@
-import { hasKind } from './head.js';
-import { listCompoundLexemes } from './phrases.js';
+import { getCompoundLexeme, hasKind } from './phrases.js';
 
 export const ROLES = ['head', 'object', 'compound', 'detail', 'context', 'excluded'];
 
@@ -13,9 +12,8 @@ function findObject(words, head) {
 
 function findCompound(words, head, vocabulary) {
   const previous = words[words.indexOf(head) - 1];
-  if (previous?.clauseIndex !== head.clauseIndex) return undefined;
-  const isInUse = (lexeme) => vocabulary.getFamily(lexeme).counts.title > 0;
-  return listCompoundLexemes(previous, head).some(isInUse) ? previous : undefined;
+  const lexeme = previous?.clauseIndex === head.clauseIndex && getCompoundLexeme(previous, head);
+  return lexeme && vocabulary.getFamily(lexeme).counts.title > 0 ? previous : undefined;
 }
 
 /**

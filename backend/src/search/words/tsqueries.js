@@ -30,10 +30,12 @@ const matchPart = (terms, weights) => matchAny(terms.map((term) => matchLexeme(t
 
 const matchVariant = (parts, weights) => matchAll(parts.map((terms) => matchPart(terms, weights)));
 
-export const matchVariants = (variants, weights) =>
+const matchVariants = (variants, weights) =>
   matchAny(variants.map((parts) => matchVariant(parts, weights)));
 
 export const matchWord = (word) => word.query ?? matchVariants(word.variants);
+
+export const matchInMainClause = (word) => matchVariants(word.variants, 'AB');
 
 /** A phrase is the head if it is in the main clause and any of its parts is the head. */
 function matchAsHead(parts) {

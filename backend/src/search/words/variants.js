@@ -3,6 +3,7 @@
 import { isUnspaced, splitCompound, toTerm } from '@askaround/common/words';
 import { SERVICE_LEXEME, toCategoryLexeme, toPairLexeme } from '../../catalogue/terms/lexemes.js';
 import { isFunctionWord } from '../../catalogue/terms/tokens.js';
+import { hasKind } from './phrases.js';
 
 const MAX_PARTS = 6;
 const MIN_SPLIT_CHARS = 3;
@@ -27,7 +28,7 @@ function listSpellings({ tokens, joinedLexeme }) {
     words.map((token) => token.term),
     words.map((token) => toTerm(token.text)),
     words.flatMap(listParts).slice(0, MAX_PARTS),
-    ...(joinedLexeme ? [[joinedLexeme]] : []),
+    [words.map((token) => token.term).join('')],
     ...(words.length === 1 ? listSplits(words[0].term) : []).map((pair) => [toPairLexeme(...pair)]),
   ].filter((terms) => terms.length > 0);
 }
@@ -63,9 +64,42 @@ function countVariant(parts) {
 }
 
 /** Upper bounds for the number of rows that have any of `variants`. */
-export function countVariants(variants) {
+function countVariants(variants) {
   const variantCounts = variants.map(countVariant);
   return mapCounts((name) => variantCounts.reduce((sum, counts) => sum + counts[name], 0));
+}
+
+/** Keeps the variants whose parts are all in use, once each. */
+function selectInUse(variants) {
+  const inUse = variants.filter((parts) => parts.every((part) => part.terms.length > 0));
+  const keys = inUse.map((parts) => parts.map((part) => part.terms.toSorted()).join(' '));
+  return inUse.filter((_, index) => keys.indexOf(keys[index]) === index);
+}
+
+function listTypedVariants(phrase, vocabulary, resolveTerm) {
+  const variants = selectInUse(listSpellings(phrase).map((terms) => terms.map(resolveTerm)));
+  if (variants.length > 0 || !phrase.isPrefix || phrase.entry) return variants;
+  const { terms, counts } = vocabulary.getCompletions(phrase.term);
+  return terms.length > 0 ? [[{ terms: [`${phrase.term}*`], counts }]] : [];
+}
+
+function listSynonymVariants({ entry }, resolveTerm) {
+  const categoryTerms = entry.category ? [[toCategoryLexeme(entry.category)]] : [];
+  return [...categoryTerms, ...entry.alternatives].map((terms) => terms.map(resolveTerm));
+}
+
+/** A head's wider family counts in a listing of a service: "engraver" and "Trophy engraving". */
+function getActivityVariant({ term }, vocabulary) {
+  const activity = vocabulary.getFamily(toActivity(term), (form) => !isSameNoun(term, form));
+  return [activity, vocabulary.getFamily(SERVICE_LEXEME)];
+}
+
+/** "Barstool" as "bar stool", or the reverse, if listings only write it that way. */
+function findRespacedText(phrase, resolveTerm) {
+  const isInUse = (terms) => terms.every((term) => resolveTerm(term).terms.length > 0);
+  const text = listSpellings(phrase).find(isInUse)?.join(' ') ?? phrase.text;
+  const hasSameLetters = text.replaceAll(' ', '') === phrase.text.replaceAll(' ', '');
+  return text !== phrase.text && hasSameLetters && /^[a-z]/.test(text) ? text : undefined;
 }
 
 /**
@@ -74,34 +108,26 @@ export function countVariants(variants) {
  * - `typed`: its own spellings, or its completions if it is a prefix and no word
  * - `synonyms`: those from the thesaurus
  *
- * With `isHead`, a word's family is limited to its singular and plural, except among services.
+ * A head takes only its singular and plural, and any other word every form with its stem.
  */
-export function resolvePhrase(phrase, vocabulary, { isHead }) {
-  const { alternatives = [], kinds = [], category } = phrase.entry ?? {};
-  const isAnyForm = !isHead || kinds.includes('action');
+export function resolvePhrase(phrase, vocabulary, { isHead = false, isAlone = false } = {}) {
+  const isAnyForm = !isHead || hasKind(phrase, 'action');
   const resolveTerm = (term) =>
     vocabulary.getFamily(term, (form) => isAnyForm || isSameNoun(term, form));
-  const seenKeys = new Set();
-  const isNewAndInUse = (parts) => {
-    const key = parts.map((part) => part.terms.toSorted()).join(' ');
-    return parts.every((part) => part.terms.length > 0) && !seenKeys.has(key) && seenKeys.add(key);
-  };
 
-  const typed = listSpellings(phrase)
-    .map((terms) => terms.map(resolveTerm))
-    .filter(isNewAndInUse);
-  if (typed.length === 0 && phrase.isPrefix && !phrase.entry) {
-    const { terms, counts } = vocabulary.getCompletions(phrase.term);
-    if (terms.length > 0) typed.push([{ terms: [`${phrase.term}*`], counts }]);
-  }
-
-  const candidates = alternatives.map((terms) => terms.map(resolveTerm));
-  if (category) candidates.unshift([resolveTerm(toCategoryLexeme(category))]);
+  // "Food" alone is the category, and not dog food.
+  const isCategoryName = isAlone && phrase.text === phrase.entry?.category;
+  const typed = isCategoryName ? [] : listTypedVariants(phrase, vocabulary, resolveTerm);
+  const others = phrase.entry ? listSynonymVariants(phrase, resolveTerm) : [];
   if (isHead && !phrase.entry && phrase.tokens.length === 1) {
-    const isDerived = (form) => !isSameNoun(phrase.term, form);
-    const activity = vocabulary.getFamily(toActivity(phrase.term), isDerived);
-    candidates.push([activity, resolveTerm(SERVICE_LEXEME)]);
+    others.push(getActivityVariant(phrase, vocabulary));
   }
-  const synonyms = candidates.filter(isNewAndInUse);
-  return { ...phrase, typed, synonyms, counts: countVariants([...typed, ...synonyms]) };
+  const variants = selectInUse([...typed, ...others]);
+  return {
+    ...phrase,
+    respacedText: findRespacedText(phrase, resolveTerm),
+    typed,
+    synonyms: variants.slice(typed.length),
+    counts: countVariants(variants),
+  };
 }
