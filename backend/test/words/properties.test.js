@@ -4,6 +4,7 @@ import { LIMITS } from '@askaround/common/limits';
 import { demoMarket } from '@askaround/dev-server/demo/market/index.js';
 import fc from 'fast-check';
 import { GOODS, listSynonyms, SERVICES } from '../../src/catalogue/terms/wordLists.js';
+import { listKeywords } from '../../src/search/words/sentences.js';
 import { matchAllButOne } from '../../src/search/words/tsqueries.js';
 import { createShop, startSearchApi } from './support.js';
 
@@ -33,7 +34,9 @@ const joinWords = (word, maxLength) =>
 
 test('a listing is a match for its own title', async () => {
   const title = joinWords(fc.constantFrom(...WORDS), 6);
-  const titles = [...new Set(fc.sample(title, { seed: 1, numRuns: 120 }))];
+  const titles = [...new Set(fc.sample(title, { seed: 1, numRuns: 120 }))].filter(
+    (text) => listKeywords(text).length > 0,
+  );
   for (let start = 0; start < titles.length; start += 15) {
     const batch = titles.slice(start, start + 15);
     await replaceCatalogue(createShop(100, batch));

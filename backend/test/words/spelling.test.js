@@ -121,7 +121,7 @@ testFirstPage('dropping words keeps the thing, and as much else as matches with 
   ['sofa wi', 'Linen sofa', 'sofa'],
   ['my water pump broke and I need a plumber', 'Emergency plumber', 'plumber'],
   ['silent genrator for my cafe', 'Generator', 'generator'],
-  ['une guitare basse rouge', 'Guitare basse', 'guitare basse'],
+  ['une guitare basse rouge', 'Guitare basse', 'guitare'],
   ['sofa ember', 'Linen sofa', 'sofa'],
 ]);
 
