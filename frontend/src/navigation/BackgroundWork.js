@@ -1,5 +1,6 @@
 import { NotificationBanner } from '../components/notifications/NotificationBanner';
 import { useChatSync } from '../hooks/useChatSync';
+import { useDeletedBusinessExit } from '../hooks/useDeletedBusinessExit';
 import { usePhotoRecovery } from '../hooks/usePhotoRecovery';
 import { usePositionTracking } from '../hooks/usePositionTracking';
 import { useProductEventDelivery } from '../hooks/useProductEvents';
@@ -9,6 +10,7 @@ import { useUnfinishedPurchases } from '../hooks/usePurchases';
 /** What goes on for as long as someone is signed in, whichever screen is open. */
 export function BackgroundWork() {
   useProfileSync();
+  useDeletedBusinessExit();
   usePositionTracking();
   useChatSync();
   useUnfinishedPurchases();
