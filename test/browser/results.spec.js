@@ -7,7 +7,7 @@ test('acceptance 5: a business with branches at 2 km and 9 km is shown from the 
   api,
   person,
 }) => {
-  const near = branch(2000, { name: 'Sabo', address: '14 Sabo Road', hours: 'Daily 9–22' });
+  const near = branch(2000, { name: 'Sabo', address: '14 Sabo Road', hours: 'Daily 9:00–22:00' });
   const far = branch(9000, { name: 'Harbour' });
   await loadShops(
     api,
@@ -20,7 +20,7 @@ test('acceptance 5: a business with branches at 2 km and 9 km is shown from the 
   await expectRows(page, [/^Ember, 2\skm away at Sabo, 1 more branch\.$/]);
   await expectAccessible(page);
   await rowsOn(page).click();
-  await expect(chosenBranch).toHaveText(/Sabo.*2\skm.*14 Sabo Road.*Daily 9–22/);
+  await expect(chosenBranch).toHaveText(/Sabo.*2\skm.*14 Sabo Road.*09:00–22:00/);
   await expect(button(page, /^Harbour 9\skm/)).toBeVisible();
   await expectAccessible(page);
 
@@ -164,6 +164,50 @@ test('empty results offer a wider radius when that helps, and a request', async 
   await button(page, 'Post a request').click();
   await expect(page.getByRole('textbox').first()).toHaveValue('saxophone lessons');
   await expect(page.getByRole('radio', { name: 'Food' })).toBeChecked();
+});
+
+test('the list continues from the matches into Related, and the map pins only matches', async ({
+  api,
+  person,
+}) => {
+  await loadShops(
+    api,
+    shop('Next Door', {
+      branches: [100],
+      products: [product('Cushion for sofa', { price: 100_000 })],
+    }),
+    shop('Furniture Hall', {
+      branches: [5000],
+      products: [product('Leather sofa', { price: 900_000 })],
+    }),
+  );
+  const { page } = await person();
+  await page.goto('/search?q=sofa');
+  await expectRows(page, [/^Leather sofa/, /^Cushion for sofa/]);
+  await expect(page.getByRole('heading')).toHaveText(['4–6 km', 'Related']);
+  await expect(button(page, /^Closest/)).toBeHidden();
+  await expectAccessible(page);
+
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await expect(button(page, /^Leather sofa, ₦9,000, 5\skm$/)).toBeVisible();
+  await expect(button(page, /^Cushion/)).toBeHidden();
+});
+
+test('a branch chosen on a business’s page carries on to its items and to checkout', async ({
+  api,
+  person,
+}) => {
+  const branches = [branch(500, { name: 'Sabo' }), branch(9000, { name: 'Harbour' })];
+  const [ember] = await loadShops(api, shop('Ember', { branches, products: ['Rice'] }));
+  const { page } = await person();
+  await page.goto(`/businesses/${ember.id}`);
+  await button(page, /^Harbour/).click();
+  await expectRows(page, [/^Rice.* 9\skm away at Harbour/]);
+
+  await rowsOn(page).click();
+  await button(page, 'Order').click();
+  await expect(button(page, /^Place order/)).toBeVisible();
+  await expect(shown(page, /Harbour/)).toBeVisible();
 });
 
 test('a chain of 3,000 branches lists them by distance, a page at a time', async ({

@@ -7,21 +7,36 @@ import { usePosition } from './usePosition';
 
 const SAVED_PAGE_COUNT = 3;
 
-/**
- * A paged search from the buyer's position. When the API is unreachable, it returns the last results
- * of the same search, and `saved` holds their time and origin. A `pinned` search is never evicted.
- */
-export function useSearch(params, { pinned } = {}) {
-  const { origin } = usePosition();
-  const query = useSearchInfiniteQuery(origin ? { ...params, ...origin } : skipToken);
-  const { currentData, fulfilledTimeStamp: at } = query;
+export const getSearchKey = (params) => JSON.stringify(params, Object.keys(params).sort());
 
-  const key = JSON.stringify(params, Object.keys(params).sort());
+/**
+ * A paged search from the buyer's position. Besides the query's own fields, it returns:
+ *
+ * - `position`: what this list is measured from. New `params` take the current position.
+ * - `saved`: while the API is unreachable, the cached `{pages, at, origin}` of the same search.
+ * - `listKey`: changes with the params or the origin, but not on a refetch.
+ * - `latestData`: `currentData`, or the previous search's while this one loads.
+ *
+ * Results are cached only if `isCacheable`, and a `pinned` search is never evicted.
+ */
+export function useSearch(params, { pinned, isCacheable = true } = {}) {
+  const key = getSearchKey(params);
+  const position = usePosition(key);
+  const { origin } = position;
+  const query = useSearchInfiniteQuery(origin ? { ...params, ...origin } : skipToken);
+  const { currentData: liveData, fulfilledTimeStamp: at } = query;
+
   const data = useMemo(
-    () => currentData && { origin, at, pages: currentData.pages.slice(0, SAVED_PAGE_COUNT) },
-    [origin, at, currentData],
+    () =>
+      isCacheable && liveData
+        ? { origin, at, pages: liveData.pages.slice(0, SAVED_PAGE_COUNT) }
+        : undefined,
+    [isCacheable, origin, at, liveData],
   );
   const saved = useOfflineCache(searchCacheSlice, { query, key, data, pinned });
 
-  return { ...query, origin, saved, currentData: currentData ?? saved };
+  const currentData = liveData ?? saved;
+  const latestData = currentData ?? (query.isFetching ? query.data : undefined);
+  const listKey = `${key} ${origin?.lat} ${origin?.lng}`;
+  return { ...query, listKey, position, saved, currentData, latestData };
 }

@@ -8,6 +8,7 @@ import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import { useSelector } from 'react-redux';
+import { useReturnAfterExpiry } from '../hooks/useReturnAfterExpiry';
 import { SocketContext, useLiveSocket } from '../hooks/useSocket';
 import { useTheme } from '../hooks/useTheme';
 import { endRetryWindow } from '../services/writes';
@@ -15,7 +16,6 @@ import { BackgroundWork } from './BackgroundWork';
 import { keepTabsAtStackRoot } from './keepTabsAtStackRoot';
 import { SCREENS } from './screens';
 import { TAB_NAMES, Tabs } from './Tabs';
-import { useReturnAfterExpiry } from '../hooks/useReturnAfterExpiry';
 import { whileFocused } from './whileFocused';
 
 const STACK_SCREENS = omit(SCREENS, TAB_NAMES);

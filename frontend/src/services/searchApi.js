@@ -13,8 +13,13 @@ export const {
         url: '/search',
         params: { ...params, perSeller: params.businessId ? undefined : ITEMS_PER_SELLER },
       }),
+      infiniteQueryOptions: {
+        initialPageParam: '',
+        // Paging continues from the last match into each level of related rows.
+        getNextPageParam: (page) => page.nextCursor ?? page.relatedCursor,
+      },
       providesTags: ['Search'],
-      // Results that are kept would show first and then reshuffle.
+      // Cached results would render first and then be reordered by the refetch.
       keepUnusedDataFor: 0,
     }),
     productNear: build.query({

@@ -1,18 +1,19 @@
 import { COUNT_CAP } from '@askaround/common/searchConstants';
 
+// Rows that release 1.0.0 saved on the device have no `kind`.
 export const isItem = (row) => 'title' in row;
 
 export const countText = (count) => (count >= COUNT_CAP ? `${COUNT_CAP}+` : String(count));
 
-/** Where a row is sold. A branch that is named like its business is told apart by its address. */
-export const placeOf = ({ branch, business }) =>
+/** A row's branch name, or its address when the branch has the same name as its business. */
+export const getBranchLabel = ({ branch, business }) =>
   branch.name.toLowerCase() === business.name.toLowerCase() ? branch.address : branch.name;
 
-/** Short facts on one line, leaving out those that are missing. */
+/** Joins the truthy `facts` with a middle dot. */
 export const dotted = (...facts) => facts.filter(Boolean).join(' · ');
 
-/** The screen and params that a search row opens, on the branch that the row shows. */
-export const destinationOf = (row) =>
+/** The screen name and params that a search row opens, on the branch that the row shows. */
+export const getRowRoute = (row) =>
   isItem(row)
     ? ['Product', { productId: row.id, branchId: row.branch.id }]
     : ['Business', { businessId: row.id, branchId: row.branch.id }];

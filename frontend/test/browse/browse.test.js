@@ -4,37 +4,7 @@ import fc from 'fast-check';
 import { formatDistance } from '../../src/utils/format';
 import { press, settle, type } from '../helpers/gestures';
 import { page, renderApp } from '../helpers/renderApp';
-
-const business = { id: 'ember', name: 'Ember Kitchen', verified: true, categories: ['food'] };
-const sabo = { id: 'sabo', name: 'Sabo', address: '14 Sabo Road', hours: '', lat: 6.61, lng: 3.35 };
-const harbour = { ...sabo, id: 'harbour', name: 'Harbour', address: '3 Harbour Close' };
-const seller = {
-  id: 'ember',
-  business,
-  branch: sabo,
-  distanceM: 1990,
-  band: 0,
-  otherBranches: 1,
-  boosted: true,
-};
-const tray = {
-  ...seller,
-  id: 'tray',
-  title: 'Party tray',
-  price: 1_850_000,
-  currency: 'NGN',
-  category: 'food',
-  moreFromSeller: 0,
-};
-const fish = {
-  ...tray,
-  id: 'fish',
-  title: 'Fish',
-  branch: harbour,
-  distanceM: 9000,
-  band: 4,
-  boosted: false,
-};
+import { business, fish, harbour, sabo, seller, tray } from './samples';
 
 const replies = {
   'GET /requests': page([]),

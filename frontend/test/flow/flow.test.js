@@ -16,9 +16,9 @@ const RICE = {
   branch: { id: 'sabo', name: 'Sabo' },
 };
 
-async function openCard() {
+async function openCard(replies) {
   const app = await renderApp('/flow', {
-    replies: { 'GET /flow': page([RICE]), 'GET /saved/rice': { saved: false } },
+    replies: { 'GET /flow': page([RICE]), 'GET /saved/rice': { saved: false }, ...replies },
   });
   // The carousel shows nothing until it knows its size.
   const carousel = await screen.findByTestId('carousel-content-container');
@@ -34,6 +34,22 @@ test('a card tells the price, seller, distance, branch and tags, and opens its b
 
   await press('View business');
   expect(callsTo('GET /businesses/ember')[0].params.branchId).toBe('sabo');
+});
+
+test('a card of the user’s own business has no Chat button', async () => {
+  await openCard({ 'GET /businesses': page([RICE.business]) });
+  await screen.findByRole('button', { name: 'View business' });
+  expect(screen.queryByRole('button', { name: 'Chat with Ember' })).toBeNull();
+});
+
+test('only the card on screen counts as an impression', async () => {
+  const { callsTo } = await openCard({
+    'GET /flow': page([RICE, { ...RICE, id: 'beans', title: 'Beans' }]),
+    'POST /product-events': {},
+  });
+  await settle(undefined, 10_000);
+  const events = callsTo('POST /product-events').flatMap((call) => call.body.events);
+  expect(events).toEqual([{ productId: 'rice', kind: 'impression' }]);
 });
 
 test('the heart fills at the tap, and empties again if the save fails', async () => {

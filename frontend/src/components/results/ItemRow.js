@@ -1,75 +1,87 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { space, TOUCH_SIZE } from '../../constants/theme';
-import { useFormat } from '../../hooks/useFormat';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { makeStyles } from '../../hooks/useTheme';
-import { countText, destinationOf } from '../../utils/results';
+import { countText, getRowRoute } from '../../utils/results';
+import { OpenStatusText } from '../branch/OpenStatus';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
-import { Row, Stack } from '../Layout';
 import { CategoryTile } from '../Pictures';
 import { BoostedTag } from '../Tag';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
-import { BoostExplainer, Distance, SellerName, useRowWording } from './RowParts';
+import { BoostExplainer, Distance, SellerName } from './RowParts';
+import { useRowText } from './useRowText';
 
-/** One item of a search. With `onMore`, a folded seller's last row leads to the rest. */
-export function ItemRow({ row, onMore, style }) {
+function MoreFromSeller({ row: { business, moreFromSeller }, onPress }) {
   const { t } = useTranslation();
+  return (
+    <Tap onPress={() => onPress(business)} style={useStyles().more}>
+      <Text variant="label" tone="accent" grow>
+        {t('browse.moreFrom', { number: countText(moreFromSeller), seller: business.name })}
+      </Text>
+      <Icon name="chevron-forward" size={16} tone="accent" />
+    </Tap>
+  );
+}
+
+/** One item of a search. With `onMore`, a folded seller's last row links to the rest. */
+export function ItemRow({ row, onMore, style }) {
   const styles = useStyles();
-  const format = useFormat();
   const navigation = useNavigation();
-  const { branchLine, sentence } = useRowWording(row);
+  const { price, openStatus, branchLine, accessibilityLabel } = useRowText(row);
   const isNarrow = useIsNarrow();
+  const title = (
+    <Text variant="strong" lines={3}>
+      {row.title}
+    </Text>
+  );
   return (
     <Card gap="none" style={[styles.card, style]}>
       <Tap
-        label={sentence}
-        onPress={() => navigation.navigate(...destinationOf(row))}
+        label={accessibilityLabel}
+        onPress={() => navigation.navigate(...getRowRoute(row))}
         style={styles.main}
       >
         <CategoryTile category={row.category} url={row.photo} size={isNarrow ? 56 : 84} />
-        <Stack gap="none" grow style={styles.words}>
-          <Row spread style={styles.top}>
-            <Text variant="strong" lines={3}>
-              {row.title}
-            </Text>
-            {row.boosted && <BoostedTag />}
-          </Row>
+        <View style={styles.details}>
+          {row.boosted ? (
+            <View style={styles.titleLine}>
+              {title}
+              <BoostedTag />
+            </View>
+          ) : (
+            title
+          )}
           <SellerName business={row.business} />
           <Text variant="small" tone="muted" lines={2}>
             {branchLine}
           </Text>
-          <Row spread wrap>
+          <OpenStatusText status={openStatus} />
+          <View style={styles.priceLine}>
             <Text variant="price" tone="accent">
-              {format.money(row.price, row.currency)}
+              {price}
             </Text>
             <Distance metres={row.distanceM} />
-          </Row>
-        </Stack>
+          </View>
+        </View>
       </Tap>
       {row.boosted && <BoostExplainer name={row.title} />}
-      {onMore && row.moreFromSeller > 0 && (
-        <Tap onPress={() => onMore(row.business)} style={styles.more}>
-          <Text variant="label" tone="accent" grow>
-            {t('browse.moreFrom', {
-              number: countText(row.moreFromSeller),
-              seller: row.business.name,
-            })}
-          </Text>
-          <Icon name="chevron-forward" size={16} tone="accent" />
-        </Tap>
-      )}
+      {onMore && row.moreFromSeller > 0 && <MoreFromSeller row={row} onPress={onMore} />}
     </Card>
   );
 }
 
+const spreadLine = { flexDirection: 'row', justifyContent: 'space-between', columnGap: space.sm };
+
 const useStyles = makeStyles(({ colors }) => ({
   card: { padding: 0 },
   main: { flexDirection: 'row', gap: space.md, padding: 10, paddingRight: space.md },
-  words: { justifyContent: 'space-between', gap: 2 },
-  top: { alignItems: 'flex-start' },
+  details: { flex: 1, justifyContent: 'space-between', gap: 2 },
+  titleLine: { ...spreadLine, alignItems: 'flex-start' },
+  priceLine: { ...spreadLine, flexWrap: 'wrap', alignItems: 'center' },
   more: {
     flexDirection: 'row',
     alignItems: 'center',

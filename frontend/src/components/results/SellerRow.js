@@ -3,27 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { categoryNames } from '../../utils/categories';
-import { destinationOf, dotted, placeOf } from '../../utils/results';
+import { dotted, getBranchLabel, getRowRoute } from '../../utils/results';
+import { OpenStatusText } from '../branch/OpenStatus';
 import { Card } from '../Card';
 import { Row, Stack } from '../Layout';
 import { Avatar } from '../Pictures';
 import { BoostedTag } from '../Tag';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
-import { BoostExplainer, Distance, SellerName, useRowWording } from './RowParts';
+import { BoostExplainer, Distance, SellerName } from './RowParts';
+import { useRowText } from './useRowText';
 
 /** One business of a search, from its nearest branch. */
 export function SellerRow({ row, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sentence } = useRowWording(row);
+  const { openStatus, accessibilityLabel } = useRowText(row);
   const { name, logoUrl, categories } = row.business;
-  const trades = categoryNames(t, categories);
   return (
     <Card style={[styles.card, style]}>
       <Tap
-        label={sentence}
-        onPress={() => navigation.navigate(...destinationOf(row))}
+        label={accessibilityLabel}
+        onPress={() => navigation.navigate(...getRowRoute(row))}
         style={styles.main}
       >
         <Avatar name={name} url={logoUrl} />
@@ -33,9 +34,12 @@ export function SellerRow({ row, style }) {
             <Distance metres={row.distanceM} />
           </Row>
           <Row spread style={styles.bottom}>
-            <Text variant="small" tone="muted" lines={3}>
-              {dotted(placeOf(row), trades)}
-            </Text>
+            <Stack gap="none" grow>
+              <Text variant="small" tone="muted" lines={3}>
+                {dotted(getBranchLabel(row), categoryNames(t, categories))}
+              </Text>
+              <OpenStatusText status={openStatus} />
+            </Stack>
             {row.boosted && <BoostedTag />}
           </Row>
         </Stack>

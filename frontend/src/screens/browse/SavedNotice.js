@@ -2,18 +2,18 @@ import { metresBetween } from '@askaround/common/distance';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useFormat } from '../../hooks/useFormat';
-import { usePosition } from '../../hooks/usePosition';
+import { useCurrentPosition } from '../../hooks/usePosition';
 import { MOVED_M } from '../../store/positionSlice';
 
 /** Marks results that were kept on the device with their age. */
 export function SavedNotice({ saved }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { origin } = usePosition();
-  const moved = origin ? metresBetween(origin, saved.origin) : 0;
-  const text = t(moved > MOVED_M ? 'browse.savedElsewhere' : 'browse.saved', {
+  const { origin } = useCurrentPosition();
+  const movedMetres = origin ? metresBetween(origin, saved.origin) : 0;
+  const text = t(movedMetres > MOVED_M ? 'browse.savedElsewhere' : 'browse.saved', {
     age: format.ago(saved.at),
-    distance: format.distance(moved),
+    distance: format.distance(movedMetres),
   });
   return <Notice tint="grey" icon="time-outline" text={text} />;
 }

@@ -6,30 +6,25 @@ import { Row } from '../../components/Layout';
 import { radius, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 
-/** The search bar around its text. It ends in the camera, or in a cross when given `onClear`. */
-export function SearchPill({ onClear, grow, children }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+/** The frame and icon of a search bar, around its text and trailing button. */
+export function SearchPill({ grow, children }) {
   return (
     <Row grow={grow} style={useStyles().pill}>
       <Icon name="search-outline" size={18} tone="muted" />
       {children}
-      {onClear ? (
-        <IconButton
-          icon="close-circle"
-          size={20}
-          tone="muted"
-          label={t('browse.clearSearch')}
-          onPress={onClear}
-        />
-      ) : (
-        <IconButton
-          icon="camera-outline"
-          label={t('browse.photoSearch')}
-          onPress={() => navigation.navigate('PhotoSearch')}
-        />
-      )}
     </Row>
+  );
+}
+
+export function PhotoSearchButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="camera-outline"
+      label={t('browse.photoSearch')}
+      onPress={() => navigation.navigate('PhotoSearch')}
+    />
   );
 }
 

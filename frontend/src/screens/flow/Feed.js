@@ -1,17 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState, FailedState } from '../../components/EmptyState';
+import { useProductEvents } from '../../hooks/useProductEvents';
+import { useMyBusinessesQuery } from '../../services/businessApi';
 import { useFlowInfiniteQuery } from '../../services/flowApi';
 import { itemsOf } from '../../utils/pages';
 import { FlowCard, FlowSkeleton } from './FlowCard';
 import { Pager } from './Pager';
 
-const CARDS_IN_HAND = 6;
-const END = {};
+const PREFETCH_THRESHOLD = 6;
+const END_PAGE = {};
 
-function NothingMore({ isEmpty, onRestart }) {
+function FeedEnd({ isEmpty, onRestart }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const state = isEmpty ? 'empty' : 'end';
@@ -31,29 +33,45 @@ function NothingMore({ isEmpty, onRestart }) {
 export function Feed({ origin, run, onRestart }) {
   const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } =
     useFlowInfiniteQuery({ origin, run });
-  const [index, setIndex] = useState(0);
-  const cards = useMemo(() => [...itemsOf(currentData), END], [currentData]);
+  const [requestedIndex, setIndex] = useState(0);
+  const cards = useMemo(() => [...itemsOf(currentData), END_PAGE], [currentData]);
+  // A refetch can return fewer cards.
+  const index = Math.min(requestedIndex, cards.length - 1);
 
-  const wantsMore = hasNextPage && !isFetching && !error && cards.length - index <= CARDS_IN_HAND;
+  const { data: ownBusinesses } = useMyBusinessesQuery();
+  const isOwn = (card) => ownBusinesses?.items.some(({ id }) => id === card.business.id) ?? false;
+
+  const { recordImpression } = useProductEvents();
+  const productId = cards[index].id;
+  useFocusEffect(
+    useCallback(() => {
+      if (productId) recordImpression(productId);
+    }, [recordImpression, productId]),
+  );
+
+  const shouldFetchMore =
+    hasNextPage && !isFetching && !error && cards.length - index <= PREFETCH_THRESHOLD;
   useEffect(() => {
-    if (wantsMore) fetchNextPage();
-  }, [wantsMore, fetchNextPage]);
+    if (shouldFetchMore) fetchNextPage();
+  }, [shouldFetchMore, fetchNextPage]);
 
-  function afterCards() {
+  function renderEndPage() {
     if (currentData && !hasNextPage) {
-      return <NothingMore isEmpty={cards.length === 1} onRestart={onRestart} />;
+      return <FeedEnd isEmpty={cards.length === 1} onRestart={onRestart} />;
     }
     if (!error || isFetching) return <FlowSkeleton />;
     return <FailedState error={error} retry={currentData ? fetchNextPage : refetch} />;
   }
 
-  if (cards.length === 1) return afterCards();
+  if (cards.length === 1) return renderEndPage();
   return (
     <Pager
       data={cards}
-      index={Math.min(index, cards.length - 1)}
+      index={index}
       onIndexChange={setIndex}
-      renderPage={(card) => (card === END ? afterCards() : <FlowCard row={card} />)}
+      renderPage={(card) =>
+        card === END_PAGE ? renderEndPage() : <FlowCard row={card} isOwn={isOwn(card)} />
+      }
     />
   );
 }

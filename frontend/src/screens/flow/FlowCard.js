@@ -2,26 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { OpenStatusText } from '../../components/branch/OpenStatus';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SaveButton } from '../../components/flow/SaveButton';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
 import { Picture } from '../../components/Pictures';
-import {
-  BoostExplainer,
-  Distance,
-  SellerName,
-  useRowWording,
-} from '../../components/results/RowParts';
+import { BoostExplainer, Distance, SellerName } from '../../components/results/RowParts';
+import { useRowText } from '../../components/results/useRowText';
 import { BoostedTag } from '../../components/Tag';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { CATEGORY_LOOK } from '../../constants/categories';
 import { radius, space } from '../../constants/theme';
-import { useFormat } from '../../hooks/useFormat';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
-import { destinationOf, dotted } from '../../utils/results';
+import { dotted, getRowRoute } from '../../utils/results';
 
 const BLUR = 24;
 
@@ -44,25 +40,28 @@ function Photo({ row }) {
   );
 }
 
-/** One product, filling the pager. */
-export const FlowCard = memo(function FlowCard({ row }) {
+/** One product, filling the pager. `isOwn` is true if the user's business sells it. */
+export const FlowCard = memo(function FlowCard({ row, isOwn }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const format = useFormat();
   const { navigate } = useNavigation();
-  const { branchLine, sentence } = useRowWording(row);
+  const { price, openStatus, branchLine, accessibilityLabel } = useRowText(row);
   const { id: businessId, name: seller } = row.business;
   return (
     <Card gap="none" style={styles.card}>
-      <Tap label={sentence} onPress={() => navigate(...destinationOf(row))} style={styles.fill}>
+      <Tap
+        label={accessibilityLabel}
+        onPress={() => navigate(...getRowRoute(row))}
+        style={styles.fill}
+      >
         <Photo row={row} />
-        <Stack gap="xs" style={styles.words}>
+        <Stack gap="xs" style={styles.details}>
           <Text variant="title" lines={2}>
             {row.title}
           </Text>
           <Row spread wrap>
             <Text variant="title" tone="accent">
-              {format.money(row.price, row.currency)}
+              {price}
             </Text>
             <Distance metres={row.distanceM} />
           </Row>
@@ -70,6 +69,7 @@ export const FlowCard = memo(function FlowCard({ row }) {
           <Text variant="small" tone="muted" lines={2}>
             {dotted(branchLine, t(`common.categories.${row.category}`))}
           </Text>
+          <OpenStatusText status={openStatus} />
         </Stack>
       </Tap>
       {row.boosted && <BoostExplainer name={row.title} style={styles.explainer} />}
@@ -79,12 +79,14 @@ export const FlowCard = memo(function FlowCard({ row }) {
           label={t('flow.viewBusiness')}
           onPress={() => navigate('Business', { businessId, branchId: row.branch.id })}
         />
-        <IconButton
-          icon="chatbubble-outline"
-          label={t('flow.chat', { seller })}
-          onPress={() => navigate('Chat', { businessId })}
-          style={styles.action}
-        />
+        {!isOwn && (
+          <IconButton
+            icon="chatbubble-outline"
+            label={t('flow.chat', { seller })}
+            onPress={() => navigate('Chat', { businessId, productId: row.id })}
+            style={styles.action}
+          />
+        )}
         <SaveButton productId={row.id} title={row.title} style={styles.action} />
       </Row>
     </Card>
@@ -97,7 +99,7 @@ export function FlowSkeleton() {
   return (
     <Card accessible role="progressbar" aria-label={t('common.loading')} style={styles.card}>
       <View style={styles.photo} />
-      <Stack gap="lg" style={styles.words}>
+      <Stack gap="lg" style={styles.details}>
         {['70%', '35%', '55%', '100%'].map((width) => (
           <View key={width} style={[styles.blankLine, { width }]} />
         ))}
@@ -117,14 +119,14 @@ const useStyles = makeStyles(({ tints }) => ({
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: tints.grey.ground,
-    // Or a browser would drag the picture and not the page.
+    // Otherwise a browser drags the image instead of the page.
     pointerEvents: 'none',
   },
   // Larger than the frame, because a blur fades out at its edges.
   backdrop: { position: 'absolute', inset: -2 * BLUR },
   tag: { position: 'absolute', top: space.lg, left: space.lg },
   explainer: { top: space.xs, left: space.md },
-  words: { padding: space.lg },
+  details: { padding: space.lg },
   actions: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   action: { width: 52, height: 52, borderRadius: radius.md, backgroundColor: tints.teal.ground },
   blankLine: { height: 20, borderRadius: radius.pill, backgroundColor: tints.grey.ground },

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { HeaderBand } from '../../components/Header';
 import { Row } from '../../components/Layout';
+import { MovedNotice } from '../../components/position/MovedNotice';
 import { PositionBar } from '../../components/position/PositionBar';
 import { PositionNeeded } from '../../components/position/PositionNeeded';
 import { Screen } from '../../components/Screen';
@@ -14,10 +15,11 @@ import { Feed } from './Feed';
 
 export function FlowScreen() {
   const { t } = useTranslation();
-  const { origin } = usePosition();
   // Each run is a feed of its own, which starts at page one and at the first card.
   const [run, setRun] = useState(0);
   const restart = () => setRun(run + 1);
+  const position = usePosition(run);
+  const { origin } = position;
 
   const header = (
     <HeaderBand>
@@ -40,6 +42,9 @@ export function FlowScreen() {
   );
   return (
     <Screen header={header} scroll={false}>
+      <View style={styles.notice}>
+        <MovedNotice position={position} />
+      </View>
       {origin ? (
         <Feed
           key={`${run} ${origin.lat} ${origin.lng}`}
@@ -54,4 +59,7 @@ export function FlowScreen() {
   );
 }
 
-const styles = StyleSheet.create({ refresh: { marginRight: -space.sm } });
+const styles = StyleSheet.create({
+  notice: { top: space.sm, paddingHorizontal: space.md },
+  refresh: { marginRight: -space.sm },
+});

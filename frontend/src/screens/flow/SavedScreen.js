@@ -34,7 +34,7 @@ function SavedRow({ product }) {
           <SellerName business={product.business} />
           <Row wrap style={styles.facts}>
             <Text variant="price" tone={available ? 'accent' : 'muted'}>
-              {format.money(product.price, product.currency)}
+              {format.price(product)}
             </Text>
             {!available && <Tag tint="grey" label={t('flow.unavailable')} />}
             {available && distanceM !== null && <Distance metres={distanceM} />}

@@ -1,117 +1,125 @@
-import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { Sheet } from '../../../components/Sheet';
 import { space } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
-import { useBusinessNearQuery } from '../../../services/searchApi';
+import { ActiveFilterChips } from './ActiveFilterChips';
 import { FilterSheet } from './FilterSheet';
+import { RESULT_TYPES } from './useResultParams';
 
 const RADII_KM = [1, 2, 5, 10, 25, 50, 100];
 
-function Strip({ children }) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.strip}
-    >
-      {children}
-    </ScrollView>
-  );
-}
+// The controls are memoized, since the bar re-renders at each pause in typing.
 
-/** Each filter in force, as `[param, label]`. */
-function useActiveFilters({ businessId, category, minPrice, maxPrice, verified }) {
+const TypeChips = memo(function TypeChips({ type, onChange }) {
   const { t } = useTranslation();
-  const { money } = useFormat();
-  const { currentData: seller } = useBusinessNearQuery(businessId ? { businessId } : skipToken);
-  return Object.entries({
-    businessId: businessId && (seller?.name ?? t('browse.filters.oneSeller')),
-    category: category && t(`common.categories.${category}`),
-    minPrice: minPrice !== undefined && t('browse.filters.from', { price: money(minPrice) }),
-    maxPrice: maxPrice !== undefined && t('browse.filters.upTo', { price: money(maxPrice) }),
-    verified: verified && t('common.verified'),
-  }).filter(([, label]) => label);
-}
+  return (
+    <ChipGroup
+      label={t('browse.kind')}
+      options={RESULT_TYPES.map((value) => ({ value, label: t(`browse.types.${value}`) }))}
+      value={type}
+      onChange={(value) => onChange({ type: value })}
+      style={styles.types}
+    />
+  );
+});
 
-/** A `compact` bar leaves the map its room, and only marks that filters are in force. */
-export function FilterBar({ search, compact, onChange }) {
+const OpenNowChip = memo(function OpenNowChip({ isSelected, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Chip
+      role="checkbox"
+      label={t('browse.filters.openNow')}
+      selected={isSelected}
+      onPress={() => onChange({ openNow: isSelected ? undefined : true })}
+    />
+  );
+});
+
+const RadiusChip = memo(function RadiusChip({ radiusKm, onChange }) {
   const { t } = useTranslation();
   const { distance } = useFormat();
-  const [sheet, setSheet] = useState(null);
-  const isNarrow = useIsNarrow();
-  const active = useActiveFilters(search);
-  const radius = distance(search.radiusKm * 1000);
-  const close = () => setSheet(null);
+  const [isOpen, setOpen] = useState(false);
+  const radius = distance(radiusKm * 1000);
 
-  function apply(changed) {
-    close();
-    onChange(changed);
+  function applyRadius(value) {
+    setOpen(false);
+    onChange({ radiusKm: value });
   }
 
   return (
-    <View style={styles.bar}>
-      <Strip>
-        <ChipGroup
-          label={t('browse.kind')}
-          options={[
-            { value: 'items', label: t('browse.items') },
-            { value: 'businesses', label: t('browse.sellers') },
-          ]}
-          value={search.type}
-          onChange={(type) => onChange({ type })}
-          wrap={false}
-          style={styles.kinds}
-        />
-        <Chip
-          label={radius}
-          aria-label={t('browse.filters.radiusNow', { radius })}
-          iconAfter={!isNarrow && 'chevron-down'}
-          onPress={() => setSheet('radius')}
-        />
-        <Chip
-          label={isNarrow ? undefined : t('browse.filters.title')}
-          aria-label={t('browse.filters.title')}
-          icon="options-outline"
-          selected={compact && active.length > 0}
-          onPress={() => setSheet('filters')}
-        />
-      </Strip>
-      {active.length > 0 && !compact && (
-        <Strip>
-          {active.map(([param, filter]) => (
-            <Chip
-              key={param}
-              label={filter}
-              aria-label={t('browse.filters.remove', { filter })}
-              iconAfter="close"
-              onPress={() => onChange({ [param]: undefined })}
-            />
-          ))}
-        </Strip>
-      )}
-      {sheet === 'radius' && (
-        <Sheet title={t('browse.filters.radius')} onClose={close}>
+    <>
+      <Chip
+        label={radius}
+        aria-label={t('browse.filters.radiusNow', { radius })}
+        iconAfter="chevron-down"
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('browse.filters.radius')} onClose={() => setOpen(false)}>
           <ChipGroup
             label={t('browse.filters.radius')}
             options={RADII_KM.map((value) => ({ value, label: distance(value * 1000) }))}
-            value={search.radiusKm}
-            onChange={(radiusKm) => apply({ radiusKm })}
+            value={radiusKm}
+            onChange={applyRadius}
           />
         </Sheet>
       )}
-      {sheet === 'filters' && <FilterSheet search={search} onApply={apply} onClose={close} />}
+    </>
+  );
+});
+
+function FiltersChip({ search, onChange }) {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const [isOpen, setOpen] = useState(false);
+  const label = t('browse.filters.title');
+
+  function applyFilters(filters) {
+    setOpen(false);
+    onChange(filters);
+  }
+
+  return (
+    <>
+      <Chip
+        label={isNarrow ? undefined : label}
+        aria-label={label}
+        icon="options-outline"
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <FilterSheet search={search} onApply={applyFilters} onClose={() => setOpen(false)} />
+      )}
+    </>
+  );
+}
+
+/** `conditions` are the filters that the server parsed from `search.q`. `onChange` takes params. */
+export function FilterBar({ search, conditions, onChange }) {
+  const hasOpenNowCondition = conditions?.some(({ kind }) => kind === 'openNow');
+  return (
+    <View style={styles.bar}>
+      <View style={styles.line}>
+        <TypeChips type={search.type} onChange={onChange} />
+        <FiltersChip search={search} onChange={onChange} />
+      </View>
+      <View style={styles.line}>
+        <RadiusChip radiusKm={search.radiusKm} onChange={onChange} />
+        {(search.openNow || !hasOpenNowCondition) && (
+          <OpenNowChip isSelected={Boolean(search.openNow)} onChange={onChange} />
+        )}
+        <ActiveFilterChips search={search} conditions={conditions} onChange={onChange} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: space.sm },
-  strip: { flexGrow: 1, gap: 6, paddingHorizontal: space.lg },
-  kinds: { flexGrow: 1 },
+  bar: { paddingTop: space.sm, paddingHorizontal: space.lg },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  types: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,13 +5,19 @@ import { TextButton } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { Row } from '../../../components/Layout';
 import { Section } from '../../../components/Section';
-import { recentCleared } from '../../../store/searchHistorySlice';
+import { recentCleared, searched } from '../../../store/searchHistorySlice';
 
 export function RecentSearches({ onChoose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const recent = useSelector((state) => state.searchHistory.recent);
   if (recent.length === 0) return null;
+
+  function chooseQuery(query) {
+    dispatch(searched(query));
+    onChoose(query);
+  }
+
   return (
     <Section
       title={t('browse.recent')}
@@ -20,8 +26,8 @@ export function RecentSearches({ onChoose }) {
       }
     >
       <Row wrap style={styles.chips}>
-        {recent.map((words) => (
-          <Chip key={words} icon="time-outline" label={words} onPress={() => onChoose(words)} />
+        {recent.map((query) => (
+          <Chip key={query} icon="time-outline" label={query} onPress={() => chooseQuery(query)} />
         ))}
       </Row>
     </Section>

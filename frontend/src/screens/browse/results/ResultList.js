@@ -1,91 +1,110 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
 import { TextButton } from '../../../components/Button';
 import { PagedList } from '../../../components/PagedList';
+import { PositionNeeded } from '../../../components/position/PositionNeeded';
 import { ResultRow } from '../../../components/results/ResultRow';
 import { space } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
+import { useImpressionTracking } from '../../../hooks/useProductEvents';
 import { makeStyles } from '../../../hooks/useTheme';
 import { itemsOf } from '../../../utils/pages';
-import { destinationOf } from '../../../utils/results';
-import { BandHeading } from './BandHeading';
+import { getRowRoute } from '../../../utils/results';
+import { BandHeading, RelatedHeading } from '../ResultHeadings';
 
-/** The rows of a search under their band headings. Other props go to the PagedList. */
-export function ResultList({ query, ...rest }) {
+/**
+ * The matches of a `useSearch` query under their band headings, then `aboveRelated` and the related
+ * rows. Other props go to the PagedList.
+ */
+export function ResultList({ query, aboveRelated, onMoreFromSeller, ...listProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const navigation = useNavigation();
-  const list = useRef(null);
-  const [marked, setMarked] = useState(null);
+  const impressionTracking = useImpressionTracking();
+  const listRef = useRef(null);
+  const [highlightedRow, setHighlightedRow] = useState(null);
 
-  // The rows of the last search stay until the next arrive, so that typing doesn't flicker.
-  const isOutdated = !query.currentData && query.isFetching;
-  const data = isOutdated ? query.data : query.currentData;
+  const data = query.latestData;
   const rows = useMemo(() => itemsOf(data), [data]);
   const closest = data?.pages[0].closest;
 
-  // New results get a new list, which starts at the top and draws one screenful before the rest.
-  const firstPageKey = data?.pages[0].items.map((row) => row.id).join();
+  // A new search's rows get a new list, which starts at the top and renders one viewport first.
+  const [listKey, setListKey] = useState(query.listKey);
+  if (query.currentData && listKey !== query.listKey) setListKey(query.listKey);
 
-  // Reads the search when tapped, or every row would be drawn again at each pause in typing.
-  const openSeller = useCallback(
-    ({ id: businessId }) => {
-      const { params } = navigation.getState().routes.at(-1);
-      navigation.push('Results', { ...params, businessId });
-    },
-    [navigation],
-  );
+  // Behind many boosts, the row may be too far down to have been loaded or measured.
+  const openClosest = () => navigation.navigate(...getRowRoute(closest));
 
-  // Behind many boosts, the row may be too far down to have been drawn.
-  const openClosest = () => navigation.navigate(...destinationOf(closest));
-
-  function showClosest() {
+  function scrollToClosest() {
     const index = rows.findIndex((row) => row.id === closest.id);
     if (index < 0) return openClosest();
-    setMarked(rows[index]);
-    list.current.scrollToIndex({ index, viewPosition: 0.3 });
+    setHighlightedRow(rows[index]);
+    listRef.current.scrollToIndex({ index, viewPosition: 0.3 });
+  }
+
+  function renderHeading(row, previousRow) {
+    if (row.related) {
+      if (previousRow?.related) return null;
+      return (
+        <>
+          <View style={styles.aboveRelated}>{aboveRelated}</View>
+          <RelatedHeading />
+        </>
+      );
+    }
+    if (row.band === previousRow?.band) return null;
+    return (
+      <BandHeading band={row.band}>
+        {!previousRow && closest?.distanceM < row.distanceM && (
+          <TextButton
+            label={t('browse.closest', { distance: format.distance(closest.distanceM) })}
+            iconAfter="arrow-down"
+            onPress={scrollToClosest}
+          />
+        )}
+      </BandHeading>
+    );
   }
 
   const renderItem = ({ item: row, index }) => (
     <>
-      {row.band !== rows[index - 1]?.band && (
-        <BandHeading band={row.band}>
-          {index === 0 && closest.distanceM < row.distanceM && (
-            <TextButton
-              label={t('browse.closest', { distance: format.distance(closest.distanceM) })}
-              iconAfter="arrow-down"
-              onPress={showClosest}
-            />
-          )}
-        </BandHeading>
-      )}
-      <ResultRow row={row} onMore={openSeller} style={row === marked && styles.marked} />
+      {renderHeading(row, rows[index - 1])}
+      <ResultRow
+        row={row}
+        onMore={onMoreFromSeller}
+        style={row === highlightedRow && styles.highlighted}
+      />
     </>
   );
 
   return (
     <PagedList
-      key={firstPageKey}
-      ref={list}
+      key={listKey}
+      ref={listRef}
       testID="results"
       query={query}
       items={rows}
       renderItem={renderItem}
-      initialNumToRender={6}
-      maxToRenderPerBatch={5}
+      waiting={query.position.status === 'needed' && <PositionNeeded />}
+      initialNumToRender={4}
+      maxToRenderPerBatch={4}
       windowSize={5}
+      onScrollBeginDrag={Keyboard.dismiss}
       onScrollToIndexFailed={openClosest}
-      style={isOutdated && styles.outdated}
+      style={data !== query.currentData && styles.outdated}
       contentContainerStyle={styles.content}
-      {...rest}
+      {...impressionTracking}
+      {...listProps}
     />
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   content: { flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: space.lg },
-  marked: { outlineStyle: 'solid', outlineWidth: 2, outlineColor: colors.accent },
+  aboveRelated: { marginBottom: space.md },
+  highlighted: { outlineStyle: 'solid', outlineWidth: 2, outlineColor: colors.accent },
   outdated: { opacity: 0.6 },
 }));

@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { TextButton } from '../../../components/Button';
 import { Row, Stack } from '../../../components/Layout';
 import { ResultsMap } from '../../../components/map/ResultsMap';
@@ -8,13 +9,26 @@ import { ErrorNotice } from '../../../components/Notice';
 import { ResultRow } from '../../../components/results/ResultRow';
 import { Text } from '../../../components/Text';
 import { space } from '../../../constants/theme';
-import { itemsOf } from '../../../utils/pages';
+import { useProductEvents } from '../../../hooks/useProductEvents';
+import { mapAreaChosen } from '../../../store/positionSlice';
+import { isItem } from '../../../utils/results';
+import { getMatches, hasMoreMatches } from '../../../utils/searchPages';
 
-/** The pages that the list has loaded, as pins, with a way to load more. */
+function MapCard({ row }) {
+  const { recordImpression } = useProductEvents();
+  const productId = isItem(row) ? row.id : null;
+  useEffect(() => {
+    if (productId) recordImpression(productId);
+  }, [recordImpression, productId]);
+  return <ResultRow row={row} />;
+}
+
+/** The loaded matches as pins, with a button to load more. Related rows get no pin. */
 export function ResultMapView({ query, notices }) {
   const { t } = useTranslation();
-  const { currentData, hasNextPage, fetchNextPage, isFetching, saved, origin } = query;
-  const rows = useMemo(() => itemsOf(currentData), [currentData]);
+  const dispatch = useDispatch();
+  const { latestData, hasNextPage, fetchNextPage, isFetching, saved, position } = query;
+  const rows = useMemo(() => getMatches(latestData), [latestData]);
   return (
     <>
       <Stack gap="xs" style={styles.above}>
@@ -23,7 +37,7 @@ export function ResultMapView({ query, notices }) {
           error={!isFetching && query.error}
           retry={query.isFetchNextPageError ? fetchNextPage : query.refetch}
         />
-        {hasNextPage && (
+        {hasNextPage && hasMoreMatches(latestData) && (
           <Row spread style={styles.more}>
             <Text variant="small" tone="muted">
               {t('browse.onMap', { count: rows.length })}
@@ -37,9 +51,10 @@ export function ResultMapView({ query, notices }) {
         )}
       </Stack>
       <ResultsMap
-        origin={saved?.origin ?? origin}
+        origin={saved?.origin ?? position.origin}
         rows={rows}
-        renderCard={(row) => <ResultRow row={row} />}
+        renderCard={(row) => <MapCard row={row} />}
+        onSearchArea={(point) => dispatch(mapAreaChosen(point))}
       />
     </>
   );

@@ -1,36 +1,45 @@
 import { CATEGORIES } from '@askaround/common/categories';
 import { SEARCH_DEFAULTS } from '@askaround/common/searchConstants';
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
+
+export const RESULT_TYPES = ['all', 'items', 'businesses'];
 
 export const NO_FILTERS = {
   category: undefined,
   minPrice: undefined,
   maxPrice: undefined,
   verified: undefined,
+  openNow: undefined,
 };
 
-// From a link, every param arrives as text.
+export const hasFilters = (search) =>
+  Object.keys(NO_FILTERS).some((name) => search[name] !== undefined);
+
+// From a link, every param arrives as a string.
 const toNumber = (value) => (/^\d+$/.test(value) ? Number(value) : undefined);
+const toFlag = (value) => String(value) === 'true' || undefined;
+
+const parseSearch = (params = {}) => ({
+  q: params.q || undefined,
+  category: CATEGORIES.find((category) => category === params.category),
+  type: RESULT_TYPES.find((type) => type === params.type) ?? 'all',
+  radiusKm: toNumber(params.radiusKm) ?? SEARCH_DEFAULTS.radiusKm,
+  minPrice: toNumber(params.minPrice),
+  maxPrice: toNumber(params.maxPrice),
+  verified: toFlag(params.verified),
+  openNow: toFlag(params.openNow),
+  businessId: params.businessId,
+});
 
 /** The search lives in the route's params, so it survives coming back, a reload and a shared link. */
 export function useResultParams() {
-  const { setParams } = useNavigation();
   const { params } = useRoute();
-  const { q, category, type, radiusKm, minPrice, maxPrice, verified, businessId, view } =
-    params ?? {};
-  const search = useMemo(
-    () => ({
-      q: q || undefined,
-      category: CATEGORIES.find((known) => known === category),
-      type: type === 'businesses' ? type : 'items',
-      radiusKm: toNumber(radiusKm) ?? SEARCH_DEFAULTS.radiusKm,
-      minPrice: toNumber(minPrice),
-      maxPrice: toNumber(maxPrice),
-      verified: String(verified) === 'true' || undefined,
-      businessId,
-    }),
-    [q, category, type, radiusKm, minPrice, maxPrice, verified, businessId],
-  );
-  return { search, view: view === 'map' ? view : 'list', isBlank: !params, change: setParams };
+  return {
+    search: useMemo(() => parseSearch(params), [params]),
+    view: params?.view === 'map' ? 'map' : 'list',
+    // The photo that a photo search started from.
+    photoUrl: params?.photoUrl,
+    isBlank: !params,
+  };
 }

@@ -1,58 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Layout';
 import { Loaded } from '../../../components/Loaded';
-import { Distance } from '../../../components/results/RowParts';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { SheetList } from '../../../components/SheetList';
-import { Text } from '../../../components/Text';
 import { usePosition } from '../../../hooks/usePosition';
 import { useBranchesNearInfiniteQuery } from '../../../services/searchApi';
 import { itemsOf } from '../../../utils/pages';
+import { BranchOptionCard, ChosenBranchCard } from './BranchCards';
 
-const OTHERS_SHOWN = 3;
+const MAX_OTHER_BRANCHES = 3;
 
-function Detail({ icon, text }) {
-  if (!text) return null;
-  return (
-    <Row>
-      <Icon name={icon} size={14} tone="muted" />
-      <Text variant="small" tone="muted">
-        {text}
-      </Text>
-    </Row>
-  );
-}
-
-function BranchCard({ branch, onChoose }) {
-  return (
-    <Card gap="xs" onPress={onChoose && (() => onChoose(branch.id))}>
-      <Row spread>
-        <Text variant="strong" grow>
-          {branch.name}
-        </Text>
-        {branch.distanceM !== null && <Distance metres={branch.distanceM} />}
-        {onChoose && <Icon name="chevron-forward" size={16} tone="muted" />}
-      </Row>
-      <Detail icon="location-outline" text={branch.address} />
-      <Detail icon="time-outline" text={branch.hours} />
-    </Card>
-  );
-}
-
-function OtherBranches({ title, subject, of, onChoose, onShowAll }) {
-  const { t } = useTranslation();
+function useBranches({ business, productId }) {
   const { origin } = usePosition();
-  const query = useBranchesNearInfiniteQuery({ ...of, ...origin });
+  return useBranchesNearInfiniteQuery({
+    businessId: business.id,
+    productId,
+    includeUnavailable: true,
+    ...origin,
+  });
+}
+
+function OtherBranches({ title, subject, business, productId, onChoose, onShowAll }) {
+  const { t } = useTranslation();
+  const query = useBranches({ business, productId });
 
   return (
     <Section
       title={title}
       action={
-        subject.branchCount > OTHERS_SHOWN + 1 && (
+        subject.branchCount > MAX_OTHER_BRANCHES + 1 && (
           <TextButton
             label={t('browse.allBranches', { count: subject.branchCount })}
             onPress={onShowAll}
@@ -64,34 +41,41 @@ function OtherBranches({ title, subject, of, onChoose, onShowAll }) {
         {(data) =>
           itemsOf(data)
             .filter((branch) => branch.id !== subject.branch.id)
-            .slice(0, OTHERS_SHOWN)
-            .map((branch) => <BranchCard key={branch.id} branch={branch} onChoose={onChoose} />)
+            .slice(0, MAX_OTHER_BRANCHES)
+            .map((branch) => (
+              <BranchOptionCard key={branch.id} branch={branch} onChoose={onChoose} />
+            ))
         }
       </Loaded>
     </Section>
   );
 }
 
-/** The branch that a product or business (`subject`) is shown from, then the others by distance. */
-export function Branches({ title, othersTitle, subject, ...others }) {
+/**
+ * The branch that `subject`, a product or `business` itself, is shown from, then the others by
+ * distance. With `productId`, only the branches that sell it.
+ */
+export function Branches({ title, othersTitle, subject, business, ...otherProps }) {
   if (!subject.branch) return null;
   return (
     <>
       <Section title={title} testID="chosen-branch">
-        <BranchCard branch={{ ...subject.branch, distanceM: subject.distanceM }} />
+        <ChosenBranchCard
+          branch={{ ...subject.branch, distanceM: subject.distanceM }}
+          business={business}
+        />
       </Section>
       {subject.branchCount > 1 && (
-        <OtherBranches title={othersTitle} subject={subject} {...others} />
+        <OtherBranches title={othersTitle} subject={subject} business={business} {...otherProps} />
       )}
     </>
   );
 }
 
 /** Every branch by distance. Render it outside any list: on web, a nested FlatList cannot scroll. */
-export function AllBranchesSheet({ subject, of, onChoose, onClose }) {
+export function AllBranchesSheet({ subject, business, productId, onChoose, onClose }) {
   const { t } = useTranslation();
-  const { origin } = usePosition();
-  const query = useBranchesNearInfiniteQuery({ ...of, ...origin });
+  const query = useBranches({ business, productId });
 
   function chooseBranch(branchId) {
     onClose();
@@ -102,7 +86,7 @@ export function AllBranchesSheet({ subject, of, onChoose, onClose }) {
     <Sheet tall title={t('browse.allBranches', { count: subject.branchCount })} onClose={onClose}>
       <SheetList
         query={query}
-        renderItem={({ item }) => <BranchCard branch={item} onChoose={chooseBranch} />}
+        renderItem={({ item }) => <BranchOptionCard branch={item} onChoose={chooseBranch} />}
       />
     </Sheet>
   );

@@ -3,118 +3,92 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { Row, Stack } from '../../../components/Layout';
 import { Loaded } from '../../../components/Loaded';
-import { PagedList } from '../../../components/PagedList';
-import { Avatar } from '../../../components/Pictures';
-import { PositionNeeded } from '../../../components/position/PositionNeeded';
-import { ResultRow } from '../../../components/results/ResultRow';
-import { SellerName } from '../../../components/results/RowParts';
 import { Screen } from '../../../components/Screen';
-import { Section } from '../../../components/Section';
-import { Text } from '../../../components/Text';
-import { useFormat } from '../../../hooks/useFormat';
 import { usePosition } from '../../../hooks/usePosition';
 import { useSearch } from '../../../hooks/useSearch';
 import { useBusinessNearQuery } from '../../../services/searchApi';
-import { categoryNames } from '../../../utils/categories';
 import { unlessGone } from '../../../utils/queries';
-import { AllBranchesSheet, Branches } from './Branches';
+import { SearchInput } from '../SearchInput';
+import { AllBranchesSheet } from './Branches';
+import { BranchScopeChips, BusinessItems } from './BusinessItems';
+import { BusinessOverview } from './BusinessOverview';
 
-function Overview({ business, branchProps, onShowAllBranches }) {
-  const { t } = useTranslation();
-  return (
-    <Stack gap="lg">
-      <Row gap="md">
-        <Avatar name={business.name} url={business.logoUrl} size={64} />
-        <Stack gap="xs" grow>
-          <SellerName business={business} variant="title" />
-          <Text variant="small" tone="muted">
-            {categoryNames(t, business.categories)}
-          </Text>
-        </Stack>
-      </Row>
-      {Boolean(business.description) && <Text tone="muted">{business.description}</Text>}
-      <Branches
-        title={t('browse.business.branch')}
-        othersTitle={t('browse.business.otherBranches')}
-        onShowAll={onShowAllBranches}
-        {...branchProps}
-      />
-      <Section title={t('browse.business.items')} />
-    </Stack>
-  );
-}
+const MAX_ITEMS_WITHOUT_SEARCH = 8;
 
-function Range({ business }) {
+function MainAction({ business }) {
   const { t } = useTranslation();
-  const { status } = usePosition();
-  const radius = useFormat().distance(LIMITS.radiusKm * 1000);
-  const items = useSearch({ businessId: business.id, radiusKm: LIMITS.radiusKm });
   const navigation = useNavigation();
+  const [screenName, icon, label] = business.isOwn
+    ? ['ManageBusiness', 'settings-outline', t('browse.business.manage')]
+    : ['Chat', 'chatbubble-outline', t('common.chat')];
+  const openScreen = () => navigation.navigate(screenName, { businessId: business.id });
+  return <Button icon={icon} label={label} onPress={openScreen} />;
+}
+
+/** Items come from `chosenBranchId` if it is set, and otherwise each from its nearest branch. */
+function BusinessPage({ business, chosenBranchId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [q, setQ] = useState();
+  const [isEveryBranch, setEveryBranch] = useState(!chosenBranchId);
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const branchProps = {
-    subject: business,
-    of: { businessId: business.id },
-    onChoose: (branchId) => navigation.setParams({ branchId }),
-  };
+
+  const hasSeveralBranches = business.branchCount > 1;
+  const branchId = hasSeveralBranches && !isEveryBranch ? business.branch.id : undefined;
+  const search = { businessId: business.id, branchId, q, radiusKm: LIMITS.radiusKm };
+  const items = useSearch(search, { isCacheable: !q });
+
+  // Once shown, the box stays, however few items a search or another branch has.
+  const [hasSearchBox, setHasSearchBox] = useState(false);
+  const itemCount = items.currentData?.pages[0].items.length;
+  if (!hasSearchBox && itemCount > MAX_ITEMS_WITHOUT_SEARCH) setHasSearchBox(true);
+
+  function chooseBranch(id) {
+    setEveryBranch(false);
+    navigation.setParams({ branchId: id });
+  }
+  const branchProps = { subject: business, business, onChoose: chooseBranch };
+
   return (
-    <>
-      <PagedList
-        query={items}
-        header={
-          <Overview
-            business={business}
-            branchProps={branchProps}
-            onShowAllBranches={() => setSheetOpen(true)}
+    <Screen
+      title={business.name}
+      searchBox={
+        hasSearchBox && (
+          <SearchInput query={q} label={t('browse.business.search')} onChange={setQ} />
+        )
+      }
+      scroll={false}
+      footer={!q && <MainAction business={business} />}
+    >
+      <BusinessItems search={search} query={items}>
+        {!q && <BusinessOverview {...branchProps} onShowAll={() => setSheetOpen(true)} />}
+        {hasSeveralBranches && (
+          <BranchScopeChips
+            branch={business.branch}
+            isEveryBranch={isEveryBranch}
+            onChange={setEveryBranch}
           />
-        }
-        renderItem={({ item }) => <ResultRow row={item} />}
-        waiting={status === 'needed' && <PositionNeeded />}
-        empty={
-          <EmptyState
-            icon="pricetags"
-            title={t('browse.business.nothing')}
-            text={t('browse.business.nothingText', { radius })}
-          />
-        }
-      />
+        )}
+      </BusinessItems>
       {isSheetOpen && <AllBranchesSheet {...branchProps} onClose={() => setSheetOpen(false)} />}
-    </>
+    </Screen>
   );
 }
 
-export function BusinessScreen({ navigation, route }) {
+export function BusinessScreen({ route }) {
   const { t } = useTranslation();
   const { origin } = usePosition();
   const { businessId, branchId } = route.params;
   const query = useBusinessNearQuery({ businessId, branchId, ...origin });
+  // `data` keeps the page in place while another branch loads.
   const business = unlessGone({ ...query, currentData: query.data });
-  const title = t('browse.business.title');
-  if (!business)
-    return (
-      <Screen title={title}>
-        <Loaded query={query} />
-      </Screen>
-    );
-
-  const [screen, icon, label] = business.isOwn
-    ? ['ManageBusiness', 'settings-outline', t('browse.business.manage')]
-    : ['Chat', 'chatbubble-outline', t('common.chat')];
+  if (business) {
+    return <BusinessPage key={business.id} business={business} chosenBranchId={branchId} />;
+  }
   return (
-    <Screen
-      title={title}
-      scroll={false}
-      footer={
-        <Button
-          icon={icon}
-          label={label}
-          onPress={() => navigation.navigate(screen, { businessId })}
-        />
-      }
-    >
-      <Range business={business} />
+    <Screen title={t('browse.business.title')}>
+      <Loaded query={query} />
     </Screen>
   );
 }

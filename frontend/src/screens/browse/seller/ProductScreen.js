@@ -1,13 +1,13 @@
-import { DIRECT_ORDER_CATEGORIES } from '@askaround/common/categories';
+import { isTemporarilyClosed } from '@askaround/common/openStatus';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { SaveButton } from '../../../components/flow/SaveButton';
 import { Icon } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Layout';
 import { Loaded } from '../../../components/Loaded';
+import { ReportButton } from '../../../components/moderation/ReportButton';
 import { Notice } from '../../../components/Notice';
 import { Avatar } from '../../../components/Pictures';
 import { SellerName } from '../../../components/results/RowParts';
@@ -16,45 +16,36 @@ import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePosition } from '../../../hooks/usePosition';
+import { useProductEvents } from '../../../hooks/useProductEvents';
 import { useProductNearQuery } from '../../../services/searchApi';
 import { unlessGone } from '../../../utils/queries';
 import { AllBranchesSheet, Branches } from './Branches';
 import { Gallery } from './Gallery';
+import { ProductActions } from './ProductActions';
 
-function Actions({ product }) {
+/** The wording key of why `product` can't be bought from its shown branch, or null if it can. */
+function getUnavailableReason({ available, branch }) {
+  if (!available) return 'browse.product.unavailable';
+  if (branch.soldOut) return 'browse.product.soldOutHere';
+  return isTemporarilyClosed(branch) ? 'browse.product.branchClosed' : null;
+}
+
+function SellerCard({ product: { business, businessId, branch } }) {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  const { id: productId, businessId, category, title } = product;
-  if (product.isOwn) {
-    return (
-      <Button
-        icon="create-outline"
-        label={t('common.edit')}
-        onPress={() => navigate('ProductForm', { businessId, productId })}
-      />
-    );
-  }
-  const buy = DIRECT_ORDER_CATEGORIES.includes(category)
-    ? {
-        label: t('browse.product.order'),
-        onPress: () => navigate('Checkout', { productId, branchId: product.branch.id }),
-      }
-    : {
-        label: t('browse.product.ask'),
-        onPress: () =>
-          navigate('NewRequest', { category, text: t('browse.product.requestText', { title }) }),
-      };
+  const navigation = useNavigation();
   return (
-    <Row wrap>
-      <Button
-        grow
-        kind="secondary"
-        icon="chatbubble-outline"
-        label={t('common.chat')}
-        onPress={() => navigate('Chat', { businessId })}
-      />
-      {product.available && <Button grow {...buy} />}
-    </Row>
+    <Card onPress={() => navigation.push('Business', { businessId, branchId: branch?.id })}>
+      <Row gap="md">
+        <Avatar name={business.name} url={business.logoUrl} size={44} />
+        <Stack gap="none" grow>
+          <SellerName business={business} variant="strong" />
+          <Text variant="small" tone="accent">
+            {t('browse.product.viewBusiness')}
+          </Text>
+        </Stack>
+        <Icon name="chevron-forward" size={16} tone="muted" />
+      </Row>
+    </Card>
   );
 }
 
@@ -68,7 +59,7 @@ function Summary({ product }) {
       </Text>
       <Row wrap>
         <Text variant="title" tone="accent">
-          {format.money(product.price, product.currency)}
+          {format.price(product)}
         </Text>
         <Tag tint="grey" label={t(`common.categories.${product.category}`)} />
         {product.stock > 0 && (
@@ -85,46 +76,36 @@ export function ProductScreen({ navigation, route }) {
   const { origin } = usePosition();
   const { productId, branchId } = route.params;
   const query = useProductNearQuery({ productId, branchId, ...origin });
-  // Choosing another branch keeps the page in place while that one loads.
-  const shown = unlessGone({ ...query, currentData: query.data });
+  // `data` keeps the page in place while another branch loads.
+  const product = unlessGone({ ...query, currentData: query.data });
   const [isSheetOpen, setSheetOpen] = useState(false);
   const branchProps = {
-    subject: shown,
-    of: { businessId: shown?.businessId, productId },
+    subject: product,
+    business: product?.business,
+    productId,
     onChoose: (chosenId) => navigation.setParams({ branchId: chosenId }),
   };
+  const unavailableReason = product && getUnavailableReason(product);
+
+  const { recordOpen } = useProductEvents();
+  const loadedProductId = product?.id;
+  useEffect(() => {
+    if (loadedProductId) recordOpen(loadedProductId);
+  }, [recordOpen, loadedProductId]);
 
   return (
     <Screen
       title={t('browse.product.title')}
-      action={shown && <SaveButton productId={productId} title={shown.title} tone="onBrand" />}
-      footer={shown && <Actions product={shown} />}
+      action={product && <SaveButton productId={productId} title={product.title} tone="onBrand" />}
+      footer={product && <ProductActions product={product} canBuy={!unavailableReason} />}
     >
-      <Loaded query={{ ...query, currentData: shown }}>
-        {(product) => (
+      <Loaded query={{ ...query, currentData: product }}>
+        {() => (
           <>
             <Gallery product={product} />
-            {!product.available && <Notice tint="gold" text={t('browse.product.unavailable')} />}
+            {unavailableReason && <Notice tint="gold" text={t(unavailableReason)} />}
             <Summary product={product} />
-            <Card
-              onPress={() =>
-                navigation.push('Business', {
-                  businessId: product.businessId,
-                  branchId: product.branch?.id,
-                })
-              }
-            >
-              <Row gap="md">
-                <Avatar name={product.business.name} url={product.business.logoUrl} size={44} />
-                <Stack gap="none" grow>
-                  <SellerName business={product.business} variant="strong" />
-                  <Text variant="small" tone="accent">
-                    {t('browse.product.viewBusiness')}
-                  </Text>
-                </Stack>
-                <Icon name="chevron-forward" size={16} tone="muted" />
-              </Row>
-            </Card>
+            <SellerCard product={product} />
             <Branches
               title={t('browse.product.soldAt')}
               othersTitle={t('browse.product.alsoSoldAt')}
@@ -135,6 +116,7 @@ export function ProductScreen({ navigation, route }) {
               <AllBranchesSheet {...branchProps} onClose={() => setSheetOpen(false)} />
             )}
             {product.boosted && <Notice tint="orange" icon="flash" text={t('common.boostRule')} />}
+            {!product.isOwn && <ReportButton subject="product" id={productId} />}
           </>
         )}
       </Loaded>

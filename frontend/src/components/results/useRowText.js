@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useCurrentPosition } from '../../hooks/usePosition';
+import { countText, dotted, getBranchLabel, isItem } from '../../utils/results';
+import { useOpenStatus } from '../branch/OpenStatus';
+
+/** A distance from the buyer, marked when their position is only approximate. */
+export function useDistanceText(metres) {
+  const { approximate } = useCurrentPosition();
+  return `${approximate ? '≈\u00a0' : ''}${useFormat().distance(metres)}`;
+}
+
+/** The formatted texts of a search row. `accessibilityLabel` is the whole row as one sentence. */
+export function useRowText(row) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { business, branch, otherBranches: count } = row;
+  const distance = useDistanceText(row.distanceM);
+  const openStatus = useOpenStatus(branch);
+  const price = isItem(row) ? format.price(row) : undefined;
+  const moreBranches = count > 0 && t('browse.moreBranches', { count, number: countText(count) });
+  const subject = isItem(row)
+    ? [row.title, price, t('browse.spoken.from', { seller: business.name })]
+    : [business.name];
+  const labelParts = [
+    ...subject,
+    business.verified && t('common.verified'),
+    t('browse.spoken.away', { distance, branch: branch.name }),
+    openStatus?.label,
+    moreBranches,
+    row.boosted && t('common.boosted'),
+  ];
+  return {
+    price,
+    openStatus,
+    branchLine: dotted(getBranchLabel(row), moreBranches),
+    accessibilityLabel: `${labelParts.filter(Boolean).join(', ')}.`,
+  };
+}

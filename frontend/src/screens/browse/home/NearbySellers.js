@@ -1,0 +1,86 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { TextButton } from '../../../components/Button';
+import { Stack } from '../../../components/Layout';
+import { PagedList } from '../../../components/PagedList';
+import { MovedNotice } from '../../../components/position/MovedNotice';
+import { PositionNeeded } from '../../../components/position/PositionNeeded';
+import { ResultRow } from '../../../components/results/ResultRow';
+import { Section } from '../../../components/Section';
+import { Skeleton } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
+import { space } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
+import { getWiderMatch } from '../../../utils/searchPages';
+import { SavedNotice } from '../SavedNotice';
+import { NoResults } from '../SearchFallbackActions';
+import { NEARBY_SELLERS, useNearbySellers } from './useNearbySellers';
+
+const VISIBLE_ROW_COUNT = 3;
+
+const renderSeller = ({ item }) => <ResultRow row={item} />;
+
+/** Marks a placeholder. It always takes one line, so that rows don't move when the reply arrives. */
+function Caption({ placeholder }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Text variant="small" tone="muted" lines={1} style={styles.caption}>
+      {placeholder
+        ? t('browse.updating', { age: format.ago(placeholder.at) })
+        : t('browse.within', { radius: format.distance(NEARBY_SELLERS.radiusKm * 1000) })}
+    </Text>
+  );
+}
+
+/** Home's list. Its children scroll above the sellers, and don't re-render with the query. */
+export function NearbySellers({ children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sellers = useNearbySellers();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const openAllSellers = (radiusKm) =>
+    navigation.navigate('Results', { type: 'businesses', radiusKm });
+
+  return (
+    <PagedList
+      ref={listRef}
+      query={sellers}
+      renderItem={renderSeller}
+      initialNumToRender={VISIBLE_ROW_COUNT}
+      header={
+        <Stack gap="lg">
+          {children}
+          <Section
+            title={t('browse.sellersNear')}
+            action={<TextButton label={t('common.seeAll')} onPress={openAllSellers} />}
+          >
+            <Caption placeholder={sellers.placeholder} />
+            <MovedNotice position={sellers.position} />
+            {sellers.saved && <SavedNotice saved={sellers.saved} />}
+          </Section>
+        </Stack>
+      }
+      waiting={sellers.position.status === 'needed' ? <PositionNeeded /> : <Skeleton rows={2} />}
+      empty={
+        <NoResults
+          search={NEARBY_SELLERS}
+          wider={getWiderMatch(sellers.currentData)}
+          onWiden={openAllSellers}
+        >
+          <TextButton
+            icon="storefront-outline"
+            label={t('browse.listBusiness')}
+            onPress={() => navigation.navigate('BusinessForm')}
+          />
+        </NoResults>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ caption: { marginTop: -space.sm, marginBottom: -space.xs } });
