@@ -1,20 +1,10 @@
+import { requireCanDeal } from '../accounts/blocks.js';
 import { ApiError } from '../core/apiError.js';
 import { deleteNotifications } from '../notifications/index.js';
 import { lockOpenOrder } from './access.js';
 import { getCurrentLeg, getHolderIds, listLegs, replaceLegs } from './legs.js';
 import { invalidateOrders, notifyOrderParties } from './notify.js';
 import { readOrder } from './reading.js';
-
-/** Notifies the couriers added to `order`, and withdraws the notification of those removed. */
-async function notifyAssignments(ctx, order, previousIds, courierIds) {
-  await deleteNotifications(ctx, {
-    subjectIds: [order.id],
-    kinds: ['order_assigned'],
-    userIds: previousIds.filter((id) => !courierIds.includes(id)),
-  });
-  const addedIds = courierIds.filter((id) => !previousIds.includes(id));
-  await notifyOrderParties(ctx, 'order_assigned', order, addedIds);
-}
 
 /** Routes an order through `courierIds`, which must start with those who have received it. */
 export async function setCouriers(ctx, orderId, courierIds) {
@@ -37,10 +27,20 @@ export async function setCouriers(ctx, orderId, courierIds) {
   );
   if (members.length < pendingIds.length) throw new ApiError('not_a_courier');
 
+  const previousIds = getHolderIds(legs);
+  const addedIds = pendingIds.filter((id) => !previousIds.includes(id));
+  for (const courierId of addedIds) await requireCanDeal(db, order.ownerId, courierId);
+
   const { fromUserId: holderId, seq } = getCurrentLeg(legs);
   await replaceLegs(db, orderId, [holderId, ...pendingIds, order.buyerId], seq);
-  await notifyAssignments(ctx, order, getHolderIds(legs), courierIds);
-  invalidateOrders(ctx, [...getHolderIds(legs), ...pendingIds]);
+
+  await deleteNotifications(ctx, {
+    subjectIds: [orderId],
+    kinds: ['order_assigned'],
+    userIds: previousIds.filter((id) => !courierIds.includes(id)),
+  });
+  await notifyOrderParties(ctx, 'order_assigned', order, addedIds);
+  invalidateOrders(ctx, [...previousIds, ...addedIds]);
   return readOrder(ctx, orderId);
 }
 

@@ -1,5 +1,6 @@
 import { ApiError } from '../core/apiError.js';
 import { cancelOwnOrders } from './cancelling.js';
+import { unassignCourier } from './couriers.js';
 import { invalidateOrders } from './notify.js';
 
 // References are cleared explicitly. With ON DELETE SET NULL alone, a row that this transaction
@@ -22,13 +23,23 @@ async function invalidateForParties(ctx, orderIdsSql, value) {
   invalidateOrders(ctx, userIds, 'Member');
 }
 
+/** Cancels the caller's purchases and sales, and unassigns them from orders yet to reach them. */
+async function withdrawFromOrders(ctx) {
+  await cancelOwnOrders(ctx);
+  const memberships = await ctx.db.rows(
+    'SELECT business_id, user_id FROM members WHERE user_id = $1',
+    [ctx.user.id],
+  );
+  for (const membership of memberships) await unassignCourier(ctx, membership);
+}
+
 /** Removes the caller from finished orders, which the other parties keep. Throws on open ones. */
 export async function erase(ctx) {
   const { db, user } = ctx;
   const runForUser = (sql) => db.rows(sql, [user.id]);
 
-  // A suspended user can delete their account, but has no access to the cancel route.
-  if (user.isSuspended) await cancelOwnOrders(ctx);
+  // A suspended user can delete their account, but cannot call the routes that end an order.
+  if (user.isSuspended) await withdrawFromOrders(ctx);
   await runForUser('DELETE FROM members WHERE email = (SELECT email FROM users WHERE id = $1)');
   const [openOrder] = await runForUser(
     `SELECT FROM orders WHERE is_open AND ${OF_OWN_BUSINESSES}

@@ -39,8 +39,10 @@ export async function sendInvitationMail({ db, mail }, { memberId, language }) {
   });
 }
 
-/** Queues the mail for `member`'s invitation, or throws if its address is at the daily limit. */
+/** Queues the mail for `member`'s invitation, or throws if its address is at a daily limit. */
 export async function queueInvitationMail(ctx, member) {
+  // A lower limit for each sender keeps one owner from using up the mailbox's whole quota.
+  await consumeRecipientQuota(ctx, 'too_many_repeat_invitations', member.email, ctx.user.id);
   await consumeRecipientQuota(ctx, 'too_many_invitation_mails', member.email);
   await enqueue(ctx.db, 'mail_invitation', { memberId: member.id, language: ctx.language });
 }

@@ -10,8 +10,11 @@ import {
   hire,
   offerOn,
   openShop,
+  orderFrom,
   routeThrough,
 } from '@askaround/test/helpers/orders.js';
+import { setSuspension } from '../../src/accounts/users.js';
+import { createParties } from './fixtures.js';
 
 const api = await startTestApi();
 after(api.close);
@@ -79,10 +82,7 @@ test('an invitation that was never answered goes with the account', async () => 
 
 test('deleting a suspended account cancels its open orders', async () => {
   const { order, people } = await orderInTransit();
-  await api.db.rows(
-    `UPDATE users SET suspended_at = now(), suspension_reason = 'Fraud' WHERE id = $1`,
-    [people.buyer.user.id],
-  );
+  await setSuspension(api, people.buyer.user.id, 'Fraud');
   await people.buyer.delete('/me');
   assert.equal((await people.owner.get(`/orders/${order.id}`)).cancelledBy, 'buyer');
 });
@@ -98,4 +98,12 @@ test('the buyer keeps a finished order of a deleted business, anonymised', async
   await people.owner.delete(`/businesses/${order.businessId}`);
   const { status, total, business, branch } = await people.buyer.get(`/orders/${order.id}`);
   assert.deepEqual([status, total, business, branch], ['delivered', 5000, null, null]);
+});
+
+test('deleting a suspended courier’s account reroutes the orders yet to reach them', async () => {
+  const { seller, buyer, courier } = await createParties(api);
+  const order = await routeThrough(seller, await orderFrom(seller, buyer), courier);
+  await setSuspension(api, courier.user.id, 'Fraud');
+  await courier.delete('/me');
+  assert.equal((await handOver(order, seller.owner, buyer)).status, 'delivered');
 });

@@ -142,3 +142,10 @@ test('a blocked owner’s invitation can be neither seen nor accepted', async ()
   assert.deepEqual((await invitee.get('/me/memberships')).items, []);
   await assertApiError(invitee.post(`${members}/accept`), 'not_found');
 });
+
+test('a courier who has blocked the owner gets no new orders', async () => {
+  const courier = await hire(seller, await api.signIn());
+  await setBlocked(api.db, courier.user.id, owner.user.id, true);
+  const order = await orderFrom(seller, await api.signIn());
+  await assertApiError(routeThrough(seller, order, courier), 'blocked');
+});

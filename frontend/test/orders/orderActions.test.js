@@ -62,3 +62,17 @@ test('a buyer adds an address, which survives closing its sheet', async () => {
   await press('Save');
   expect(callsTo('PATCH /orders/o1')[0].body).toEqual({ note: '4 Palm Close' });
 });
+
+test('a take-back whose response is lost shows as done once the API answers', async () => {
+  const { script } = await openOrder(createOrder(['me', 'Tunde', 'Chioma'], 1), {
+    'GET /health': { ok: true },
+  });
+  await press('Take the order back');
+  script['GET /orders/o1'] = {
+    ...createOrder(['me', 'Chioma']),
+    takenBackAt: '2027-03-01T13:00:00Z',
+  };
+  await press('Yes, take it back');
+  expect(await screen.findByText(/^You took this order back/)).toBeVisible();
+  expect(screen.queryByText('Retry')).toBeNull();
+});

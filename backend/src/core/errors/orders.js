@@ -111,9 +111,15 @@ export default {
     en: 'A business can have {limit} couriers, invitations included.',
     fr: 'Un commerce peut avoir {limit} coursiers, invitations comprises.',
   },
-  too_many_invitation_mails: {
+  too_many_repeat_invitations: {
     status: 429,
     rateLimit: { limit: 5, per: 'day' },
+    en: 'You can invite one address {limit} times a day.',
+    fr: 'Vous pouvez inviter une même adresse {limit} fois par jour.',
+  },
+  too_many_invitation_mails: {
+    status: 429,
+    rateLimit: { limit: 10, per: 'day' },
     en: 'An address can get {limit} invitation emails a day. Try again tomorrow.',
     fr: 'Une adresse peut recevoir {limit} e-mails d’invitation par jour. Réessayez demain.',
   },
