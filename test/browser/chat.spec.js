@@ -82,15 +82,15 @@ test('a photo sent offline survives a restart, and arrives on reconnect', async 
   api,
   person,
 }) => {
-  const { page, owner, goOffline, goOnline } = await openThread(api, person);
-  await goOffline();
+  const { page, owner, proxy } = await openThread(api, person);
+  proxy.cut();
   await attachPhoto(page);
   await sendText(page, 'Like this');
   await page.reload();
   await expect(getTick(page, 'Like this', 'Pending')).toBeVisible();
   await expectPhotoLoaded(getBubble(page, 'Like this'));
 
-  await goOnline();
+  proxy.restoreConnection();
   await expect(getTick(page, 'Like this', 'Sent')).toBeVisible();
   const [{ photoUrl }] = (await owner.history()).items;
   expect((await owner.send('get', photoUrl)).status).toBe(200);
@@ -100,15 +100,16 @@ test('a photo that could not load offline loads when the network returns', async
   api,
   person,
 }) => {
-  const { page, owner, goOffline, goOnline } = await openThread(api, person);
+  const { page, owner, proxy } = await openThread(api, person);
   const { url: photoUrl } = await owner.upload('chat', await jpeg());
   await owner.say('Like this', { photoUrl });
   await expectPhotoLoaded(getBubble(page, 'Like this'));
-  await goOffline();
+  proxy.cut();
   await page.reload();
   await expect(getBubble(page, 'Like this')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Photo' })).toBeHidden();
 
-  await goOnline();
+  proxy.restoreConnection();
   await expectPhotoLoaded(getBubble(page, 'Like this'));
 });
 

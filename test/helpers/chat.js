@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-/** Emits an event and returns its answer. A refusal throws, as a refused call does. */
-export async function ask(socket, event, payload) {
+/** Emits an event and returns its acknowledgement. Throws an API error, as HTTP calls do. */
+export async function emitWithAck(socket, event, payload) {
   const reply = await socket.timeout(30_000).emitWithAck(event, payload);
   if (reply.error) throw Object.assign(new Error(reply.error.message), reply.error);
   return reply;
@@ -19,10 +19,10 @@ export async function joinThread(client, conversationId) {
     heard: (event) => events.filter(({ name }) => name === event).map(({ payload }) => payload),
     async say(body, more) {
       const draft = { conversationId, body, clientId: randomUUID(), ...more };
-      return (await ask(socket, 'message:send', draft)).message;
+      return (await emitWithAck(socket, 'message:send', draft)).message;
     },
-    read: ({ id }) => ask(socket, 'message:read', { conversationId, messageId: id }),
-    react: ({ id }, emoji) => ask(socket, 'message:react', { messageId: id, emoji }),
+    read: ({ id }) => emitWithAck(socket, 'message:read', { conversationId, messageId: id }),
+    react: ({ id }, emoji) => emitWithAck(socket, 'message:react', { messageId: id, emoji }),
     thread: () => client.get(path),
     history: (query) => client.get(`${path}/messages`, query),
     block: () => client.put(`${path}/block`),

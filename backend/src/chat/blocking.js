@@ -12,7 +12,7 @@ const invalidateAfterBlockChange = (ctx, otherId) =>
 /** Blocks the other participant. With `cancelOrders`, also cancels their placed orders. */
 export async function blockParticipant(ctx, conversationId, { cancelOrders }) {
   const { db, user } = ctx;
-  const { otherId, isBuyer } = await lockThread(ctx, conversationId);
+  const { otherId, isBuyer } = await lockThread(ctx, conversationId, { allowHidden: true });
   const { buyer, business } = await readConversation(ctx, conversationId);
   await setBlocked(db, user.id, otherId, true, isBuyer ? business.name : buyer.name);
   await endOffersBetween(ctx, user.id, otherId);
@@ -22,7 +22,7 @@ export async function blockParticipant(ctx, conversationId, { cancelOrders }) {
 }
 
 export async function unblockParticipant(ctx, conversationId) {
-  const { otherId } = await lockThread(ctx, conversationId);
+  const { otherId } = await lockThread(ctx, conversationId, { allowHidden: true });
   await setBlocked(ctx.db, ctx.user.id, otherId, false);
   invalidateAfterBlockChange(ctx, otherId);
   return readConversation(ctx, conversationId);

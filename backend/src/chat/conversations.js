@@ -25,7 +25,8 @@ const CONVERSATION_COLUMNS = `
                             'senderId', sender_id, 'clientId', client_id, 'body', body,
                             'photoUrl', photo_url, 'product', product, 'reactions', reactions,
                             'read', read_at IS NOT NULL)
-   FROM messages WHERE conversation_id = c.id AND number = c.last_number) AS last_message`;
+   FROM messages
+   WHERE conversation_id = c.id AND number = c.last_number AND NOT c.hidden_by_staff) AS last_message`;
 
 // $2 is the `side` filter and $3 the `businessId` filter. Either can be null.
 const AS_BUYER = `buyer_id = $1 AND $2::text IS DISTINCT FROM 'business' AND $3::uuid IS NULL
@@ -56,7 +57,7 @@ const COUNT_UNREAD = prepared(`
     UNION ALL
     SELECT owner_unread FROM conversations WHERE ${AS_OWNER} AND owner_unread > 0) sides`);
 
-const toConversationView = ({ activity, hiddenByStaff, ...conversation }) => conversation;
+const toConversationView = ({ activity, ...conversation }) => conversation;
 
 export async function listConversations({ db, user }, { side, businessId, cursor, limit }) {
   const beforeActivity = readCursor(cursor) ?? Number.MAX_SAFE_INTEGER;
@@ -67,7 +68,6 @@ export async function listConversations({ db, user }, { side, businessId, cursor
 export async function readConversation({ db, user }, conversationId) {
   const row = await db.row(SELECT_ONE, [user.id, conversationId]);
   if (!row) throw new ApiError('not_found');
-  if (row.hiddenByStaff) throw new ApiError('conversation_closed');
   return toConversationView(row);
 }
 

@@ -3,7 +3,13 @@ import { readConversation } from './conversations.js';
 import { findProductReference } from './productReference.js';
 
 function findParticipants({ db, user }, { businessId, offerId, orderId }) {
-  if (businessId) return { businessId, buyerId: user.id };
+  if (businessId) {
+    return db.row(
+      `SELECT id AS business_id, $2::uuid AS buyer_id
+       FROM businesses WHERE id = $1 AND NOT hidden_by_staff`,
+      [businessId, user.id],
+    );
+  }
   if (orderId) return db.row('SELECT business_id, buyer_id FROM orders WHERE id = $1', [orderId]);
   return db.row(
     `SELECT offers.business_id, requests.buyer_id

@@ -14,10 +14,10 @@ const THREAD_SQL = `
 const SELECT_THREAD = prepared(THREAD_SQL);
 const LOCK_THREAD = prepared(`${THREAD_SQL} FOR NO KEY UPDATE`);
 
-async function queryThread({ db, user }, statement, conversationId) {
+async function queryThread({ db, user }, statement, conversationId, { allowHidden } = {}) {
   const thread = await db.row(statement, [user.id, conversationId]);
   if (!thread) throw new ApiError('not_found');
-  if (thread.hiddenByStaff) throw new ApiError('conversation_closed');
+  if (thread.hiddenByStaff && !allowHidden) throw new ApiError('conversation_closed');
   return { ...thread, userIds: [user.id, thread.otherId] };
 }
 
@@ -25,8 +25,12 @@ async function queryThread({ db, user }, statement, conversationId) {
 export const requireThread = (ctx, conversationId) =>
   queryThread(ctx, SELECT_THREAD, conversationId);
 
-/** `requireThread` with a row lock, which serialises changes to the thread. */
-export const lockThread = (ctx, conversationId) => queryThread(ctx, LOCK_THREAD, conversationId);
+/**
+ * `requireThread` with a row lock, which serialises changes to the thread. With
+ * `options.allowHidden`, it also returns a thread that staff have hidden.
+ */
+export const lockThread = (ctx, conversationId, options) =>
+  queryThread(ctx, LOCK_THREAD, conversationId, options);
 
 export const invalidateConversations = (ctx, userIds) =>
   emitCacheInvalidation(ctx, userIds, 'Conversation');

@@ -25,7 +25,7 @@ export const erase = (ctx) =>
 export const eraseBusiness = (ctx, businessId) =>
   deleteConversationsWhere(ctx, 'business_id = $1', businessId);
 
-/** For moderation: a hidden conversation is unlisted, and refuses every read and write. */
+/** For moderation: a hidden conversation is unlisted, and no message can be read or sent. */
 export async function setConversationHidden(ctx, conversationId, isHidden) {
   const conversations = await ctx.db.rows(
     'UPDATE conversations SET hidden_by_staff = $2 WHERE id = $1 RETURNING id, buyer_id, owner_id',

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
-import { ask, startThread } from '@askaround/test/helpers/chat.js';
+import { emitWithAck, startThread } from '@askaround/test/helpers/chat.js';
 import { assertApiError } from '@askaround/test/helpers/client.js';
 import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 
@@ -26,13 +26,13 @@ test('every event is answered, in the device’s language', async () => {
   const { connect, token } = await api.signIn();
   const socket = await connect({ auth: { token, language: 'fr' } });
   assert.match(
-    (await assertApiError(ask(socket, 'no:such', {}), 'not_found')).message,
+    (await assertApiError(emitWithAck(socket, 'no:such', {}), 'not_found')).message,
     /n’existe pas/,
   );
   for (const event of ['message:send', 'message:read', 'message:react']) {
     socket.emit(event);
     for (const payload of [null, 7, 'text', [], { messageId: 1 }, Buffer.alloc(4)]) {
-      await assertApiError(ask(socket, event, payload), 'invalid_input');
+      await assertApiError(emitWithAck(socket, event, payload), 'invalid_input');
     }
   }
 });

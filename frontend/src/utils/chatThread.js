@@ -59,6 +59,7 @@ export function withListedMessage(thread, row, userId) {
     conversationId: row.id,
     sentAt: row.lastMessageAt,
   });
+  copy.from = Math.min(copy.from, message.number);
   if (read && message.senderId === userId) {
     copy.readByOther = Math.max(copy.readByOther, message.number);
   }

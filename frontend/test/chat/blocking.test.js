@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { press } from '../helpers/gestures';
-import { page, renderApp } from '../helpers/renderApp';
-import { CONVERSATION, openThread } from './fixtures';
+import { page, refuse, renderApp } from '../helpers/renderApp';
+import { CONVERSATION, HISTORY, openThread } from './fixtures';
 
 const BLOCK = 'PUT /conversations/c1/block';
 
@@ -53,4 +53,16 @@ test('a block is lifted from the blocked list', async () => {
   });
   await press('Unblock Ember Kitchen');
   expect(await screen.findByText('You haven’t blocked anyone')).toBeVisible();
+});
+
+test('a chat that staff closed says so, and still offers Block', async () => {
+  await renderApp('/chat/c1', {
+    replies: {
+      'GET /conversations/c1': { ...CONVERSATION, hiddenByStaff: true },
+      [HISTORY]: refuse(403, { code: 'conversation_closed', message: 'Closed by staff.' }),
+    },
+  });
+  expect(await screen.findByText('Closed by staff.')).toBeVisible();
+  await press('Chat options');
+  expect(screen.getByText('Block')).toBeVisible();
 });

@@ -13,10 +13,10 @@ import { ThreadMenu } from './ThreadMenu';
 import { ThreadSkeleton } from './ThreadSkeleton';
 import { useChatWording } from './useChatWording';
 
-function ThreadPlaceholder({ error, retry }) {
+function ThreadPlaceholder({ error, retry, ...headerProps }) {
   const { t } = useTranslation();
   return (
-    <Screen title={t('common.chat')} scroll={Boolean(error)}>
+    <Screen title={t('common.chat')} scroll={Boolean(error)} {...headerProps}>
       {error ? <FailedState error={error} retry={retry} /> : <ThreadSkeleton />}
     </Screen>
   );
@@ -44,18 +44,19 @@ function Thread({ id }) {
   const { getOtherParty } = useChatWording();
   const thread = useChatThread(id);
   const { conversation, isGone, bubbles, error, retry } = thread;
-  if (!conversation || (isGone && bubbles.length === 0)) {
-    return <ThreadPlaceholder error={error} retry={retry} />;
-  }
+  if (!conversation) return <ThreadPlaceholder error={error} retry={retry} />;
 
   const { name, about, verified } = getOtherParty(conversation);
+  // The other participant can still be blocked after staff have closed the chat.
+  const hasMenu = !isGone || conversation.hiddenByStaff;
+  const headerProps = {
+    title: name,
+    subtitle: verified ? t('common.verified') : about,
+    action: hasMenu && <ThreadMenu conversation={conversation} name={name} />,
+  };
+  if (isGone && bubbles.length === 0) return <ThreadPlaceholder error={error} {...headerProps} />;
   return (
-    <Screen
-      title={name}
-      subtitle={verified ? t('common.verified') : about}
-      action={!isGone && <ThreadMenu conversation={conversation} name={name} />}
-      scroll={false}
-    >
+    <Screen scroll={false} {...headerProps}>
       <Messages thread={thread} name={name} />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { GiftedChat } from 'react-native-gifted-chat';
 import { TextButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState, FailedState } from '../../components/EmptyState';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Picture } from '../../components/Pictures';
 import { Sheet } from '../../components/Sheet';
@@ -33,10 +33,11 @@ function LoadEarlier({ busy, error, run }) {
   );
 }
 
-function EmptyThread({ thread: { conversation, isLoaded, error }, name }) {
+function EmptyThread({ thread: { conversation, isLoaded, error, retry }, name }) {
   const { t } = useTranslation();
-  if (!isLoaded) return error ? null : <ThreadSkeleton />;
-  const text = t(`chat.start.${conversation.side}`, { name });
+  if (!isLoaded) return error ? <FailedState error={error} retry={retry} /> : <ThreadSkeleton />;
+  const isNameWithheld = conversation.side === 'business' && !conversation.buyer.name;
+  const text = t(`chat.start.${isNameWithheld ? 'unnamedBuyer' : conversation.side}`, { name });
   return <EmptyState icon="chatbubbles" title={t('chat.start.title')} text={text} />;
 }
 
@@ -90,7 +91,7 @@ export function Messages({ thread, name }) {
 
   return (
     <>
-      {(error || isIncomplete) && (
+      {(thread.isLoaded || bubbles.length > 0) && (error || isIncomplete) && (
         <View style={styles.notices}>
           <ErrorNotice error={error} retry={retry} />
           {isIncomplete && <Notice tint="grey" text={t('chat.incomplete')} />}

@@ -39,7 +39,7 @@ function Options({ conversation, onBlock, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { action } = useBlocking(conversation, onClose);
-  const { id, side, business, blockedByMe } = conversation;
+  const { id, side, business, blockedByMe, hiddenByStaff } = conversation;
   const blockRow = blockedByMe
     ? { title: t('chat.unblock'), onPress: () => action.run({ blocked: false }) }
     : { title: t('chat.block'), tone: 'danger', onPress: onBlock };
@@ -62,7 +62,7 @@ function Options({ conversation, onBlock, onClose }) {
         <MenuRow {...blockRow} icon="ban" arrow={false} disabled={action.busy} />
       </Menu>
       <ErrorNotice {...action} />
-      <ReportButton subject="conversation" id={id} />
+      {!hiddenByStaff && <ReportButton subject="conversation" id={id} />}
     </>
   );
 }

@@ -8,6 +8,7 @@ export default {
     title: 'Say hello',
     buyer: 'Ask {{name}} about prices, stock or delivery.',
     business: 'Agree on the details with {{name}}.',
+    unnamedBuyer: 'You will see the buyer’s name once they answer or order.',
   },
   customerOf: 'Customer of {{name}}',
   fromMe: 'You: {{text}}',

@@ -9,6 +9,7 @@ export default {
     title: 'Dites bonjour',
     buyer: 'Interrogez {{name}} sur les prix, le stock ou la livraison.',
     business: 'Convenez des détails avec {{name}}.',
+    unnamedBuyer: 'Le nom de l’acheteur apparaîtra dès sa réponse ou sa commande.',
   },
   customerOf: 'Client de {{name}}',
   fromMe: 'Vous : {{text}}',
