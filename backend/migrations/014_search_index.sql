@@ -16,8 +16,19 @@ ALTER TABLE products
   ADD COLUMN boost_periods tstzmultirange,
   ADD COLUMN few_slots smallint[] GENERATED ALWAYS AS (few_slots(sold_at)) STORED;
 
--- True on every branch of a business that has a product with `boost_periods`.
-ALTER TABLE branches ADD COLUMN has_boost boolean NOT NULL DEFAULT false;
+-- These two are the same on every branch of a business, and let an index scan skip the business.
+ALTER TABLE branches
+  -- Whether one of its products has `boost_periods`.
+  ADD COLUMN has_boost boolean NOT NULL DEFAULT false,
+  -- At least every category of the business and of its products. None is ever removed.
+  ADD COLUMN listed_categories text[] NOT NULL DEFAULT '{}';
+
+CREATE FUNCTION get_listed_categories(business uuid) RETURNS text[]
+LANGUAGE sql STABLE
+RETURN ARRAY(
+  SELECT unnest(categories) FROM businesses WHERE id = business
+  UNION SELECT category FROM products WHERE business_id = business
+);
 
 CREATE FUNCTION get_boost_periods(product uuid) RETURNS tstzmultirange
 LANGUAGE sql STABLE
@@ -29,15 +40,30 @@ RETURN (
 UPDATE products SET boost_periods = get_boost_periods(id)
 WHERE id IN (SELECT product_id FROM boosts WHERE ends_at > boosts_kept_since());
 
-UPDATE branches SET has_boost = true
-WHERE business_id IN (SELECT business_id FROM products WHERE boost_periods IS NOT NULL);
+WITH business AS MATERIALIZED (
+  SELECT id, get_listed_categories(id) AS categories,
+         id IN (SELECT business_id FROM products WHERE boost_periods IS NOT NULL) AS has_boost
+  FROM businesses
+)
+UPDATE branches SET has_boost = business.has_boost, listed_categories = business.categories
+FROM business WHERE business.id = business_id;
 
-CREATE INDEX branches_by_point ON branches USING gist (point);
-CREATE INDEX branches_boosted_by_point ON branches USING gist (point) WHERE has_boost;
+-- Each of these includes the columns that the search filters branches by, for index-only scans.
+CREATE INDEX branches_by_point ON branches USING gist (point)
+INCLUDE (business_id, slot, listed_categories, closed_until, time_zone, open_minutes);
+
+CREATE INDEX branches_boosted_by_point ON branches USING gist (point)
+INCLUDE (business_id, slot, listed_categories, closed_until, time_zone, open_minutes)
+WHERE has_boost;
+
+-- The condition is always true. It keeps the planner from using this index for a look-up by slot.
+DROP INDEX branches_near;
+CREATE INDEX branches_near ON branches (business_id, lat, lng)
+INCLUDE (slot, point, has_boost, closed_until, time_zone, open_minutes)
+WHERE lat IS NOT NULL;
+
 CREATE INDEX products_boosted ON products (business_id, seq) WHERE boost_periods IS NOT NULL;
-CREATE INDEX products_by_category ON products (business_id, category, seq);
 CREATE INDEX products_by_price ON products (category, price) INCLUDE (business_id);
-CREATE INDEX businesses_by_category ON businesses USING gin (categories) WITH (fastupdate = off);
 
 -- The lock serializes a boost with a concurrent new branch, so that one of them sees the other.
 CREATE FUNCTION lock_and_check_boost(business uuid) RETURNS boolean
@@ -70,15 +96,51 @@ END $$;
 CREATE TRIGGER handle_boost_change AFTER INSERT OR UPDATE OR DELETE ON boosts
 FOR EACH ROW EXECUTE FUNCTION handle_boost_change();
 
-CREATE FUNCTION initialize_has_boost() RETURNS trigger
+-- The caller holds the business's row lock. The first branch stands for all of them.
+CREATE FUNCTION add_listed_categories(business uuid, categories text[]) RETURNS void
+LANGUAGE plpgsql AS $$
+DECLARE
+  listed text[];
+BEGIN
+  SELECT listed_categories INTO listed FROM branches
+  WHERE business_id = business ORDER BY slot LIMIT 1;
+  IF NOT listed @> categories THEN
+    UPDATE branches SET listed_categories = ARRAY(SELECT DISTINCT unnest(listed || categories))
+    WHERE business_id = business;
+  END IF;
+END $$;
+
+CREATE FUNCTION handle_category_change() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_TABLE_NAME = 'products' THEN
+    PERFORM add_listed_categories(NEW.business_id, ARRAY[NEW.category]);
+  ELSE
+    PERFORM add_listed_categories(NEW.id, NEW.categories);
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER handle_category_change AFTER INSERT OR UPDATE OF category ON products
+FOR EACH ROW EXECUTE FUNCTION handle_category_change();
+
+CREATE TRIGGER handle_category_change AFTER UPDATE OF categories ON businesses
+FOR EACH ROW EXECUTE FUNCTION handle_category_change();
+
+CREATE FUNCTION initialize_search_columns() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
   NEW.has_boost := lock_and_check_boost(NEW.business_id);
+  NEW.listed_categories := coalesce(
+    (SELECT listed_categories FROM branches
+     WHERE business_id = NEW.business_id ORDER BY slot LIMIT 1),
+    get_listed_categories(NEW.business_id)
+  );
   RETURN NEW;
 END $$;
 
-CREATE TRIGGER initialize_has_boost BEFORE INSERT ON branches
-FOR EACH ROW EXECUTE FUNCTION initialize_has_boost();
+CREATE TRIGGER initialize_search_columns BEFORE INSERT ON branches
+FOR EACH ROW EXECUTE FUNCTION initialize_search_columns();
 
 -- The index in `slots` of the first branch where a product is available, or null. A product with
 -- `few_slots` is looked up by those, since a chain's `slots` can number thousands.

@@ -3,18 +3,8 @@
 import { LIMITS } from '@askaround/common/limits';
 import sql, { raw } from 'sql-template-tag';
 import { IS_VISIBLE } from '../catalogue/visibility.js';
+import { buildBoundsCondition, buildDistance } from './geometry.js';
 import { joinConditions } from './statement.js';
-
-/** The search's origin as a point. The subquery makes PostgreSQL compute it once. */
-export const buildOrigin = ({ lat, lng }) => sql`(SELECT point_at(${lat}, ${lng}))`;
-
-/** The distance from the origin to a row of `branches`, in whole metres. */
-export const buildDistance = (search) =>
-  sql`metres_between(branches.point, ${buildOrigin(search)})`;
-
-/** The condition that a row of `branches` is in the cube around the origin, for the GiST index. */
-export const buildBoundingBox = (search, metres) =>
-  sql`branches.point <@ cube_enlarge(${buildOrigin(search)}, ${metres + 1}, 3)`;
 
 /** The condition on a row of `branches`, apart from its distance. */
 export const buildBranchFilter = (search) =>
@@ -33,6 +23,11 @@ export const buildBusinessFilter = (search) =>
     sql`owner_id <> ALL (ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = ${search.userId}))`,
     search.verified && sql`verification = 'verified'`,
   ]);
+
+export const hasPriceFilter = ({ minPrice, maxPrice }) => minPrice != null || maxPrice != null;
+
+export const buildPriceFilter = ({ minPrice, maxPrice }) =>
+  sql`products.price BETWEEN ${minPrice ?? 0} AND ${maxPrice ?? LIMITS.amount}`;
 
 // `ts_match_vq` is `@@` without its index. These conditions check the rows of one business, where a
 // GIN scan would read the matches of every business.
@@ -54,8 +49,7 @@ export const buildItemMatch = (search, level) =>
     sql`products.business_id = businesses.id`,
     raw(IS_VISIBLE),
     search.category && sql`products.category = ${search.category}`,
-    hasPriceFilter(search) &&
-      sql`products.price BETWEEN ${search.minPrice ?? 0} AND ${search.maxPrice ?? LIMITS.amount}`,
+    hasPriceFilter(search) && buildPriceFilter(search),
     buildItemTextMatch(level),
   ]);
 
@@ -83,7 +77,5 @@ export const buildBoostFilter = ({ boostClock }, boosted) =>
 /** The slots of the branches of the current `businesses` row that are in range. */
 export const buildSlotsInRange = (search) => sql`ARRAY(
   SELECT slot FROM branches
-  WHERE branches.business_id = businesses.id
+  WHERE branches.business_id = businesses.id AND ${buildBoundsCondition(search, search.radiusM)}
     AND ${buildDistance(search)} <= ${search.radiusM} AND ${buildBranchFilter(search)})`;
-
-export const hasPriceFilter = ({ minPrice, maxPrice }) => minPrice != null || maxPrice != null;

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { buildNearbyBusinesses } from './candidates.js';
+import { buildNearbyBusinesses } from './nearby.js';
 import { buildBoostFilter, buildBusinessFilter, buildItemFilter } from './filters.js';
 import { runStatement } from './statement.js';
 

@@ -2,7 +2,7 @@ import { ApiError } from '../core/apiError.js';
 import { readSearchCursor, writeSearchCursor } from './cursor.js';
 import { readResultRows } from './details.js';
 import { findNearestOutOfRange, findRows } from './ranking.js';
-import { createSearch, EVERYTHING } from './search.js';
+import { createSearch } from './search.js';
 import { buildLevels, interpretQuery } from './words/index.js';
 
 /** Adds the `filters` found in the words to those of `params`. The tighter price bound holds. */
@@ -21,13 +21,13 @@ function mergeFilters(params, filters) {
 }
 
 /** One search for each match level. The first finds the matches, and the rest related rows. */
-async function createLevelSearches(db, query) {
-  const { filters = {}, levels = [EVERYTHING] } = query.interpretation
-    ? buildLevels(query.interpretation)
+function splitIntoLevels(search, interpretation) {
+  const { filters = {}, levels = [search.level] } = interpretation
+    ? buildLevels(interpretation)
     : {};
-  const search = await createSearch(db, mergeFilters(query, filters));
   return levels.map((level, levelIndex) => ({
-    ...search,
+    ...mergeFilters(search, filters),
+    interpretation,
     level,
     levelIndex,
     earlierLevels: levels.slice(0, levelIndex),
@@ -37,8 +37,8 @@ async function createLevelSearches(db, query) {
 /** The first of `searches` that has a row, with its first `limit` rows. */
 async function findFirstLevelWithRows(db, searches, limit) {
   for (const search of searches) {
-    const { rows } = await findRows(db, search, { limit });
-    if (rows.length > 0) return { search, rows };
+    const result = await findRows(db, search, { limit });
+    if (result.rows.length > 0) return { search, ...result };
   }
   return null;
 }
@@ -58,23 +58,25 @@ async function suggestWiderRadius(db, search) {
 /** One page for the parameters of `GET /search`, the `userId`, `language` and `currency`. */
 export async function searchPage(db, { cursor, limit, ...params }) {
   const { after, levelIndex = 0, ...firstPage } = readSearchCursor(cursor) ?? {};
-  const { conditions = [], interpretation } =
+  const [baseSearch, { conditions = [], interpretation }] = await Promise.all([
+    createSearch(db, { ...params, ...firstPage }),
     params.q && !cursor
-      ? await interpretQuery(db, { ...params, radiusM: params.radiusKm * 1000 })
-      : {};
-  const searches = await createLevelSearches(db, { ...params, interpretation, ...firstPage });
+      ? interpretQuery(db, { ...params, radiusM: params.radiusKm * 1000 })
+      : firstPage,
+  ]);
+  const searches = splitIntoLevels(baseSearch, interpretation);
   if (levelIndex >= searches.length) throw new ApiError('bad_cursor');
 
   const requested = await findRows(db, searches[levelIndex], { after, limit: limit + 1 });
   const hasNoMatch = !cursor && requested.rows.length === 0;
   const fallback = hasNoMatch && (await findFirstLevelWithRows(db, searches.slice(1), limit + 1));
-  const { search, rows } = fallback || { search: searches[levelIndex], rows: requested.rows };
+  const { search, rows, closest } = fallback || { search: searches[levelIndex], ...requested };
 
   const hasNextPage = rows.length > limit;
   const isEndOfMatches = levelIndex === 0 && requested.rows.length <= limit;
   const isEndOfLevel = !hasNextPage && (rows.length > 0 || cursor);
   const pageRows = rows.slice(0, limit);
-  const closestRows = !cursor && requested.closest ? [requested.closest] : [];
+  const closestRows = !cursor && closest ? [closest] : [];
   const [results, wider, relatedCursor] = await Promise.all([
     readResultRows(db, search, [...pageRows, ...closestRows]),
     isEndOfMatches ? suggestWiderRadius(db, searches[0]) : null,

@@ -1,27 +1,34 @@
 import { LIMITS } from '@askaround/common/limits';
-import { findReach } from './candidates.js';
 import { selectItemRows } from './itemRows.js';
+import { createLocationPath } from './locationPath.js';
 import { compareRows, getBandEnd, getPositionBefore, getStartPositions } from './order.js';
-import { chooseCandidates, estimateBranchCount } from './planning.js';
 import { selectSellerRows } from './sellerRows.js';
+import { createTextPath } from './textPath.js';
 
-const MAX_ATTEMPTS = 6;
-const REACH_GROWTH = 4;
+// How many pages of rows each attempt aims for. The last one reads the whole radius.
+const REACH_FACTORS = [1, 3, 10, 40, 160, Infinity];
 
 /** The nearest of `rows`. Of equally near rows, the first. */
 const findClosestRow = (rows) =>
   rows.reduce((closest, row) => (row.metres < closest.metres ? row : closest), rows[0]);
 
 /** Reads unboosted rows up to `reachM`, and boosted rows up to the end of its band. */
-async function selectRows(db, search, { starts, reachM, limit }) {
+async function selectRows(db, search, { starts, limit, reachM, businessIds }) {
   const { type, only, radiusM, perSeller = null } = search;
-  const unboosted = { boosted: false, start: starts.unboosted, reachM, perSeller, limit };
+  const unboosted = {
+    boosted: false,
+    start: starts.unboosted,
+    reachM,
+    businessIds,
+    perSeller,
+    limit,
+  };
   const boosted = {
+    ...unboosted,
     boosted: true,
     start: starts.boosted,
     reachM: Math.min(getBandEnd(reachM), radiusM),
     perSeller: only === 'boosted' ? perSeller : null,
-    limit,
   };
   const scans = only ? [{ boosted, unboosted }[only]] : [boosted, unboosted];
   const select = type === 'businesses' ? selectSellerRows : selectItemRows;
@@ -38,20 +45,17 @@ async function selectRows(db, search, { starts, reachM, limit }) {
  * Finds the first `limit` rows from `starts` on, and the `closest` row. Every row that `selectRows`
  * has not read sorts after all that it has, so the reach grows only until the page is full.
  */
-async function findRowsFrom(db, givenSearch, starts, limit) {
-  const { type, level, only, radiusM } = givenSearch;
+async function findRowsFrom(db, search, starts, limit) {
+  const { type, level, only, radiusM } = search;
   if (!level.item && (type === 'items' || !level.seller)) return { rows: [] };
 
-  const search = { ...givenSearch, candidates: chooseCandidates(givenSearch) };
-  const origin = { boosted: only === 'boosted', start: starts[only ?? 'unboosted'] };
-  let branchCount = estimateBranchCount(search, limit);
-  for (let attempt = 1; ; attempt++, branchCount *= REACH_GROWTH) {
-    const readsWholeRadius = search.candidates || attempt === MAX_ATTEMPTS;
-    const reachM = readsWholeRadius
-      ? radiusM
-      : await findReach(db, search, { ...origin, branchCount });
+  const findReach = (await createTextPath(db, search)) ?? createLocationPath(db, search);
+  const startM = starts[only ?? 'unboosted'].metres;
+  for (const factor of REACH_FACTORS) {
+    const { reachM, businessIds } = await findReach(startM, limit * factor);
+    if (businessIds?.length === 0) return { rows: [] };
 
-    const rows = await selectRows(db, search, { starts, reachM, limit });
+    const rows = await selectRows(db, search, { starts, limit, reachM, businessIds });
     const closest = findClosestRow(rows);
     if (reachM === radiusM || (rows.length >= limit && closest.metres <= reachM)) {
       return { rows: rows.slice(0, limit), closest };

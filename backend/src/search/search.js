@@ -1,41 +1,25 @@
 import { SEARCH_DEFAULTS } from '@askaround/common/searchConstants';
-import sql from 'sql-template-tag';
 import { ApiError } from '../core/apiError.js';
-import { buildFilterCandidates } from './candidates.js';
-import { hasPriceFilter } from './filters.js';
-import { MAX_TEXT_PATH_LISTINGS } from './planning.js';
-import { runStatement } from './statement.js';
+import { prepared } from '../core/database.js';
 
 /** The match level of a search with no words. */
-export const EVERYTHING = { item: {}, seller: {} };
+const EVERYTHING = { item: {}, seller: {} };
 
 /*
  * `boost_clock` is the latest start or end of a boost in the past minute, which selects the same
  * boosts as now(). A boost whose transaction has not committed starts after it, so later pages
  * exclude that boost too. It is text, since a JavaScript date would drop its microseconds.
  */
-async function readClocksAndCounts(db, query) {
-  const filterFrequency =
-    query.category || hasPriceFilter(query)
-      ? sql`(SELECT count(*)
-             FROM (${buildFilterCandidates(query)} LIMIT ${MAX_TEXT_PATH_LISTINGS}) AS listings)`
-      : sql`NULL`;
-  const [row] = await runStatement(
-    db,
-    sql`
-      SELECT to_json(now()) AS started_at,
-             to_json(greatest(
-               now() - interval '1 minute',
-               (SELECT max(starts_at) FROM boosts WHERE starts_at <= now()),
-               (SELECT max(ends_at) FROM boosts WHERE ends_at <= now())
-             )) AS boost_clock,
-             boosts_kept_since() AS oldest_boost_clock,
-             (SELECT greatest(reltuples, 0) FROM pg_class WHERE oid = 'branches'::regclass)
-               AS total_branch_count,
-             ${filterFrequency} AS filter_frequency`,
-  );
-  return row;
-}
+const READ_CLOCKS = prepared(`
+  SELECT to_json(now()) AS started_at,
+         to_json(greatest(
+           now() - interval '1 minute',
+           (SELECT max(starts_at) FROM boosts WHERE starts_at <= now()),
+           (SELECT max(ends_at) FROM boosts WHERE ends_at <= now())
+         )) AS boost_clock,
+         boosts_kept_since() AS oldest_boost_clock,
+         (SELECT greatest(reltuples, 0) FROM pg_class WHERE oid = 'branches'::regclass)
+           AS total_branch_count`);
 
 /**
  * Creates the search that the other functions of this domain take. `query` has the parameters of
@@ -48,7 +32,7 @@ async function readClocksAndCounts(db, query) {
  */
 export async function createSearch(db, query) {
   const { type = SEARCH_DEFAULTS.type, radiusKm = SEARCH_DEFAULTS.radiusKm } = query;
-  const { oldestBoostClock, ...context } = await readClocksAndCounts(db, { ...query, type });
+  const { oldestBoostClock, ...context } = await db.row(READ_CLOCKS);
   if (new Date(query.boostClock) < oldestBoostClock) throw new ApiError('bad_cursor');
 
   const radiusM = Math.round(radiusKm * 1000);

@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_M } from '@askaround/common/distance';
 import sql from 'sql-template-tag';
-import { buildNearbyBusinesses } from './candidates.js';
+import { buildNearbyBusinesses } from './nearby.js';
 import {
   buildBoostFilter,
   buildBusinessFilter,

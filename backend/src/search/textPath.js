@@ -1,0 +1,76 @@
+// The text path: the candidates are the few businesses that an index of listings names.
+import { CATEGORIES } from '@askaround/common/categories';
+import sql, { join, raw } from 'sql-template-tag';
+import { buildBranchFilter, buildPriceFilter, hasPriceFilter } from './filters.js';
+import { buildBoundsCondition, buildDistance } from './geometry.js';
+import { getBandEnd } from './order.js';
+import { runStatement } from './statement.js';
+
+// For words in n listings, this path reads n listings, and the location path a number of branches
+// in proportion to `totalBranchCount / n`. Measured, they cost the same at this multiple of
+// `sqrt(totalBranchCount)`.
+const BREAK_EVEN_FACTOR = 15;
+
+/** Selects the business of each listing that has the level's words, from the GIN indexes. */
+function buildWordListings({ type, level: { item, seller } }) {
+  const selectProducts = (column, tsquery) =>
+    tsquery && sql`SELECT business_id FROM products WHERE ${raw(column)} @@ ${tsquery}::tsquery`;
+  const selectBusinesses = (tsquery) =>
+    tsquery && sql`SELECT id FROM businesses WHERE terms @@ ${tsquery}::tsquery`;
+  const selects = [
+    selectProducts('description_terms', item?.description) ??
+      selectProducts('title_terms', item?.title) ??
+      selectBusinesses(item?.seller),
+    type !== 'items' && selectBusinesses(seller?.terms),
+  ];
+  return join(selects.filter(Boolean), '\n UNION ALL ');
+}
+
+/** Selects the business of each listing in the price range, or is null if there are too many. */
+async function findPriceListings(db, search, maxCount) {
+  const listings = sql`
+    SELECT business_id FROM products
+    WHERE category = ANY (${search.category ? [search.category] : CATEGORIES})
+      AND ${buildPriceFilter(search)}`;
+  const excess = await runStatement(db, sql`${listings} OFFSET ${maxCount} LIMIT 1`);
+  return excess.length === 0 ? listings : null;
+}
+
+/** The businesses of `listings` that are in range, nearest first: `{businessId, metres}`. */
+const selectCandidates = (db, search, listings) =>
+  runStatement(
+    db,
+    sql`
+      SELECT business_id, min(${buildDistance(search)}) AS metres
+      FROM branches
+      WHERE business_id = ANY (ARRAY(${listings}))
+        AND ${buildBoundsCondition(search, search.radiusM)}
+        AND ${buildDistance(search)} <= ${search.radiusM} AND ${buildBranchFilter(search)}
+      GROUP BY business_id
+      ORDER BY metres`,
+  );
+
+async function findRareListings(db, search) {
+  const { businessId, level, totalBranchCount } = search;
+  const { textPathLimit = Math.ceil(BREAK_EVEN_FACTOR * Math.sqrt(totalBranchCount)) } = search;
+  if (businessId) return sql`SELECT ${businessId}::uuid`;
+  if (level.frequency < textPathLimit) return buildWordListings(search);
+  return hasPriceFilter(search) ? findPriceListings(db, search, textPathLimit) : null;
+}
+
+/**
+ * Returns `findReach(startM, rowCount)` as the location path does, which also gives the
+ * `businessIds` to read. Returns null if the listings number more than `search.textPathLimit`.
+ */
+export async function createTextPath(db, search) {
+  const listings = await findRareListings(db, search);
+  if (!listings) return null;
+
+  const candidates = await selectCandidates(db, search, listings);
+  return function findReach(startM, rowCount) {
+    const remaining = candidates.filter(({ metres }) => metres >= startM);
+    const reachM = remaining[rowCount]?.metres ?? search.radiusM;
+    const inReach = candidates.filter(({ metres }) => metres <= getBandEnd(reachM));
+    return { reachM, businessIds: inReach.map(({ businessId }) => businessId) };
+  };
+}
