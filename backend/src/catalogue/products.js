@@ -9,6 +9,8 @@ import { readProduct } from './productViews.js';
 import { insertRow, updateRow } from './sql.js';
 import { buildProductTerms } from './terms/index.js';
 
+const INDEXED_FIELDS = ['title', 'description', 'category'];
+
 function toTermColumns(product) {
   const { titleTerms, descriptionTerms } = buildProductTerms(product);
   return { title_terms: titleTerms, description_terms: descriptionTerms };
@@ -56,11 +58,13 @@ export async function updateProduct(ctx, productId, { branchIds, soldOutBranchId
   const addedPhotos = changes.photos?.filter((url) => !product.photos.includes(url)) ?? [];
   await requireOwnUploads(ctx, addedPhotos, 'listing', 'photos');
 
+  // Rewriting the terms inserts an index entry for each word, even when they are unchanged.
+  const needsReindexing = INDEXED_FIELDS.some((field) => field in changes);
   const resolveBits = (ids, currentBits, field) =>
     ids === undefined ? currentBits : findBranchBits(db, business.id, ids, field);
   await updateRow(db, 'products', productId, {
     ...changes,
-    ...toTermColumns({ ...product, ...changes }),
+    ...(needsReindexing && toTermColumns({ ...product, ...changes })),
     ...toAvailabilityColumns(
       await resolveBits(branchIds, product.soldAt, 'branchIds'),
       await resolveBits(soldOutBranchIds, product.soldOutAt, 'soldOutBranchIds'),
