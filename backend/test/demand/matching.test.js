@@ -135,6 +135,19 @@ for (const [side, faultyCallIndex] of Object.entries({ request: 0, listings: 1 }
   });
 }
 
+for (const [text, title] of [
+  ['I am looking for: tractor', 'Farm tractor'],
+  ['Je cherche : tracteur', 'Tracteur agricole'],
+]) {
+  test(`without an AI, “${text}” matches a seller of “${title}”`, async () => {
+    ai.embed = undefined;
+    const town = newTown(api);
+    const sellers = [await town.seller('Ada', { products: [title] }), await town.seller('Bola')];
+    const [fitting, unrelated] = await scoresFor(town, sellers, { text });
+    assert.deepEqual([fitting >= 0.55, unrelated], [true, 0]);
+  });
+}
+
 test('acceptance 7: a photo is described in words and given a category', async () => {
   const { url: photoUrl } = await buyer.upload('request', await jpeg());
   const describe = (client = buyer) => client.post('/photo-description', { photoUrl });

@@ -26,10 +26,10 @@ const NEARBY_ITEMS = 3;
 function NearbyItems({ request: { lat, lng, radiusKm, category, text: q } }) {
   const { t } = useTranslation();
   const search = useSearchInfiniteQuery({ lat, lng, radiusKm, category, q, limit: NEARBY_ITEMS });
-  const rows = itemsOf(search.data).filter(({ related }) => !related);
+  const rows = itemsOf(search.data);
   if (rows.length === 0 && !search.isError) return null;
   return (
-    <Section title={t('requests.nearby')}>
+    <Section title={t(rows[0]?.related ? 'requests.relatedNearby' : 'requests.nearby')}>
       <ErrorNotice error={search.error} retry={search.refetch} />
       {rows.map((row) => (
         <ResultRow key={row.id} row={row} />

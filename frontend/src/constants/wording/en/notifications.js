@@ -3,6 +3,7 @@ export default {
   unread: 'Unread',
   unreadCount_one: '{{count, number}} new',
   unreadCount_other: '{{count, number}} new',
+  hide: 'Hide this alert',
   markAllRead: 'Mark all as read',
   none: {
     title: 'Nothing new',

@@ -88,6 +88,7 @@ export default {
     waiting: 'No offers yet. They appear here as they arrive.',
   },
   nearby: 'On sale nearby',
+  relatedNearby: 'Related items nearby',
   raise: {
     action: 'Raise for {{credits}}',
     hint: 'Shown first for {{hours}} hours. You have {{credits}}.',

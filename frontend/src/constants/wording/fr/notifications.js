@@ -3,6 +3,7 @@ export default {
   unread: 'Non lue',
   unreadCount_one: '{{count, number}} à lire',
   unreadCount_other: '{{count, number}} à lire',
+  hide: 'Masquer cette alerte',
   markAllRead: 'Tout marquer comme lu',
   none: {
     title: 'Rien de nouveau',

@@ -41,7 +41,7 @@ export default {
   businessCount_other: '{{count, number}} commerces',
   noReach:
     'Aucun commerce de cette catégorie n’est dans le rayon : personne ne voit cette demande.',
-  askWider: 'Demander plus loin',
+  askWider: 'Élargir',
   openUntil: 'Ouverte jusqu’au',
   inCurrency: '{{label}} en {{currency}}',
   extras: {
@@ -73,7 +73,7 @@ export default {
     noReach: 'Aucun commerce de cette catégorie n’est aussi proche. Élargissez le rayon.',
     sentence: 'Je cherche : {{words}}',
     directed: 'Nous prévenons ce vendeur de votre demande. D’autres peuvent aussi répondre.',
-    undirect: 'Ne pas prévenir',
+    undirect: 'Retirer',
     expiryHint: 'Au plus tôt demain, au plus tard dans {{days}} jours.',
     submit: 'Publier la demande',
   },
@@ -93,6 +93,7 @@ export default {
     waiting: 'Pas encore d’offre. Elles s’affichent ici dès leur arrivée.',
   },
   nearby: 'En vente à proximité',
+  relatedNearby: 'Articles similaires à proximité',
   raise: {
     action: 'Mettre en avant pour {{credits}}',
     hint: 'En tête chez les commerces pendant {{hours}} heures. Vous avez {{credits}}.',
