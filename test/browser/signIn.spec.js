@@ -1,3 +1,4 @@
+import { setSuspension } from '@askaround/backend/src/accounts/users.js';
 import { expect, expectAccessible, test } from './helpers/fixtures.js';
 import { button, field } from './helpers/locators.js';
 
@@ -58,4 +59,70 @@ test('a link opened while signed out opens for the first account only', async ({
   await signUp(api, page, 'bola@example.test');
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
   await expect(page).toHaveURL('/');
+});
+
+test('an expired session says so, and its link opens after sign-in', async ({ api, person }) => {
+  const { page } = await person();
+  await api.db.rows('DELETE FROM sessions');
+  await page.goto('/search?q=rice');
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+
+  await button(page, 'Email me a code').click();
+  await button(page, 'Use the mailed code').click();
+  await expect(page.getByRole('searchbox')).toHaveValue('rice');
+});
+
+test('signing out on a stalled connection ends the session once it recovers', async ({
+  api,
+  person,
+}) => {
+  const { page, proxy } = await person();
+  await page.goto('/account');
+  proxy.freeze();
+  await button(page, 'Sign out').click();
+  proxy.cut();
+  proxy.restoreConnection();
+  await page.reload();
+
+  await expect(button(page, 'Email me a code')).toBeVisible();
+  await expect.poll(() => api.db.rows('SELECT id FROM sessions')).toEqual([]);
+});
+
+test('a suspended user sees the reason at once, and can delete the account', async ({
+  api,
+  person,
+}) => {
+  const { page, user } = await person();
+  await page.goto('/account');
+  await expect.poll(() => api.io.of('/').sockets.size).toBe(1);
+  await setSuspension(api, user.id, 'Fake listings');
+  await expect(page.getByText('Reason: Fake listings')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Delete account').click();
+  await button(page, 'Delete for good').click();
+  await expect(button(page, 'Email me a code')).toBeVisible();
+  expect(await api.db.rows('SELECT id FROM users')).toEqual([]);
+});
+
+test.describe('with rate limits on', () => {
+  test.use({ apiOptions: { env: { DEV_RATE_LIMITS: 'on' } } });
+
+  test('the backup code signs in after a stranger has used up the hour’s mails', async ({
+    api,
+    phone,
+  }) => {
+    const email = 'ada@example.test';
+    for (let count = 0; count < 5; count++) await api.stranger.post('/auth/email-code', { email });
+    const [backupCode] = /\d{4}( \d{4}){3}/.exec(api.mail.sentTo(email)[0].text);
+
+    const { page } = await phone();
+    await page.goto('/');
+    await field(page, 'Email').fill(email);
+    await button(page, 'Email me a code').click();
+    await button(page, 'I already have a code').click();
+    await page.getByLabel('Six-digit code').fill(backupCode);
+    await button(page, 'Sign in').click();
+    await expect(page.getByLabel('Your name')).toBeVisible();
+  });
 });

@@ -24,7 +24,7 @@ test('the last results stay readable offline and after a restart, until sign-out
   await expectAccessible(page);
 
   await searchBox(page).fill('beans');
-  await expect(page.getByRole('alert')).toContainText('can’t be reached');
+  await expect(page.getByText('Not loaded yet').filter({ visible: true })).toBeVisible();
 
   await page.goto('/account');
   await page.getByRole('button', { name: 'Sign out' }).click();
@@ -55,4 +55,31 @@ test('a page that fails keeps the list and offers a retry', async ({ api, person
   await page.getByRole('button', { name: 'Retry' }).click();
   await reach(page.getByText(/everything within 25\skm/));
   await expect(rowsOn(page).last()).toHaveAccessibleName(/Shop 23,/);
+});
+
+test('results show the current price once the network returns', async ({ api, person }) => {
+  await loadShops(api, shop('Ember', { products: [product('Jollof rice', { price: 50_000 })] }));
+  const { page, goOffline, goOnline } = await person();
+  await page.goto('/search?q=rice');
+  await expectRows(page, [/₦500/]);
+
+  await goOffline();
+  await expect(page.getByText('You are offline').filter({ visible: true })).toBeVisible();
+  await api.db.rows('UPDATE products SET price = 70000');
+  await goOnline();
+  await expectRows(page, [/₦700/]);
+});
+
+test('a search that failed on a weak signal reloads when the signal returns', async ({
+  api,
+  person,
+}) => {
+  await loadShops(api, shop('Ember', { products: [product('Jollof rice')] }));
+  const { page, proxy } = await person();
+  proxy.cut();
+  await page.goto('/search?q=rice');
+  await expect(page.getByRole('alert')).toContainText('can’t be reached');
+
+  proxy.restoreConnection();
+  await expectRows(page, [/^Jollof rice/]);
 });

@@ -39,11 +39,18 @@ test('a user cannot read the outcome of another user’s key', async () => {
   assert.deepEqual(await settle(await api.signIn(), 'shared'), { committed: false, reply: null });
 });
 
+test('a retried upload is stored once', async () => {
+  const client = await api.signIn();
+  const upload = () => client.upload('document', '%PDF-1.4', { 'Idempotency-Key': 'lost' });
+  assert.deepEqual(await upload(), await upload());
+});
+
 const storesResponse = ({ method, isPublic, skipIdempotency, transaction = true }) =>
   method && method !== 'get' && !isPublic && !skipIdempotency && transaction;
 
 for (const [name, { actor, sample }] of Object.entries(CALLS)) {
-  if (!storesResponse(ACTIONS[name])) continue;
+  // The table has no multipart sample.
+  if (!storesResponse(ACTIONS[name]) || name === 'POST /media') continue;
 
   test(name, async (t) => {
     const market = await openMarket(api);

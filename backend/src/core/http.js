@@ -21,11 +21,8 @@ const readJson = (request, response) =>
 const getLanguage = (request) => request.acceptsLanguages(LANGUAGES) || LANGUAGES[0];
 const getToken = (request) => /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
 
-export function sendJsonText(response, text) {
-  response.setHeader('Cache-Control', 'no-store');
-  response.setHeader('Content-Type', 'application/json; charset=utf-8');
-  response.end(text);
-}
+const sendJson = (response, body) =>
+  response.type('json').set('Cache-Control', 'no-store').json(body);
 
 // A route may define its own `read` and `send`, for bodies that are not JSON.
 const createRouteHandler = (route, services) => async (request, response) => {
@@ -48,7 +45,7 @@ const createRouteHandler = (route, services) => async (request, response) => {
     idempotencyKey: request.get('Idempotency-Key'),
   });
   if (route.send) return route.send(response, reply);
-  sendJsonText(response, JSON.stringify(reply ?? {}));
+  sendJson(response, reply ?? {});
 };
 
 // Only the route's pattern is logged: URLs hold positions, search words and signatures.
@@ -80,7 +77,7 @@ const handleErrors = (log) => (thrown, request, response, _next) => {
   const { status, retryAfter, error } = toErrorResponse(failure, getLanguage(request), log);
   if (response.headersSent) return response.destroy();
   if (retryAfter) response.set('Retry-After', retryAfter);
-  response.status(status).type('json').set('Cache-Control', 'no-store').json({ error });
+  sendJson(response.status(status), { error });
 };
 
 export function createHttpApp(services, routes) {

@@ -19,8 +19,14 @@ async function signInSuspended() {
   return client;
 }
 
-test('a suspended account can only read its profile, sign out and delete itself', async () => {
-  const allowed = ['GET /me', 'DELETE /me', 'POST /auth/sign-out', 'POST /writes/settle'];
+test('a suspended account can only read why, sign out and delete itself', async () => {
+  const allowed = [
+    'GET /me',
+    'GET /me/moderation',
+    'DELETE /me',
+    'POST /auth/sign-out',
+    'POST /writes/settle',
+  ];
   const market = await openMarket(api);
   await setSuspension(api, market.owner.user.id, REASON);
 

@@ -57,6 +57,15 @@ function ErrorMessage({ error, retry }) {
 export const ErrorNotice = ({ error, retry }) =>
   error ? <ErrorMessage error={error} retry={retry} /> : null;
 
+/** In place of one section of a screen that could not be loaded. */
+export function FailedSection({ error, retry }) {
+  const { t } = useTranslation();
+  if (!useOnline() && error?.reloadsOnReconnect) {
+    return <Notice tint="grey" icon="cloud-offline-outline" text={t('common.notLoaded.text')} />;
+  }
+  return <ErrorNotice error={error} retry={retry} />;
+}
+
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: space.md, borderRadius: radius.md },
   text: { paddingVertical: space.md },

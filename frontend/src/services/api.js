@@ -22,8 +22,6 @@ export const TAGS = [
   'Notification',
 ];
 
-export { endRetryWindow as forgetUnconfirmedWrites } from './writes';
-
 /**
  * A call is `{method, url, params, body}`. A write can also have:
  *

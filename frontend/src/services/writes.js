@@ -43,6 +43,8 @@ async function retryWrite({ request, subject }, previous, queryApi) {
 }
 
 async function replaceWrite(write, previous, queryApi) {
+  // Settling may cancel the key even if its own response is lost.
+  keysOnCurrentScreen.delete(previous.key);
   const body = { idempotencyKey: previous.key };
   const { data, error } = await sendRequest(
     { method: 'post', url: '/writes/settle', body },

@@ -1,16 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { press, settle, type } from '../helpers/gestures';
-import { ME, renderApp } from '../helpers/renderApp';
+import { ME, refuse, renderApp } from '../helpers/renderApp';
+
+const getSignInReplies = (user) => ({
+  'POST /auth/email-code': {},
+  'POST /auth/verify': { token: 'new', user },
+  'PATCH /me': ME,
+});
 
 const renderSignedOut = (path, user = ME) =>
   renderApp(path, {
     storage: { session: { token: null, user: null, businessId: null } },
-    replies: {
-      'POST /auth/email-code': {},
-      'POST /auth/verify': { token: 'new', user },
-      'PATCH /me': ME,
-    },
+    replies: getSignInReplies(user),
   });
 
 async function signIn() {
@@ -29,9 +31,6 @@ async function receiveLink(url) {
   await settle(() => listener({ url }));
   consoleError.mockRestore();
 }
-
-const expireSession = (socket) =>
-  settle(() => socket.receive('connect_error', { data: { code: 'signed_out' } }), 1000);
 
 const findHeading = (name) => screen.findByRole('heading', { name });
 const findSelectedTab = (name) => screen.findByRole('tab', { name, selected: true });
@@ -72,11 +71,39 @@ test('a later link replaces the one that started the app', async () => {
   expect(await findSelectedTab('Chats')).toBeOnTheScreen();
 });
 
-test('the next sign-in does not reopen the linked screen', async () => {
-  const { socket } = await renderSignedOut('/account/settings');
+test('after signing out, the next sign-in does not reopen the link', async () => {
+  await renderSignedOut('/account');
   await signIn();
-  await findHeading('Settings');
-  await expireSession(socket);
+  await press('Sign out');
   await signIn();
   expect(await findSelectedTab('Home')).toBeOnTheScreen();
+});
+
+describe('a link that starts the app with an expired session', () => {
+  async function renderExpired(user = ME) {
+    const { script } = await renderApp('/account/settings', {
+      replies: { ...getSignInReplies(user), 'GET /me': refuse(401, { code: 'signed_out' }) },
+    });
+    await screen.findByLabelText('Email');
+    script['GET /me'] = user;
+  }
+
+  test('opens after the same user signs in', async () => {
+    await renderExpired();
+    await signIn();
+    expect(await findHeading('Settings')).toBeOnTheScreen();
+  });
+
+  test('does not open for another user', async () => {
+    await renderExpired({ ...ME, id: 'other' });
+    await signIn();
+    expect(await findSelectedTab('Home')).toBeOnTheScreen();
+  });
+
+  test('is replaced by a later link', async () => {
+    await renderExpired();
+    await receiveLink('askaround://chats');
+    await signIn();
+    expect(await findSelectedTab('Chats')).toBeOnTheScreen();
+  });
 });
