@@ -10,8 +10,14 @@ export const normalizeMailbox = (email) =>
 /**
  * Counts one mail to the mailbox of `email` against the rate limit of `code`, whoever sends it, and
  * throws that error past the limit. In a transaction, a rollback undoes the count.
+ * With `senderId`, only that user's mails are counted.
  */
-export async function consumeRecipientQuota({ db, settings, rateLimits }, code, email) {
-  const key = keyedDigest(settings, 'mailbox', normalizeMailbox(email));
+export async function consumeRecipientQuota(
+  { db, settings, rateLimits },
+  code,
+  email,
+  senderId = '',
+) {
+  const key = keyedDigest(settings, 'mailbox', senderId + normalizeMailbox(email));
   rateLimits.assertWithinLimit(await countCall(db, code, key));
 }
