@@ -1,5 +1,6 @@
 import { addCredits } from '@askaround/backend/src/credits/ledger.js';
 import { loadShops, ORIGIN, product, shop } from '../helpers/catalogue.js';
+import { waitForConnection } from '../helpers/notifications.js';
 import { offerOn, openShop } from '../helpers/orders.js';
 import { jpeg } from '../helpers/pictures.js';
 import { expect, expectAccessible, test } from './helpers/fixtures.js';
@@ -15,6 +16,7 @@ async function openDemand({ api, person }, business, path = '/demand') {
   await loadShops(api, business);
   const owner = await person({ email: business.ownerEmail, businessId: business.id });
   await owner.page.goto(path);
+  await waitForConnection(api, owner.user);
   return owner.page;
 }
 
@@ -178,6 +180,7 @@ test('a cheaper offer that arrives becomes the first card', async ({ api, person
   await makeOffer(600_000);
   await page.goto(`/requests/${request.id}`);
   await buttonWith(page, 'Show as cards').click();
+  await waitForConnection(api, buyer.user);
   await makeOffer(300_000);
   await expect(shownExactly(page, '1 of 3')).toBeVisible();
   await expect(buttonWith(page, /₦3,000/)).toBeInViewport({ ratio: 0.9 });
@@ -190,6 +193,7 @@ test('a request whose seller cancels the order says so, and reopens', async ({ a
   const order = await client.post(`/offers/${(await offerOn(request, seller)).id}/accept`);
   await page.goto(`/requests/${request.id}`);
   await expect(shownExactly(page, 'Matched')).toBeVisible();
+  await waitForConnection(api, buyer.user);
 
   await seller.owner.post(`/orders/${order.id}/cancel`);
   await expect(page.getByText('The seller cancelled the order.')).toBeVisible();

@@ -1,3 +1,4 @@
+import { waitForConnection } from '../helpers/notifications.js';
 import { openShop, orderFrom } from '../helpers/orders.js';
 import { expect, expectAccessible, test } from './helpers/fixtures.js';
 import { button, buttonWith } from './helpers/locators.js';
@@ -34,7 +35,7 @@ test('an order that arrives while the app is open shows an alert that opens it',
   const seller = await openShop(api);
   const { page, user } = await person({ client: seller.owner });
   await page.goto('/');
-  await expect.poll(() => api.io.in(user.id).fetchSockets()).toHaveLength(1);
+  await waitForConnection(api, user);
 
   const order = await orderFrom(seller, await api.signIn());
   await button(page, 'New order').click();

@@ -11,6 +11,10 @@ export const waitForDueJobs = ({ db }) =>
     assert.deepEqual(jobs, []);
   });
 
+/** Waits until the user's app has connected, since an event sent before then is not delivered. */
+export const waitForConnection = ({ io }, user) =>
+  waitUntil(async () => assert.equal((await io.in(user.id).fetchSockets()).length, 1));
+
 /** Connects `client` until test `t` ends. Returns a live array of the payloads of `eventName`. */
 export async function recordEvents(t, client, eventName) {
   const socket = await client.connect();
