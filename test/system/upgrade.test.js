@@ -10,6 +10,9 @@ import { parseWithShiftedTimes, restoreRelease } from '../helpers/releaseFixture
 import { createSandbox } from '../helpers/sandbox.js';
 import { waitUntil } from '../helpers/waitUntil.js';
 
+// Withheld on purpose since release 1.0.0, so that other users cannot learn an owner's id.
+const REMOVED_FIELDS = ['ownerId'];
+
 let release;
 let api;
 
@@ -22,13 +25,15 @@ async function upgradeFromRelease() {
 // These sessions were started before the upgrade.
 const getClient = (role) => createClient(api.url, release.tokens[role]);
 
-/** `actual` without the fields that `expected` lacks, since a later release may add some. */
-function omitAddedFields(actual, expected) {
-  if (!(actual instanceof Object && expected instanceof Object)) return actual;
-  if (Array.isArray(actual))
-    return actual.map((item, index) => omitAddedFields(item, expected[index]));
+/** The fields of `value` that `recorded` has too, since a later release may add some. */
+function pickRecordedFields(value, recorded) {
+  if (!(value instanceof Object && recorded instanceof Object)) return value;
+  if (Array.isArray(value))
+    return value.map((item, index) => pickRecordedFields(item, recorded[index]));
   return Object.fromEntries(
-    Object.keys(expected).map((key) => [key, omitAddedFields(actual[key], expected[key])]),
+    Object.keys(recorded)
+      .filter((key) => !REMOVED_FIELDS.includes(key))
+      .map((key) => [key, pickRecordedFields(value[key], recorded[key])]),
   );
 }
 
@@ -45,7 +50,10 @@ describe('reading the data of release 1.0.0', () => {
     for (const { name, role, path, body: expected } of release.responses) {
       await t.test(name, async () => {
         const actual = parseWithShiftedTimes(JSON.stringify(await getClient(role).get(path)), 0);
-        assert.deepEqual(omitAddedFields(actual, expected), expected);
+        assert.deepEqual(
+          pickRecordedFields(actual, expected),
+          pickRecordedFields(expected, expected),
+        );
       });
     }
   });
