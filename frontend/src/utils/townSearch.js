@@ -92,56 +92,62 @@ function findByTypo(list, { key, isInRegion }, countryCode = '') {
 const isInSurroundings = (town, home) =>
   Boolean(home.point) && metresBetween(home.point, town) <= SURROUNDINGS_M;
 
-/** Whether a town is in `home.countryCode`, or close to `home.point` across a border. */
-export const isLocalTown = (town, home) =>
-  town.countryCode === home.countryCode || isInSurroundings(town, home);
+const sortSurroundingsFirst = (towns, home) =>
+  sortBy([...towns], (town) => !isInSurroundings(town, home));
 
-/** Groups of matching towns, best first. A group is searched only if its turn comes. */
-function* generateMatchGroups(list, queries, home, results) {
-  const { countryCode } = home;
-  const sortSurroundingsFirst = (towns) =>
-    sortBy([...towns], (town) => !isInSurroundings(town, home));
-
-  for (const query of queries) {
-    // Once a longer name has matched, a shorter one counts only as a whole name.
-    const allowsPrefix = results.size === 0;
-    const namesakes = findByName(list, query);
-    yield sortSurroundingsFirst(
-      namesakes.filter((town) => isLocalTown(readTown(list, town.offset), home)),
-    );
-    if (countryCode && allowsPrefix) {
-      yield sortSurroundingsFirst(findByPrefix(list, query, countryCode));
-    }
-  }
-  const hasLocalMatch = results.size > 0;
-
-  for (const query of queries) {
-    const allowsPrefix = query.regionWordCount === 0 || results.size === 0;
-    yield findByName(list, query);
-    if (!allowsPrefix) continue;
-    if (countryCode && !hasLocalMatch) {
-      yield sortSurroundingsFirst(findByTypo(list, query, countryCode));
-    }
-    yield findByPrefix(list, query);
-  }
-
-  for (const query of queries) {
-    if (results.size === 0) yield findByTypo(list, query);
+/** Adds the offsets of `towns` to the `results` set, reading no further than `MAX_RESULTS`. */
+function addResults(results, towns) {
+  for (const { offset } of towns) {
+    if (results.size === MAX_RESULTS) return;
+    results.add(offset);
   }
 }
 
+/** Correctly spelled matches in the home country, and namesakes just across its border. */
+function addLocalMatches(results, list, query, home) {
+  // Once a longer name has matched, a shorter one counts only as a whole name.
+  const allowsPrefix = results.size === 0;
+  const isLocal = (town) =>
+    readRegion(list, town.regionIndex).countryCode === home.countryCode ||
+    isInSurroundings(town, home);
+
+  addResults(results, sortSurroundingsFirst(findByName(list, query).filter(isLocal), home));
+  if (home.countryCode && allowsPrefix) {
+    addResults(results, sortSurroundingsFirst(findByPrefix(list, query, home.countryCode), home));
+  }
+}
+
+/** Whole names abroad, then typos in `typoArea` if it has a country, then beginnings abroad. */
+function addOtherMatches(results, list, query, typoArea) {
+  const allowsPrefix = query.regionWordCount === 0 || results.size === 0;
+  addResults(results, findByName(list, query));
+  if (!allowsPrefix) return;
+  if (typoArea.countryCode) {
+    const towns = findByTypo(list, query, typoArea.countryCode);
+    addResults(results, sortSurroundingsFirst(towns, typoArea));
+  }
+  addResults(results, findByPrefix(list, query));
+}
+
 /**
- * The towns that `text` may mean. Those around `home.point` and in `home.countryCode` come first.
- * Then whole names precede beginnings, real names precede other names, and larger towns precede
- * smaller. Words after the name filter by region or country. One typo is forgiven.
+ * The towns that `text` may mean. Those around `home.point` and in `home.countryCode` come first, and
+ * have `isLocalMatch` unless they needed a typo forgiven. Then whole names precede beginnings, real
+ * names precede other names, and larger towns precede smaller. Words after the name filter by region
+ * or country.
  */
 export function searchTowns(list, text, home = {}) {
-  const results = new Map();
-  for (const towns of generateMatchGroups(list, parseQuery(list, text), home, results)) {
-    for (const { offset } of towns) {
-      results.set(offset, readTown(list, offset));
-      if (results.size === MAX_RESULTS) return [...results.values()];
-    }
+  const queries = parseQuery(list, text);
+  const results = new Set();
+
+  for (const query of queries) addLocalMatches(results, list, query, home);
+  const localCount = results.size;
+  for (const query of queries) addOtherMatches(results, list, query, localCount > 0 ? {} : home);
+  for (const query of queries) {
+    if (results.size === 0) addResults(results, findByTypo(list, query));
   }
-  return [...results.values()];
+
+  return [...results].map((offset, rank) => ({
+    ...readTown(list, offset),
+    isLocalMatch: rank < localCount,
+  }));
 }

@@ -83,6 +83,13 @@ test('the user’s surroundings come before larger towns of their country', () =
   expect(findLabels('Richm', inKentucky)[0]).toBe('Richmond, Kentucky, United States');
 });
 
+test('Yaba, which the list lacks, has no local match, so the picker offers a pin first', () => {
+  const hasLocalMatch = (text) =>
+    searchTowns(list, text, IN_LAGOS).some((town) => town.isLocalMatch);
+  expect(hasLocalMatch('Yaba')).toBe(false);
+  expect(hasLocalMatch('Suru')).toBe(true);
+});
+
 test('a correctly spelled town abroad comes before a local one that needs a typo', () => {
   expect(findLabels('Lome', IN_LAGOS)[0]).toBe('Lomé, Maritime, Togo');
 });

@@ -173,8 +173,8 @@ const useStyles = makeStyles(({ colors }) => ({
   north: { position: 'absolute', top: space.sm, right: space.lg, alignItems: 'center' },
   foot: {
     position: 'absolute',
-    left: space.lg,
-    right: space.lg,
+    left: space.sm,
+    right: space.sm,
     bottom: space.sm,
     alignItems: 'flex-end',
     pointerEvents: 'box-none',

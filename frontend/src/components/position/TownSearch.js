@@ -5,7 +5,7 @@ import { space } from '../../constants/theme';
 import { useHomeArea } from '../../hooks/useHomeArea';
 import { useTowns } from '../../hooks/useTowns';
 import { formatRegion } from '../../utils/towns';
-import { isLocalTown, searchTowns } from '../../utils/townSearch';
+import { searchTowns } from '../../utils/townSearch';
 import { TextButton } from '../Button';
 import { Input } from '../form/TextField';
 import { Menu, MenuRow } from '../Menu';
@@ -29,7 +29,7 @@ export function TownSearch({ autoFocus, onPick, onDropPin, children }) {
   const [expandedText, setExpandedText] = useState(null);
   const visibleMatches = text === expandedText ? matches : matches.slice(0, INITIAL_ROW_COUNT);
   const isSearching = text.trim() !== '';
-  const hasLocalMatch = matches.length > 0 && isLocalTown(matches[0], home);
+  const hasLocalMatch = matches.some((town) => town.isLocalMatch);
 
   const dropPinRow = isSearching && onDropPin && (
     <Menu>

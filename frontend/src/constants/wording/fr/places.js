@@ -56,7 +56,7 @@ export default {
     name: 'Carte des résultats',
     origin: 'Les distances sont mesurées depuis ce point',
     drawn: 'Plan indisponible. Points à l’échelle.',
-    toScale: 'À l’échelle, sans rues',
+    toScale: 'À\u00a0l’échelle, sans\u00a0rues',
     sellers_one: '{{count}} vendeur',
     sellers_other: '{{count}} vendeurs',
     items_one: '{{count}} article',
