@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { space, TOUCH_SIZE } from '../../constants/theme';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { makeStyles } from '../../hooks/useTheme';
-import { countText, getRowRoute } from '../../utils/results';
+import { formatCappedCount, getRowRoute } from '../../utils/results';
 import { OpenStatusText } from '../branch/OpenStatus';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -20,7 +20,7 @@ function MoreFromSeller({ row: { business, moreFromSeller }, onPress }) {
   return (
     <Tap onPress={() => onPress(business)} style={useStyles().more}>
       <Text variant="label" tone="accent" grow>
-        {t('browse.moreFrom', { number: countText(moreFromSeller), seller: business.name })}
+        {t('browse.moreFrom', { number: formatCappedCount(moreFromSeller), seller: business.name })}
       </Text>
       <Icon name="chevron-forward" size={16} tone="accent" />
     </Tap>

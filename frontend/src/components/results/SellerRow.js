@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { categoryNames } from '../../utils/categories';
-import { dotted, getBranchLabel, getRowRoute } from '../../utils/results';
+import { joinFacts, getBranchLabel, getRowRoute } from '../../utils/results';
 import { OpenStatusText } from '../branch/OpenStatus';
 import { Card } from '../Card';
 import { Row, Stack } from '../Layout';
@@ -36,7 +36,7 @@ export function SellerRow({ row, style }) {
           <Row spread style={styles.bottom}>
             <Stack gap="none" grow>
               <Text variant="small" tone="muted" lines={3}>
-                {dotted(getBranchLabel(row), categoryNames(t, categories))}
+                {joinFacts(getBranchLabel(row), categoryNames(t, categories))}
               </Text>
               <OpenStatusText status={openStatus} />
             </Stack>

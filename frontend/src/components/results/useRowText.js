@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useCurrentPosition } from '../../hooks/usePosition';
-import { countText, dotted, getBranchLabel, isItem } from '../../utils/results';
+import { formatCappedCount, joinFacts, getBranchLabel, isItem } from '../../utils/results';
 import { useOpenStatus } from '../branch/OpenStatus';
 
 /** A distance from the buyer, marked when their position is only approximate. */
@@ -18,7 +18,8 @@ export function useRowText(row) {
   const distance = useDistanceText(row.distanceM);
   const openStatus = useOpenStatus(branch);
   const price = isItem(row) ? format.price(row) : undefined;
-  const moreBranches = count > 0 && t('browse.moreBranches', { count, number: countText(count) });
+  const moreBranches =
+    count > 0 && t('browse.moreBranches', { count, number: formatCappedCount(count) });
   const subject = isItem(row)
     ? [row.title, price, t('browse.spoken.from', { seller: business.name })]
     : [business.name];
@@ -33,7 +34,7 @@ export function useRowText(row) {
   return {
     price,
     openStatus,
-    branchLine: dotted(getBranchLabel(row), moreBranches),
+    branchLine: joinFacts(getBranchLabel(row), moreBranches),
     accessibilityLabel: `${labelParts.filter(Boolean).join(', ')}.`,
   };
 }

@@ -17,7 +17,7 @@ import { Text } from '../../components/Text';
 import { CATEGORY_LOOK } from '../../constants/categories';
 import { radius, space } from '../../constants/theme';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
-import { dotted, getRowRoute } from '../../utils/results';
+import { joinFacts, getRowRoute } from '../../utils/results';
 
 const BLUR = 24;
 
@@ -67,7 +67,7 @@ export const FlowCard = memo(function FlowCard({ row, isOwn }) {
           </Row>
           <SellerName business={row.business} variant="strong" />
           <Text variant="small" tone="muted" lines={2}>
-            {dotted(branchLine, t(`common.categories.${row.category}`))}
+            {joinFacts(branchLine, t(`common.categories.${row.category}`))}
           </Text>
           <OpenStatusText status={openStatus} />
         </Stack>
