@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
-import { ErrorNotice, Notice } from '../../components/Notice';
+import { FailedSection, Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { Tap } from '../../components/Tap';
@@ -77,7 +77,7 @@ export function BoostResults({ query: { currentData: stats, error, isFetching, r
   const { t } = useTranslation();
   return (
     <Section title={t('credits.results.title')}>
-      {!isFetching && <ErrorNotice error={error} retry={refetch} />}
+      {!isFetching && <FailedSection error={error} retry={refetch} />}
       {isFetching && !stats && <Skeleton rows={1} />}
       {stats && <DailyResults days={stats.days} />}
       {stats && <BoostHistory boosts={stats.boosts} />}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Menu, MenuRow } from '../../components/Menu';
-import { ErrorNotice, Notice } from '../../components/Notice';
+import { ErrorNotice, FailedSection, Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { Tag } from '../../components/Tag';
@@ -47,7 +47,7 @@ export function Packs() {
     if (packs?.length > 0) return <PackList packs={packs} />;
     if (packs) return <Notice tint="grey" text={t('credits.unavailable')} />;
     return error && !isFetching ? (
-      <ErrorNotice error={error} retry={refetch} />
+      <FailedSection error={error} retry={refetch} />
     ) : (
       <Skeleton rows={1} />
     );
