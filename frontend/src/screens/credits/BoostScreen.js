@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useBoostPreviewQuery, useProductStatsQuery } from '../../services/creditsApi';
 import { unlessGone } from '../../utils/queries';
-import { dotted } from '../../utils/results';
+import { joinFacts } from '../../utils/results';
 import { formatEnd } from './boostEnd';
 import { BoostForecast } from './BoostForecast';
 import { BoostPayment } from './BoostPayment';
@@ -30,7 +30,7 @@ function ProductCard({ product: { title, category, photos, price, currency, bran
         <Stack gap="none" grow>
           <Text variant="strong">{title}</Text>
           <Text variant="small" tone="muted">
-            {dotted(format.money(price, currency), soldAt)}
+            {joinFacts(format.money(price, currency), soldAt)}
           </Text>
         </Stack>
       </Row>
