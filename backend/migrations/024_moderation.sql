@@ -25,6 +25,8 @@ CREATE INDEX ON reports (reporter_id);
 CREATE INDEX ON reports (business_id);
 CREATE INDEX ON reports (subject_id);
 CREATE UNIQUE INDEX ON reports (subject_id, reporter_id) WHERE status = 'open';
+-- For media/references.js.
+CREATE INDEX ON reports USING gin (photo_urls) WITH (fastupdate = off) WHERE photo_urls <> '{}';
 
 -- Append-only: who decided what, and why.
 CREATE TABLE moderation_decisions (
@@ -41,6 +43,3 @@ CREATE INDEX ON moderation_decisions (reviewer_id);
 
 -- Parallel to doc_urls: 'registration' or 'identity'. Empty when the applicant did not say.
 ALTER TABLE verification_applications ADD doc_kinds text[] NOT NULL DEFAULT '{}';
-
--- For media/references.js.
-CREATE INDEX ON reports USING gin (photo_urls) WITH (fastupdate = off) WHERE photo_urls <> '{}';

@@ -1,11 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
-import { createSandbox } from '@askaround/test/helpers/sandbox.js';
-import { runner } from 'node-pg-migrate';
-import { connect, migrate } from '../../src/core/migrate.js';
-
-const RELEASED_MIGRATION_COUNT = 12;
+import { upgradeReleasedData } from '@askaround/test/helpers/upgrade.js';
 
 const INSERT_RELEASED_LEDGER = `
   WITH owner AS (
@@ -27,20 +22,9 @@ const INSERT_RELEASED_LEDGER = `
   ) AS line`;
 
 test('ledger lines from release 1.0.0 gain the names of whatever still exists', async (t) => {
-  const { env, remove } = await createSandbox();
-  const client = await connect(env.DATABASE_URL);
-  t.after(() => client.end().then(remove));
-  await runner({
-    dbClient: client,
-    dir: fileURLToPath(new URL('../../migrations', import.meta.url)),
-    direction: 'up',
-    count: RELEASED_MIGRATION_COUNT,
-    migrationsTable: 'migrations',
-    log() {},
-  });
-  await client.query(INSERT_RELEASED_LEDGER);
+  const { client, close } = await upgradeReleasedData(INSERT_RELEASED_LEDGER);
+  t.after(close);
 
-  await migrate(env.DATABASE_URL);
   const { rows } = await client.query('SELECT title, business_name FROM credit_lines ORDER BY seq');
   assert.deepEqual(rows.map(Object.values), [
     [null, null],

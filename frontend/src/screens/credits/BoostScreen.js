@@ -19,7 +19,8 @@ import { BoostForecast } from './BoostForecast';
 import { BoostPayment } from './BoostPayment';
 import { BoostResults } from './BoostResults';
 
-function ProductCard({ product: { title, category, photos, price, currency, branchCount } }) {
+function ProductCard({ product }) {
+  const { title, category, photos, branchCount } = product;
   const { t } = useTranslation();
   const format = useFormat();
   const soldAt = branchCount > 0 && t('credits.boost.soldAt', { count: branchCount });
@@ -30,7 +31,7 @@ function ProductCard({ product: { title, category, photos, price, currency, bran
         <Stack gap="none" grow>
           <Text variant="strong">{title}</Text>
           <Text variant="small" tone="muted">
-            {joinFacts(format.money(price, currency), soldAt)}
+            {joinFacts(format.price(product), soldAt)}
           </Text>
         </Stack>
       </Row>

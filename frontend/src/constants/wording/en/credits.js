@@ -60,10 +60,10 @@ export default {
     folded: { always: 'Not in the list', sometimes: '{{best}}, or not in the list' },
     foldedMeans:
       'The list shows only three of your unboosted items, and buyers must tap “more from {{name}}” for the rest. A boosted item is always in it.',
-    otherBoosts: 'Other boosts are closer to some buyers',
+    otherBoosts: 'Other boosted items can still come before it',
     noOtherBoosts: 'No other boost would come before it',
     alreadyFirst: 'Already first: no gain here',
-    noGainHere: 'Closer boosts lead: no gain here',
+    noGainHere: 'Only boosted items come before it: no gain here',
     noGain_one: 'As things stand, a boost would gain nothing near this branch.',
     noGain_other: 'As things stand, a boost would gain nothing near these branches.',
     rule: 'This is its place among the items in {{category}} right now, which depends on where the buyer stands. A boost goes ahead of unboosted items in the same 2 km band, and never passes a closer band.',
@@ -72,7 +72,7 @@ export default {
   results: {
     title: 'Results of the last 4 weeks',
     empty: 'No results yet. The people who see, open and order this product will be counted here.',
-    counting: 'Each person counts once a day. You never count.',
+    counting: 'Each person counts once a day. Your own visits don’t.',
     metrics: { impressions: 'Saw it', opens: 'Opened it', orders: 'Ordered it' },
     chart: {
       choose: 'What the chart shows',
@@ -86,7 +86,7 @@ export default {
     },
     period: 'Boost, {{start}} to {{end}}',
     running: 'Running',
-    comparison: 'People a day, compared with {{days}} unboosted days before it',
+    comparison: 'Compared with {{days}} unboosted days before it',
     averages: '{{during}} a day, was {{before}}',
     tooLittleData: 'Too little data to compare it with the days before.',
     earlier_one: '{{count}} earlier boost',

@@ -17,7 +17,7 @@ export default {
     note: 'Details',
     privacy: 'Only Askaround’s reviewers see who sent a report.',
     chatPrivacy:
-      'Askaround’s reviewers will read the latest messages of this chat. The other person hears of it only if they take action.',
+      'Askaround’s reviewers will read the latest messages of this chat. The other person hears of it only if a reviewer acts.',
     send: 'Send report',
     sent: 'Thank you. A reviewer will look at your report.',
   },
