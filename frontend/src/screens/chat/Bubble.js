@@ -13,15 +13,17 @@ import { StatusTick } from './StatusTick';
 import { useChatWording } from './useChatWording';
 import { usePhotoUri } from './usePhotoUri';
 
+const PHOTO_WIDTH = 280;
+
 function Reactions({ reactions, otherName: name }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const me = useMe();
-  const given = Object.entries(reactions ?? {});
-  if (given.length === 0) return null;
+  const entries = Object.entries(reactions ?? {});
+  if (entries.length === 0) return null;
   return (
     <Row gap="xs" style={styles.reactions}>
-      {given.map(([userId, emoji]) => (
+      {entries.map(([userId, emoji]) => (
         <Text
           key={userId}
           role="img"
@@ -59,24 +61,24 @@ export function Bubble({ message, otherName, endsRun, onHold, onOpenPhoto }) {
   const hasPhoto = Boolean(message.photoId || message.photoUrl);
   const photoUri = usePhotoUri(message);
   const side = status ? 'mine' : 'theirs';
-  const isTeal = status && status !== 'refused';
-  const quietTone = isTeal ? 'onBrand' : 'muted';
-  const productTone = isTeal ? 'onBrand' : 'accent';
-  const hold = () => onHold(_id);
-  const longPress = useLongPress(hold);
+  const isFilled = status && status !== 'refused';
+  const timestampTone = isFilled ? 'onBrand' : 'muted';
+  const productTone = isFilled ? 'onBrand' : 'accent';
+  const openActions = () => onHold(_id);
+  const longPress = useLongPress(openActions);
 
   return (
     <View style={[styles[side], endsRun && styles.endOfRun]}>
       <Tap
         // A plain press works too, for keyboards and for anyone who can't hold.
-        onPress={photoUri ? () => onOpenPhoto(photoUri) : hold}
+        onPress={photoUri ? () => onOpenPhoto(photoUri) : openActions}
         {...longPress}
         accessibilityActions={[{ name: 'longpress', label: t('chat.messageActions') }]}
-        onAccessibilityAction={hold}
-        style={[styles.bubble, isTeal && styles.teal, endsRun && styles[`${side}Corner`]]}
+        onAccessibilityAction={openActions}
+        style={[styles.bubble, isFilled && styles.filled, endsRun && styles[`${side}Corner`]]}
       >
         {product && (
-          <Row gap="xs" style={styles.body}>
+          <Row style={styles.product}>
             <Icon name="pricetag" size={14} tone={productTone} />
             <Text variant="tag" tone={productTone}>
               {t('chat.aboutProduct', { title: product.title })}
@@ -97,15 +99,15 @@ export function Bubble({ message, otherName, endsRun, onHold, onOpenPhoto }) {
           </View>
         )}
         {Boolean(body) && (
-          <Text tone={isTeal ? 'onBrand' : 'text'} style={styles.body}>
+          <Text tone={isFilled ? 'onBrand' : 'text'} style={styles.body}>
             {body}
           </Text>
         )}
-        <Row gap="xs" style={styles.stamp}>
-          <Text variant="small" tone={quietTone}>
+        <Row gap="xs" style={styles.timestamp}>
+          <Text variant="small" tone={timestampTone}>
             {formatTime(sentAt)}
           </Text>
-          {status && <StatusTick status={status} tone={quietTone} />}
+          {status && <StatusTick status={status} tone={timestampTone} />}
         </Row>
       </Tap>
       <Reactions reactions={reactions} otherName={otherName} />
@@ -124,11 +126,11 @@ const useStyles = makeStyles(({ colors, tints, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
-  teal: { backgroundColor: colors.brand },
+  filled: { backgroundColor: colors.brand },
   mineCorner: { borderBottomRightRadius: 6 },
   theirsCorner: { borderBottomLeftRadius: 6 },
   photo: {
-    width: 280,
+    width: PHOTO_WIDTH,
     maxWidth: '100%',
     height: 200,
     alignItems: 'center',
@@ -137,8 +139,9 @@ const useStyles = makeStyles(({ colors, tints, shadows }) => ({
     borderRadius: radius.md,
     backgroundColor: tints.grey.ground,
   },
+  product: { maxWidth: PHOTO_WIDTH, paddingVertical: space.xs, paddingHorizontal: 10 },
   body: { paddingTop: space.xs, paddingHorizontal: 10 },
-  stamp: { alignSelf: 'flex-end', paddingHorizontal: 10, paddingVertical: 2 },
+  timestamp: { alignSelf: 'flex-end', paddingHorizontal: 10, paddingVertical: 2 },
   reactions: {
     marginTop: -6,
     marginHorizontal: space.md,

@@ -41,22 +41,22 @@ function EmptyThread({ thread: { conversation, isLoaded, error, retry }, name })
   return <EmptyState icon="chatbubbles" title={t('chat.start.title')} text={text} />;
 }
 
-/** The bubbles of a thread with `name`, over the box to write in. */
+/** The bubbles of a thread with `name`, above the message box. */
 export function Messages({ thread, name }) {
   const { t } = useTranslation();
   const { dark } = useTheme();
   const { formatDay } = useChatWording();
   const me = useMe();
-  const [heldId, setHeldId] = useState(null);
+  const [selectedId, setSelectedId] = useState(null);
   const [photoUrl, setPhotoUrl] = useState(null);
   const { conversation, bubbles, earlier, error, isGone, isIncomplete, send, discard, retry } =
     thread;
-  const held = bubbles.find(({ _id }) => _id === heldId);
+  const selectedMessage = bubbles.find(({ _id }) => _id === selectedId);
 
   function renderInputToolbar({ onSend }) {
     if (isGone) return null;
     return (
-      <View style={styles.foot}>
+      <View style={styles.footer}>
         {conversation.blocked ? (
           <BlockedNotice conversation={conversation} name={name} />
         ) : (
@@ -72,7 +72,7 @@ export function Messages({ thread, name }) {
         message={message}
         otherName={name}
         endsRun={nextMessage.senderId !== message.senderId}
-        onHold={setHeldId}
+        onHold={setSelectedId}
         onOpenPhoto={setPhotoUrl}
       />
       {Boolean(message.refusal) && (
@@ -125,11 +125,11 @@ export function Messages({ thread, name }) {
         renderChatFooter={renderChatFooter}
         renderInputToolbar={renderInputToolbar}
       />
-      {held && (
+      {selectedMessage && (
         <MessageSheet
-          message={held}
-          canReact={Boolean(held.id) && !conversation.blocked}
-          onClose={() => setHeldId(null)}
+          message={selectedMessage}
+          canReact={Boolean(selectedMessage.id) && !conversation.blocked}
+          onClose={() => setSelectedId(null)}
         />
       )}
       {photoUrl && (
@@ -153,6 +153,6 @@ const styles = StyleSheet.create({
   day: { alignItems: 'center', paddingTop: space.xs, paddingBottom: space.md },
   busy: { height: TOUCH_SIZE },
   notices: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  foot: { gap: space.sm, padding: space.md, paddingTop: space.xs },
+  footer: { gap: space.sm, padding: space.md, paddingTop: space.xs },
   photo: { flex: 1 },
 });
