@@ -31,8 +31,8 @@ CREATE TABLE term_counts (
   term text COLLATE "C" NOT NULL,
   stem text COLLATE "C" NOT NULL GENERATED ALWAYS AS (stem_term(term)) STORED
 );
-CREATE INDEX ON term_counts (term);
-CREATE INDEX ON term_counts (stem);
+CREATE INDEX term_counts_by_stem ON term_counts (stem);
+CREATE INDEX term_counts_words ON term_counts (term) WHERE term !~ '[ :]';
 CREATE INDEX term_counts_trigrams ON term_counts USING gin (term gin_trgm_ops)
 WITH (fastupdate = off) WHERE source <> 'description' AND term !~ '[ :0-9]';
 
@@ -69,7 +69,8 @@ BEGIN ATOMIC
     DELETE FROM term_counts WHERE ctid = ANY (ARRAY(
       SELECT unlocked.ctid FROM changes, LATERAL (
         SELECT ctid FROM term_counts
-        WHERE term = changes.term AND weight = changes.weight AND source = changed_source
+        WHERE stem = stem_term(changes.term) AND term = changes.term
+          AND weight = changes.weight AND source = changed_source
         FOR UPDATE SKIP LOCKED
       ) AS unlocked))
     RETURNING term, weight, row_count

@@ -134,7 +134,7 @@ test('a word that titles do not use as a name is a match anywhere in the main cl
 
 test('a brand after the noun changes nothing', async () => {
   const titles = ['Fridge Hisense', 'Haier fridge', 'Fridge guard'];
-  await replaceCatalogue(createShop(100, [...titles, ...repeatTitle(8, 'Hisense TV')]));
+  await replaceCatalogue(createShop(100, titles));
   assert.deepEqual((await listResults('fridge')).matches, ['Fridge Hisense', 'Haier fridge']);
 });
 

@@ -48,8 +48,9 @@ function classifyToken(token, previous, next, { language, isPackaged }) {
       ? 'weakNoun'
       : 'noun';
   }
+  if (GRAMMAR.weakNouns.has(term) || GRAMMAR.brands.has(term)) return 'weakNoun';
   // The word order of other scripts is unknown, so none of their words rules out another.
-  return GRAMMAR.weakNouns.has(term) || NON_LATIN.test(term) ? 'weakNoun' : 'noun';
+  return NON_LATIN.test(term) ? 'weakNoun' : 'noun';
 }
 
 export const isFunctionWord = ({ kind }) => ['stop', 'link', 'conjunction'].includes(kind);

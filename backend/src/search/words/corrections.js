@@ -16,7 +16,7 @@ const FIND_SIMILAR_TERMS = prepared(`
   FROM (
     SELECT term, row_count FROM find_similar_terms($1)
     UNION ALL
-    SELECT term, row_count FROM term_counts WHERE term = ANY ($2)
+    SELECT term, row_count FROM term_counts WHERE term = ANY ($2) AND term !~ '[ :]'
     UNION ALL
     SELECT term, 0 FROM unnest($3::text[]) AS term WHERE levenshtein_less_equal(term, $1, 2) <= 2
   ) AS candidates

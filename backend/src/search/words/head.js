@@ -1,12 +1,15 @@
 import { GRAMMAR } from '../../catalogue/terms/wordLists.js';
 import { hasKind } from './phrases.js';
-import { MIN_HEAD_SHARE } from './vocabulary.js';
+
+// A word names a thing if it is the head of this share of the main clauses that have it.
+const MIN_HEAD_SHARE = 0.15;
 
 const KIND_RANKS = ['noun', 'weakNoun', 'modifier', 'stop', 'link', 'conjunction'];
 
 /** Whether titles use a word as the name of a thing, as with "sofa" but not "samsung". */
 export const namesThing = (word) =>
   word.counts.head > 0 &&
+  !GRAMMAR.brands.has(word.text) &&
   (hasKind(word, 'goods') || word.counts.head >= MIN_HEAD_SHARE * word.counts.mainClause);
 
 /**

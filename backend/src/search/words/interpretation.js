@@ -26,8 +26,9 @@ const wordSchema = z.object({
   role: z.enum(ROLES),
   // Any variant will do. It needs each of its parts, and a part any of its lexemes.
   variants: z.array(z.array(z.array(lexeme).min(1)).min(1)),
-  // Where a match may have the word: its title, also its description, or also its seller.
+  // Where a match may have the word: its title, its title or description, or its seller.
   scope: z.enum(['title', 'product', 'seller']),
+  titleCount: count,
   productCount: count,
   sellerCount: count,
   // For a head or object: which titles name the thing, besides those with a variant as their head.
@@ -37,8 +38,7 @@ const wordSchema = z.object({
       looseVariantCount: count,
       // In a listing of a service, every variant may.
       isService: z.boolean(),
-      trailingPairs: z.array(lexeme),
-      titleCount: count,
+      namedCount: count,
     })
     .optional(),
 });
@@ -57,6 +57,7 @@ export const interpretationSchema = z.object({
   words: z.array(wordSchema).max(2 * MAX_WORDS),
   sellerName: lexeme.optional(),
   productTotal: count,
+  sellerTotal: count,
   isAmended: z.boolean(),
 });
 
@@ -69,23 +70,21 @@ function takeWithinBudget(values, maxChars) {
   });
 }
 
-function getScope({ counts }) {
-  if (counts.seller > 0 && counts.sellerName * PRODUCTS_PER_SELLER >= counts.product)
-    return 'seller';
-  return counts.title >= MIN_TITLE_WORD_COUNT ? 'title' : 'product';
+function getScope({ counts: { title, product, sellerName } }) {
+  if (title >= MIN_TITLE_WORD_COUNT) return 'title';
+  return title === 0 && sellerName * PRODUCTS_PER_SELLER > product ? 'seller' : 'product';
 }
 
-function describeThing(word, { words, vocabulary }) {
+function describeThing(word, { words }) {
   const mustBeHead =
     namesThing(word) ||
     hasKind(word, 'category', 'trade', 'service', 'action') ||
     words.some(({ role }) => role === 'compound');
-  const trailingPairs = word.tokens.length > 1 ? [] : vocabulary.getTrailingPairs(word.term).terms;
+  const isService = hasKind(word, 'service', 'action');
   return {
     looseVariantCount: mustBeHead ? 0 : word.typed.length,
-    isService: hasKind(word, 'service', 'action'),
-    trailingPairs: takeWithinBudget(trailingPairs, MAX_THING_JSON_CHARS),
-    titleCount: word.counts.title,
+    isService,
+    namedCount: mustBeHead && !isService ? word.counts.head : word.counts.mainClause,
   };
 }
 
@@ -99,6 +98,7 @@ function describeWord(word, analysis) {
     role: word.role,
     variants: takeWithinBudget(variants, isThing ? MAX_THING_JSON_CHARS : MAX_WORD_JSON_CHARS),
     scope: getScope(word),
+    titleCount: word.counts.title,
     productCount: word.counts.product,
     sellerCount: word.counts.seller,
     thing: isThing ? describeThing(word, analysis) : undefined,
@@ -108,5 +108,6 @@ function describeWord(word, analysis) {
 export const toInterpretation = (analysis) => ({
   words: analysis.words.map((word) => describeWord(word, analysis)),
   productTotal: analysis.productTotal,
+  sellerTotal: analysis.sellerTotal,
   isAmended: analysis.isAmended,
 });

@@ -1,11 +1,11 @@
 import { selectWords } from './roles.js';
 import { matchAbsence, matchAll, matchWord } from './tsqueries.js';
 
-/** Words are correlated, so each more frequent one narrows the estimate less than the last. */
-function estimateFrequency(counts, total) {
-  const [rarest = 0, ...others] = counts.toSorted((a, b) => a - b);
-  const getShare = (count, index) => Math.min(1, count / Math.max(1, total)) ** (1 / (index + 1.5));
-  return Math.ceil(others.map(getShare).reduce((product, share) => product * share, rarest));
+/** The expected size of the intersection of independent sets, and at least 1 if none is empty. */
+export function estimateFrequency(counts, total) {
+  const [first = 0, ...others] = counts;
+  const shares = others.map((count) => Math.min(1, count / Math.max(1, total)));
+  return Math.ceil(shares.reduce((product, share) => product * share, first));
 }
 
 /** The text of `usedWords`, or null if those are the words as typed. */
@@ -20,27 +20,29 @@ export const listExclusions = ({ words }) =>
   selectWords(words, 'excluded').filter(matchWord).map(matchAbsence);
 
 /**
- * The level of items whose title passes all of `titleQueries`, and that have all of `words`
- * somewhere. Its `item` is null if the vocabulary shows that there is none.
+ * The level of items that have all of `words`. Its `item` is null if the counts show that there is
+ * none. A word is looked for in the title and description, unless it is in one of these:
+ *
+ * - `titleConditions`: `{word, query, count}`, a tsquery for the title and how many titles pass it
+ * - `sellerWords`: words that the seller must have
  */
-export function buildItemLevel(interpretation, titleQueries, words) {
-  const sellerWords = words.filter((word) => word.scope === 'seller' && word.role === 'detail');
+export function buildItemLevel(interpretation, { words, titleConditions = [], sellerWords = [] }) {
   const productWords = words.filter((word) => !sellerWords.includes(word));
-  const hasTitleQuery = titleQueries.length > 0;
+  const textWords = productWords.filter(
+    (word) => !titleConditions.some((condition) => condition.word === word),
+  );
   const queryLists = {
-    title: [...titleQueries, ...listExclusions(interpretation)],
-    description: hasTitleQuery && productWords.length === 1 ? [] : productWords.map(matchWord),
-    seller: sellerWords.filter((word) => word.productCount === 0).map(matchWord),
-    allText: sellerWords.filter((word) => word.productCount > 0).map(matchWord),
+    title: [...titleConditions.map(({ query }) => query), ...listExclusions(interpretation)],
+    // This repeats the title's words, so that its index alone narrows the search.
+    description: textWords.length > 0 ? productWords.map(matchWord) : [],
+    seller: sellerWords.map(matchWord),
   };
   const queries = Object.entries(queryLists)
     .filter(([, list]) => list.length > 0)
     .map(([field, list]) => [field, matchAll(list)]);
 
   const frequency = estimateFrequency(
-    productWords.map((word) =>
-      hasTitleQuery && word.role === 'head' ? word.thing.titleCount : word.productCount,
-    ),
+    [...titleConditions.map(({ count }) => count), ...textWords.map((word) => word.productCount)],
     interpretation.productTotal,
   );
   const canMatch = frequency > 0 && queries.every(([, query]) => query !== null);

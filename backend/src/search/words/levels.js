@@ -1,4 +1,4 @@
-import { buildItemLevel, listExclusions } from './itemLevel.js';
+import { buildItemLevel, estimateFrequency, listExclusions } from './itemLevel.js';
 import { selectWords } from './roles.js';
 import {
   matchAll,
@@ -10,11 +10,22 @@ import {
   matchWord,
 } from './tsqueries.js';
 
+const requireThing = (word) => ({ word, query: matchThing(word), count: word.thing.namedCount });
+
+const requireInTitle = (word) => ({
+  word,
+  query: word.role === 'compound' ? matchInMainClause(word) : matchWord(word),
+  count: word.titleCount,
+});
+
 /** The title names the thing, with the other half of a compound name if there is one. */
-const listNameQueries = (words) => [
-  ...selectWords(words, 'head').map(matchThing),
-  ...selectWords(words, 'compound').map(matchInMainClause),
+const listNameConditions = (words) => [
+  ...selectWords(words, 'head').map(requireThing),
+  ...selectWords(words, 'compound').map(requireInTitle),
 ];
+
+const selectByScope = (words, scope) =>
+  selectWords(words, 'object', 'detail').filter((word) => word.scope === scope);
 
 /** A seller is the thing if its name or a main clause of its description says so. */
 function buildSellerQuery({ sellerName }, words) {
@@ -29,12 +40,20 @@ function buildSellerQuery({ sellerName }, words) {
 /** The matches, and the related levels that also have every word. */
 function buildAllWordsLevels(interpretation, words) {
   const [head] = selectWords(words, 'head');
-  const titleWords = selectWords(words, 'detail').filter((word) => word.scope === 'title');
   const sellerQuery = buildSellerQuery(interpretation, words);
-  const sellerCount = Math.min(...words.map((word) => word.sellerCount));
-  const buildLevel = (...titleQueries) => buildItemLevel(interpretation, titleQueries, words);
+  const sellerCount = estimateFrequency(
+    words.map((word) => word.sellerCount),
+    interpretation.sellerTotal,
+  );
+  const buildLevel = (titleConditions, sellerWords = selectByScope(words, 'seller')) =>
+    buildItemLevel(interpretation, { words, titleConditions, sellerWords });
 
-  const items = buildLevel(...listNameQueries(words), ...titleWords.map(matchWord));
+  const items = buildLevel([
+    ...listNameConditions(words),
+    ...selectByScope(words, 'title').map(requireInTitle),
+  ]);
+  const thingOrAllWords = matchAny([matchThing(head), matchAll(words.map(matchWord))]);
+  const [detail, ...otherDetails] = selectWords(words, 'compound', 'detail');
   return [
     {
       ...items,
@@ -42,12 +61,20 @@ function buildAllWordsLevels(interpretation, words) {
       frequency: items.frequency + sellerCount,
     },
     // The thing with its details only in the description, or something else: "Case for iPhone".
-    buildLevel(matchAny([matchThing(head), matchAll(words.map(matchWord))])),
+    buildLevel([{ word: head, query: thingOrAllWords, count: head.titleCount }]),
+    // The thing from a seller that has the one other word: "samsung phone" at the Samsung Store.
+    detail?.sellerCount > 0 &&
+      otherDetails.length === 0 &&
+      buildLevel([requireThing(head)], [detail]),
     // Whatever a matching seller lists.
-    { ...items, item: sellerQuery && { seller: sellerQuery }, frequency: sellerCount },
+    {
+      ...items,
+      item: sellerQuery && { seller: sellerQuery },
+      frequency: sellerCount,
+    },
     // A mention in the description.
-    buildLevel(),
-  ];
+    buildLevel([]),
+  ].filter(Boolean);
 }
 
 /** The related levels that name the thing, with fewer and fewer of the other words. */
@@ -55,14 +82,16 @@ function buildFewerWordsLevels(interpretation, words) {
   const nameWords = selectWords(words, 'head', 'object', 'compound');
   const knownWords = words.filter((word) => nameWords.includes(word) || word.productCount > 0);
   const details = selectWords(knownWords, 'detail');
-  const buildLevel = (keptWords) =>
-    buildItemLevel(interpretation, listNameQueries(keptWords), keptWords);
+  const buildLevel = (keptWords, titleConditions = listNameConditions(keptWords)) =>
+    buildItemLevel(interpretation, { words: keptWords, titleConditions });
 
   const levels = [];
   if (details.length > 1) {
     const counts = details.map((word) => word.productCount).sort((a, b) => a - b);
     const query = matchAllButOne(details.map(matchWord));
-    levels.push(buildLevel([...nameWords, { query, productCount: counts[0] + counts[1] }]));
+    const productCount =
+      details.length * estimateFrequency(counts.slice(1), interpretation.productTotal);
+    levels.push(buildLevel([...nameWords, { query, productCount }]));
   } else if (knownWords.length < words.length) {
     levels.push(buildLevel(knownWords));
   }
@@ -71,11 +100,7 @@ function buildFewerWordsLevels(interpretation, words) {
   // A compound falls back to its head, and an action to its object: "jollof delivery" to jollof.
   const [object] = selectWords(words, 'object');
   const fallback = object
-    ? buildItemLevel(
-        interpretation,
-        [matchThing(object)],
-        selectWords(knownWords, 'object', 'detail'),
-      )
+    ? buildLevel(selectWords(knownWords, 'object', 'detail'), [requireThing(object)])
     : buildLevel(selectWords(words, 'head'));
   return [...levels, { ...fallback, isFallback: true }];
 }
@@ -111,9 +136,9 @@ function listCandidateLevels(interpretation) {
  * closest in meaning first. A level has:
  *
  * - `item`: null, or tsqueries that must all hold: `title` on `title_terms`, `description` on
- *   `description_terms`, `seller` on `businesses.terms`, and `allText` on the three together
+ *   `description_terms`, and `seller` on `businesses.terms`
  * - `seller`: null, `{}` for every seller, or `{terms}`, a tsquery on `businesses.terms`
- * - `frequency`: an estimate of how many rows the indexed queries match
+ * - `frequency`: an estimate of how many rows match
  * - `searchedFor`: the words used, if any were corrected or dropped
  * - `isFallback`: the level is for a search that finds nothing else
  */

@@ -20,7 +20,7 @@ const listPairLexemes = (phrases) =>
 
 /**
  * Turns tokens into `words`, with one read of the `vocabulary`. Of a long text it keeps the words
- * most likely to name the thing. `productTotal` is read only if there are several words.
+ * most likely to name the thing. The totals are read only if there are several words.
  */
 export async function lookUpWords(db, tokens, { language, thesaurus, extraTerms = [] }) {
   const allPhrases = groupPhrases(tokens, thesaurus);
@@ -42,13 +42,15 @@ export async function lookUpWords(db, tokens, { language, thesaurus, extraTerms 
   });
   const isInUse = (term) =>
     vocabulary.getFamily(term, (form) => isSameNoun(term, form)).terms.length > 0;
-  const categoryCounts = CATEGORY_LEXEMES.map((term) => vocabulary.getFamily(term).counts.title);
+  const sumCategories = (name) =>
+    CATEGORY_LEXEMES.reduce((sum, term) => sum + vocabulary.getFamily(term).counts[name], 0);
   return {
     tokens,
     language,
     vocabulary,
     words: joinPhrases(phrases, isInUse).map((phrase) => resolvePhrase(phrase, vocabulary)),
-    productTotal: categoryCounts.reduce((sum, count) => sum + count),
+    productTotal: sumCategories('title'),
+    sellerTotal: sumCategories('seller'),
     isTruncated: contentPhrases.length > MAX_WORDS,
   };
 }

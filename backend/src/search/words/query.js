@@ -4,7 +4,7 @@ import { analyzeText } from './analysis.js';
 import { extractConditions, toConditionView } from './conditions.js';
 import { toInterpretation } from './interpretation.js';
 
-const NO_WORDS = { filters: {}, words: [], productTotal: 0, isAmended: false };
+const NO_WORDS = { filters: {}, words: [], productTotal: 0, sellerTotal: 0, isAmended: false };
 
 /**
  * Reads a buyer's search. Returns the `conditions` that its words set, as the API shows them, and
@@ -19,7 +19,7 @@ export async function interpretQuery(db, { q = '', currency, ...options }) {
   const analysis = await analyzeText(db, remainingText, {
     ...options,
     isPartial: true,
-    extraTerms: [nameLexeme],
+    extraTerms: tokens.length > 1 ? [nameLexeme] : [],
   });
   const { words, place, vocabulary } = analysis;
   const [sellerName] = vocabulary.getFamily(nameLexeme).terms;

@@ -48,7 +48,6 @@ export const matchThing = ({ variants, thing }) =>
   matchAny([
     matchVariants(variants.slice(0, thing.looseVariantCount), 'AB'),
     ...variants.slice(thing.looseVariantCount).map(matchAsHead),
-    matchPart(thing.trailingPairs),
     thing.isService && matchAll([matchVariants(variants, 'AB'), matchLexeme(SERVICE_LEXEME)]),
   ]);
 

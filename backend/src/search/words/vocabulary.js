@@ -1,34 +1,21 @@
 import { prepared } from '../../core/database.js';
 
 const MAX_PREFIX_ROWS = 200;
-const MAX_PAIRS_PER_TERM = 100;
 
-/** A word names a thing if it is the head of this share of the main clauses that have it. */
-export const MIN_HEAD_SHARE = 0.15;
-
-// In the "C" collation, '!' follows the space of a pair lexeme, and U+10FFFF every letter.
+// In the "C" collation, U+10FFFF follows every letter.
 const FIND_TERMS = prepared(`
   SELECT 'family' AS relation, key, term, source, weight, row_count
-  FROM unnest((SELECT $1::text[])) AS key, LATERAL (
+  FROM unnest($1::text[]) AS key, LATERAL (
     SELECT * FROM term_counts WHERE stem = stem_term(key) OFFSET 0
   ) AS family
   UNION ALL
   SELECT 'completion', key, term, source, weight, row_count
-  FROM unnest((SELECT $2::text[])) AS key, LATERAL (
-    SELECT * FROM term_counts WHERE term > key || '!' AND term < key || U&'\\+10FFFF'
-      AND term !~ '[ :]' AND NOT EXISTS (SELECT FROM term_counts WHERE term = key)
+  FROM unnest($2::text[]) AS key, LATERAL (
+    SELECT * FROM term_counts WHERE term > key AND term < key || U&'\\+10FFFF'
+      AND term !~ '[ :]'
+      AND NOT EXISTS (SELECT FROM term_counts WHERE term = key AND term !~ '[ :]')
     ORDER BY term LIMIT ${MAX_PREFIX_ROWS}
-  ) AS completions
-  UNION ALL
-  SELECT 'pair', key, term, source, weight, row_count
-  FROM unnest((SELECT $3::text[])) AS key, LATERAL (
-    SELECT * FROM term_counts WHERE term > key || ' ' AND term < key || '!' AND source = 'title'
-    ORDER BY term LIMIT ${MAX_PAIRS_PER_TERM}
-  ) AS pair
-  WHERE (
-    SELECT sum(row_count) FILTER (WHERE weight = 'A') < ${MIN_HEAD_SHARE} * sum(row_count)
-    FROM term_counts WHERE term = split_part(pair.term, ' ', 2) AND source = 'title' AND weight < 'C'
-  )`);
+  ) AS completions`);
 
 function appendTo(map, key, value) {
   if (!map.has(key)) map.set(key, []);
@@ -61,8 +48,8 @@ const toTermSet = (rows) => ({
  * Reads the part of the vocabulary that one text needs. Each of its getters takes a key that was
  * passed here, and returns the `terms` in use with their summed `counts`.
  */
-export async function readVocabulary(db, { terms, prefixes, headTerms }) {
-  const keyLists = [terms, prefixes, headTerms].map((keys) => [...new Set(keys)]);
+export async function readVocabulary(db, { terms, prefixes }) {
+  const keyLists = [terms, prefixes].map((keys) => [...new Set(keys)]);
   const rowsByKey = new Map();
   for (const row of await db.rows(FIND_TERMS, keyLists)) {
     appendTo(rowsByKey, `${row.relation}/${row.key}`, row);
@@ -74,7 +61,5 @@ export async function readVocabulary(db, { terms, prefixes, headTerms }) {
       toTermSet(getRows('family', term).filter((row) => isAccepted(row.term))),
     /** The first terms that start with a prefix, unless it is a term itself. */
     getCompletions: (prefix) => toTermSet(getRows('completion', prefix)),
-    /** The pair lexemes in which a word that names no thing trails a head: "fridge samsung". */
-    getTrailingPairs: (term) => toTermSet(getRows('pair', term)),
   };
 }
