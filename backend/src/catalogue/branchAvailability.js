@@ -1,6 +1,7 @@
 // Which branches sell which products: the bits of `products.sold_at` and `products.sold_out_at`.
 // Only a branch that exists may have a bit set, so every change is made under the business's lock.
 import { ApiError } from '../core/apiError.js';
+import { runWithBatchedIndexing } from './batchedIndexing.js';
 import { TAKES_ORDERS } from './visibility.js';
 
 // One statement may rewrite all 10,000 products of a business.
@@ -65,25 +66,29 @@ export const findProductBranchIds = (db, productId) =>
     [productId],
   );
 
-/** Adds a branch to every product that is limited to chosen branches. */
-export async function addSlotToProducts(db, { businessId, slot }) {
+async function updateProducts(db, sql, { businessId, slot }) {
   await db.setStatementTimeout(BULK_UPDATE_TIMEOUT_MS);
-  await db.rows(
+  await runWithBatchedIndexing(db, () => db.rows(sql, [businessId, slot]));
+}
+
+/** Adds a branch to every product that is limited to chosen branches. */
+export const addSlotToProducts = (db, branch) =>
+  updateProducts(
+    db,
     `UPDATE products
      SET sold_at = set_bit(sold_at || repeat('0', $2 + 1 - length(sold_at))::varbit, $2, 1)
      WHERE business_id = $1 AND sold_at IS NOT NULL`,
-    [businessId, slot],
+    branch,
   );
-}
 
 /** Clears a slot's bits, so that the next branch to take it inherits nothing. */
-export async function removeSlotFromProducts(db, { businessId, slot }) {
-  await db.setStatementTimeout(BULK_UPDATE_TIMEOUT_MS);
+export async function removeSlotFromProducts(db, branch) {
   for (const column of ['sold_at', 'sold_out_at']) {
-    await db.rows(
+    await updateProducts(
+      db,
       `UPDATE products SET ${column} = set_bit(${column}, $2, 0)
        WHERE business_id = $1 AND ${column} IS NOT NULL AND is_sold_at(${column}, $2)`,
-      [businessId, slot],
+      branch,
     );
   }
 }

@@ -10,11 +10,15 @@ export const metresToBranch = (lat, lng) =>
  * be null. The rows are narrow, so that sorting a chain is cheap; join `branches` after the LIMIT.
  */
 export const CANDIDATE_BRANCHES = `(
+  WITH product AS MATERIALIZED (
+    -- Concatenation decompresses each bit string once, instead of once for each branch.
+    SELECT sold_at || B'' AS sold_at, sold_out_at || B'' AS sold_out_at FROM products WHERE id = $2
+  )
   SELECT branches.id, branches.name, branches.address,
          CASE WHEN $3::float8 IS NOT NULL THEN ${metresToBranch('$3', '$4')} END AS distance_m,
          NOT is_available_at(NULL, products.sold_out_at, branches.slot) AS sold_out,
          ${TAKES_ORDERS_FOR_PRODUCT} AS takes_orders
-  FROM branches LEFT JOIN products ON products.id = $2
+  FROM branches LEFT JOIN product AS products ON true
   WHERE branches.business_id = $1 AND is_sold_at(products.sold_at, branches.slot)
 ) AS candidates`;
 

@@ -43,10 +43,18 @@ function toProductView(row) {
   };
 }
 
-/** A product as the caller may see it. `from` may hold `lat`, `lng` and `branchId`. */
-export async function readProduct({ db, user }, productId, from = {}) {
+/**
+ * A product as the caller may see it, from `branchId` or the branch nearest `lat` and `lng`. Its owner
+ * also gets `branchIds` and `soldOutBranchIds`, unless they would hold more than `maxBranchIds`.
+ */
+export async function readProduct(
+  { db, user },
+  productId,
+  { maxBranchIds = Infinity, ...from } = {},
+) {
   const row = await db.row(
     `SELECT ${selectProductColumns('businesses.id')}, businesses.owner_id = $2 AS is_own,
+            coalesce(bit_count(sold_at), bit_count(sold_out_at), 0) AS branch_id_count,
             json_build_object(
               'id', businesses.id, 'name', businesses.name, 'logoUrl', businesses.logo_url,
               'verified', businesses.verification = 'verified'
@@ -61,11 +69,11 @@ export async function readProduct({ db, user }, productId, from = {}) {
     businessId: row.businessId,
     productId,
   });
-  const product = { ...toProductView(row), ...location };
-  // A chain's ids run to 200 kB, so buyers page through its branches instead.
-  if (product.isOwn) return { ...product, ...(await findProductBranchIds(db, productId)) };
+  const { branchIdCount, ...product } = { ...toProductView(row), ...location };
   const { hiddenBecause, hiddenReason, ...publicProduct } = product;
-  return publicProduct;
+  if (!product.isOwn) return publicProduct;
+  if (branchIdCount > maxBranchIds) return product;
+  return { ...product, ...(await findProductBranchIds(db, productId)) };
 }
 
 /** A page of everything that a business lists, hidden or not, newest first. */

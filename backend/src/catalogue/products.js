@@ -9,6 +9,8 @@ import { readProduct } from './productViews.js';
 import { insertRow, updateRow } from './sql.js';
 import { buildProductTerms } from './terms/index.js';
 
+// A chain's branch ids run to 200 kB, which an edit of other fields does not send back.
+const MAX_UNCHANGED_BRANCH_IDS = 200;
 const INDEXED_FIELDS = ['title', 'description', 'category'];
 
 function toTermColumns(product) {
@@ -71,7 +73,10 @@ export async function updateProduct(ctx, productId, { branchIds, soldOutBranchId
     ),
   });
   if (changes.category) await addMissingCategory(ctx, business, changes.category);
-  return readProduct(ctx, productId);
+  const changesBranches = Boolean(branchIds || soldOutBranchIds);
+  return readProduct(ctx, productId, {
+    maxBranchIds: changesBranches ? Infinity : MAX_UNCHANGED_BRANCH_IDS,
+  });
 }
 
 /** Marks a product sold out, or back in stock, at one branch. The others keep their state. */

@@ -31,5 +31,3 @@ const foldText = (sql) =>
 /** SQL for filtering one business's list: `text` contains every word of `query`, even in part. */
 export const containsWords = (text, query) => `(${query} = '' OR ${foldText(text)} LIKE ALL (ARRAY(
   SELECT '%' || word || '%' FROM regexp_split_to_table(${foldText(query)}, '\\s+') AS word)))`;
-
-export const holdsWords = containsWords;

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
+import { branch, loadShops, product, shop } from '@askaround/test/helpers/catalogue.js';
 import { assertApiError } from '@askaround/test/helpers/client.js';
 import { jpeg } from '@askaround/test/helpers/pictures.js';
 import { newSeller } from './seller.js';
@@ -140,4 +141,16 @@ test('moving a product to another category adds that category to its business', 
   const { id } = await seller.addProduct('Rice');
   await seller.patch(`/products/${id}`, { category: 'bulk' });
   assert.deepEqual((await seller.get(seller.path)).categories, ['food', 'bulk']);
+});
+
+test('the reply to a price change leaves out a long list of branch ids', async () => {
+  const branches = Array.from({ length: 201 }, () => branch());
+  const [chain] = await loadShops(
+    api,
+    shop('Chain', { branches, products: [product('Rice', { at: branches })] }),
+  );
+  const owner = await api.signIn(chain.ownerEmail);
+  const path = `/products/${chain.products[0].id}`;
+  assert.equal('branchIds' in (await owner.patch(path, { price: 5 })), false);
+  assert.equal((await owner.get(path)).branchIds.length, 201);
 });

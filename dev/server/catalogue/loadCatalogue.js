@@ -1,4 +1,5 @@
 import { newReferralCode } from '@askaround/backend/src/accounts/users.js';
+import { runWithBatchedIndexing } from '@askaround/backend/src/catalogue/batchedIndexing.js';
 import { toAvailabilityColumns } from '@askaround/backend/src/catalogue/branchAvailability.js';
 import { toBranchColumns } from '@askaround/backend/src/catalogue/branchColumns.js';
 import {
@@ -102,7 +103,9 @@ async function insertBatch(db, batch, currency) {
 
   await db.rows(INSERT_BUSINESSES, [JSON.stringify(businesses)]);
   await db.rows(INSERT_BRANCHES, [JSON.stringify(branches)]);
-  await db.rows(INSERT_PRODUCTS, [JSON.stringify(products), currency]);
+  await runWithBatchedIndexing(db, () =>
+    db.rows(INSERT_PRODUCTS, [JSON.stringify(products), currency]),
+  );
   await db.rows(INSERT_BOOSTS, [JSON.stringify(boosts)]);
   return { businesses: batch.length, branches: branches.length, products: products.length };
 }
