@@ -64,7 +64,7 @@ test('a night has no room for another interval', () => {
   expect(addInterval([['18:00', '02:00']])).toBeNull();
 });
 
-test('closing for today counts from the branch’s date, not the phone’s', async () => {
+test('closing for a day counts from the branch’s date, not the phone’s', async () => {
   jest.setSystemTime(new Date('2030-01-07T12:00:00Z'));
   const { callsTo } = await renderAsOwner('/selling/ember/branches', {
     'GET /businesses/ember/branches': page([{ ...SABO, utcOffsets: [{ minutes: 13 * 60 }] }]),

@@ -40,6 +40,7 @@ function HoursFields({ form, hasTypedHours, otherBranchCount }) {
           hint={t('business.branch.hoursHint')}
           optional
           placeholder={t('business.branch.hoursExample')}
+          multiline={hasTypedHours}
         />
       )}
     </>

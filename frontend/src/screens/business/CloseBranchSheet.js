@@ -16,7 +16,7 @@ import { useBranchRemovalInfiniteQuery, useSaveBranchMutation } from '../../serv
 import { DependentBoostsNotice } from './DependentBoostsNotice';
 
 const DAY_MS = 86_400_000;
-const DURATION_DAYS = { today: 1, week: 7, twoWeeks: 14 };
+const DURATION_DAYS = { day: 1, week: 7, twoWeeks: 14 };
 
 // On UTC dates, where every day has 24 hours.
 const addDays = (date, days) =>

@@ -19,7 +19,7 @@ function SoldOutSwitch({ productId, branch }) {
     <>
       <SwitchRow
         title={branch.name}
-        detail={t(soldOut ? 'business.soldOut.here' : 'business.soldOut.onSale')}
+        detail={t(soldOut ? 'business.soldOut.here' : 'business.soldOut.inStock')}
         value={soldOut}
         onChange={(value) => setSoldOut({ productId, branchId: branch.id, soldOut: value })}
       />

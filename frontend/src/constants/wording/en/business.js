@@ -101,9 +101,9 @@ export default {
     title: 'Close {{name}} for a while',
     closedTitle: '{{name}} is closed',
     effect:
-      'While it is closed, buyers see your next nearest branch. It takes no new orders, and its open offers are withdrawn.',
+      'While it is closed, buyers see your next nearest branch, if you have one. It takes no new orders, and its open offers are withdrawn.',
     duration: 'How long',
-    durations: { today: 'Today', week: '1 week', twoWeeks: '2 weeks' },
+    durations: { day: '1 day', week: '1 week', twoWeeks: '2 weeks' },
     date: 'Opens again on',
     confirm: 'Close branch',
     saveDate: 'Save this date',
@@ -115,7 +115,7 @@ export default {
     title: 'Where is {{name}} sold out?',
     effect: 'Buyers see it from the nearest branch that still has it.',
     here: 'Sold out here',
-    onSale: 'On sale',
+    inStock: 'In stock',
     count: 'sold out at {{count, number}}',
   },
   boostWarning: {

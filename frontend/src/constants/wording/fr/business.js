@@ -104,9 +104,9 @@ export default {
     title: 'Fermer {{name}} temporairement',
     closedTitle: '{{name}} est fermé',
     effect:
-      'Pendant la fermeture, les acheteurs voient votre autre point de vente le plus proche. Celui-ci ne prend plus de commandes, et ses offres en cours sont retirées.',
+      'Pendant la fermeture, les acheteurs voient votre autre point de vente le plus proche, si vous en avez un. Celui-ci ne prend plus de commandes, et ses offres en cours sont retirées.',
     duration: 'Durée',
-    durations: { today: 'Aujourd’hui', week: '7 jours', twoWeeks: '14 jours' },
+    durations: { day: '1 jour', week: '7 jours', twoWeeks: '14 jours' },
     date: 'Réouverture le',
     confirm: 'Fermer le point de vente',
     saveDate: 'Enregistrer cette date',
@@ -118,7 +118,7 @@ export default {
     title: '{{name}}\u00a0: épuisé où\u00a0?',
     effect: 'Les acheteurs le voient depuis le point de vente le plus proche qui en a encore.',
     here: 'Épuisé ici',
-    onSale: 'En vente',
+    inStock: 'En stock',
     count: 'épuisé dans {{count, number}}',
   },
   boostWarning: {
