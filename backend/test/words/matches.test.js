@@ -32,6 +32,7 @@ testOnlyMatch('a description does not say what a listing is', [
 
 testOnlyMatch('a title that names something else is not a match', [
   ['iphone 15 pro', 'iPhone 15 Pro 256GB', 'Case for iPhone 15 Pro', 'iPhone 15 Pro case'],
+  ['galaxy a15', 'Samsung Galaxy A15 128GB Dual SIM', 'Galaxy A15 screen protector'],
   ['mirror', 'Wall mirror', 'Dresser with mirror'],
   ['fridge', 'Haier fridge', 'Fridge guard'],
   ['sofa', 'Linen sofa', 'Sofa table'],
@@ -117,6 +118,8 @@ test('sizes, counts, containers and side dishes leave a title a match', async ()
     ['paracetamol', 'Paracetamol 500mg tablets', 'Paracetamol syrup', 'Paracetamol'],
     ['eggs', 'Crate of eggs', 'Eggs, 30 pieces'],
     ['rice', 'Rice, 50 kg bag', 'Rice 50kg bag', 'Sac de riz', 'Basmati rice'],
+    ['butter', 'Butter 250g Kerrygold', 'Butter unsalted', 'Peanut butter'],
+    ['chicken', 'Chicken wings, 1 kg', 'Whole chicken'],
     ['gener', 'Generator'],
   ]) {
     await replaceCatalogue(createShop(100, titles, { categories: ['food'] }));

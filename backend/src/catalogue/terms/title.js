@@ -3,6 +3,14 @@ import { countNouns, isNoun, isStopWordPhrase, splitClauses } from './clauses.js
 import { toAbsenceLexeme, toPairLexeme } from './lexemes.js';
 import { GRAMMAR } from './wordLists.js';
 
+function findNounBeforeContents(tokens) {
+  const index = tokens.findIndex(({ term }, tokenIndex) => {
+    const hasNumber = /^\d/.test(term) || /^[\d.]+$/.test(tokens[tokenIndex - 1]?.term);
+    return hasNumber && GRAMMAR.contentUnits.has(term.replace(/^[\d.]+/, ''));
+  });
+  return index > 0 ? tokens.slice(0, index).findLast(isNoun) : undefined;
+}
+
 /** The head of a clause is its last noun and what trails it. French has the reverse order. */
 function findHeadTokens({ tokens }, previousClause, language) {
   if (countNouns(tokens) === 0) return previousClause ? [] : tokens;
@@ -11,7 +19,7 @@ function findHeadTokens({ tokens }, previousClause, language) {
   if (isConjunct && countNouns(tokens) < countNouns(previousClause.tokens)) return [];
   return language === 'fr'
     ? tokens.slice(0, tokens.findIndex(isNoun) + 1)
-    : tokens.slice(tokens.findLastIndex(isNoun));
+    : [...tokens.slice(tokens.findLastIndex(isNoun)), findNounBeforeContents(tokens)];
 }
 
 /**

@@ -7,6 +7,8 @@ const CHUNK = /(?:[^\s.,;:!?()|/+]|\.(?=[\p{L}\p{N}])|(?<=\d),(?=\d))+|[.,;:!?()
 const SENTENCE_END = /^[.;!?\n]$/;
 const SEPARATOR = /^[,:()|/+&–—-]$/;
 const FRENCH_SPELLING = /[éèêàâçô]|^[dl]['’][aeiouh]/i;
+const MODEL_NUMBER = /^[a-z]{0,2}\d|^[a-z]$/;
+const ADJECTIVE = /-free$|^[a-z]{2,}[^be]ed$/;
 const NON_LATIN = /[^\p{sc=Latin}\d.]/u;
 
 const isNumber = (token) => /^\d/.test(token?.term ?? '');
@@ -42,7 +44,7 @@ function classifyToken(token, previous, next, { language, isPackaged }) {
   if (STOP_WORDS.has(term)) return 'stop';
   if (GRAMMAR.modifiers.has(term) || GRAMMAR.vagueWords.has(term)) return 'modifier';
   if (GRAMMAR.units.has(term) && isNumber(previous)) return 'modifier';
-  if (/^[a-z]{0,2}\d|^[a-z]$|-free$/.test(text)) return 'modifier';
+  if (MODEL_NUMBER.test(text) || ADJECTIVE.test(text)) return 'modifier';
   if (GRAMMAR.containers.has(term)) {
     return isPackaged || isQuantity(previous) || GRAMMAR.partitives.has(next?.term)
       ? 'weakNoun'
