@@ -6,7 +6,7 @@ import { useMyRequestsInfiniteQuery } from '../../services/requestsApi';
 import { itemsOf } from '../../utils/pages';
 import { TextButton } from '../Button';
 import { Card } from '../Card';
-import { ErrorNotice } from '../Notice';
+import { FailedSection } from '../Notice';
 import { Section } from '../Section';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
@@ -18,7 +18,7 @@ function Cards() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data, error, isFetching, refetch } = useMyRequestsInfiniteQuery();
-  if (!data && error && !isFetching) return <ErrorNotice error={error} retry={refetch} />;
+  if (!data && error && !isFetching) return <FailedSection error={error} retry={refetch} />;
   if (!data) return <Skeleton rows={1} />;
 
   const requests = itemsOf(data).slice(0, SHOWN);
