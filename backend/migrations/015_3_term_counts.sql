@@ -3,10 +3,10 @@ CREATE EXTENSION IF NOT EXISTS fuzzystrmatch;
 
 -- With fastupdate, every search would also scan a list of pending entries.
 CREATE INDEX products_title_terms ON products USING gin (title_terms) WITH (fastupdate = off);
-CREATE INDEX products_description_terms ON products USING gin (description_terms)
-WITH (fastupdate = off);
 CREATE INDEX businesses_terms ON businesses USING gin (terms) WITH (fastupdate = off);
 CREATE INDEX branches_terms ON branches USING gin (terms) WITH (fastupdate = off);
+-- This one keeps a short pending list, for `runWithBatchedIndexing`.
+CREATE INDEX products_description_terms ON products USING gin (description_terms);
 
 -- The Snowball stem that a word shares with its other forms. The English stemmer also removes the
 -- French -s and -e. The French one would conflate English words ("dresser" and "dress"), so it
