@@ -9,9 +9,9 @@ import { Text } from '../../../components/Text';
 import { radius, space, TOUCH_SIZE } from '../../../constants/theme';
 import { useMe } from '../../../hooks/useSession';
 import { makeStyles } from '../../../hooks/useTheme';
-import { SearchPill } from '../SearchPill';
+import { PhotoSearchButton, SearchPill } from '../SearchPill';
 
-function partOfDay() {
+function getPartOfDay() {
   const hour = new Date().getHours();
   if (hour < 12) return 'morning';
   return hour < 18 ? 'afternoon' : 'evening';
@@ -27,7 +27,7 @@ export function HomeHeader() {
       <Row>
         <Stack gap="none" grow>
           <Text variant="title" tone="onBrand" role="heading" style={styles.greeting}>
-            {t(`browse.greeting.${partOfDay()}`)}
+            {t(`browse.greeting.${getPartOfDay()}`)}
           </Text>
           <Row>
             <PositionBar />
@@ -48,6 +48,7 @@ export function HomeHeader() {
             {t('browse.search')}
           </Text>
         </Tap>
+        <PhotoSearchButton />
       </SearchPill>
     </HeaderBand>
   );
