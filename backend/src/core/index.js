@@ -28,4 +28,4 @@ export const tasks = {
   unlock_abandoned_jobs: ({ db }) => unlockAbandonedJobs(db),
 };
 
-export const schedule = ['*/10 * * * * cleanup_core', '* * * * * unlock_abandoned_jobs ?max=1'];
+export const schedule = ['*/10 * * * * cleanup_core', '* * * * * unlock_abandoned_jobs'];

@@ -34,6 +34,19 @@ test('a first sign-in asks for a name, and keeps it when the referral code is re
   });
 });
 
+test('a first sign-in continues when a lost referral code turns out to be entered', async () => {
+  await renderApp('/', {
+    me: { name: '' },
+    replies: { 'GET /me': ME, 'PATCH /me': ME, 'POST /writes/settle': { committed: true } },
+  });
+  await type('Your name', 'Ada Obi');
+  for (const code of ['OBI23456', 'OBI23457']) {
+    await type('Referral code', code);
+    await press('Get started');
+  }
+  expect(await screen.findByRole('tab', { name: 'Account' })).toBeOnTheScreen();
+});
+
 test('a 401 returns to Sign in', async () => {
   await renderApp('/account', { replies: { 'GET /me': refuse(401, { code: 'signed_out' }) } });
   expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();

@@ -21,7 +21,11 @@ export function WelcomeScreen() {
     schema: welcomeSchema,
     defaultValues: { name: '', code: '' },
     async onSubmit({ name, code }) {
-      if (code && !me.referredBy) await enterReferral({ code }).unwrap();
+      if (code && !me.referredBy) {
+        const { error } = await enterReferral({ code });
+        // An earlier attempt whose response was lost may have entered a code.
+        if (error && !['already_done', 'already_referred'].includes(error.code)) throw error;
+      }
       await updateProfile({ name }).unwrap();
     },
   });
