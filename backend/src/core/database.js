@@ -10,6 +10,8 @@ const DEFAULT_SESSION_SETTINGS = {
   idle_in_transaction_session_timeout: '2min',
   // JIT compilation costs more than any query here takes to run.
   jit: 'off',
+  // The minimum, because searches scan a GIN index's pending list. Bulk writes raise it.
+  gin_pending_list_limit: 64,
 };
 
 // Amounts stop at 10¹², so every bigint here fits a JavaScript number.
