@@ -6,7 +6,7 @@ import { selectSellerRows } from './sellerRows.js';
 import { createTextPath } from './textPath.js';
 
 // How many pages of rows each attempt aims for. The last one reads the whole radius.
-const REACH_FACTORS = [1, 3, 10, 40, 160, Infinity];
+const REACH_FACTORS = [1, 4, 25, 150, Infinity];
 
 /** The nearest of `rows`. Of equally near rows, the first. */
 const findClosestRow = (rows) =>

@@ -52,7 +52,7 @@ async function assertBruteForceAgrees(levels, shops, query) {
   assert.equal(wider?.distanceM, findClosest(outOfRange)?.distanceM);
 }
 
-for (const [path, textPathLimit] of Object.entries({ location: 0, text: Infinity })) {
+for (const [path, textPathLimit] of Object.entries({ location: 0, text: 1e9 })) {
   test(`on the ${path} path, every page of every level agrees with brute force`, async () => {
     let searchesWithRelatedRows = 0;
     await checkRandomMarkets(
