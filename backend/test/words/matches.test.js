@@ -192,3 +192,11 @@ test('a match out of range is offered beside the related rows in range', async (
     [['Pine desk'], 'desk', { distanceM: 30_500, radiusKm: 31 }],
   );
 });
+
+test('a search that finds nothing else falls back to titles that have the thing', async () => {
+  await replaceCatalogue(createShop(100, ['Air conditioner servicing', 'Cooling pad']));
+  assert.deepEqual(await listResults('my AC is not cooling'), {
+    matches: [],
+    related: ['Air conditioner servicing'],
+  });
+});

@@ -122,6 +122,7 @@ testFirstPage('dropping words keeps the thing, and as much else as matches with 
   ['my water pump broke and I need a plumber', 'Emergency plumber', 'plumber'],
   ['silent genrator for my cafe', 'Generator', 'generator'],
   ['une guitare basse rouge', 'Guitare basse', 'guitare'],
+  ['generator elepaq', 'Generator', 'generator'],
   ['sofa ember', 'Linen sofa', 'sofa'],
 ]);
 

@@ -82,8 +82,11 @@ function buildFewerWordsLevels(interpretation, words) {
   const nameWords = selectWords(words, 'head', 'object', 'compound');
   const knownWords = words.filter((word) => nameWords.includes(word) || word.productCount > 0);
   const details = selectWords(knownWords, 'detail');
-  const buildLevel = (keptWords, titleConditions = listNameConditions(keptWords)) =>
-    buildItemLevel(interpretation, { words: keptWords, titleConditions });
+  const buildLevel = (keptWords) =>
+    buildItemLevel(interpretation, {
+      words: keptWords,
+      titleConditions: listNameConditions(keptWords),
+    });
 
   const levels = [];
   if (details.length > 1) {
@@ -95,14 +98,18 @@ function buildFewerWordsLevels(interpretation, words) {
   } else if (knownWords.length < words.length) {
     levels.push(buildLevel(knownWords));
   }
-  levels.push(buildLevel(nameWords));
+  return [...levels, buildLevel(nameWords)];
+}
 
-  // A compound falls back to its head, and an action to its object: "jollof delivery" to jollof.
-  const [object] = selectWords(words, 'object');
-  const fallback = object
-    ? buildLevel(selectWords(knownWords, 'object', 'detail'), [requireThing(object)])
-    : buildLevel(selectWords(words, 'head'));
-  return [...levels, { ...fallback, isFallback: true }];
+/** A compound falls back to its head, and an action to its object: "jollof delivery" to jollof. */
+function buildFallbackLevels(interpretation, words) {
+  const [word] = [...selectWords(words, 'object'), ...selectWords(words, 'head')];
+  const withDetails = words.filter((other) => other === word || other.role === 'detail');
+  return [
+    { words: withDetails, titleConditions: [requireThing(word)] },
+    { words: [word], titleConditions: [requireThing(word)] },
+    { words: [word], titleConditions: [requireInTitle(word)] },
+  ].map((options) => ({ ...buildItemLevel(interpretation, options), isFallback: true }));
 }
 
 function buildSellerNameLevels(sellerName) {
@@ -125,6 +132,7 @@ function listCandidateLevels(interpretation) {
     return [
       ...buildAllWordsLevels(interpretation, words),
       ...buildFewerWordsLevels(interpretation, words),
+      ...buildFallbackLevels(interpretation, words),
     ];
   }
   if (interpretation.sellerName) return buildSellerNameLevels(interpretation.sellerName);

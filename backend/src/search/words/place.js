@@ -2,6 +2,7 @@ import { LIMITS } from '@askaround/common/limits';
 import { toTerm } from '@askaround/common/words';
 import { GRAMMAR } from '../../catalogue/terms/wordLists.js';
 import { prepared } from '../../core/database.js';
+import { namesThing } from './head.js';
 
 const MAX_PLACE_WORDS = 4;
 const MAX_CANDIDATES = 10;
@@ -30,8 +31,9 @@ function findPreposition(tokens, index, language) {
  * Addresses are full of everyday words ("School Close"). Without a preposition, a word counts as a
  * place only if titles and sellers don't use it or, at the end of the query, use it less.
  */
-function isPlaceWord({ entry, kind, counts }, { hasPreposition, endsQuery }) {
-  if (entry || kind === 'modifier') return false;
+function isPlaceWord(word, { hasPreposition, endsQuery }) {
+  const { entry, kind, counts } = word;
+  if (kind === 'modifier' || (entry && (!hasPreposition || namesThing(word)))) return false;
   const otherUseCount = counts.mainClause + counts.sellerName;
   if (hasPreposition) return kind === 'noun' || counts.branch > otherUseCount;
   return endsQuery ? counts.branch > otherUseCount : counts.product + counts.seller === 0;

@@ -3,7 +3,8 @@ import { getCompoundLexeme, hasKind } from './phrases.js';
 export const ROLES = ['head', 'object', 'compound', 'detail', 'context', 'excluded'];
 
 function findObject(words, head) {
-  if (!hasKind(head, 'action')) return undefined;
+  const isUnknown = !head.entry && head.counts.title === 0;
+  if (!hasKind(head, 'action') && !isUnknown) return undefined;
   const nouns = words.filter(
     (word) => word !== head && word.kind === 'noun' && word.clauseIndex === head.clauseIndex,
   );
@@ -20,7 +21,8 @@ function findCompound(words, head, vocabulary) {
  * Adds a `role` to each word:
  *
  * - 'head': names the thing
- * - 'object': what an action applies to, as "phone" in "phone repair"
+ * - 'object': what an action applies to, as "phone" in "phone repair". The noun beside a head
+ *   that no title has is one too, since that head may be a brand: "generator elepaq".
  * - 'compound': forms one name with the head in titles, as "card" in "card table"
  * - 'detail': any other word that a match must have
  * - 'context': is in another sentence
