@@ -246,8 +246,8 @@ test('a buyer in Nigeria who searches for Yaba can drop a pin among its neighbou
   await expect(choices.first()).toContainText('Drop a pin');
   await choices.first().click();
 
-  const label = await page.getByText('Ebute-Metta').boundingBox();
-  await page.mouse.click(label.x + label.width / 2, label.y - 40);
+  const label = await page.getByText('Makoko').boundingBox();
+  await page.mouse.click(label.x, label.y - 30);
   await expect(page.getByLabel('Coordinates')).toHaveValue(/^6\.5\d+, 3\.3[78]/);
   await expectAccessible(page);
   await buttonWith(page, 'Measure from this pin').click();

@@ -72,14 +72,22 @@ function generateTypoPatterns(key) {
   return patterns;
 }
 
-/** The towns whose name, or for a long key its beginning, is one edit away from `key`. */
-function findByTypo(list, { key, isInRegion }, countryCode = '') {
+/** One country's entries of the `names` index. The app has only one list, so the code is the cache key. */
+const getCountryEntries = memoize((countryCode, list) => {
+  const pattern = new RegExp(`${countryCode}:\\S+ `, 'g');
+  return Object.values(list.names)
+    .flatMap((entries) => entries.match(pattern) ?? [])
+    .join('');
+});
+
+/** The towns in `entryStrings` whose name, or for a long key its beginning, is one edit from `key`. */
+function findByTypo(list, { key, isInRegion }, entryStrings) {
   if (key.length < TYPO_KEY_LENGTH.min || key.length > TYPO_KEY_LENGTH.max) return [];
   const alternatives = generateTypoPatterns(key).join('|').replaceAll('.', '[^|]');
   const suffix = key.length >= TYPO_KEY_LENGTH.minForPrefix ? '[^|]*' : '';
-  const pattern = new RegExp(`${countryCode}:((?:${alternatives})${suffix})\\|`, 'g');
+  const pattern = new RegExp(`:((?:${alternatives})${suffix})\\|`, 'g');
 
-  const towns = Object.values(list.names).flatMap((entries) =>
+  const towns = entryStrings.flatMap((entries) =>
     [...entries.matchAll(pattern)].map((match) => ({
       ...readEntry(list, entries, match.index),
       isPrefixMatch: match[1].length > key.length + 1,
@@ -123,10 +131,16 @@ function addOtherMatches(results, list, query, typoArea) {
   addResults(results, findByName(list, query));
   if (!allowsPrefix) return;
   if (typoArea.countryCode) {
-    const towns = findByTypo(list, query, typoArea.countryCode);
+    const towns = findByTypo(list, query, [getCountryEntries(typoArea.countryCode, list)]);
     addResults(results, sortSurroundingsFirst(towns, typoArea));
   }
   addResults(results, findByPrefix(list, query));
+}
+
+/** Scanning every name would slow each keystroke, so one must begin with either of the first two letters. */
+function addTyposAbroad(results, list, query) {
+  const entryStrings = [...query.key.slice(0, 2)].map((letter) => list.names[letter] ?? '');
+  addResults(results, findByTypo(list, query, entryStrings));
 }
 
 /**
@@ -143,7 +157,7 @@ export function searchTowns(list, text, home = {}) {
   const localCount = results.size;
   for (const query of queries) addOtherMatches(results, list, query, localCount > 0 ? {} : home);
   for (const query of queries) {
-    if (results.size === 0) addResults(results, findByTypo(list, query));
+    if (results.size === 0) addTyposAbroad(results, list, query);
   }
 
   return [...results].map((offset, rank) => ({

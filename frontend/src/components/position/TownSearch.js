@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
@@ -16,6 +16,32 @@ const MAX_CHARS = 100;
 // As many as show above a keyboard. Drawing more slows every keystroke.
 const INITIAL_ROW_COUNT = 6;
 
+// Its props are primitives, so a keystroke redraws only the rows whose town has changed.
+const TownRow = memo(function TownRow({ name, lat, lng, region, onPick }) {
+  return (
+    <MenuRow
+      title={name}
+      detail={region}
+      arrow={false}
+      onPress={() => onPick({ name, lat, lng })}
+    />
+  );
+});
+
+const DropPinRow = memo(function DropPinRow({ onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Menu>
+      <MenuRow
+        icon="pin"
+        title={t('places.dropPin')}
+        detail={t('places.towns.notListed')}
+        onPress={onPress}
+      />
+    </Menu>
+  );
+});
+
 /**
  * A search box over the bundled towns, whose children show until something is typed. With
  * `onDropPin`, results also offer a pin, for a place that the list lacks.
@@ -31,16 +57,8 @@ export function TownSearch({ autoFocus, onPick, onDropPin, children }) {
   const isSearching = text.trim() !== '';
   const hasLocalMatch = matches.some((town) => town.isLocalMatch);
 
-  const dropPinRow = isSearching && onDropPin && (
-    <Menu>
-      <MenuRow
-        icon="pin"
-        title={t('places.dropPin')}
-        detail={t('places.towns.notListed')}
-        onPress={onDropPin}
-      />
-    </Menu>
-  );
+  // The key lets this row move above or below the matches without remounting.
+  const dropPinRow = isSearching && onDropPin && <DropPinRow key="pin" onPress={onDropPin} />;
 
   return (
     <>
@@ -76,12 +94,13 @@ export function TownSearch({ autoFocus, onPick, onDropPin, children }) {
           <Menu>
             {visibleMatches.map((town, rank) => (
               // Keyed by rank, so that a keystroke rewrites the rows instead of remounting them.
-              <MenuRow
+              <TownRow
                 key={rank}
-                title={town.name}
-                detail={formatRegion(town, i18n.language)}
-                arrow={false}
-                onPress={() => onPick(town)}
+                name={town.name}
+                lat={town.lat}
+                lng={town.lng}
+                region={formatRegion(town, i18n.language)}
+                onPick={onPick}
               />
             ))}
           </Menu>
