@@ -1,6 +1,7 @@
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Deferred } from '../components/Deferred';
 import { Icon } from '../components/Icon';
 import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
@@ -10,6 +11,8 @@ import { useUnreadChats } from '../hooks/useUnreadChats';
 import { useUnreadDemand } from '../hooks/useUnreadDemand';
 import { useUnreadNotifications } from '../hooks/useUnreadNotifications';
 import { useWaitingOrders } from '../hooks/useWaitingOrders';
+
+const TAB_HEIGHT = 52;
 
 const ICONS = {
   Home: 'home',
@@ -49,9 +52,7 @@ const TabButton = memo(function TabButton({ route, isActive, unread, onPress }) 
   );
 });
 
-/** A floating pill. It takes its own room, so no content ever hides behind it. */
-export function TabBar({ state, navigation, insets }) {
-  const styles = useStyles();
+function TabButtons({ state, navigation }) {
   const unread = {
     Account: useUnreadNotifications().total,
     Chats: useUnreadChats(),
@@ -67,17 +68,25 @@ export function TabBar({ state, navigation, insets }) {
     [navigation],
   );
 
+  return state.routes.map((route, index) => (
+    <TabButton
+      key={route.key}
+      route={route}
+      isActive={index === state.index}
+      unread={unread[route.name]}
+      onPress={openTab}
+    />
+  ));
+}
+
+/** A floating pill. It is part of the layout, so no content is ever hidden behind it. */
+export function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { marginBottom: Math.max(insets.bottom, space.sm) }]}>
-      {state.routes.map((route, index) => (
-        <TabButton
-          key={route.key}
-          route={route}
-          isActive={index === state.index}
-          unread={unread[route.name]}
-          onPress={openTab}
-        />
-      ))}
+      <Deferred height={TAB_HEIGHT}>
+        <TabButtons state={state} navigation={navigation} />
+      </Deferred>
     </View>
   );
 }
@@ -97,7 +106,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     minWidth: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 52,
+    minHeight: TAB_HEIGHT,
     borderRadius: radius.lg,
   },
   active: { backgroundColor: colors.brandDeep },

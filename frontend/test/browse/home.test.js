@@ -46,6 +46,12 @@ test.each([
   expect(screen.queryByText('Ember Kitchen')).toBeNull();
 });
 
+test('the camera in Home’s search bar opens photo search', async () => {
+  await renderApp('/');
+  await press('Search with a photo');
+  expect(await screen.findByRole('button', { name: 'Choose a photo' })).toBeOnTheScreen();
+});
+
 test('an empty Home invites listing a business', async () => {
   await renderApp('/', { replies: { 'GET /requests': page([]), 'GET /search': page([]) } });
   await press(/List your business/);

@@ -41,6 +41,12 @@ test('a business’s page is headed by its name', async () => {
   expect(screen.getAllByRole('heading')[0]).toHaveTextContent('Ember Kitchen');
 });
 
+test('each branch on a business’s page can be opened in Maps', async () => {
+  await renderBusiness('/businesses/ember', () => [tray]);
+  await screen.findByText('3 Harbour Close');
+  expect(screen.getAllByRole('button', { name: 'Open in Maps' })).toHaveLength(2);
+});
+
 test('a small shop has no search box', async () => {
   await renderBusiness('/businesses/ember', () => createItems(8));
   expect(screen.queryByLabelText(SHOP_SEARCH_BOX)).toBeNull();

@@ -82,8 +82,3 @@ export function EndOfMatches(props) {
     </Stack>
   );
 }
-
-/** Follows the last related row. */
-export function EndOfRelated(props) {
-  return <TextButton {...useFallbackActions(props).requestAction} />;
-}

@@ -50,7 +50,7 @@ export default {
     clear: 'Effacer les filtres',
     from: 'Dès {{price}}',
     upTo: 'Jusqu’à {{price}}',
-    openNow: 'Ouvert maintenant',
+    openNow: 'Ouvert',
     alwaysOpen: 'Ouvert 24 h/24',
     place: 'À {{value}}',
     remove: 'Retirer le filtre : {{filter}}',
@@ -72,7 +72,7 @@ export default {
   },
   business: {
     title: 'Commerce',
-    search: 'Chercher dans ce commerce',
+    search: 'Chercher dans son offre',
     branch: 'Point de vente',
     otherBranches: 'Autres points de vente',
     items: 'Son offre',

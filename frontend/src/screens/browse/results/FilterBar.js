@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { Sheet } from '../../../components/Sheet';
-import { space } from '../../../constants/theme';
+import { space, TOUCH_SIZE } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { ActiveFilterChips } from './ActiveFilterChips';
 import { FilterSheet } from './FilterSheet';
 import { RESULT_TYPES } from './useResultParams';
+
+/** With two lines of chips. More filters or larger text make the bar taller. */
+export const FILTER_BAR_HEIGHT = space.sm + 2 * TOUCH_SIZE;
 
 const RADII_KM = [1, 2, 5, 10, 25, 50, 100];
 
@@ -100,9 +103,10 @@ function FiltersChip({ search, onChange }) {
 
 /** `conditions` are the filters that the server parsed from `search.q`. `onChange` takes params. */
 export function FilterBar({ search, conditions, onChange }) {
+  const isNarrow = useIsNarrow();
   const hasOpenNowCondition = conditions?.some(({ kind }) => kind === 'openNow');
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isNarrow && styles.narrowBar]}>
       <View style={styles.line}>
         <TypeChips type={search.type} onChange={onChange} />
         <FiltersChip search={search} onChange={onChange} />
@@ -120,6 +124,7 @@ export function FilterBar({ search, conditions, onChange }) {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: space.sm, paddingHorizontal: space.lg },
+  narrowBar: { paddingHorizontal: space.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   types: { flexGrow: 1, flexShrink: 1 },
 });

@@ -3,9 +3,11 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { TextButton } from '../../../components/Button';
+import { Deferred } from '../../../components/Deferred';
 import { PagedList } from '../../../components/PagedList';
 import { PositionNeeded } from '../../../components/position/PositionNeeded';
 import { ResultRow } from '../../../components/results/ResultRow';
+import { Skeleton } from '../../../components/Skeleton';
 import { space } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useImpressionTracking } from '../../../hooks/useProductEvents';
@@ -88,7 +90,15 @@ export function ResultList({ query, aboveRelated, onMoreFromSeller, ...listProps
       query={query}
       items={rows}
       renderItem={renderItem}
-      waiting={query.position.status === 'needed' && <PositionNeeded />}
+      waiting={
+        query.position.status === 'needed' ? (
+          <PositionNeeded />
+        ) : (
+          <Deferred>
+            <Skeleton />
+          </Deferred>
+        )
+      }
       initialNumToRender={4}
       maxToRenderPerBatch={4}
       windowSize={5}

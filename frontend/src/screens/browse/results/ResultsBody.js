@@ -3,14 +3,15 @@ import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { TextButton } from '../../../components/Button';
+import { Deferred } from '../../../components/Deferred';
 import { Notice } from '../../../components/Notice';
 import { MovedNotice } from '../../../components/position/MovedNotice';
 import { useSearch } from '../../../hooks/useSearch';
 import { searched } from '../../../store/searchHistorySlice';
 import { getMatches, getWiderMatch, hasRelatedRows } from '../../../utils/searchPages';
 import { SavedNotice } from '../SavedNotice';
-import { EndOfMatches, EndOfRelated, NoExactMatch, NoResults } from '../SearchFallbackActions';
-import { FilterBar } from './FilterBar';
+import { EndOfMatches, NoExactMatch, NoResults } from '../SearchFallbackActions';
+import { FILTER_BAR_HEIGHT, FilterBar } from './FilterBar';
 import { RecentSearches } from './RecentSearches';
 import { ResultList } from './ResultList';
 import { ResultMapView } from './ResultMapView';
@@ -69,12 +70,13 @@ export function ResultsBody() {
     onWiden: (radiusKm) => setParams({ radiusKm }),
   };
   const AboveRelated = hasMatches ? EndOfMatches : NoExactMatch;
-  const ListEnd = hasRelatedRows(data) ? EndOfRelated : EndOfMatches;
   const showsMap = view === 'map' && hasMatches;
 
   return (
     <>
-      <FilterBar search={search} conditions={firstPage?.conditions} onChange={setParams} />
+      <Deferred height={FILTER_BAR_HEIGHT}>
+        <FilterBar search={search} conditions={firstPage?.conditions} onChange={setParams} />
+      </Deferred>
       {showsMap ? (
         <ResultMapView query={query} notices={notices} />
       ) : (
@@ -99,7 +101,7 @@ export function ResultsBody() {
               )}
             </NoResults>
           }
-          end={!query.saved && <ListEnd {...fallbackProps} />}
+          end={!query.saved && !hasRelatedRows(data) && <EndOfMatches {...fallbackProps} />}
           onMoreFromSeller={openSellerResults}
         />
       )}

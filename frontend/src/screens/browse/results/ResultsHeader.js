@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { Deferred } from '../../../components/Deferred';
 import { BackButton, HeaderBand } from '../../../components/Header';
 import { HeaderToggle } from '../../../components/HeaderToggle';
 import { Row } from '../../../components/Layout';
 import { PositionBar } from '../../../components/position/PositionBar';
-import { space } from '../../../constants/theme';
+import { space, TOUCH_SIZE } from '../../../constants/theme';
 import { searched } from '../../../store/searchHistorySlice';
 import { SearchInput } from '../SearchInput';
 import { PhotoSearchButton } from '../SearchPill';
@@ -40,15 +41,17 @@ export function ResultsHeader() {
           onSubmit={submitQuery}
         />
       </Row>
-      <Row spread>
-        <PositionBar />
-        <HeaderToggle
-          label={t('browse.show')}
-          options={VIEWS.map((value) => ({ value, label: t(`browse.${value}`) }))}
-          value={view}
-          onChange={(value) => setParams({ view: value })}
-        />
-      </Row>
+      <Deferred height={TOUCH_SIZE}>
+        <Row spread>
+          <PositionBar />
+          <HeaderToggle
+            label={t('browse.show')}
+            options={VIEWS.map((value) => ({ value, label: t(`browse.${value}`) }))}
+            value={view}
+            onChange={(value) => setParams({ view: value })}
+          />
+        </Row>
+      </Deferred>
     </HeaderBand>
   );
 }
