@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
 import { useMinutesLeft } from '../../hooks/useDeadline';
 import { useFormat } from '../../hooks/useFormat';
-import { dotted } from '../../utils/results';
+import { joinFacts } from '../../utils/results';
 import { CardFooter } from './CardFooter';
 
 function HiddenCause({ product: { hiddenBecause, hiddenReason } }) {
@@ -82,7 +82,7 @@ export function ProductRow({ product, onEditSoldOut }) {
             {product.title}
           </Text>
           <Text variant="small" tone="muted">
-            {dotted(...facts)}
+            {joinFacts(...facts)}
           </Text>
           <Row spread wrap gap="xs">
             <Text variant="price" tone="accent">
