@@ -101,7 +101,7 @@ export default {
     title: 'Close {{name}} for a while',
     closedTitle: '{{name}} is closed',
     effect:
-      'While it is closed, buyers see your next nearest branch, if you have one. It takes no new orders, and its open offers are withdrawn.',
+      'While it is closed, buyers see your next nearest branch, if you have one. This one takes no new orders, and its open offers are withdrawn.',
     duration: 'How long',
     durations: { day: '1 day', week: '1 week', twoWeeks: '2 weeks' },
     date: 'Opens again on',
@@ -111,7 +111,7 @@ export default {
   },
   soldOut: {
     open: 'Mark sold out',
-    edit: 'Restock',
+    edit: 'Stock by branch',
     title: 'Where is {{name}} sold out?',
     effect: 'Buyers see it from the nearest branch that still has it.',
     here: 'Sold out here',

@@ -114,7 +114,7 @@ export default {
   },
   soldOut: {
     open: 'Épuisé\u00a0?',
-    edit: 'Réassort',
+    edit: 'Disponibilité',
     title: '{{name}}\u00a0: épuisé où\u00a0?',
     effect: 'Les acheteurs le voient depuis le point de vente le plus proche qui en a encore.',
     here: 'Épuisé ici',
