@@ -121,12 +121,14 @@ END $$;
 CREATE TRIGGER withdraw_offers_on_hiding AFTER UPDATE OF hidden_by_staff ON businesses FOR EACH ROW
 WHEN (NEW.hidden_by_staff) EXECUTE FUNCTION withdraw_business_offers();
 
--- Queues a job, below other jobs in priority, for each business that an open request may reach.
+-- Queues a job for each business that an open request may reach. A named queue runs one job at a
+-- time, so rescoring never occupies more than one worker.
 CREATE FUNCTION queue_rescoring(business_ids uuid[]) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
   IF NOT EXISTS (SELECT FROM requests WHERE status = 'open') THEN RETURN; END IF;
   PERFORM graphile_worker.add_job('rescore_business', json_build_object('businessId', business_id),
-                                  job_key => 'rescore ' || business_id, priority => 10)
+                                  job_key => 'rescore ' || business_id, priority => 10,
+                                  queue_name => 'rescoring')
   FROM (
     SELECT business_id, min(lat) AS min_lat, max(lat) AS max_lat,
            min(lng) AS min_lng, max(lng) AS max_lng
