@@ -26,7 +26,8 @@ export default {
     title: 'Data credits',
     towns: {
       title: 'Towns',
-      detail: 'GeoNames (geonames.org), under CC BY 4.0. Reduced to towns of 5,000 people or more.',
+      detail:
+        'GeoNames (geonames.org), under CC BY 4.0. Reduced to towns of 5,000 people or more, districts and administrative seats.',
     },
     maps: { title: 'Street maps', detail: '© Mapbox, © OpenStreetMap contributors' },
     font: { title: 'Typeface', detail: 'Montserrat, under the SIL Open Font License 1.1' },

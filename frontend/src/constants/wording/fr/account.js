@@ -33,7 +33,7 @@ export default {
     towns: {
       title: 'Villes',
       detail:
-        'GeoNames (geonames.org), sous licence CC BY 4.0. Limité aux villes de 5 000 habitants ou plus.',
+        'GeoNames (geonames.org), sous licence CC BY 4.0. Limité aux villes de 5 000 habitants ou plus, aux quartiers et aux chefs-lieux.',
     },
     maps: { title: 'Plans', detail: '© Mapbox, © les contributeurs d’OpenStreetMap' },
     font: { title: 'Police', detail: 'Montserrat, sous licence SIL Open Font 1.1' },
