@@ -4,8 +4,7 @@ const MATCHING_ITEMS = `
   SELECT products.id FROM products JOIN businesses ON businesses.id = business_id
   WHERE ($1::tsquery IS NULL OR title_terms @@ $1)
     AND ($2::tsquery IS NULL OR products.description_terms @@ $2)
-    AND ($3::tsquery IS NULL OR businesses.terms @@ $3)
-    AND ($4::tsquery IS NULL OR title_terms || products.description_terms || businesses.terms @@ $4)`;
+    AND ($3::tsquery IS NULL OR businesses.terms @@ $3)`;
 
 const MATCHING_SELLERS = 'SELECT id FROM businesses WHERE $1::tsquery IS NULL OR terms @@ $1';
 
@@ -21,7 +20,7 @@ export async function readMatchLevels(db, query, maxLevel = Infinity) {
 
   const levelById = new Map();
   for (const [level, { item, seller }] of levels.slice(0, maxLevel + 1).entries()) {
-    const itemValues = item && [item.title, item.description, item.seller, item.allText];
+    const itemValues = item && [item.title, item.description, item.seller];
     const items = item ? await db.rows(MATCHING_ITEMS, itemValues) : [];
     const sellers = seller ? await db.rows(MATCHING_SELLERS, [seller.terms]) : [];
     for (const { id } of items.concat(sellers)) levelById.set(id, levelById.get(id) ?? level);

@@ -39,8 +39,7 @@ const buildItemTextMatch = ({ item }) =>
     item ? sql`true` : sql`false`,
     buildTextMatch('businesses.terms', item?.seller),
     buildTextMatch('title_terms', item?.title),
-    buildTextMatch('products.description_terms', item?.description),
-    buildTextMatch('title_terms || products.description_terms || businesses.terms', item?.allText),
+    buildTextMatch('description_terms', item?.description),
   ]);
 
 /** The condition on a row of `products` of the current `businesses` row, at one match `level`. */

@@ -4,9 +4,8 @@ import { buildDistance, buildOrigin } from './geometry.js';
 import { buildScanCondition } from './nearby.js';
 import { runStatement } from './statement.js';
 
-// A level's `frequency` counts more listings than match, and a second attempt costs more than a
-// generous first one.
-const FREQUENCY_MARGIN = 3;
+// A second attempt costs more than a generous first one.
+const FREQUENCY_MARGIN = 1.3;
 const VERIFIED_SHARE = 0.3;
 
 /** How many of the nearest branches usually hold `rowCount` rows. It affects only the speed. */

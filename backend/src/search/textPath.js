@@ -1,26 +1,28 @@
 // The text path: the candidates are the few businesses that an index of listings names.
 import { CATEGORIES } from '@askaround/common/categories';
-import sql, { join, raw } from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import { buildBranchFilter, buildPriceFilter, hasPriceFilter } from './filters.js';
 import { buildBoundsCondition, buildDistance } from './geometry.js';
 import { getBandEnd } from './order.js';
-import { runStatement } from './statement.js';
+import { joinConditions, runStatement } from './statement.js';
 
 // For words in n listings, this path reads n listings, and the location path a number of branches
 // in proportion to `totalBranchCount / n`. Measured, they cost the same at this multiple of
 // `sqrt(totalBranchCount)`.
-const BREAK_EVEN_FACTOR = 15;
+const BREAK_EVEN_FACTOR = 7;
 
 /** Selects the business of each listing that has the level's words, from the GIN indexes. */
 function buildWordListings({ type, level: { item, seller } }) {
-  const selectProducts = (column, tsquery) =>
-    tsquery && sql`SELECT business_id FROM products WHERE ${raw(column)} @@ ${tsquery}::tsquery`;
+  const productConditions = [
+    item?.title && sql`title_terms @@ ${item.title}::tsquery`,
+    item?.description && sql`description_terms @@ ${item.description}::tsquery`,
+  ];
   const selectBusinesses = (tsquery) =>
     tsquery && sql`SELECT id FROM businesses WHERE terms @@ ${tsquery}::tsquery`;
   const selects = [
-    selectProducts('description_terms', item?.description) ??
-      selectProducts('title_terms', item?.title) ??
-      selectBusinesses(item?.seller),
+    productConditions.some(Boolean)
+      ? sql`SELECT business_id FROM products WHERE ${joinConditions(productConditions)}`
+      : selectBusinesses(item?.seller),
     type !== 'items' && selectBusinesses(seller?.terms),
   ];
   return join(selects.filter(Boolean), '\n UNION ALL ');
