@@ -16,6 +16,10 @@ ALTER TABLE products
   ADD COLUMN boost_periods tstzmultirange,
   ADD COLUMN few_slots smallint[] GENERATED ALWAYS AS (few_slots(sold_at)) STORED;
 
+-- The key of the GiST indexes. One on the `cube` in `point` would degenerate to thousands of
+-- near-empty pages when branches are added in order along a road.
+ALTER TABLE branches ADD COLUMN lng_lat point GENERATED ALWAYS AS (point(lng, lat)) STORED;
+
 -- These two are the same on every branch of a business, and let an index scan skip the business.
 ALTER TABLE branches
   -- Whether one of its products has `boost_periods`.
@@ -49,11 +53,11 @@ UPDATE branches SET has_boost = business.has_boost, listed_categories = business
 FROM business WHERE business.id = business_id;
 
 -- Each of these includes the columns that the search filters branches by, for index-only scans.
-CREATE INDEX branches_by_point ON branches USING gist (point)
-INCLUDE (business_id, slot, listed_categories, closed_until, time_zone, open_minutes);
+CREATE INDEX branches_by_position ON branches USING gist (lng_lat)
+INCLUDE (business_id, slot, point, listed_categories, closed_until, time_zone, open_minutes);
 
-CREATE INDEX branches_boosted_by_point ON branches USING gist (point)
-INCLUDE (business_id, slot, listed_categories, closed_until, time_zone, open_minutes)
+CREATE INDEX branches_boosted_by_position ON branches USING gist (lng_lat)
+INCLUDE (business_id, slot, point, listed_categories, closed_until, time_zone, open_minutes)
 WHERE has_boost;
 
 -- The condition is always true. It keeps the planner from using this index for a look-up by slot.

@@ -3,7 +3,7 @@
 import { LIMITS } from '@askaround/common/limits';
 import sql, { raw } from 'sql-template-tag';
 import { IS_VISIBLE } from '../catalogue/visibility.js';
-import { buildBoundsCondition, buildDistance } from './geometry.js';
+import { buildRangeCondition, buildDistance } from './geometry.js';
 import { joinConditions } from './statement.js';
 
 /** The condition on a row of `branches`, apart from its distance. */
@@ -76,5 +76,5 @@ export const buildBoostFilter = ({ boostClock }, boosted) =>
 /** The slots of the branches of the current `businesses` row that are in range. */
 export const buildSlotsInRange = (search) => sql`ARRAY(
   SELECT slot FROM branches
-  WHERE branches.business_id = businesses.id AND ${buildBoundsCondition(search, search.radiusM)}
+  WHERE branches.business_id = businesses.id AND ${buildRangeCondition(search, search.radiusM)}
     AND ${buildDistance(search)} <= ${search.radiusM} AND ${buildBranchFilter(search)})`;

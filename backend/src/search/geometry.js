@@ -10,18 +10,25 @@ export const buildOrigin = ({ lat, lng }) => sql`(SELECT point_at(${lat}, ${lng}
 export const buildDistance = (origin) =>
   sql`metres_between(branches.point, ${buildOrigin(origin)})`;
 
-// Both conditions hold for every branch within `metres`, with a metre to spare for rounding.
-
-/** For the GiST indexes of all branches: the branch is in a cube around the origin. */
-export const buildCubeCondition = (origin, metres) =>
-  sql`branches.point <@ cube_enlarge(${buildOrigin(origin)}, ${metres + 1}, 3)`;
-
-/** For the index of one business's branches: the branch is in a range of `lat` and `lng`. */
-export function buildBoundsCondition({ lat, lng }, metres) {
+/** Bounds that hold every point within `metres`, with a metre to spare for rounding. */
+function getBounds({ lat, lng }, metres) {
   const latSpan = ((metres + 1) / EARTH_RADIUS_M) * DEGREES_PER_RADIAN;
   const highestLat = Math.min(Math.abs(lat) + latSpan, 90);
   const lngSpan = latSpan / Math.cos(highestLat / DEGREES_PER_RADIAN);
+  // Across the date line or a pole, they span every longitude.
   const wrapsAround = Math.abs(lng) + lngSpan >= 180;
   const [west, east] = wrapsAround ? [-180, 180] : [lng - lngSpan, lng + lngSpan];
-  return sql`lat BETWEEN ${lat - latSpan} AND ${lat + latSpan} AND lng BETWEEN ${west} AND ${east}`;
+  return { south: lat - latSpan, north: lat + latSpan, west, east };
+}
+
+/** The condition that a branch is within those bounds, for the GiST indexes of all branches. */
+export function buildBoxCondition(origin, metres) {
+  const { south, north, west, east } = getBounds(origin, metres);
+  return sql`lng_lat <@ box(point(${west}, ${south}), point(${east}, ${north}))`;
+}
+
+/** The same condition, for the B-tree index of each business's branches. */
+export function buildRangeCondition(origin, metres) {
+  const { south, north, west, east } = getBounds(origin, metres);
+  return sql`lat BETWEEN ${south} AND ${north} AND lng BETWEEN ${west} AND ${east}`;
 }

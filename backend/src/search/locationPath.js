@@ -19,19 +19,26 @@ function estimateBranchCount(search, rowCount) {
   );
 }
 
-/** The distance of the `branchCount`th nearest branch from `startM` on, if there is one. */
+/**
+ * A distance that holds at least `branchCount` branches from `startM` on, or undefined if the radius
+ * has fewer. Nearness in degrees is enough for that.
+ */
 async function findBranchDistance(db, search, startM, branchCount) {
   const scan = { boosted: search.only === 'boosted', reachM: search.radiusM };
-  const [branch] = await runStatement(
+  const [farthest] = await runStatement(
     db,
     sql`
-      SELECT ${buildDistance(search)} AS metres
-      FROM branches
-      WHERE ${buildScanCondition(search, scan)} AND ${buildDistance(search)} >= ${startM}
-      ORDER BY point <-> ${buildOrigin(search)}
-      OFFSET ${branchCount - 1} LIMIT 1`,
+      SELECT max(metres) AS metres
+      FROM (
+        SELECT ${buildDistance(search)} AS metres
+        FROM branches
+        WHERE ${buildScanCondition(search, scan)} AND ${buildDistance(search)} >= ${startM}
+        ORDER BY lng_lat <-> point(${search.lng}, ${search.lat})
+        LIMIT ${branchCount}
+      ) AS nearest
+      HAVING count(*) = ${branchCount}`,
   );
-  return branch?.metres;
+  return farthest?.metres;
 }
 
 /** Returns `findReach(startM, rowCount)`, which gives the `reachM` likely to hold that many rows. */

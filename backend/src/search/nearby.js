@@ -1,14 +1,14 @@
 import sql from 'sql-template-tag';
 import { buildBranchFilter } from './filters.js';
-import { buildBoundsCondition, buildCubeCondition, buildDistance } from './geometry.js';
+import { buildRangeCondition, buildBoxCondition, buildDistance } from './geometry.js';
 import { joinConditions } from './statement.js';
 
 /** The condition on the `branches` that a scan reads: those of `businessIds`, or else of anyone. */
 export const buildScanCondition = (search, { boosted, reachM, businessIds }) =>
   joinConditions([
     businessIds
-      ? sql`business_id = ANY (${businessIds}) AND ${buildBoundsCondition(search, reachM)}`
-      : buildCubeCondition(search, reachM),
+      ? sql`business_id = ANY (${businessIds}) AND ${buildRangeCondition(search, reachM)}`
+      : buildBoxCondition(search, reachM),
     !businessIds && search.category && sql`${search.category} = ANY (listed_categories)`,
     boosted && sql`has_boost`,
     buildBranchFilter(search),

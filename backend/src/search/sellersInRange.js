@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { buildBranchFilter, buildBusinessFilter } from './filters.js';
-import { buildCubeCondition, buildDistance } from './geometry.js';
+import { buildBoxCondition, buildDistance } from './geometry.js';
 import { runStatement } from './statement.js';
 
 /** Every business of `category` in range, nearest first: `{businessId, ownerId, metres}`. */
@@ -12,7 +12,7 @@ export function findSellersInRange(db, { lat, lng, radiusKm, category }) {
     sql`
       SELECT business_id, owner_id, min(${buildDistance(search)}) AS metres
       FROM branches JOIN businesses ON businesses.id = business_id
-      WHERE ${buildCubeCondition(search, radiusM)} AND ${buildDistance(search)} <= ${radiusM}
+      WHERE ${buildBoxCondition(search, radiusM)} AND ${buildDistance(search)} <= ${radiusM}
         AND ${buildBranchFilter(search)} AND ${buildBusinessFilter(search)}
         AND ${category} = ANY (listed_categories) AND ${category} = ANY (categories)
       GROUP BY business_id, owner_id

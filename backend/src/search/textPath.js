@@ -2,7 +2,7 @@
 import { CATEGORIES } from '@askaround/common/categories';
 import sql, { join } from 'sql-template-tag';
 import { buildBranchFilter, buildPriceFilter, hasPriceFilter } from './filters.js';
-import { buildBoundsCondition, buildDistance } from './geometry.js';
+import { buildRangeCondition, buildDistance } from './geometry.js';
 import { getBandEnd } from './order.js';
 import { joinConditions, runStatement } from './statement.js';
 
@@ -46,7 +46,7 @@ const selectCandidates = (db, search, listings) =>
       SELECT business_id, min(${buildDistance(search)}) AS metres
       FROM branches
       WHERE business_id = ANY (ARRAY(${listings}))
-        AND ${buildBoundsCondition(search, search.radiusM)}
+        AND ${buildRangeCondition(search, search.radiusM)}
         AND ${buildDistance(search)} <= ${search.radiusM} AND ${buildBranchFilter(search)}
       GROUP BY business_id
       ORDER BY metres`,
