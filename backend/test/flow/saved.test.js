@@ -43,7 +43,24 @@ test('a list belongs to its own account', async () => {
   assert.deepEqual(await buyer.get(`/saved/${rice.id}`), { saved: false });
 });
 
-test('a hidden product stays in the list as unavailable, and a deleted one leaves it', async () => {
+test('a product that its owner has turned off is neither listed nor saved', async () => {
+  const { buyer, owner, rice } = await saveTwo();
+  await owner.patch(`/products/${rice.id}`, { active: false });
+  assert.deepEqual(
+    (await buyer.get('/saved')).items.map(({ title }) => title),
+    ['Beans'],
+  );
+  await assertApiError(buyer.put(`/saved/${rice.id}`), 'not_found');
+});
+
+test('a saved product is measured from the nearest branch that is not sold out', async () => {
+  const { buyer, owner, rice } = await saveTwo();
+  const nearest = (await buyer.get(`/products/${rice.id}`, ORIGIN)).branch;
+  await owner.patch(`/products/${rice.id}`, { soldOutBranchIds: [nearest.id] });
+  assert.equal((await buyer.get('/saved', ORIGIN)).items[1].distanceM, 9000);
+});
+
+test('a sold-out product stays in the list as unavailable, and a deleted one leaves it', async () => {
   const { buyer, owner, rice, beans } = await saveTwo();
   await owner.patch(`/products/${rice.id}`, { stock: 0 });
   await owner.delete(`/products/${beans.id}`);
