@@ -1,7 +1,6 @@
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Deferred } from '../components/Deferred';
 import { Icon } from '../components/Icon';
 import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
@@ -11,8 +10,6 @@ import { useUnreadChats } from '../hooks/useUnreadChats';
 import { useUnreadDemand } from '../hooks/useUnreadDemand';
 import { useUnreadNotifications } from '../hooks/useUnreadNotifications';
 import { useWaitingOrders } from '../hooks/useWaitingOrders';
-
-const TAB_HEIGHT = 52;
 
 const ICONS = {
   Home: 'home',
@@ -52,7 +49,9 @@ const TabButton = memo(function TabButton({ route, isActive, unread, onPress }) 
   );
 });
 
-function TabButtons({ state, navigation }) {
+/** A floating pill. It takes its own room, so no content ever hides behind it. */
+export function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
   const unread = {
     Account: useUnreadNotifications().total,
     Chats: useUnreadChats(),
@@ -68,25 +67,17 @@ function TabButtons({ state, navigation }) {
     [navigation],
   );
 
-  return state.routes.map((route, index) => (
-    <TabButton
-      key={route.key}
-      route={route}
-      isActive={index === state.index}
-      unread={unread[route.name]}
-      onPress={openTab}
-    />
-  ));
-}
-
-/** A floating pill. It is part of the layout, so no content is ever hidden behind it. */
-export function TabBar({ state, navigation, insets }) {
-  const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { marginBottom: Math.max(insets.bottom, space.sm) }]}>
-      <Deferred height={TAB_HEIGHT}>
-        <TabButtons state={state} navigation={navigation} />
-      </Deferred>
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          route={route}
+          isActive={index === state.index}
+          unread={unread[route.name]}
+          onPress={openTab}
+        />
+      ))}
     </View>
   );
 }
@@ -106,7 +97,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     minWidth: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: TAB_HEIGHT,
+    minHeight: 52,
     borderRadius: radius.lg,
   },
   active: { backgroundColor: colors.brandDeep },
