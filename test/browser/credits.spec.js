@@ -1,5 +1,5 @@
 import { branch, loadShops, product, shop } from '../helpers/catalogue.js';
-import { balanceOf, boost, topUp } from '../helpers/credits.js';
+import { getBalance, boost, topUp } from '../helpers/credits.js';
 import { openShop } from '../helpers/orders.js';
 import { expect, expectAccessible, test } from './helpers/fixtures.js';
 import { button, buttonWith, shownExactly } from './helpers/locators.js';
@@ -55,7 +55,7 @@ test('acceptance 10: an owner sees the ranks, and boosts with year-old credits',
   await expect(shownExactly(page, '20 credits')).toBeVisible();
   await page.getByRole('button', { name: 'Boost for 30 credits' }).click();
   await expect(page.getByRole('tab', { name: 'Products' })).toBeVisible();
-  expect(await balanceOf(client)).toBe(20);
+  expect(await getBalance(client)).toBe(20);
   expect((await client.get(`/products/${tray.id}`)).boosted).toBe(true);
 });
 
@@ -82,7 +82,7 @@ test('Retry after a cut connection charges the price on screen', async ({ api, p
   await button(page, 'Retry').click();
 
   await expect(page.getByRole('tab', { name: 'Products' })).toBeVisible();
-  expect(await balanceOf(seller.owner)).toBe(140);
+  expect(await getBalance(seller.owner)).toBe(140);
 });
 
 test('after a lost reply, the product list shows the extended boost', async ({ api, person }) => {
@@ -105,6 +105,7 @@ test('an owner reads exactly who scrolled past, opened and ordered a boosted ite
   api,
   person,
 }) => {
+  test.slow(true, 'Four buyers each wait for their event batches.');
   const seller = await openShop(api);
   const createRivals = (metres, boosted) =>
     Array.from({ length: 9 }, () =>
@@ -114,7 +115,7 @@ test('an owner reads exactly who scrolled past, opened and ordered a boosted ite
   await topUp(seller.owner);
   await boost(seller.owner, seller.product.id, 3);
 
-  const getRow = (page) => buttonWith(page, /Jollof tray/);
+  const getRow = (page) => buttonWith(page, /^Jollof tray/);
   const waitForEvent = (page, predicate) =>
     page.waitForResponse(
       (response) =>
@@ -135,7 +136,7 @@ test('an owner reads exactly who scrolled past, opened and ordered a boosted ite
       waitForTrayEvent(page, 'impression'),
       getRow(page).scrollIntoViewIfNeeded(),
     ]);
-    await buttonWith(page, /Stew/).last().scrollIntoViewIfNeeded();
+    await buttonWith(page, /^Stew/).last().scrollIntoViewIfNeeded();
     return page;
   }
   async function openTray() {

@@ -11,7 +11,9 @@ export const topUp = (client, given, headers) =>
 export const boost = (client, productId, days = 1, headers) =>
   client.post('/credits/spend', { kind: 'boost', productId, days }, headers);
 
-export const balanceOf = async (client) => (await client.get('/credits')).balance;
+export const getBalance = async (client) => (await client.get('/credits')).balance;
 
 export const sendEvents = (client, productId, ...kinds) =>
   client.post('/product-events', { events: kinds.map((kind) => ({ productId, kind })) });
+
+export { getBalance as balanceOf };

@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { inDays, loadShops, product, shop } from '@askaround/test/helpers/catalogue.js';
 import { assertApiError } from '@askaround/test/helpers/client.js';
-import { balanceOf, boost, topUp } from '@askaround/test/helpers/credits.js';
+import { getBalance, boost, topUp } from '@askaround/test/helpers/credits.js';
 
 const api = await startTestApi();
 after(api.close);
@@ -41,7 +41,7 @@ test('acceptance 10: credits from a year-old top-up can still be spent', async (
     [owner.user.id],
   );
 
-  assert.equal(await balanceOf(owner), 50);
+  assert.equal(await getBalance(owner), 50);
   assert.equal((await boost(owner, rice.id, 3)).balance, 20);
 });
 
@@ -51,7 +51,7 @@ test('too small a balance buys nothing and loses nothing', async () => {
 
   const { message } = await assertApiError(boost(owner, rice.id, 7), 'not_enough_credits');
   assert.equal(message, 'Not enough credits');
-  assert.equal(await balanceOf(owner), 50);
+  assert.equal(await getBalance(owner), 50);
   assert.deepEqual(await periodsOf(rice), []);
 });
 
@@ -62,7 +62,7 @@ test('parallel spends never overdraw', async () => {
 
   const codes = outcomes.flatMap(({ reason }) => reason?.code ?? []);
   assert.deepEqual(codes, Array(4).fill('not_enough_credits'));
-  assert.equal(await balanceOf(owner), 0);
+  assert.equal(await getBalance(owner), 0);
   assert.equal((await periodsOf(...items)).length, 5);
 });
 
@@ -74,7 +74,7 @@ test('two boosts bought at once add up', async () => {
   const [first, second] = await periodsOf(rice);
   assert.deepEqual(second.startsAt, first.endsAt);
   assert.equal(hoursUntil(second.endsAt), 96);
-  assert.equal(await balanceOf(owner), 10);
+  assert.equal(await getBalance(owner), 10);
 });
 
 test('a retried spend counts once', async () => {
@@ -84,7 +84,7 @@ test('a retried spend counts once', async () => {
   const [first, ...retries] = await Promise.all([attempt(), attempt(), attempt()]);
 
   assert.deepEqual([...retries, await attempt()], [first, first, first]);
-  assert.equal(await balanceOf(owner), 40);
+  assert.equal(await getBalance(owner), 40);
   assert.equal((await periodsOf(rice)).length, 1);
 });
 
@@ -98,7 +98,7 @@ test('a product that buyers cannot see cannot be boosted', async () => {
 
   await owner.delete(`/branches/${owner.business.branches[0].id}`);
   await assertApiError(boost(owner, rice.id), 'hidden_product_boost');
-  assert.equal(await balanceOf(owner), 50);
+  assert.equal(await getBalance(owner), 50);
 });
 
 test('only the owner boosts, and only for 1, 3 or 7 days', async () => {

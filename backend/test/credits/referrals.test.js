@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { ORIGIN } from '@askaround/test/helpers/catalogue.js';
 import { assertApiError } from '@askaround/test/helpers/client.js';
-import { balanceOf, topUp } from '@askaround/test/helpers/credits.js';
+import { getBalance, topUp } from '@askaround/test/helpers/credits.js';
 import { keyedDigest } from '../../src/core/secrets.js';
 
 const api = await startTestApi();
@@ -32,7 +32,7 @@ test('acceptance 2: a first top-up after entering a code puts +20 in both ledger
 
   assert.equal((await topUp(guest)).balance, 70);
   assert.deepEqual(await getAwards(host, guest), [[20], [20]]);
-  assert.equal(await balanceOf(host), 20);
+  assert.equal(await getBalance(host), 20);
   assert.equal(await getStatus(guest), 'settled');
 });
 

@@ -3,7 +3,7 @@ import { execFile } from 'node:child_process';
 import { after, test } from 'node:test';
 import { promisify } from 'node:util';
 import { startTestApi } from '@askaround/test/helpers/api.js';
-import { balanceOf, boost, topUp } from '@askaround/test/helpers/credits.js';
+import { getBalance, boost, topUp } from '@askaround/test/helpers/credits.js';
 import { openShop } from '@askaround/test/helpers/orders.js';
 import { PROJECT_ROOT } from '@askaround/test/helpers/processes.js';
 
@@ -35,7 +35,7 @@ test('grant needs a positive amount and a note', async () => {
       stderr: /^Usage/,
     });
   }
-  assert.equal(await balanceOf(buyer), 0);
+  assert.equal(await getBalance(buyer), 0);
 });
 
 test('ledger prints the balance, then each line with what it was for', async () => {

@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { billingStandIn } from '@askaround/dev-server/standIns/billing.js';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { assertApiError } from '@askaround/test/helpers/client.js';
-import { balanceOf, boost, topUp } from '@askaround/test/helpers/credits.js';
+import { getBalance, boost, topUp } from '@askaround/test/helpers/credits.js';
 import { openShop } from '@askaround/test/helpers/orders.js';
 import fc from 'fast-check';
 
@@ -48,7 +48,7 @@ test('a refund of a spent pack stops at a balance of 0', async () => {
   for (const boostDays of [[3], [3, 1, 1]]) {
     const { owner, receipt } = await buyAndSpend(...boostDays);
     await sendRefund(receipt);
-    assert.equal(await balanceOf(owner), 0);
+    assert.equal(await getBalance(owner), 0);
   }
 });
 
@@ -56,7 +56,7 @@ test('a reversal gives back only what the refund took', async () => {
   const { owner, receipt } = await buyAndSpend(3);
   await sendRefund(receipt);
   await sendReversal(receipt);
-  assert.equal(await balanceOf(owner), 20);
+  assert.equal(await getBalance(owner), 20);
 });
 
 test('a receipt refunded before it is redeemed is refused until the refund is reversed', async () => {
@@ -73,7 +73,7 @@ test('a refund that races its top-up leaves no credits', async () => {
   const redeem = (receipt) =>
     topUp(buyer, { receipt }).catch(({ code }) => assert.equal(code, 'purchase_refunded'));
   await Promise.all(receipts.flatMap((receipt) => [redeem(receipt), sendRefund(receipt)]));
-  assert.equal(await balanceOf(buyer), 0);
+  assert.equal(await getBalance(buyer), 0);
 });
 
 test('a refund for a deleted account is acknowledged', async () => {
@@ -100,7 +100,7 @@ test('however notifications are repeated or reordered, the store’s latest one 
     await Promise.all(
       timestamps.map((changedAt) => notify(receipt, isRefundAt(changedAt), changedAt)),
     );
-    assert.equal(await balanceOf(buyer), balance - (isRefundAt(Math.max(...timestamps)) ? 50 : 0));
+    assert.equal(await getBalance(buyer), balance - (isRefundAt(Math.max(...timestamps)) ? 50 : 0));
   });
   await fc.assert(property, { seed: 17, numRuns: 25 });
 });

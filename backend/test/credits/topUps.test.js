@@ -3,14 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { assertApiError } from '@askaround/test/helpers/client.js';
-import { balanceOf, topUp } from '@askaround/test/helpers/credits.js';
+import { getBalance, topUp } from '@askaround/test/helpers/credits.js';
 
 const api = await startTestApi();
 after(api.close);
 
 test('each pack adds its credits, and the ledger pages newest first', async () => {
   const buyer = await api.signIn();
-  assert.equal(await balanceOf(buyer), 0);
+  assert.equal(await getBalance(buyer), 0);
   for (const { id } of (await buyer.get('/credits/packs')).items) {
     await topUp(buyer, { packId: id, credits: 9999 });
   }
@@ -29,7 +29,7 @@ test('a receipt replayed in parallel counts once', async () => {
   const lines = await Promise.all(Array.from({ length: 8 }, () => topUp(buyer, { receipt })));
 
   assert.equal(new Set(lines.map(({ id }) => id)).size, 1);
-  assert.equal(await balanceOf(buyer), 50);
+  assert.equal(await getBalance(buyer), 50);
 });
 
 test('of several accounts that race with one receipt, one is credited', async () => {
@@ -39,7 +39,7 @@ test('of several accounts that race with one receipt, one is credited', async ()
 
   const codes = outcomes.flatMap(({ reason }) => reason?.code ?? []);
   assert.deepEqual(codes, Array(3).fill('already_credited'));
-  assert.deepEqual((await Promise.all(rivals.map(balanceOf))).sort(), [0, 0, 0, 50]);
+  assert.deepEqual((await Promise.all(rivals.map(getBalance))).sort(), [0, 0, 0, 50]);
 });
 
 test('a receipt stays used after its account is deleted', async () => {
@@ -58,7 +58,7 @@ test('an unknown pack or store, or no receipt, is refused', async () => {
   );
   assert.ok((await assertApiError(topUp(buyer, { receipt: ' ' }), 'invalid_input')).fields.receipt);
   await assertApiError(topUp(buyer, { store: 'constructor' }), 'unknown_store');
-  assert.equal(await balanceOf(buyer), 0);
+  assert.equal(await getBalance(buyer), 0);
 });
 
 test('without a billing plug-in, top-ups are unavailable', async (t) => {
