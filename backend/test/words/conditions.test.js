@@ -116,3 +116,18 @@ test('a place with no branch within 100 km is an ordinary word, and never the th
     assert.deepEqual(listRowNames(await search(q)), [], q);
   }
 });
+
+test('a brand that its own branches are named after is not a place', async () => {
+  const branches = [branch(100), branch(800, { name: 'Subway' }), branch(900, { name: 'Subway' })];
+  await replaceCatalogue(createShop(100, [], { name: 'Subway', branches }));
+  const { items, conditions } = await search('subway', { type: 'all' });
+  assert.deepEqual([items[0].distanceM, conditions], [100, []]);
+});
+
+test('a place inside a seller’s whole name is not a condition', async () => {
+  await replaceCatalogue(
+    createShop(100, [], { name: 'Pride of Yaba' }),
+    createShop(800, [], { branches: [800, 900].map((metres) => branch(metres, { name: 'Yaba' })) }),
+  );
+  assert.deepEqual(listRowNames(await search('Pride of Yaba', { type: 'all' })), ['Pride of Yaba']);
+});

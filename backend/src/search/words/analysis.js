@@ -49,7 +49,7 @@ function selectThingWords(words, place) {
  * - `words`: every word that counts, in the order written, with its role
  * - `place`: the words that name a place, which are not among `words`
  * - `isAmended`: words were corrected, joined, split, or left out of a long text
- * - `productTotal`, `sellerTotal` and `vocabulary`: see `lookUpWords`
+ * - `sellerName`, `productTotal` and `sellerTotal`: see `lookUpWords`
  */
 export async function analyzeText(db, text, { isPartial, localWordsFile, ...given }) {
   const tokenized = tokenizeText(text, { defaultLanguage: given.language });
@@ -76,8 +76,8 @@ export async function analyzeText(db, text, { isPartial, localWordsFile, ...give
     place,
     isAmended:
       Boolean(correctedTokens) || lookup.isTruncated || words.some((word) => word.respacedText),
+    sellerName: lookup.sellerName,
     productTotal: lookup.productTotal,
     sellerTotal: lookup.sellerTotal,
-    vocabulary,
   };
 }

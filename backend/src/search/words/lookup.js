@@ -21,8 +21,9 @@ const listPairLexemes = (phrases) =>
 /**
  * Turns tokens into `words`, with one read of the `vocabulary`. Of a long text it keeps the words
  * most likely to name the thing. The totals are read only if there are several words.
+ * `sellerName` is `nameLexeme`, if a seller has it.
  */
-export async function lookUpWords(db, tokens, { language, thesaurus, extraTerms = [] }) {
+export async function lookUpWords(db, tokens, { language, thesaurus, nameLexeme }) {
   const allPhrases = groupPhrases(tokens, thesaurus);
   const ranked = rankPhrases(allPhrases, language);
   const contentPhrases = ranked.filter((phrase) => !isFunctionWord(phrase));
@@ -35,7 +36,7 @@ export async function lookUpWords(db, tokens, { language, thesaurus, extraTerms 
       ...keptContent.flatMap(listLookupTerms),
       ...listPairLexemes(phrases),
       ...(keptContent.length > 1 ? CATEGORY_LEXEMES : []),
-      ...extraTerms,
+      ...(nameLexeme ? [nameLexeme] : []),
     ],
     prefixes: phrases.filter(({ isPrefix, entry }) => isPrefix && !entry).map(({ term }) => term),
     headTerms: keptContent.slice(0, 1).map(({ term }) => term),
@@ -49,6 +50,7 @@ export async function lookUpWords(db, tokens, { language, thesaurus, extraTerms 
     language,
     vocabulary,
     words: joinPhrases(phrases, isInUse).map((phrase) => resolvePhrase(phrase, vocabulary)),
+    sellerName: vocabulary.getFamily(nameLexeme).terms[0],
     productTotal: sumCategories('title'),
     sellerTotal: sumCategories('seller'),
     isTruncated: contentPhrases.length > MAX_WORDS,

@@ -7,11 +7,14 @@ import { namesThing } from './head.js';
 const MAX_PLACE_WORDS = 4;
 const MAX_CANDIDATES = 10;
 
+// Branches are often named after their business, which does not make that name a place.
 const FIND_FIRST_PLACE = prepared(`
-  SELECT ordinal FROM unnest($1::tsquery[]) WITH ORDINALITY AS candidate (query, ordinal)
+  SELECT ordinal
+  FROM unnest($1::tsquery[], $2::tsquery[]) WITH ORDINALITY AS candidate (query, name_query, ordinal)
   WHERE EXISTS (
     SELECT FROM branches
-    WHERE terms @@ query AND metres_between(point, point_at($2, $3)) <= ${LIMITS.radiusKm * 1000}
+    WHERE terms @@ query AND metres_between(point, point_at($3, $4)) <= ${LIMITS.radiusKm * 1000}
+      AND NOT (SELECT businesses.terms @@ name_query FROM businesses WHERE id = business_id)
     OFFSET 0
   )
   ORDER BY ordinal LIMIT 1`);
@@ -44,13 +47,15 @@ function createCandidate(run, { tokens, words, language }) {
   const placeTokens = tokens.slice(firstIndex, tokens.indexOf(run.at(-1).tokens.at(-1)) + 1);
   const preposition = findPreposition(tokens, firstIndex, language);
   const position = { hasPreposition: Boolean(preposition), endsQuery: run.at(-1) === words.at(-1) };
-  if (!run.some((word) => isPlaceWord(word, position))) return [];
+  const placeWords = run.filter((word) => isPlaceWord(word, position));
+  if (placeWords.length === 0) return [];
 
   // Several words must start a name or address, or "pharmacy yaba" would match "Ade Pharmacy Yaba".
   const [first, ...rest] = placeTokens.map((token) => `'${toTerm(token.text)}'`);
   return {
     words: run,
     query: rest.length > 0 ? [`${first}:A`, ...rest].join(' <-> ') : first,
+    nameQuery: placeWords.map(({ term }) => `'${term}':A`).join(' & '),
     start: (preposition ?? placeTokens[0]).start,
     nameStart: placeTokens[0].start,
     end: placeTokens.at(-1).end,
@@ -73,11 +78,18 @@ function listCandidates(analysis) {
 
 /**
  * The longest run of words that is in the name or address of a branch within the maximum radius:
- * `{words, query, start, nameStart, end}`, or undefined.
+ * `{words, query, start, nameStart, end}`, or undefined. No part of a seller's name is a place.
  */
 export async function findPlace(db, analysis, { lat, lng }) {
-  const candidates = listCandidates(analysis);
+  const candidates = listCandidates(analysis).filter(
+    ({ words }) => !analysis.sellerName || words.length === analysis.words.length,
+  );
   if (candidates.length === 0) return undefined;
-  const found = await db.row(FIND_FIRST_PLACE, [candidates.map(({ query }) => query), lat, lng]);
+  const found = await db.row(FIND_FIRST_PLACE, [
+    candidates.map(({ query }) => query),
+    candidates.map(({ nameQuery }) => nameQuery),
+    lat,
+    lng,
+  ]);
   return found && candidates[found.ordinal - 1];
 }

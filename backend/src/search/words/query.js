@@ -15,14 +15,12 @@ export async function interpretQuery(db, { q = '', currency, ...options }) {
   if (tokens.length === 0) return { conditions: [], interpretation: NO_WORDS };
 
   const { conditions, remainingText } = extractConditions(q, currency);
-  const nameLexeme = toNameLexeme(tokens);
   const analysis = await analyzeText(db, remainingText, {
     ...options,
     isPartial: true,
-    extraTerms: tokens.length > 1 ? [nameLexeme] : [],
+    nameLexeme: tokens.length > 1 ? toNameLexeme(tokens) : undefined,
   });
-  const { words, place, vocabulary } = analysis;
-  const [sellerName] = vocabulary.getFamily(nameLexeme).terms;
+  const { words, place, sellerName } = analysis;
 
   // A name with no noun would otherwise be read as filler: "Just For You", "The Place".
   const hasNoun = words.some((word) => word.kind !== 'modifier');
