@@ -1,29 +1,29 @@
 import { parseAmount } from '@askaround/common/parseAmount';
 import { foldText } from '@askaround/common/words';
-import { GRAMMAR } from '../../catalogue/terms/wordLists.js';
+import { GRAMMAR, readSections } from '../../catalogue/terms/wordLists.js';
 
+const SECTIONS = readSections('conditions.txt');
+
+const getSource = (kind) => `(?:${SECTIONS[kind].join('|')})`;
+
+/** Matches whole words, with any white space between them. */
 const compilePhrase = (source) =>
-  new RegExp(`(?<![\\p{L}\\p{N}])(?:${source.replaceAll(' ', '\\s+')})(?![\\p{L}\\p{N}])`, 'giu');
+  new RegExp(`(?<![\\p{L}\\p{N}])${source.replaceAll(' ', '\\s+')}(?![\\p{L}\\p{N}])`, 'giu');
 
-// A number with any sign or multiplier that touches it, as in "₦5,000" and "5k".
-const AMOUNT = String.raw`((?:[^\s\d]{1,4}\s?)??\d(?:[.,]?\d|\s(?=\d{3}(?!\d)))*[^\s\d.,;!?()-]{0,5})`;
-const AT_MOST = String.raw`(?:for )?(?:under|below|less than|cheaper than|up to|at most|not? more than|(?<!pro\s|air\s)max(?:imum)?|(?:my )?budget(?: of| is| de)?)|(?:[aà] |pour )?(?:moins de|pas plus de|jusqu['’][aà])`;
-const AT_LEAST = 'over|above|more than|at least|minimum|plus de|au moins|[aà] partir de';
+// These only delimit an amount such as "₦5,000", "15 000" or "5k". `parseAmount` validates it.
+const SIGN = String.raw`(?:[^\s\d]{1,4}\s?)??`;
+const DIGITS = String.raw`\d(?:[.,]?\d|\s(?=\d{3}(?!\d)))*`;
+const SUFFIX = String.raw`[^\s\d.,;!?()-]{0,5}`;
+const captureAmount = (kind) => `(?<${kind}>${SIGN}${DIGITS}${SUFFIX})`;
 
-// Each capture group is an amount, for the condition kind at the same index.
 const PRICE_PATTERNS = [
-  [compilePhrase(`(?:between|entre) ${AMOUNT} (?:and|et) ${AMOUNT}`), ['minPrice', 'maxPrice']],
-  [compilePhrase(`(?:${AT_MOST}) ${AMOUNT}`), ['maxPrice']],
-  [compilePhrase(`(?:${AT_LEAST}) ${AMOUNT}`), ['minPrice']],
-];
+  `(?:between|entre) ${captureAmount('minPrice')} (?:and|et) ${captureAmount('maxPrice')}`,
+  ...['maxPrice', 'minPrice'].map((kind) => `${getSource(kind)} ${captureAmount(kind)}`),
+].map(compilePhrase);
 
 const HOURS_PATTERNS = {
-  alwaysOpen: compilePhrase(
-    String.raw`(?:open |ouverte?s? )?(?:24\s?h?\s?(?:/|sur)\s?(?:7|24)|24[\s-]?(?:hours?|hrs?|heures?|h))|open all (?:day and )?night`,
-  ),
-  openNow: compilePhrase(
-    String.raw`open (?:right )?now|(?:now|still|currently|is|are) open|(?<=\S\s+)open(?=\s*$| near)|ouverte?s? (?:maintenant|actuellement|en ce moment)|(?<=\S\s+)ouverte?s?(?=\s*$)`,
-  ),
+  alwaysOpen: compilePhrase(getSource('alwaysOpen')),
+  openNow: compilePhrase(getSource('openNow')),
 };
 
 const NEXT_WORD = /^\s+([^\s\d.,;!?()]+)/;
@@ -31,8 +31,9 @@ const NEXT_WORD = /^\s+([^\s\d.,;!?()]+)/;
 const isUnit = (term) => GRAMMAR.units.has(term) && !GRAMMAR.links.has(term);
 
 /** The conditions of one match, or none if a number is a size, as in "under 50 kg". */
-function parsePriceMatch(match, kinds, currency) {
-  const amounts = match.slice(1);
+function parsePriceMatch(match, currency) {
+  const kinds = Object.keys(match.groups);
+  const amounts = Object.values(match.groups);
   const values = amounts.map((amount) => parseAmount(amount, currency).minor);
   const matchEnd = match.index + match[0].length;
   const [suffix = '', nextWord = ''] = NEXT_WORD.exec(match.input.slice(matchEnd)) ?? [];
@@ -66,9 +67,9 @@ export function extractConditions(query, currency) {
       addCondition({ kind, value: true, start: index, end: index + text.length });
     }
   }
-  for (const [pattern, kinds] of PRICE_PATTERNS) {
+  for (const pattern of PRICE_PATTERNS) {
     for (const match of remainingText.matchAll(pattern)) {
-      parsePriceMatch(match, kinds, currency).forEach(addCondition);
+      parsePriceMatch(match, currency).forEach(addCondition);
     }
   }
   return { conditions, remainingText };

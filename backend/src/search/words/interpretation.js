@@ -18,6 +18,8 @@ const MIN_TITLE_WORD_COUNT = 10;
 // One seller's name stands for about this many products.
 const PRODUCTS_PER_SELLER = 20;
 
+const isThing = ({ role }) => role === 'head' || role === 'object';
+
 const lexeme = z.string().regex(/^[\p{L}\p{M}\p{N}.: ]{1,340}\*?$/u);
 const count = z.int().min(0);
 
@@ -54,7 +56,9 @@ export const interpretationSchema = z.object({
       .regex(/^'[\p{L}\p{M}\p{N}.]{1,40}'(?::A)?(?: <-> '[\p{L}\p{M}\p{N}.]{1,40}')*$/u)
       .optional(),
   }),
-  words: z.array(wordSchema).max(2 * MAX_WORDS),
+  words: z
+    .array(wordSchema.refine((word) => isThing(word) === Boolean(word.thing)))
+    .max(2 * MAX_WORDS),
   sellerName: lexeme.optional(),
   productTotal: count,
   sellerTotal: count,
@@ -89,19 +93,21 @@ function describeThing(word, { words }) {
 }
 
 function describeWord(word, analysis) {
-  const isThing = word.role === 'head' || word.role === 'object';
   const variants = [...word.typed, ...word.synonyms].map((parts) =>
     parts.map(({ terms }) => terms),
   );
   return {
     text: [...(word.respacedText ?? word.text)].slice(0, MAX_TEXT_CHARS).join(''),
     role: word.role,
-    variants: takeWithinBudget(variants, isThing ? MAX_THING_JSON_CHARS : MAX_WORD_JSON_CHARS),
+    variants: takeWithinBudget(
+      variants,
+      isThing(word) ? MAX_THING_JSON_CHARS : MAX_WORD_JSON_CHARS,
+    ),
     scope: getScope(word),
     titleCount: word.counts.title,
     productCount: word.counts.product,
     sellerCount: word.counts.seller,
-    thing: isThing ? describeThing(word, analysis) : undefined,
+    thing: isThing(word) ? describeThing(word, analysis) : undefined,
   };
 }
 

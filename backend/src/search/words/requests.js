@@ -8,23 +8,27 @@ import { matchAll, matchAny, matchInMainClause, matchThing, matchWord } from './
 const LISTINGS_PER_BUSINESS = 3;
 
 // Of two listings that have as many of the words, the shorter is more likely to be about them.
+// `IS TRUE` keeps the planner from the GIN index, where any of several words is in most listings.
 const FIND_LISTINGS = `
-  SELECT business_id, product_id, names_it, word_count, turn FROM (
+  SELECT business_id, product_id, is_match, word_count, rank_in_business FROM (
     SELECT *, row_number() OVER (
-      PARTITION BY business_id ORDER BY names_it DESC, word_count DESC, length(terms), seq
-    ) AS turn
+      PARTITION BY business_id ORDER BY is_match DESC, word_count DESC, length(terms), seq
+    ) AS rank_in_business
     FROM (
       SELECT business_id, products.id AS product_id, seq, products.description_terms AS terms,
-             (title_terms @@ $3 AND products.description_terms @@ $4) IS TRUE AS names_it
+             (title_terms @@ $3 AND products.description_terms @@ $4) IS TRUE AS is_match
       FROM products JOIN businesses ON businesses.id = business_id
-      WHERE business_id = ANY ($1) AND products.description_terms @@ $2 AND ${IS_VISIBLE}
+      WHERE business_id = ANY ($1) AND category = $7
+        AND (products.description_terms @@ $2) IS TRUE AND ${IS_VISIBLE}
       UNION ALL
       SELECT id, NULL, 0, terms, terms @@ $5 IS TRUE
       FROM businesses WHERE id = ANY ($1) AND terms @@ $2
     ) AS listing,
-    LATERAL (SELECT count(*) AS word_count FROM unnest($6::tsquery[]) AS word WHERE terms @@ word) AS counted
+    LATERAL (
+      SELECT count(*) AS word_count FROM unnest($6::tsquery[]) AS word WHERE terms @@ word
+    ) AS counted
   ) AS ranked
-  WHERE turn <= ${LISTINGS_PER_BUSINESS}`;
+  WHERE rank_in_business <= ${LISTINGS_PER_BUSINESS}`;
 
 /** A request may list several things, and a seller of any can answer: "rice, beans and oil". */
 function markListedHeads(analysis) {
@@ -44,8 +48,8 @@ function markListedHeads(analysis) {
  * The best few listings of each business that share words with a request:
  *
  * - `businessId`, and `productId`, which is null for the business's own name and description
- * - `turn`: its rank within the business, from 1
- * - `namesIt`: it is the thing that was asked for
+ * - `rankInBusiness`: from 1
+ * - `isMatch`: it is the thing that was asked for
  * - `share`: the fraction of the request's other words that it has
  */
 export async function findListingsForRequest(db, request, { businessIds, localWordsFile }) {
@@ -75,9 +79,10 @@ export async function findListingsForRequest(db, request, { businessIds, localWo
     matchAll([matchAny(heads.map(matchWord)), ...objectQueries]),
     matchAll([matchAny(heads.map(matchInMainClause)), ...objectQueries]),
     wordQueries,
+    request.category,
   ]);
   return listings.map(({ wordCount, ...listing }) => ({
     ...listing,
-    share: words.length > 1 ? Math.min(1, (wordCount - listing.namesIt) / (words.length - 1)) : 1,
+    share: words.length > 1 ? Math.min(1, (wordCount - listing.isMatch) / (words.length - 1)) : 1,
   }));
 }

@@ -1,6 +1,7 @@
 import { prepared } from '../../core/database.js';
 
 const MAX_PREFIX_ROWS = 200;
+const MAX_FORMS = 6;
 
 // In the "C" collation, U+10FFFF follows every letter.
 const FIND_TERMS = prepared(`
@@ -39,10 +40,14 @@ function sumCounts(rows) {
   };
 }
 
-const toTermSet = (rows) => ({
-  terms: [...new Set(rows.map((row) => row.term))],
-  counts: sumCounts(rows),
-});
+/** Keeps the key itself and the most frequent other terms, which bounds the size of a cursor. */
+function toTermSet(rows) {
+  const sorted = rows.toSorted(
+    (a, b) => (b.term === b.key) - (a.term === a.key) || b.rowCount - a.rowCount,
+  );
+  const terms = [...new Set(sorted.map((row) => row.term))].slice(0, MAX_FORMS);
+  return { terms, counts: sumCounts(rows) };
+}
 
 /**
  * Reads the part of the vocabulary that one text needs. Each of its getters takes a key that was
