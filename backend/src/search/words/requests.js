@@ -8,27 +8,28 @@ import { matchAll, matchAny, matchInMainClause, matchThing, matchWord } from './
 const LISTINGS_PER_BUSINESS = 3;
 
 // Of two listings that have as many of the words, the shorter is more likely to be about them.
-// `IS TRUE` keeps the planner from the GIN index, where any of several words is in most listings.
+// `IS TRUE` keeps the planner from the GIN index, since most listings may have one of the words.
 const FIND_LISTINGS = `
-  SELECT business_id, product_id, is_match, word_count, rank_in_business FROM (
-    SELECT *, row_number() OVER (
-      PARTITION BY business_id ORDER BY is_match DESC, word_count DESC, length(terms), seq
+  SELECT businesses.id AS business_id, best.*
+  FROM businesses, LATERAL (
+    SELECT product_id, is_match, word_count, row_number() OVER (
+      ORDER BY is_match DESC, word_count DESC, length(listing.terms), seq
     ) AS rank_in_business
     FROM (
-      SELECT business_id, products.id AS product_id, seq, products.description_terms AS terms,
-             (title_terms @@ $3 AND products.description_terms @@ $4) IS TRUE AS is_match
-      FROM products JOIN businesses ON businesses.id = business_id
-      WHERE business_id = ANY ($1) AND category = $7
-        AND (products.description_terms @@ $2) IS TRUE AND ${IS_VISIBLE}
+      SELECT id AS product_id, seq, description_terms AS terms,
+             (title_terms @@ $3 AND description_terms @@ $4) IS TRUE AS is_match
+      FROM products
+      WHERE business_id = businesses.id AND category = $7 AND (description_terms @@ $2) IS TRUE
+        AND ${IS_VISIBLE}
       UNION ALL
-      SELECT id, NULL, 0, terms, terms @@ $5 IS TRUE
-      FROM businesses WHERE id = ANY ($1) AND terms @@ $2
-    ) AS listing,
-    LATERAL (
-      SELECT count(*) AS word_count FROM unnest($6::tsquery[]) AS word WHERE terms @@ word
+      SELECT NULL, 0, businesses.terms, (businesses.terms @@ $5) IS TRUE
+      WHERE businesses.terms @@ $2
+    ) AS listing, LATERAL (
+      SELECT count(*) AS word_count FROM unnest($6::tsquery[]) AS word WHERE listing.terms @@ word
     ) AS counted
-  ) AS ranked
-  WHERE rank_in_business <= ${LISTINGS_PER_BUSINESS}`;
+    ORDER BY rank_in_business LIMIT ${LISTINGS_PER_BUSINESS}
+  ) AS best
+  WHERE businesses.id = ANY ($1)`;
 
 /** A request may list several things, and a seller of any can answer: "rice, beans and oil". */
 function markListedHeads(analysis) {
