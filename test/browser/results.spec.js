@@ -7,7 +7,7 @@ test('acceptance 5: a business with branches at 2 km and 9 km is shown from the 
   api,
   person,
 }) => {
-  const near = branch(2000, { name: 'Sabo', address: '14 Sabo Road', hours: 'Daily 9:00–22:00' });
+  const near = branch(2000, { name: 'Sabo', address: '14 Sabo Road', hours: 'Open 24 hours' });
   const far = branch(9000, { name: 'Harbour' });
   await loadShops(
     api,
@@ -17,10 +17,10 @@ test('acceptance 5: a business with branches at 2 km and 9 km is shown from the 
   const chosenBranch = page.getByTestId('chosen-branch').filter({ visible: true });
 
   await page.goto('/');
-  await expectRows(page, [/^Ember, 2\skm away at Sabo, 1 more branch\.$/]);
+  await expectRows(page, [/^Ember, 2\skm away at Sabo, Open 24 hours, 1 more branch\.$/]);
   await expectAccessible(page);
   await rowsOn(page).click();
-  await expect(chosenBranch).toHaveText(/Sabo.*2\skm.*14 Sabo Road.*09:00–22:00/);
+  await expect(chosenBranch).toHaveText(/Sabo.*2\skm.*14 Sabo Road.*Open 24 hours/);
   await expect(button(page, /^Harbour 9\skm/)).toBeVisible();
   await expectAccessible(page);
 

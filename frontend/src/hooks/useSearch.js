@@ -1,13 +1,29 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useSearchInfiniteQuery } from '../services/searchApi';
 import { searchCacheSlice } from '../store/offlineCacheSlices';
+import { itemsOf } from '../utils/pages';
 import { useOfflineCache } from './useOfflineCache';
 import { usePosition } from './usePosition';
 
 const SAVED_PAGE_COUNT = 3;
+const MIN_SCROLLABLE_ROW_COUNT = 12;
 
 export const getSearchKey = (params) => JSON.stringify(params, Object.keys(params).sort());
+
+/** Loads the next related level while the list may be too short to scroll and report its end. */
+function useRelatedAutoFetch({ currentData, hasNextPage, isFetching, error, fetchNextPage }) {
+  const shouldFetch =
+    hasNextPage &&
+    !isFetching &&
+    !error &&
+    !currentData.pages.at(-1).nextCursor &&
+    itemsOf(currentData).length < MIN_SCROLLABLE_ROW_COUNT;
+  const pageCount = currentData?.pages.length;
+  useEffect(() => {
+    if (shouldFetch) fetchNextPage();
+  }, [shouldFetch, pageCount, fetchNextPage]);
+}
 
 /**
  * A paged search from the buyer's position. Besides the query's own fields, it returns:
@@ -25,6 +41,7 @@ export function useSearch(params, { pinned, isCacheable = true } = {}) {
   const { origin } = position;
   const query = useSearchInfiniteQuery(origin ? { ...params, ...origin } : skipToken);
   const { currentData: liveData, fulfilledTimeStamp: at } = query;
+  useRelatedAutoFetch(query);
 
   const data = useMemo(
     () =>

@@ -65,6 +65,17 @@ test('removing a condition’s chip takes its words out of the search and the bo
   expect(screen.getByLabelText(SEARCH_BOX)).toHaveDisplayValue('rice');
 });
 
+test('a list too short to scroll continues through every related level', async () => {
+  const pagesByCursor = {
+    first: page([tray], { relatedCursor: 'level1' }),
+    level1: page([relatedFish], { relatedCursor: 'level2' }),
+    level2: page([{ ...relatedFish, id: 'net', title: 'Fishing net' }]),
+  };
+  await renderResults('/search?q=tray', ({ cursor = 'first' }) => pagesByCursor[cursor]);
+  expect(await screen.findByText('Fishing net')).toBeOnTheScreen();
+  expect(screen.getAllByRole('heading', { name: 'Related' })).toHaveLength(1);
+});
+
 test('a list of only related rows says so, and has no band headings', async () => {
   await renderResults('/search?q=salmon', () => page([relatedFish]));
   expect(screen.getByText('No exact match within 25 km')).toBeOnTheScreen();
