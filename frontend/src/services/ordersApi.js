@@ -49,10 +49,11 @@ export const {
       invalidatesTags: invalidateOnResponse('Order', 'Product', 'Request'),
     }),
     takeBackOrder: build.mutation({
-      query: (orderId) => ({
+      query: ({ id, legs }) => ({
         method: 'post',
-        url: `/orders/${orderId}/take-back`,
-        isRepeatable: true,
+        url: `/orders/${id}/take-back`,
+        // An order can be taken back once for each of its routes.
+        subject: `/orders/${id}/take-back ${legs[0].id}`,
       }),
       invalidatesTags: invalidateOnResponse('Order'),
     }),
@@ -99,10 +100,10 @@ export const {
       invalidatesTags: invalidateOnResponse('Member'),
     }),
     acceptInvitation: build.mutation({
-      query: ({ businessId }) => ({
+      query: ({ businessId, id }) => ({
         method: 'post',
         url: `${getMembersUrl(businessId)}/accept`,
-        isRepeatable: true,
+        subject: `${getMembersUrl(businessId)}/accept ${id}`,
       }),
       invalidatesTags: invalidateOnResponse('Member'),
     }),

@@ -27,7 +27,7 @@ function HandoffsSection({ order }) {
   return (
     <Section title={t('orders.handoffs')} action={action}>
       <Timeline order={order} />
-      {canReroute && order.status === 'in_transit' && <TakeBackButton orderId={order.id} />}
+      {canReroute && order.status === 'in_transit' && <TakeBackButton order={order} />}
       {canReroute && isPicking && <CourierPicker order={order} onClose={() => setPicking(false)} />}
     </Section>
   );

@@ -5,11 +5,11 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/usePrompts';
 import { useTakeBackOrderMutation } from '../../services/ordersApi';
 
-export function TakeBackButton({ orderId }) {
+export function TakeBackButton({ order }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const [takeBackOrder] = useTakeBackOrderMutation();
-  const takeBack = useAction(() => takeBackOrder(orderId).unwrap());
+  const takeBack = useAction(() => takeBackOrder(order).unwrap());
 
   async function confirmTakeBack() {
     const isConfirmed = await confirm({
