@@ -1,8 +1,8 @@
 const { checkReleaseSettings } = require('./scripts/checkReleaseSettings.cjs');
+const { appId: APP_ID } = require('./src/constants/appId.json');
 
 checkReleaseSettings(process);
 
-const APP_ID = 'com.askaround.app';
 const TEAL = '#0D6B63';
 const CAMERA = 'Askaround uses the camera to take photos and to scan handoff codes.';
 

@@ -14,7 +14,9 @@ export function isPortInUse(port) {
     .finally(() => socket.destroy());
 }
 
-/** The `APP_PORT` setting, which must be free, or without it the first free port from `firstPort`. */
+/**
+ * The `APP_PORT` setting, which must be free, or without it the first free port from `firstPort`.
+ */
 export async function chooseAppPort(setting, firstPort = EXPO_DEFAULT_PORT) {
   if (!setting) {
     let port = firstPort;

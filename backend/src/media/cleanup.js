@@ -22,8 +22,9 @@ async function* iterateIdBatches(db, table) {
 }
 
 /**
- * Starts the grace period of uploads that nothing references, and deletes those past it. A write that
- * references one concurrently resets `unused_since` under a row lock, which the DELETE then rechecks.
+ * Starts the grace period of uploads that nothing references, and deletes those past it. A write
+ * that references one concurrently resets `unused_since` under a row lock, which the DELETE then
+ * rechecks.
  */
 export async function deleteUnusedUploads({ db, settings }) {
   for await (const ids of iterateIdBatches(db, 'uploads')) {
@@ -45,8 +46,8 @@ export async function deleteUnusedUploads({ db, settings }) {
 }
 
 /**
- * Deletes old files that have no row, as a crash or rollback after a write leaves them. It reads only
- * the directories of this database's users, so a wrong DATABASE_URL cannot empty MEDIA_DIR.
+ * Deletes old files that have no row, as a crash or rollback after a write leaves them. It reads
+ * only the directories of this database's users, so a wrong DATABASE_URL cannot empty MEDIA_DIR.
  */
 export async function deleteOrphanFiles({ db, settings }) {
   const cutoffMs = Date.now() - GRACE_DAYS * DAY_MS;

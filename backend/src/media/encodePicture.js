@@ -10,7 +10,12 @@ const BACKGROUNDS = { light: '#FFFFFF', dark: '#18212B' };
 // No picture is decoded twice, and the cache would keep each decoder's buffers alive.
 sharp.cache(false);
 
-const fitWithin = (side) => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
+const fitWithin = (side) => ({
+  width: side,
+  height: side,
+  fit: 'inside',
+  withoutEnlargement: true,
+});
 
 /** A background that contrasts with the visible pixels of an RGBA buffer. */
 function chooseBackground(pixels) {
@@ -30,7 +35,9 @@ async function flattenAlpha(picture) {
   return sharp(data, { raw: { width, height, channels } }).flatten({ background });
 }
 
-/** Resolves to `{contentType, sizes}`. The caller has checked the picture's format and pixel count. */
+/**
+ * Resolves to `{contentType, sizes}`. The caller has checked the picture's format and pixel count.
+ */
 export async function encodePicture({ bytes, format, hasAlpha }) {
   const options = { limitInputPixels: false, autoOrient: true, failOn: 'error' };
   const resized = sharp(bytes, options).resize(fitWithin(LIMITS.photoSidePx));

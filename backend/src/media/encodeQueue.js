@@ -13,7 +13,9 @@ const runSmallEncode = pLimit(2);
 const runLargeEncode = pLimit(1);
 const ownerQueues = new Map();
 
-/** A large picture can take 300 MB, much of which malloc would not return until the process exits. */
+/**
+ * A large picture can take 300 MB, much of which malloc would not return until the process exits.
+ */
 async function encodeInChildProcess(picture) {
   const child = fork(new URL('encodeProcess.js', import.meta.url), {
     execArgv: [],

@@ -1,7 +1,7 @@
 /**
- * Every column that holds upload URLs. The cleanup job deletes an upload that none of these holds, so
- * a new such column must be listed here, and indexed. A listing picture stays public for as long as
- * an `isPublic` column holds it.
+ * Every column that holds upload URLs. The cleanup job deletes an upload that none of these holds,
+ * so a new such column must be listed here, and indexed. A listing picture stays public for as long
+ * as an `isPublic` column holds it.
  */
 export const UPLOAD_REFERENCES = [
   { table: 'products', column: 'photos', isArray: true, isPublic: true },
@@ -17,7 +17,7 @@ export const UPLOAD_URL = `'/media/' || uploads.id`;
 
 function buildCondition({ table, column, isArray }) {
   if (!isArray) return `EXISTS (SELECT FROM ${table} WHERE ${column} = ${UPLOAD_URL})`;
-  // With EXISTS, the planner expects an early match and scans the table instead of the partial index.
+  // With EXISTS, the planner expects an early match and scans the table instead of the index.
   return `(SELECT count(*) > 0 FROM ${table}
            WHERE ${column} <> '{}' AND ${column} @> ARRAY[${UPLOAD_URL}])`;
 }

@@ -44,7 +44,9 @@ export async function storeUpload({ db, settings, user }, purpose, { contentType
 export const findUploads = (db, urls) =>
   db.rows(`SELECT ${FILE_COLUMNS} FROM uploads WHERE id = ANY ($1)`, [parseIds(urls)]);
 
-/** One upload with `isPublic`, which a listing picture loses once it is removed from its listings. */
+/**
+ * One upload with `isPublic`, which a listing picture loses once it is removed from its listings.
+ */
 export async function requireUpload(db, uploadId) {
   const file = await db.row(SELECT_WITH_VISIBILITY, [uploadId]);
   if (!file) throw new ApiError('not_found');
@@ -52,8 +54,8 @@ export async function requireUpload(db, uploadId) {
 }
 
 /**
- * Throws `not_your_upload` at `field` unless the caller uploaded all of `urls` for `purpose`. Call it
- * in the transaction that stores the URLs: it locks the uploads against the cleanup job.
+ * Throws `not_your_upload` at `field` unless the caller uploaded all of `urls` for `purpose`. Call
+ * it in the transaction that stores the URLs: it locks the uploads against the cleanup job.
  */
 export async function requireOwnUploads({ db, user }, urls, purpose, field) {
   if (urls.length === 0) return [];

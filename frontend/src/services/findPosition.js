@@ -7,9 +7,9 @@ const withTimeout = (promise, timeoutMs) =>
   Promise.race([promise, new Promise((resolve) => setTimeout(resolve, timeoutMs))]);
 
 /**
- * Calls `service.locate(options)` and reports `{fix, problem}` within `TIMEOUT_MS.position`. A report
- * with both holds the last known fix. A late result is reported too, unless the returned function
- * has been called.
+ * Calls `service.locate(options)` and reports `{fix, problem}` within `TIMEOUT_MS.position`. A
+ * report with both holds the last known fix. A late result is reported too, unless the returned
+ * function has been called.
  */
 export function findPosition(service, options, onReport) {
   let isCancelled = false;

@@ -1,2 +1,2 @@
 /** A local file as FormData takes it. Phones stream it from its address. */
-export const formPartOf = async (uri, type) => ({ uri, type, name: 'upload' });
+export const toFormPart = async (uri, type) => ({ uri, type, name: 'upload' });

@@ -1,2 +1,2 @@
 /** A local file as FormData takes it. Browsers need its bytes. */
-export const formPartOf = async (uri) => (await fetch(uri)).blob();
+export const toFormPart = async (uri) => (await fetch(uri)).blob();

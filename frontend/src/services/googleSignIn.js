@@ -1,7 +1,7 @@
 import { AuthRequest, exchangeCodeAsync, makeRedirectUri, ResponseType } from 'expo-auth-session';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import appConfig from '../../app.config';
+import { appId } from '../constants/appId.json';
 
 const ENDPOINTS = {
   authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
@@ -15,7 +15,7 @@ maybeCompleteAuthSession();
 export async function askGoogle({ clientId, endpoints = ENDPOINTS }, nonce) {
   // A web client can't trade a code without its secret, so it is given the token directly.
   const isWeb = Platform.OS === 'web';
-  const redirectUri = makeRedirectUri({ native: `${appConfig.android.package}:/oauthredirect` });
+  const redirectUri = makeRedirectUri({ native: `${appId}:/oauthredirect` });
   const request = new AuthRequest({
     clientId,
     redirectUri,

@@ -1,6 +1,6 @@
 import { TIMEOUT_MS } from '@askaround/common/limits';
 import { api } from './api';
-import { formPartOf } from './formPart';
+import { toFormPart } from './formPart';
 
 export const { useUploadMutation } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -8,7 +8,7 @@ export const { useUploadMutation } = api.injectEndpoints({
       async queryFn({ purpose, uri, type = 'image/jpeg' }, _api, _options, send) {
         const body = new FormData();
         body.append('purpose', purpose);
-        body.append('file', await formPartOf(uri, type));
+        body.append('file', await toFormPart(uri, type));
         return send({
           method: 'post',
           url: '/media',

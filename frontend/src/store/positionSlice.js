@@ -69,7 +69,9 @@ export const positionSlice = createSlice({
     townChosen: (state, { payload: town }) =>
       replaceOrigin(state, town, { source: 'town', town: town.name }),
     pinChosen: (state, { payload: point }) => replaceOrigin(state, point, { source: 'pin' }),
-    /** A buyer who had chosen a place has no position to return to, so the area becomes their pin. */
+    /**
+     * A buyer who had chosen a place has no position to return to, so the area becomes their pin.
+     */
     mapAreaChosen: (state, { payload: point }) =>
       replaceOrigin(state, point, {
         source: ['town', 'pin'].includes(state.source) ? 'pin' : 'mapArea',

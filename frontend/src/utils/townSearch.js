@@ -14,7 +14,9 @@ const TYPO_KEY_LENGTH = { min: 4, minForPrefix: 6, max: 24 };
 const GENERIC_WORDS =
   'state province region county district city town area lga etat departement ville'.split(' ');
 
-/** Each way to split the typed words into a name's `key` and words for its region, longest first. */
+/**
+ * Each way to split the typed words into a name's `key` and words for its region, longest first.
+ */
 function parseQuery(list, text) {
   const words = placeWords(text);
   return words.map((_, regionWordCount) => {
@@ -72,7 +74,10 @@ function generateTypoPatterns(key) {
   return patterns;
 }
 
-/** One country's entries of the `names` index. The app has only one list, so the code is the cache key. */
+/**
+ * One country's entries of the `names` index. The app has only one list, so the code is the cache
+ * key.
+ */
 const getCountryEntries = memoize((countryCode, list) => {
   const pattern = new RegExp(`${countryCode}:\\S+ `, 'g');
   return Object.values(list.names)
@@ -80,7 +85,9 @@ const getCountryEntries = memoize((countryCode, list) => {
     .join('');
 });
 
-/** The towns in `entryStrings` whose name, or for a long key its beginning, is one edit from `key`. */
+/**
+ * The towns in `entryStrings` whose name, or for a long key its beginning, is one edit from `key`.
+ */
 function findByTypo(list, { key, isInRegion }, entryStrings) {
   if (key.length < TYPO_KEY_LENGTH.min || key.length > TYPO_KEY_LENGTH.max) return [];
   const alternatives = generateTypoPatterns(key).join('|').replaceAll('.', '[^|]');
@@ -137,17 +144,20 @@ function addOtherMatches(results, list, query, typoArea) {
   addResults(results, findByPrefix(list, query));
 }
 
-/** Scanning every name would slow each keystroke, so one must begin with either of the first two letters. */
+/**
+ * Scanning every name would slow each keystroke, so one must begin with either of the first two
+ * letters.
+ */
 function addTyposAbroad(results, list, query) {
   const entryStrings = [...query.key.slice(0, 2)].map((letter) => list.names[letter] ?? '');
   addResults(results, findByTypo(list, query, entryStrings));
 }
 
 /**
- * The towns that `text` may mean. Those around `home.point` and in `home.countryCode` come first, and
- * have `isLocalMatch` unless they needed a typo forgiven. Then whole names precede beginnings, real
- * names precede other names, and larger towns precede smaller. Words after the name filter by region
- * or country.
+ * The towns that `text` may mean. Those around `home.point` and in `home.countryCode` come first,
+ * and have `isLocalMatch` unless they needed a typo forgiven. Then whole names precede beginnings,
+ * real names precede other names, and larger towns precede smaller. Words after the name filter by
+ * region or country.
  */
 export function searchTowns(list, text, home = {}) {
   const queries = parseQuery(list, text);

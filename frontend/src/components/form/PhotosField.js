@@ -46,7 +46,9 @@ function Photo({ url, number, isPrivate, busy, onRemove }) {
   );
 }
 
-/** Up to `max` photos for a field whose value is an array of upload URLs. Submitting waits for them. */
+/**
+ * Up to `max` photos for a field whose value is an array of upload URLs. Submitting waits for them.
+ */
 export function PhotosField({ form, name, purpose, max, ...look }) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -20,7 +20,9 @@ import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { useDescribePhotoMutation } from '../../services/requestsApi';
 import { categoryOptions } from '../../utils/categories';
 
-/** A photo and its description. The buyer's edits override the AI's, and outlast a change of photo. */
+/**
+ * A photo and its description. The buyer's edits override the AI's, and outlast a change of photo.
+ */
 function useDescribedPhoto() {
   const [describePhoto] = useDescribePhotoMutation();
   const [described, setDescribed] = useState({});
