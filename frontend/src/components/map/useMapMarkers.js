@@ -13,7 +13,7 @@ function getPinContent(rows, t, format) {
   const sellers = uniqBy(rows, (row) => row.business.id).length;
   if (sellers > 1) return { boosted, text: t('places.map.sellers', { count: sellers }) };
   if (rows.length > 1) return { boosted, text: t('places.map.items', { count: rows.length }) };
-  const text = first.title ? format.money(first.price, first.currency) : first.business.name;
+  const text = first.title ? format.price(first) : first.business.name;
   return { boosted, text };
 }
 
