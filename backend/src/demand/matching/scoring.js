@@ -1,6 +1,6 @@
 import { scoreByMeaning } from './meaning.js';
 import { buildShortlist } from './shortlist.js';
-import { listingsWithWords, scoreByWords } from './words.js';
+import { findWordMatches, scoreByWords } from './words.js';
 
 /**
  * Scores `businesses`, given nearest first, against a request: a map from business id to score.
@@ -9,7 +9,7 @@ import { listingsWithWords, scoreByWords } from './words.js';
 export async function scoreBusinesses(services, request, businesses, maxTexts) {
   const { db, ai, log, settings } = services;
   if (businesses.length === 0) return new Map();
-  const wordMatches = await listingsWithWords(db, request, businesses, settings);
+  const wordMatches = await findWordMatches(db, request, businesses, settings);
   const wordScores = scoreByWords(wordMatches, settings.MATCH_THRESHOLD);
   if (!ai?.embed) return wordScores;
   try {

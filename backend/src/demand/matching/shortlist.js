@@ -36,8 +36,8 @@ export async function buildShortlist(db, { category, businesses, wordMatches, ma
   const distanceRanks = new Map(businesses.map(({ id }, index) => [id, index]));
   const sortedMatches = wordMatches.toSorted(
     (a, b) =>
-      b.namesIt - a.namesIt ||
-      a.turn - b.turn ||
+      b.isMatch - a.isMatch ||
+      a.rankInBusiness - b.rankInBusiness ||
       b.share - a.share ||
       distanceRanks.get(a.businessId) - distanceRanks.get(b.businessId),
   );
