@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { ORIGIN } from '@askaround/test/helpers/catalogue.js';
 import { assertApiError } from '@askaround/test/helpers/client.js';
-import { balanceOf, boost, topUp } from '@askaround/test/helpers/credits.js';
+import { getBalance, boost, topUp } from '@askaround/test/helpers/credits.js';
 import { openMarket } from '@askaround/test/helpers/market.js';
 import { openShop, orderFrom } from '@askaround/test/helpers/orders.js';
 
@@ -76,5 +76,5 @@ test('a retried deletion refunds the unused whole days of a boost once', async (
     replies.map(({ refunded }) => refunded),
     [20, 20],
   );
-  assert.equal(await balanceOf(seller.owner), 40);
+  assert.equal(await getBalance(seller.owner), 40);
 });
