@@ -10,6 +10,9 @@ import {
   matchWord,
 } from './tsqueries.js';
 
+// Each level costs a search, and with more words than this the loose ones rarely have a row.
+const MAX_WORDS_FOR_LOOSE_LEVELS = 4;
+
 const requireThing = (word) => ({ word, query: matchThing(word), count: word.thing.namedCount });
 
 const requireInTitle = (word) => ({
@@ -53,8 +56,8 @@ function buildAllWordsLevels(interpretation, words) {
     ...selectByScope(words, 'title').map(requireInTitle),
   ]);
   const thingOrAllWords = matchAny([matchThing(head), matchAll(words.map(matchWord))]);
-  const [detail, ...otherDetails] = selectWords(words, 'compound', 'detail');
-  return [
+  const details = selectWords(words, 'compound', 'detail');
+  const closeLevels = [
     {
       ...items,
       seller: sellerQuery && { terms: sellerQuery },
@@ -62,19 +65,19 @@ function buildAllWordsLevels(interpretation, words) {
     },
     // The thing with its details only in the description, or something else: "Case for iPhone".
     buildLevel([{ word: head, query: thingOrAllWords, count: head.titleCount }]),
-    // The thing from a seller that has the one other word: "samsung phone" at the Samsung Store.
-    detail?.sellerCount > 0 &&
-      otherDetails.length === 0 &&
-      buildLevel([requireThing(head)], [detail]),
+  ];
+  if (words.length > MAX_WORDS_FOR_LOOSE_LEVELS) return closeLevels;
+
+  const sellerHasDetail = details.length === 1 && details[0].sellerCount > 0;
+  return [
+    ...closeLevels,
+    // The thing from a seller that has the other word: "samsung phone" at the Samsung Store.
+    ...(sellerHasDetail ? [buildLevel([requireThing(head)], details)] : []),
     // Whatever a matching seller lists.
-    {
-      ...items,
-      item: sellerQuery && { seller: sellerQuery },
-      frequency: sellerCount,
-    },
+    { ...items, item: sellerQuery && { seller: sellerQuery }, frequency: sellerCount },
     // A mention in the description.
     buildLevel([]),
-  ].filter(Boolean);
+  ];
 }
 
 /** The related levels that name the thing, with fewer and fewer of the other words. */
@@ -104,9 +107,9 @@ function buildFewerWordsLevels(interpretation, words) {
 /** A compound falls back to its head, and an action to its object: "jollof delivery" to jollof. */
 function buildFallbackLevels(interpretation, words) {
   const [word] = [...selectWords(words, 'object'), ...selectWords(words, 'head')];
-  const withDetails = words.filter((other) => other === word || other.role === 'detail');
+  const objectWords = word.role === 'object' ? selectWords(words, 'object', 'detail') : [word];
   return [
-    { words: withDetails, titleConditions: [requireThing(word)] },
+    { words: objectWords, titleConditions: [requireThing(word)] },
     { words: [word], titleConditions: [requireThing(word)] },
     { words: [word], titleConditions: [requireInTitle(word)] },
   ].map((options) => ({ ...buildItemLevel(interpretation, options), isFallback: true }));
