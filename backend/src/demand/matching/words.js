@@ -14,5 +14,3 @@ export const scoreByWords = (listings, threshold) =>
       .filter(({ rankInBusiness, isMatch }) => rankInBusiness === 1 && isMatch)
       .map(({ businessId, share }) => [businessId, threshold + (1 - threshold) * share]),
   );
-
-export { findWordMatches as listingsWithWords };
