@@ -23,6 +23,7 @@ import * as verification from './verification/index.js';
  * - `mailTasks`: job handlers that send one mail each. A permanent rejection is not retried
  * - `mayRead(ctx, file)`: whether the caller may see a private upload
  * - `erase(ctx)`: what must happen before the caller's account is deleted
+ * - `eraseBusiness(ctx, businessId)`: what must happen before one business is deleted
  */
 export const domains = [
   core,
