@@ -8,6 +8,7 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { subscribeToConnectivity } from '../services/connectivity';
 import { openStore } from '../store';
+import { prefetchPosition } from '../store/prefetchPosition';
 import { revokeQueuedTokens } from '../store/tokensToRevokeSlice';
 
 const FONTS = {
@@ -38,6 +39,10 @@ export function useStartup({ server, position, billing }) {
   useEffect(() => {
     openStore({ server, position, billing }).then(setStore);
   }, [server, position, billing]);
+
+  useEffect(() => {
+    store?.dispatch(prefetchPosition());
+  }, [store]);
 
   useEffect(() => (store ? setupListeners(store.dispatch, watchConnectivity) : undefined), [store]);
 
