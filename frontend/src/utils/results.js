@@ -17,5 +17,3 @@ export const getRowRoute = (row) =>
   isItem(row)
     ? ['Product', { productId: row.id, branchId: row.branch.id }]
     : ['Business', { businessId: row.id, branchId: row.branch.id }];
-
-export { formatCappedCount as countText, joinFacts as dotted };
