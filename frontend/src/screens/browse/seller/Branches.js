@@ -43,7 +43,12 @@ function OtherBranches({ title, subject, business, productId, onChoose, onShowAl
             .filter((branch) => branch.id !== subject.branch.id)
             .slice(0, MAX_OTHER_BRANCHES)
             .map((branch) => (
-              <BranchOptionCard key={branch.id} branch={branch} onChoose={onChoose} />
+              <BranchOptionCard
+                key={branch.id}
+                branch={branch}
+                business={business}
+                onChoose={onChoose}
+              />
             ))
         }
       </Loaded>
@@ -86,7 +91,9 @@ export function AllBranchesSheet({ subject, business, productId, onChoose, onClo
     <Sheet tall title={t('browse.allBranches', { count: subject.branchCount })} onClose={onClose}>
       <SheetList
         query={query}
-        renderItem={({ item }) => <BranchOptionCard branch={item} onChoose={chooseBranch} />}
+        renderItem={({ item }) => (
+          <BranchOptionCard branch={item} business={business} onChoose={chooseBranch} />
+        )}
       />
     </Sheet>
   );
