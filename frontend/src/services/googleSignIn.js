@@ -1,5 +1,4 @@
 import { AuthRequest, exchangeCodeAsync, makeRedirectUri, ResponseType } from 'expo-auth-session';
-import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { appId } from '../constants/appId.json';
 
@@ -7,9 +6,6 @@ const ENDPOINTS = {
   authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
   tokenEndpoint: 'https://oauth2.googleapis.com/token',
 };
-
-// In a browser, Google's pop-up comes back to this same app, which then closes it.
-maybeCompleteAuthSession();
 
 /** Asks Google who the person is. Resolves to an id token, or to null if they change their mind. */
 export async function askGoogle({ clientId, endpoints = ENDPOINTS }, nonce) {
