@@ -15,5 +15,3 @@ export const getBalance = async (client) => (await client.get('/credits')).balan
 
 export const sendEvents = (client, productId, ...kinds) =>
   client.post('/product-events', { events: kinds.map((kind) => ({ productId, kind })) });
-
-export { getBalance as balanceOf };

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { queueProductEvent } from '../../src/services/productEvents';
+import { flushProductEvents, queueProductEvent } from '../../src/services/productEvents';
 import { settle } from '../helpers/gestures';
 import { refuse, renderApp } from '../helpers/renderApp';
 
@@ -40,13 +40,13 @@ test('a backlog is split at the API’s limit', async () => {
   expect(getBatches().map((batch) => batch.length)).toEqual([200, 30]);
 });
 
-test('one person’s unsent events are not sent for the next', async () => {
+test('unsent events are dropped at sign-out', async () => {
   const { script, socket } = await startWithEvents([OPEN]);
   script['GET /me'] = refuse(401, { code: 'signed_out' });
   await settle(() => socket.receive('stale', { tags: ['Me'] }));
   expect(screen.queryByText('History')).toBeNull();
 
-  const { getBatches } = await startWithEvents([IMPRESSION], {});
-  await waitForFlush();
-  expect(getBatches()).toEqual([[IMPRESSION]]);
+  const dispatch = jest.fn();
+  await flushProductEvents(dispatch);
+  expect(dispatch).not.toHaveBeenCalled();
 });
