@@ -38,10 +38,8 @@ export function useLiveSocket() {
   useEffect(() => {
     if (!socket) return undefined;
     let timer;
-    let missedEvents = false;
 
     function handleDisconnection(cause) {
-      missedEvents = true;
       if (cause?.data?.code === 'signed_out') dispatch(endRejectedSession(token));
       // Socket.IO gives up when it is the server that refused or closed the connection.
       else if (!socket.active) timer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
@@ -55,7 +53,8 @@ export function useLiveSocket() {
     socket.on('stale', ({ tags }) => dispatch(api.util.invalidateTags(tags)));
     socket.on('connect', () => {
       dispatch(revokeQueuedTokens());
-      if (missedEvents) dispatch(refreshAfterDisconnection());
+      // Also on the first connection, since screens start to load before it is open.
+      dispatch(refreshAfterDisconnection());
     });
     socket.connect();
     return () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { press, settle, type } from '../helpers/gestures';
+import { createMemorySocket } from '../helpers/memorySocket';
 import { setOnline } from '../helpers/network';
 import { page, renderApp } from '../helpers/renderApp';
 
@@ -26,4 +27,17 @@ test('a save that fails offline is still shown', async () => {
   await type('Name', 'Ada');
   await press('Save');
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('a list that loaded before the socket first connected is reloaded', async () => {
+  setOnline(true);
+  const socket = { ...createMemorySocket(), connect() {} };
+  const { callsTo } = await renderApp('/requests', {
+    socket,
+    replies: { 'GET /requests': page([]) },
+  });
+  await settle(undefined, 1000);
+  const initialCount = callsTo('GET /requests').length;
+  await settle(() => socket.receive('connect'));
+  expect(callsTo('GET /requests')).toHaveLength(initialCount + 1);
 });
