@@ -1,9 +1,13 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
 import { useSocialNonceMutation, useSocialSignInMutation } from '../../services/accountApi';
 import { askGoogle } from '../../services/googleSignIn';
+
+// In a browser, Google's pop-up returns to this screen, which then closes it.
+maybeCompleteAuthSession();
 
 export function GoogleButton({ google }) {
   const { t } = useTranslation();
