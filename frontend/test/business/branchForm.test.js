@@ -85,3 +85,15 @@ test('a sold-out switch whose write fails goes back and offers Retry', async () 
   expect(screen.getByRole('switch', { name: 'Sabo' })).not.toBeChecked();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
+
+test('a sold-out branch is restocked from the product’s form', async () => {
+  const { callsTo } = await renderAsOwner('/selling/ember/product?productId=rice', {
+    'GET /businesses/ember/branches': page([{ ...SABO, soldOut: true }]),
+  });
+  await press('Stock by branch');
+  await press('Sabo', 'switch');
+  expect(callsTo('PUT /products/rice/sold-out')[0].body).toEqual({
+    branchId: 'sabo',
+    soldOut: false,
+  });
+});

@@ -49,6 +49,7 @@ test('the list counts a boost down, and says why a product is hidden', async () 
   expect(await screen.findByText('3 minutes left')).toBeVisible();
   expect(screen.getByText('Hidden: no branch sells it')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Boost, Yam' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Results, Yam' })).toBeVisible();
 
   await settle(undefined, 4 * MINUTE_MS);
   expect(screen.queryByText(/ left$/)).toBeNull();

@@ -3,7 +3,7 @@ import { amountToText } from '@askaround/common/money';
 import { typedProductSchema } from '@askaround/common/schemas/catalogue';
 import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { OwnerGate } from '../../components/business/OwnerGate';
@@ -20,6 +20,7 @@ import { useProductToEditQuery, useSaveOwnProductMutation } from '../../services
 import { useBusinessNearQuery } from '../../services/searchApi';
 import { categoryOptions } from '../../utils/categories';
 import { SoldAtField } from './SoldAtField';
+import { SoldOutSheet } from './SoldOutSheet';
 import { StaffNotice } from './StaffNotice';
 import { useProductChangeWarning } from './useChangeWarnings';
 import { formatStock, useLiveStock } from './useLiveStock';
@@ -64,6 +65,21 @@ function CategoryField({ form, business, savedCategory }) {
       hint={hints.filter(Boolean).join(' ')}
       options={categoryOptions(t)}
     />
+  );
+}
+
+function SoldOutRow({ product }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <MenuRow
+        icon="storefront-outline"
+        title={t('business.soldOut.edit')}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <SoldOutSheet product={product} onClose={() => setOpen(false)} />}
+    </>
   );
 }
 
@@ -144,6 +160,7 @@ function ProductForm({ title, business, product = {} }) {
       <SoldAtField form={form} business={business} />
       {Boolean(id) && (
         <Menu>
+          {product.branchCount > 0 && <SoldOutRow product={product} />}
           <SwitchField
             form={form}
             name="active"

@@ -18,7 +18,7 @@ import { CardFooter } from './CardFooter';
 function HiddenCause({ product: { hiddenBecause, hiddenReason } }) {
   const { t } = useTranslation();
   return (
-    <Row grow style={styles.hiddenCause}>
+    <Row style={styles.hiddenCause}>
       <Icon name="eye-off-outline" size={16} tone="muted" />
       <Text variant="small" tone={hiddenBecause === 'hidden_by_staff' ? 'danger' : 'muted'}>
         {t(`business.hidden.${hiddenBecause}`)}
@@ -28,26 +28,23 @@ function HiddenCause({ product: { hiddenBecause, hiddenReason } }) {
   );
 }
 
-/** A hidden product can't be boosted, so the cause replaces its Boost button. */
+/** A hidden product can't be boosted, so its Boost screen only shows results. */
 function ProductActions({ product, isBoosted, onEditSoldOut }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: productId, title, hiddenBecause, soldOutCount } = product;
   const boostLabel = t(isBoosted ? 'business.products.extendBoost' : 'business.products.boost');
   const soldOutLabel = t(soldOutCount > 0 ? 'business.soldOut.edit' : 'business.soldOut.open');
+  const boostButton = hiddenBecause
+    ? { icon: 'stats-chart', label: t('business.products.results') }
+    : { icon: 'flash', tone: 'boostText', label: boostLabel };
   return (
     <CardFooter>
-      {hiddenBecause ? (
-        <HiddenCause product={product} />
-      ) : (
-        <TextButton
-          icon="flash"
-          tone="boostText"
-          label={boostLabel}
-          aria-label={`${boostLabel}, ${title}`}
-          onPress={() => navigation.navigate('Boost', { productId })}
-        />
-      )}
+      <TextButton
+        {...boostButton}
+        aria-label={`${boostButton.label}, ${title}`}
+        onPress={() => navigation.navigate('Boost', { productId })}
+      />
       {(!hiddenBecause || soldOutCount > 0) && (
         <TextButton
           label={soldOutLabel}
@@ -92,6 +89,7 @@ export function ProductRow({ product, onEditSoldOut }) {
           </Row>
         </Stack>
       </Tap>
+      {product.hiddenBecause && <HiddenCause product={product} />}
       <ProductActions product={product} isBoosted={isBoosted} onEditSoldOut={onEditSoldOut} />
     </Card>
   );
@@ -101,5 +99,5 @@ const styles = StyleSheet.create({
   card: { padding: 0 },
   main: { flexDirection: 'row', gap: space.md, padding: 10, paddingRight: space.md },
   details: { justifyContent: 'space-between', gap: 2 },
-  hiddenCause: { paddingVertical: space.sm },
+  hiddenCause: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

@@ -79,6 +79,7 @@ export default {
     boosted: 'Running boosts',
     noBoosts: 'No boost is running',
     boost: 'Boost',
+    results: 'Results',
     extendBoost: 'Extend the boost',
   },
   hidden: {

@@ -82,6 +82,7 @@ export default {
     boosted: 'Boosts en cours',
     noBoosts: 'Aucun boost en cours',
     boost: 'Booster',
+    results: 'Résultats',
     extendBoost: 'Prolonger le boost',
   },
   hidden: {
