@@ -166,13 +166,13 @@ test('related rows go from the closest in meaning to the loosest', async () => {
   await replaceCatalogue(
     createShop(100, ['Linen sofa', 'Red leather jacket']),
     createShop(200, ['Red sofa']),
-    createShop(300, [product('Lamp', { description: 'Goes with a red leather sofa' })]),
+    createShop(300, [product('Red leather pouf', { description: 'Goes with any sofa' })]),
     createShop(400, ['Cover for red leather sofa']),
     createShop(900, ['Red leather sofa']),
   );
   assert.deepEqual(await listResults('red leather sofa'), {
     matches: ['Red leather sofa'],
-    related: ['Cover for red leather sofa', 'Lamp', 'Red sofa', 'Linen sofa'],
+    related: ['Cover for red leather sofa', 'Red leather pouf', 'Red sofa', 'Linen sofa'],
   });
 });
 

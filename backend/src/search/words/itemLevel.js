@@ -10,7 +10,7 @@ export function estimateFrequency(counts, total) {
 
 /** The text of `usedWords`, or null if those are the words as typed. */
 function describeWords({ words, isAmended }, usedWords) {
-  const listTexts = (list) => [...new Set(list.flatMap((word) => word.text ?? []))];
+  const listTexts = (list) => [...new Set(list.map((word) => word.text))];
   const typedTexts = listTexts(words.filter((word) => word.role !== 'excluded'));
   const usedTexts = listTexts(usedWords);
   return isAmended || usedTexts.length < typedTexts.length ? usedTexts.join(' ') : null;
@@ -23,7 +23,8 @@ export const listExclusions = ({ words }) =>
  * The level of items that have all of `words`. Its `item` is null if the counts show that there is
  * none. A word is looked for in the title and description, unless it is in one of these:
  *
- * - `titleConditions`: `{word, query, count}`, a tsquery for the title and how many titles pass it
+ * - `titleConditions`: `{query, count, word}`: a tsquery for the title, how many titles pass it, and
+ *   any word that it guarantees
  * - `sellerWords`: words that the seller must have
  */
 export function buildItemLevel(interpretation, { words, titleConditions = [], sellerWords = [] }) {

@@ -21,6 +21,14 @@ const requireInTitle = (word) => ({
   count: word.titleCount,
 });
 
+function requireAllButOneInTitle({ productTotal }, words) {
+  const [, ...largestCounts] = words.map((word) => word.titleCount).sort((a, b) => a - b);
+  return {
+    query: matchAllButOne(words.map(matchWord)),
+    count: estimateFrequency(largestCounts, productTotal),
+  };
+}
+
 /** The title names the thing, with the other half of a compound name if there is one. */
 const listNameConditions = (words) => [
   ...selectWords(words, 'head').map(requireThing),
@@ -75,40 +83,39 @@ function buildAllWordsLevels(interpretation, words) {
     ...(sellerHasDetail ? [buildLevel([requireThing(head)], details)] : []),
     // Whatever a matching seller lists.
     { ...items, item: sellerQuery && { seller: sellerQuery }, frequency: sellerCount },
-    // A mention in the description.
-    buildLevel([]),
+    // One word, even the thing, is only mentioned in the description.
+    buildLevel(words.length > 1 ? [requireAllButOneInTitle(interpretation, words)] : []),
   ];
 }
 
 /** The related levels that name the thing, with fewer and fewer of the other words. */
 function buildFewerWordsLevels(interpretation, words) {
   const nameWords = selectWords(words, 'head', 'object', 'compound');
-  const knownWords = words.filter((word) => nameWords.includes(word) || word.productCount > 0);
-  const details = selectWords(knownWords, 'detail');
-  const buildLevel = (keptWords) =>
+  const knownWords = words.filter((word) => nameWords.includes(word) || word.titleCount > 0);
+  const optionalWords = selectWords(knownWords, 'compound', 'detail');
+  const buildLevel = (keptWords, ...conditions) =>
     buildItemLevel(interpretation, {
       words: keptWords,
-      titleConditions: listNameConditions(keptWords),
+      titleConditions: [...listNameConditions(keptWords), ...conditions],
     });
 
-  const levels = [];
-  if (details.length > 1) {
-    const counts = details.map((word) => word.productCount).sort((a, b) => a - b);
-    const query = matchAllButOne(details.map(matchWord));
-    const productCount =
-      details.length * estimateFrequency(counts.slice(1), interpretation.productTotal);
-    levels.push(buildLevel([...nameWords, { query, productCount }]));
-  } else if (knownWords.length < words.length) {
-    levels.push(buildLevel(knownWords));
-  }
-  return [...levels, buildLevel(nameWords)];
+  return [
+    optionalWords.length > 1
+      ? buildLevel(
+          selectWords(words, 'head', 'object'),
+          requireAllButOneInTitle(interpretation, optionalWords),
+        )
+      : buildLevel(knownWords),
+    buildLevel(nameWords),
+  ];
 }
 
-/** A compound falls back to its head, and an action to its object: "jollof delivery" to jollof. */
+/** The words anywhere, and then the head alone, or an action's object: jollof for its delivery. */
 function buildFallbackLevels(interpretation, words) {
   const [word] = [...selectWords(words, 'object'), ...selectWords(words, 'head')];
   const objectWords = word.role === 'object' ? selectWords(words, 'object', 'detail') : [word];
   return [
+    { words, titleConditions: [] },
     { words: objectWords, titleConditions: [requireThing(word)] },
     { words: [word], titleConditions: [requireThing(word)] },
     { words: [word], titleConditions: [requireInTitle(word)] },

@@ -33,8 +33,7 @@ const matchVariant = (parts, weights) => matchAll(parts.map((terms) => matchPart
 const matchVariants = (variants, weights) =>
   matchAny(variants.map((parts) => matchVariant(parts, weights)));
 
-/** A word that stands for several has a ready `query` in place of variants. */
-export const matchWord = (word) => word.query ?? matchVariants(word.variants);
+export const matchWord = (word) => matchVariants(word.variants);
 
 export const matchInMainClause = (word) => matchVariants(word.variants, 'AB');
 
