@@ -31,7 +31,8 @@ export async function startApp({ extraRoutes = [], ...given }) {
   const openPool = (options) =>
     openDatabase(settings.DATABASE_URL, { log, max: settings.DATABASE_POOL_SIZE, ...options });
   const db = openPool();
-  const searchDb = openPool({ sessionSettings: SEARCH_SESSION_SETTINGS });
+  // Replacing a connection frees the prepared statement variants that it has accumulated.
+  const searchDb = openPool({ sessionSettings: SEARCH_SESSION_SETTINGS, maxLifetimeSeconds: 1800 });
   // The two job workers and the socket adapter each hold a connection open for LISTEN.
   const background = openPool({ max: 6 });
   const services = {
