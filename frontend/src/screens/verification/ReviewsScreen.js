@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,31 +8,8 @@ import { Screen } from '../../components/Screen';
 import { space } from '../../constants/theme';
 import { useReportsInfiniteQuery } from '../../services/moderationApi';
 import { useReviewQueueInfiniteQuery } from '../../services/verificationApi';
-import { ReportList } from '../moderation/ReportList';
+import { ReportCard } from '../moderation/ReportCard';
 import { ApplicationCard } from './ApplicationCard';
-
-function ApplicationList({ query }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <PagedList
-      query={query}
-      renderItem={({ item }) => (
-        <ApplicationCard
-          application={item}
-          onPress={() => navigation.navigate('Review', { applicationId: item.id })}
-        />
-      )}
-      empty={
-        <EmptyState
-          icon="checkmark-done"
-          title={t('verification.queue.empty')}
-          text={t('verification.queue.emptyText')}
-        />
-      }
-    />
-  );
-}
 
 /** "Reports (3)", or "Reports (20+)" when `query` has more pages. */
 function appendCount(label, query) {
@@ -41,29 +17,56 @@ function appendCount(label, query) {
   return items.length > 0 ? `${label} (${items.length}${nextCursor ? '+' : ''})` : label;
 }
 
-export function ReviewsScreen() {
+export function ReviewsScreen({ navigation }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState('applications');
-  const applications = useReviewQueueInfiniteQuery();
-  const openReports = useReportsInfiniteQuery('open');
-  const closedReports = useReportsInfiniteQuery('closed', { skip: tab !== 'closed' });
+  const queries = {
+    applications: useReviewQueueInfiniteQuery(),
+    open: useReportsInfiniteQuery('open'),
+    closed: useReportsInfiniteQuery('closed', { skip: tab !== 'closed' }),
+  };
   const title = t('verification.queue.title');
   const tabs = [
     {
       value: 'applications',
-      label: appendCount(t('verification.queue.tabs.applications'), applications),
+      label: appendCount(t('verification.queue.tabs.applications'), queries.applications),
     },
-    { value: 'open', label: appendCount(t('verification.queue.tabs.open'), openReports) },
+    { value: 'open', label: appendCount(t('verification.queue.tabs.open'), queries.open) },
     { value: 'closed', label: t('verification.queue.tabs.closed') },
   ];
+  const isApplicationsTab = tab === 'applications';
+  const wordingPrefix = isApplicationsTab ? 'verification.queue' : `moderation.queue.${tab}`;
+
+  const renderApplication = ({ item }) => (
+    <ApplicationCard
+      application={item}
+      onPress={() => navigation.navigate('Review', { applicationId: item.id })}
+    />
+  );
+  const renderReport = ({ item }) => (
+    <ReportCard
+      report={item}
+      onPress={() => navigation.navigate('Report', { reportId: item.id })}
+    />
+  );
+
   return (
     <Screen title={title} scroll={false}>
       <View style={styles.tabs}>
         <ChipGroup label={title} options={tabs} value={tab} onChange={setTab} />
       </View>
-      {tab === 'applications' && <ApplicationList query={applications} />}
-      {tab === 'open' && <ReportList query={openReports} status={tab} />}
-      {tab === 'closed' && <ReportList query={closedReports} status={tab} />}
+      <PagedList
+        key={tab}
+        query={queries[tab]}
+        renderItem={isApplicationsTab ? renderApplication : renderReport}
+        empty={
+          <EmptyState
+            icon="checkmark-done"
+            title={t(`${wordingPrefix}.empty`)}
+            text={t(`${wordingPrefix}.emptyText`)}
+          />
+        }
+      />
     </Screen>
   );
 }
