@@ -27,7 +27,7 @@ function selectDetails(db, search, rows) {
                 OFFSET 1 LIMIT ${COUNT_CAP}
               ) AS other_branches) AS other_branches,
              (SELECT count(*) FROM (
-                SELECT FROM products
+                SELECT FROM listings
                 WHERE is_last_before_fold
                   AND ${buildItemFilter(search)} AND ${buildBoostFilter(search, false)}
                   AND (is_available_at(sold_at, sold_out_at, page.slot)

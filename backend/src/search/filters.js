@@ -2,7 +2,6 @@
 // filter is one condition here.
 import { LIMITS } from '@askaround/common/limits';
 import sql, { raw } from 'sql-template-tag';
-import { IS_VISIBLE } from '../catalogue/visibility.js';
 import { buildRangeCondition, buildDistance } from './geometry.js';
 import { joinConditions } from './statement.js';
 
@@ -27,27 +26,31 @@ export const buildBusinessFilter = (search) =>
 export const hasPriceFilter = ({ minPrice, maxPrice }) => minPrice != null || maxPrice != null;
 
 export const buildPriceFilter = ({ minPrice, maxPrice }) =>
-  sql`products.price BETWEEN ${minPrice ?? 0} AND ${maxPrice ?? LIMITS.amount}`;
+  sql`listings.price BETWEEN ${minPrice ?? 0} AND ${maxPrice ?? LIMITS.amount}`;
 
 // `ts_match_vq` is `@@` without its index. These conditions check the rows of one business, where a
 // GIN scan would read the matches of every business.
 const buildTextMatch = (column, tsquery) =>
   tsquery && sql`ts_match_vq(${raw(column)}, ${tsquery}::tsquery)`;
 
+const DESCRIPTION_TERMS = `(
+  SELECT description_terms FROM products
+  WHERE (products.business_id, products.seq) = (listings.business_id, listings.seq))`;
+
 const buildItemTextMatch = ({ item }) =>
   joinConditions([
     item ? sql`true` : sql`false`,
     buildTextMatch('businesses.terms', item?.seller),
     buildTextMatch('title_terms', item?.title),
-    buildTextMatch('description_terms', item?.description),
+    buildTextMatch(DESCRIPTION_TERMS, item?.description),
   ]);
 
-/** The condition on a row of `products` of the current `businesses` row, at one match `level`. */
+/** The condition on a row of `listings` of the current `businesses` row, at one match `level`. */
 export const buildItemMatch = (search, level) =>
   joinConditions([
-    sql`products.business_id = businesses.id`,
-    raw(IS_VISIBLE),
-    search.category && sql`products.category = ${search.category}`,
+    sql`listings.business_id = businesses.id`,
+    sql`(listings.category <> 'cash' OR verification = 'verified')`,
+    search.category && sql`listings.category = ${search.category}`,
     hasPriceFilter(search) && buildPriceFilter(search),
     buildItemTextMatch(level),
   ]);
@@ -67,7 +70,7 @@ export const buildSellerMatch = (search, { seller }) =>
     buildTextMatch('businesses.terms', seller?.terms),
   ]);
 
-/** The condition that a row of `products` is `boosted`, or is not, at the search's clock. */
+/** The condition that a row of `listings` is `boosted`, or is not, at the search's clock. */
 export const buildBoostFilter = ({ boostClock }, boosted) =>
   boosted
     ? sql`boost_periods @> ${boostClock}::timestamptz`

@@ -23,13 +23,14 @@ export function selectItemRows(db, search, scan) {
       JOIN businesses ON businesses.id = business_id AND ${buildBusinessFilter(search)}
       CROSS JOIN LATERAL (
         WITH at_nearest_branch AS (
-          SELECT id AS product_id, seq, 1 AS branch_index
-          FROM products
+          SELECT product_id, seq, 1 AS branch_index
+          FROM listings
           WHERE ${itemFilter} AND is_available_at(sold_at, sold_out_at, slots[1])
           ORDER BY seq LIMIT ${perSeller}
         ), at_other_branches AS (
-          SELECT id, seq, find_branch_index(slots, sold_at, sold_out_at, few_slots) AS branch_index
-          FROM products
+          SELECT product_id, seq,
+                 find_branch_index(slots, sold_at, sold_out_at, few_slots) AS branch_index
+          FROM listings
           WHERE cardinality(slots) > 1
             AND (SELECT count(*) FROM at_nearest_branch) IS DISTINCT FROM ${perSeller}
             AND ${itemFilter} AND NOT is_available_at(sold_at, sold_out_at, slots[1])

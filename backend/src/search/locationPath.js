@@ -5,7 +5,7 @@ import { buildScanCondition } from './nearby.js';
 import { runStatement } from './statement.js';
 
 // A second attempt costs more than a generous first one.
-const FREQUENCY_MARGIN = 1.3;
+const FREQUENCY_MARGIN = 1.9;
 const VERIFIED_SHARE = 0.3;
 
 /** How many of the nearest branches usually hold `rowCount` rows. It affects only the speed. */

@@ -14,7 +14,7 @@ import { joinConditions, runStatement } from './statement.js';
 const MAX_DISTANCE_M = Math.ceil(Math.PI * EARTH_RADIUS_M);
 
 const buildHasItemInRange = (search, level) => sql`EXISTS (
-  SELECT FROM products
+  SELECT FROM listings
   WHERE ${buildItemMatch(search, level)}
     AND (is_available_at(sold_at, sold_out_at, slots[1])
       OR find_branch_index(${buildSlotsInRange(search)}, sold_at, sold_out_at, few_slots) > 0))`;
@@ -49,7 +49,7 @@ export function selectSellerRows(db, search, scan) {
       JOIN businesses ON businesses.id = business_id AND ${buildBusinessFilter(search)}
       LEFT JOIN LATERAL (
         SELECT slots[branch_index] AS boosted_slot
-        FROM products, find_branch_index(slots, sold_at, sold_out_at, few_slots) AS branch_index
+        FROM listings, find_branch_index(slots, sold_at, sold_out_at, few_slots) AS branch_index
         WHERE ${buildItemFilter(search)} AND ${buildBoostFilter(search, true)}
           AND distances[branch_index] = distances[1]
         ORDER BY branch_index LIMIT 1

@@ -9,29 +9,35 @@ import { joinConditions, runStatement } from './statement.js';
 // For words in n listings, this path reads n listings, and the location path a number of branches
 // in proportion to `totalBranchCount / n`. Measured, they cost the same at this multiple of
 // `sqrt(totalBranchCount)`.
-const BREAK_EVEN_FACTOR = 7;
+const BREAK_EVEN_FACTOR = 10;
+
+const buildSellerLookup = (tsquery) =>
+  sql`SELECT id FROM businesses WHERE terms @@ ${tsquery}::tsquery`;
+
+function buildItemLookup({ title, description, seller }) {
+  const titleMatch = title && sql`title_terms @@ ${title}::tsquery`;
+  if (description) {
+    const conditions = [titleMatch, sql`description_terms @@ ${description}::tsquery`];
+    return sql`SELECT business_id FROM products WHERE ${joinConditions(conditions)}`;
+  }
+  return title
+    ? sql`SELECT business_id FROM listings WHERE ${titleMatch}`
+    : buildSellerLookup(seller);
+}
 
 /** Selects the business of each listing that has the level's words, from the GIN indexes. */
 function buildWordListings({ type, level: { item, seller } }) {
-  const productConditions = [
-    item?.title && sql`title_terms @@ ${item.title}::tsquery`,
-    item?.description && sql`description_terms @@ ${item.description}::tsquery`,
+  const lookups = [
+    item && buildItemLookup(item),
+    type !== 'items' && seller && buildSellerLookup(seller.terms),
   ];
-  const selectBusinesses = (tsquery) =>
-    tsquery && sql`SELECT id FROM businesses WHERE terms @@ ${tsquery}::tsquery`;
-  const selects = [
-    productConditions.some(Boolean)
-      ? sql`SELECT business_id FROM products WHERE ${joinConditions(productConditions)}`
-      : selectBusinesses(item?.seller),
-    type !== 'items' && selectBusinesses(seller?.terms),
-  ];
-  return join(selects.filter(Boolean), '\n UNION ALL ');
+  return join(lookups.filter(Boolean), '\n UNION ALL ');
 }
 
 /** Selects the business of each listing in the price range, or is null if there are too many. */
 async function findPriceListings(db, search, maxCount) {
   const listings = sql`
-    SELECT business_id FROM products
+    SELECT business_id FROM listings
     WHERE category = ANY (${search.category ? [search.category] : CATEGORIES})
       AND ${buildPriceFilter(search)}`;
   const excess = await runStatement(db, sql`${listings} OFFSET ${maxCount} LIMIT 1`);

@@ -5,7 +5,7 @@ import { createSchedule, formatTime } from '@askaround/common/schedule';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { assertApiError } from '@askaround/test/helpers/client.js';
 import fc from 'fast-check';
-import { up as parseStoredHours } from '../../migrations/016_parse_hours.js';
+import { up as parseStoredHours } from '../../migrations/019_parse_hours.js';
 import { toScheduleColumns } from '../../src/catalogue/branchColumns.js';
 import { listUtcOffsets } from '../../src/catalogue/timeZones.js';
 import { newSeller } from './seller.js';

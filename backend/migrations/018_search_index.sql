@@ -1,20 +1,7 @@
--- The search reads the catalogue's own tables, through the columns and indexes below.
--- See docs/ordering.md.
+-- What the search reads, and the triggers that keep it current. See docs/ordering.md.
 
-DROP FUNCTION note_search_changes, refresh_search CASCADE;
-DROP FUNCTION refresh_branch_points, refresh_listings, fresh_listings, branch_layout, price_tags,
-  place_tags;
-DROP TYPE listing_run;
-DROP TABLE search_changes, listings, branch_points, vocabulary;
-DROP FUNCTION find_selling_branch, map_slots_to_indexes, find_min_index, project_position,
-  typo_keys;
-ALTER TABLE branches DROP COLUMN result_json;
-DROP FUNCTION branch_json;
-
-ALTER TABLE products
-  -- When the product is boosted, for any clock that a cursor can hold. Null means never.
-  ADD COLUMN boost_periods tstzmultirange,
-  ADD COLUMN few_slots smallint[] GENERATED ALWAYS AS (few_slots(sold_at)) STORED;
+-- When the product is boosted, for any clock that a cursor can hold. Null means never.
+ALTER TABLE products ADD COLUMN boost_periods tstzmultirange;
 
 -- The key of the GiST indexes. One on the `cube` in `point` would degenerate to thousands of
 -- near-empty pages when branches are added in order along a road.
@@ -66,8 +53,34 @@ CREATE INDEX branches_near ON branches (business_id, lat, lng)
 INCLUDE (slot, point, has_boost, closed_until, time_zone, open_minutes)
 WHERE lat IS NOT NULL;
 
-CREATE INDEX products_boosted ON products (business_id, seq) WHERE boost_periods IS NOT NULL;
-CREATE INDEX products_by_price ON products (category, price) INCLUDE (business_id);
+CREATE INDEX products_boosted ON products (business_id) WHERE boost_periods IS NOT NULL;
+
+-- One narrow row for each product that is on sale. Descriptions make `products` eight times as
+-- large, and a search's time goes mostly on the pages that it reads.
+CREATE VIEW listing_source AS
+SELECT business_id, seq, id AS product_id, price, category, sold_at, sold_out_at,
+       few_slots(sold_at), boost_periods, title_terms
+FROM products
+WHERE active AND stock IS DISTINCT FROM 0 AND NOT hidden_by_staff;
+
+CREATE TABLE listings AS SELECT * FROM listing_source ORDER BY business_id, seq;
+ALTER TABLE listings ADD PRIMARY KEY (business_id, seq);
+CREATE INDEX listings_boosted ON listings (business_id, seq) WHERE boost_periods IS NOT NULL;
+CREATE INDEX listings_by_price ON listings (category, price) INCLUDE (business_id);
+CREATE INDEX listings_title_terms ON listings USING gin (title_terms) WITH (fastupdate = off);
+
+CREATE FUNCTION refresh_listing() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP <> 'INSERT' THEN
+    DELETE FROM listings WHERE (business_id, seq) = (OLD.business_id, OLD.seq);
+  END IF;
+  INSERT INTO listings SELECT * FROM listing_source WHERE product_id = NEW.id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER refresh_listing AFTER INSERT OR UPDATE OR DELETE ON products
+FOR EACH ROW EXECUTE FUNCTION refresh_listing();
 
 -- The lock serializes a boost with a concurrent new branch, so that one of them sees the other.
 CREATE FUNCTION lock_and_check_boost(business uuid) RETURNS boolean
