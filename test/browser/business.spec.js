@@ -106,7 +106,7 @@ test('an owner moves a branch, is warned before removing it, and stocks a new on
   await button(page, /^Harbour/).click();
   await field(page, 'Coordinates').fill('6.6108, 3.3515');
   await expect(shown(page, /Lagos, Nigeria/)).toBeVisible();
-  await field(page, 'Opening hours').fill('Daily');
+  await field(page, 'Opening hours in words').fill('Daily');
   await button(page, 'Save').click();
   await expect(button(page, /^Harbour.*Daily/)).toBeVisible();
   expect(await fishRows()).toMatchObject([{ distanceM: 1001 }]);
