@@ -1,17 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Snackbar } from 'react-native-paper';
-import { radius, space } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { PromptsContext } from '../hooks/usePrompts';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-
-const TOAST_MS = 5000;
-const ABOVE_TABS = 80;
+import { Toast } from './Toast';
 
 /** Draws what `useConfirm` and `useToast` ask for. */
 export function Prompts({ children }) {
@@ -26,7 +20,6 @@ export function Prompts({ children }) {
     }),
     [],
   );
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   useAnnouncement(message);
 
   function answer(agreed) {
@@ -52,23 +45,7 @@ export function Prompts({ children }) {
           />
         </Sheet>
       )}
-      {message && (
-        <Snackbar
-          key={message}
-          visible
-          duration={TOAST_MS}
-          onDismiss={() => setMessage(null)}
-          pointerEvents="none"
-          wrapperStyle={{ bottom: ABOVE_TABS + keyboardHeight }}
-          style={styles.toast}
-        >
-          {message}
-        </Snackbar>
-      )}
+      {message && <Toast key={message} message={message} onDismiss={() => setMessage(null)} />}
     </PromptsContext>
   );
 }
-
-const styles = StyleSheet.create({
-  toast: { marginHorizontal: space.lg, borderRadius: radius.md },
-});

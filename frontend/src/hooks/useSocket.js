@@ -25,15 +25,21 @@ export function useSocketEvent(name, handler) {
   }, [socket, name]);
 }
 
-/** Keeps one socket open while someone is signed in, and their data fresh through it. */
-export function useLiveSocket() {
+/** Creates one socket for each session, for `SocketContext`. `useSocketConnection` opens it. */
+export function useSessionSocket() {
   const { server } = useServices();
   const token = useToken();
-  const dispatch = useDispatch();
-  const socket = useMemo(
+  return useMemo(
     () => token && server.connect((send) => send({ token, language: i18n.language })),
     [server, token],
   );
+}
+
+/** Keeps the socket open while someone is signed in, and their data fresh through it. */
+export function useSocketConnection() {
+  const socket = useSocket();
+  const token = useToken();
+  const dispatch = useDispatch();
 
   useEffect(() => {
     if (!socket) return undefined;

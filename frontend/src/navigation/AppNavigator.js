@@ -8,8 +8,9 @@ import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import { useSelector } from 'react-redux';
+import { Deferred } from '../components/Deferred';
 import { useReturnAfterExpiry } from '../hooks/useReturnAfterExpiry';
-import { SocketContext, useLiveSocket } from '../hooks/useSocket';
+import { SocketContext, useSessionSocket, useSocketConnection } from '../hooks/useSocket';
 import { useTheme } from '../hooks/useTheme';
 import { endRetryWindow } from '../services/writes';
 import { BackgroundWork } from './BackgroundWork';
@@ -68,10 +69,15 @@ function renderScreens(authStage) {
   );
 }
 
+function SocketConnection() {
+  useSocketConnection();
+  return null;
+}
+
 export function AppNavigator() {
   const authStage = useSelector(selectAuthStage);
   const isSignedIn = authStage === 'signedIn';
-  const socket = useLiveSocket();
+  const socket = useSessionSocket();
   const navigationRef = useNavigationContainerRef();
   useReturnAfterExpiry(navigationRef);
   const { dark, colors } = useTheme();
@@ -105,7 +111,11 @@ export function AppNavigator() {
         >
           {renderScreens(authStage)}
         </Stack.Navigator>
-        {isSignedIn && <BackgroundWork />}
+        {/* These mount together, so that the listeners are in place before the socket opens. */}
+        <Deferred>
+          {isSignedIn && <BackgroundWork />}
+          <SocketConnection />
+        </Deferred>
       </NavigationContainer>
     </SocketContext>
   );

@@ -1,15 +1,13 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Deferred } from '../components/Deferred';
 import { Icon } from '../components/Icon';
 import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
 import { radius, space, TOUCH_SIZE } from '../constants/theme';
 import { makeStyles } from '../hooks/useTheme';
-import { useUnreadChats } from '../hooks/useUnreadChats';
-import { useUnreadDemand } from '../hooks/useUnreadDemand';
-import { useUnreadNotifications } from '../hooks/useUnreadNotifications';
-import { useWaitingOrders } from '../hooks/useWaitingOrders';
+import { TabBadgeLoader } from './TabBadgeLoader';
 
 const ICONS = {
   Home: 'home',
@@ -52,12 +50,7 @@ const TabButton = memo(function TabButton({ route, isActive, unread, onPress }) 
 /** A floating pill. It takes its own room, so no content ever hides behind it. */
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
-  const unread = {
-    Account: useUnreadNotifications().total,
-    Chats: useUnreadChats(),
-    Demand: useUnreadDemand(),
-    Orders: useWaitingOrders(),
-  };
+  const [unread, setUnread] = useState({});
 
   const openTab = useCallback(
     ({ key, name }) => {
@@ -78,6 +71,9 @@ export function TabBar({ state, navigation, insets }) {
           onPress={openTab}
         />
       ))}
+      <Deferred>
+        <TabBadgeLoader onChange={setUnread} />
+      </Deferred>
     </View>
   );
 }

@@ -5,7 +5,8 @@ import { fr } from 'date-fns/locale/fr';
 import { parseISO } from 'date-fns/parseISO';
 import memoize from 'lodash/memoize';
 
-const DATE_LOCALES = { en: enGB, fr };
+// Getters, so that only the locale in use is evaluated.
+const DATE_LOCALE_GETTERS = { en: () => enGB, fr: () => fr };
 
 const numberFormat = memoize((language) => new Intl.NumberFormat(language));
 
@@ -21,8 +22,8 @@ export const formatDistance = (metres, language) =>
     : `${formatNumber(Math.floor(metres / 100) / 10, language)}\u00a0km`;
 
 export const formatDate = (value, pattern, language) =>
-  format(toDate(value), pattern, { locale: DATE_LOCALES[language] });
+  format(toDate(value), pattern, { locale: DATE_LOCALE_GETTERS[language]() });
 
 /** How far a moment is from now, such as "5 days". */
 export const formatSpan = (value, language, options) =>
-  formatDistanceToNowStrict(toDate(value), { locale: DATE_LOCALES[language], ...options });
+  formatDistanceToNowStrict(toDate(value), { locale: DATE_LOCALE_GETTERS[language](), ...options });
