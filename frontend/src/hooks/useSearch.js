@@ -8,8 +8,21 @@ import { usePosition } from './usePosition';
 
 const SAVED_PAGE_COUNT = 3;
 const MIN_SCROLLABLE_ROW_COUNT = 12;
+// Lets the rows that have just arrived be painted before the next request re-renders the list.
+const RELATED_FETCH_DELAY_MS = 50;
 
 export const getSearchKey = (params) => JSON.stringify(params, Object.keys(params).sort());
+
+// These are equal just before and after a request starts, so the list doesn't render again for it.
+const selectListState = (result) => ({
+  data: result.data,
+  currentData: result.currentData,
+  error: result.error,
+  fulfilledTimeStamp: result.fulfilledTimeStamp,
+  isFetching: result.isFetching || result.isUninitialized,
+  hasNextPage: result.hasNextPage,
+  isFetchNextPageError: result.isFetchNextPageError,
+});
 
 /** Loads the next related level while the list may be too short to scroll and report its end. */
 function useRelatedAutoFetch({ currentData, hasNextPage, isFetching, error, fetchNextPage }) {
@@ -21,12 +34,14 @@ function useRelatedAutoFetch({ currentData, hasNextPage, isFetching, error, fetc
     itemsOf(currentData).length < MIN_SCROLLABLE_ROW_COUNT;
   const pageCount = currentData?.pages.length;
   useEffect(() => {
-    if (shouldFetch) fetchNextPage();
+    if (!shouldFetch) return undefined;
+    const timer = setTimeout(() => fetchNextPage(), RELATED_FETCH_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [shouldFetch, pageCount, fetchNextPage]);
 }
 
 /**
- * A paged search from the buyer's position. Besides the query's own fields, it returns:
+ * A paged search from the buyer's position. Besides the fields of `selectListState`, it returns:
  *
  * - `position`: what this list is measured from. New `params` take the current position.
  * - `saved`: while the API is unreachable, the cached `{pages, at, origin}` of the same search.
@@ -39,7 +54,9 @@ export function useSearch(params, { pinned, isCacheable = true } = {}) {
   const key = getSearchKey(params);
   const position = usePosition(key);
   const { origin } = position;
-  const query = useSearchInfiniteQuery(origin ? { ...params, ...origin } : skipToken);
+  const query = useSearchInfiniteQuery(origin ? { ...params, ...origin } : skipToken, {
+    selectFromResult: origin ? selectListState : undefined,
+  });
   const { currentData: liveData, fulfilledTimeStamp: at } = query;
   useRelatedAutoFetch(query);
 

@@ -1,12 +1,7 @@
 import { ITEMS_PER_SELLER } from '@askaround/common/searchConstants';
 import { api, pagedQuery } from './api';
 
-export const {
-  useSearchInfiniteQuery,
-  useProductNearQuery,
-  useBusinessNearQuery,
-  useBranchesNearInfiniteQuery,
-} = api.injectEndpoints({
+const searchApi = api.injectEndpoints({
   endpoints: (build) => ({
     search: pagedQuery(build, {
       query: (params) => ({
@@ -36,3 +31,14 @@ export const {
     }),
   }),
 });
+
+export const {
+  useSearchInfiniteQuery,
+  useProductNearQuery,
+  useBusinessNearQuery,
+  useBranchesNearInfiniteQuery,
+} = searchApi;
+
+/** Starts a search. A `useSearchInfiniteQuery(params)` that mounts before the reply shares it. */
+export const prefetchSearch = (params) =>
+  searchApi.endpoints.search.initiate(params, { subscribe: false });

@@ -46,6 +46,29 @@ test.each([
   expect(screen.queryByText('Ember Kitchen')).toBeNull();
 });
 
+test('Results shares the search that a category tap has started', async () => {
+  const { script, callsTo } = await renderApp('/', { replies: { 'GET /search': page([seller]) } });
+  await screen.findByText('Ember Kitchen');
+  script['GET /search'] = neverReply;
+  await press('Food');
+  await screen.findByRole('searchbox');
+  await settle();
+  expect(callsTo('GET /search').map(({ params }) => params.category)).toEqual([undefined, 'food']);
+});
+
+test.each([
+  [10_000, 1],
+  [61_000, 2],
+])('returning to Home after %i ms makes %i searches in all', async (absenceMs, searchCount) => {
+  const { callsTo } = await renderApp('/', { replies: { 'GET /search': page([seller]) } });
+  await screen.findByText('Ember Kitchen');
+  await press('Search with a photo');
+  await settle(undefined, absenceMs);
+  await press('Back');
+  await settle();
+  expect(callsTo('GET /search')).toHaveLength(searchCount);
+});
+
 test('the camera in Home’s search bar opens photo search', async () => {
   await renderApp('/');
   await press('Search with a photo');

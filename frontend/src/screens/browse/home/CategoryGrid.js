@@ -1,5 +1,4 @@
 import { CATEGORIES } from '@askaround/common/categories';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../../components/Layout';
@@ -7,18 +6,15 @@ import { CategoryTile } from '../../../components/Pictures';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
 import { space } from '../../../constants/theme';
+import { useOpenResults } from './useOpenResults';
 
 export function CategoryGrid() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openResults = useOpenResults();
   return (
     <Row wrap gap="none" style={styles.grid}>
       {CATEGORIES.map((category) => (
-        <Tap
-          key={category}
-          onPress={() => navigation.navigate('Results', { category })}
-          style={styles.cell}
-        >
+        <Tap key={category} onPress={() => openResults({ category })} style={styles.cell}>
           <CategoryTile category={category} size={62} />
           <Text variant="tag" center>
             {t(`common.categories.${category}`)}

@@ -35,7 +35,7 @@ export function useNearbySellers() {
 
   // Home stays mounted for as long as the app runs.
   const refetchIfStale = useEffectEvent(() => {
-    if (Date.now() - query.startedTimeStamp > MAX_AGE_MS) query.refetch();
+    if (query.error || Date.now() - query.fulfilledTimeStamp > MAX_AGE_MS) query.refetch();
   });
   useEffect(() => navigation.addListener('focus', () => refetchIfStale()), [navigation]);
 

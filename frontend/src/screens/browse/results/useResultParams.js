@@ -20,7 +20,7 @@ export const hasFilters = (search) =>
 const toNumber = (value) => (/^\d+$/.test(value) ? Number(value) : undefined);
 const toFlag = (value) => String(value) === 'true' || undefined;
 
-const parseSearch = (params = {}) => ({
+export const parseSearch = (params = {}) => ({
   q: params.q || undefined,
   category: CATEGORIES.find((category) => category === params.category),
   type: RESULT_TYPES.find((type) => type === params.type) ?? 'all',
