@@ -19,6 +19,9 @@ import { randomUUID } from '../../services/randomUuid';
 import { draftChanged, selectOutbox } from '../../store/outboxSlice';
 import { PhotoAttachment, ProductAttachment } from './Attachments';
 
+/** With one line of text and no attachment. */
+export const MESSAGE_BOX_HEIGHT = 46;
+
 const NO_PHOTO = { photoId: null, photoUrl: null };
 const EMPTY_DRAFT = { body: '', product: null, ...NO_PHOTO };
 
@@ -131,5 +134,10 @@ const useStyles = makeStyles(({ colors }) => ({
     fontFamily: fonts.regular,
     color: colors.text,
   },
-  send: { width: 46, height: 46, borderRadius: radius.pill, backgroundColor: colors.brand },
+  send: {
+    width: MESSAGE_BOX_HEIGHT,
+    height: MESSAGE_BOX_HEIGHT,
+    borderRadius: radius.pill,
+    backgroundColor: colors.brand,
+  },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { GiftedChat } from 'react-native-gifted-chat';
 import { TextButton } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { EmptyState, FailedState } from '../../components/EmptyState';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Picture } from '../../components/Pictures';
@@ -13,7 +14,7 @@ import { useMe } from '../../hooks/useSession';
 import { useTheme } from '../../hooks/useTheme';
 import { BlockedNotice } from './BlockedNotice';
 import { Bubble } from './Bubble';
-import { MessageBox } from './MessageBox';
+import { MESSAGE_BOX_HEIGHT, MessageBox } from './MessageBox';
 import { MessageSheet } from './MessageSheet';
 import { SendFailure } from './SendFailure';
 import { ThreadSkeleton } from './ThreadSkeleton';
@@ -60,7 +61,9 @@ export function Messages({ thread, name }) {
         {conversation.blocked ? (
           <BlockedNotice conversation={conversation} name={name} />
         ) : (
-          <MessageBox conversationId={conversation.id} onSend={onSend} />
+          <Deferred height={MESSAGE_BOX_HEIGHT}>
+            <MessageBox conversationId={conversation.id} onSend={onSend} />
+          </Deferred>
         )}
       </View>
     );

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
+import { Deferred } from '../../../components/Deferred';
 import { SaveButton } from '../../../components/flow/SaveButton';
 import { Icon } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Layout';
@@ -106,17 +107,21 @@ export function ProductScreen({ navigation, route }) {
             {unavailableReason && <Notice tint="gold" text={t(unavailableReason)} />}
             <Summary product={product} />
             <SellerCard product={product} />
-            <Branches
-              title={t('browse.product.soldAt')}
-              othersTitle={t('browse.product.alsoSoldAt')}
-              onShowAll={() => setSheetOpen(true)}
-              {...branchProps}
-            />
-            {isSheetOpen && (
-              <AllBranchesSheet {...branchProps} onClose={() => setSheetOpen(false)} />
-            )}
-            {product.boosted && <Notice tint="orange" icon="flash" text={t('common.boostRule')} />}
-            {!product.isOwn && <ReportButton subject="product" id={productId} />}
+            <Deferred>
+              <Branches
+                title={t('browse.product.soldAt')}
+                othersTitle={t('browse.product.alsoSoldAt')}
+                onShowAll={() => setSheetOpen(true)}
+                {...branchProps}
+              />
+              {isSheetOpen && (
+                <AllBranchesSheet {...branchProps} onClose={() => setSheetOpen(false)} />
+              )}
+              {product.boosted && (
+                <Notice tint="orange" icon="flash" text={t('common.boostRule')} />
+              )}
+              {!product.isOwn && <ReportButton subject="product" id={productId} />}
+            </Deferred>
           </>
         )}
       </Loaded>
