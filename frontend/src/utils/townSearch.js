@@ -15,7 +15,8 @@ const GENERIC_WORDS =
   'state province region county district city town area lga etat departement ville'.split(' ');
 
 /**
- * Each way to split the typed words into a name's `key` and words for its region, longest first.
+ * Each way to split the typed words into a name's `key` and words for its region, longest first,
+ * with the towns that have that whole name.
  */
 function parseQuery(list, text) {
   const words = placeWords(text);
@@ -28,7 +29,8 @@ function parseQuery(list, text) {
         (word, index) => terms.includes(` ${word}`) || isGenericWord(word, index > 0),
       );
     });
-    return { key: words.slice(0, nameWordCount).join(''), regionWordCount, isInRegion };
+    const query = { key: words.slice(0, nameWordCount).join(''), regionWordCount, isInRegion };
+    return { ...query, wholeNameMatches: findByName(list, query) };
   });
 }
 
@@ -126,7 +128,7 @@ function addLocalMatches(results, list, query, home) {
     readRegion(list, town.regionIndex).countryCode === home.countryCode ||
     isInSurroundings(town, home);
 
-  addResults(results, sortSurroundingsFirst(findByName(list, query).filter(isLocal), home));
+  addResults(results, sortSurroundingsFirst(query.wholeNameMatches.filter(isLocal), home));
   if (home.countryCode && allowsPrefix) {
     addResults(results, sortSurroundingsFirst(findByPrefix(list, query, home.countryCode), home));
   }
@@ -135,7 +137,7 @@ function addLocalMatches(results, list, query, home) {
 /** Whole names abroad, then typos in `typoArea` if it has a country, then beginnings abroad. */
 function addOtherMatches(results, list, query, typoArea) {
   const allowsPrefix = query.regionWordCount === 0 || results.size === 0;
-  addResults(results, findByName(list, query));
+  addResults(results, query.wholeNameMatches);
   if (!allowsPrefix) return;
   if (typoArea.countryCode) {
     const towns = findByTypo(list, query, [getCountryEntries(typoArea.countryCode, list)]);
