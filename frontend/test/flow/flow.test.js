@@ -87,3 +87,15 @@ test('a saved product that is hidden is marked, and can be removed', async () =>
   await press('Remove Rice from saved');
   expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
 });
+
+test('a saved product that stays on screen records an impression', async () => {
+  const { callsTo } = await renderApp('/saved', {
+    replies: { 'GET /saved': page([{ ...RICE, available: true }]), 'POST /product-events': {} },
+  });
+  const changed = [{ item: RICE, isViewable: true }];
+  fireEvent(await screen.findByText('Rice'), 'viewableItemsChanged', { changed });
+  await settle(undefined, 5000);
+  expect(callsTo('POST /product-events').map(({ body }) => body.events)).toEqual([
+    [{ productId: 'rice', kind: 'impression' }],
+  ]);
+});

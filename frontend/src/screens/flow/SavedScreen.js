@@ -16,6 +16,7 @@ import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { usePosition } from '../../hooks/usePosition';
+import { useImpressionTracking } from '../../hooks/useProductEvents';
 import { useSavedInfiniteQuery } from '../../services/flowApi';
 
 function SavedRow({ product }) {
@@ -49,6 +50,7 @@ function SavedRow({ product }) {
 export function SavedScreen({ navigation }) {
   const { t } = useTranslation();
   const saved = useSavedInfiniteQuery(usePosition().origin);
+  const impressionTracking = useImpressionTracking();
   return (
     <Screen title={t('account.saved')} scroll={false}>
       <PagedList
@@ -66,6 +68,7 @@ export function SavedScreen({ navigation }) {
             />
           </EmptyState>
         }
+        {...impressionTracking}
       />
     </Screen>
   );
