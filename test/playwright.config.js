@@ -10,7 +10,7 @@ export default defineConfig({
   // Swipes depend on frame timing. A test that needs a retry is reported as flaky.
   retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
-  globalTimeout: 30 * 60_000,
+  globalTimeout: 40 * 60_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: { launchOptions, actionTimeout: 20_000 },

@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 /** The search's origin as a point. The subquery makes PostgreSQL compute it once. */
-export const buildOrigin = ({ lat, lng }) => sql`(SELECT point_at(${lat}, ${lng}))`;
+const buildOrigin = ({ lat, lng }) => sql`(SELECT point_at(${lat}, ${lng}))`;
 
 /** The distance from the origin to a row of `branches`, in whole metres. */
 export const buildDistance = (origin) =>

@@ -1,6 +1,6 @@
 // The location path: every business near the buyer is a candidate.
 import sql from 'sql-template-tag';
-import { buildDistance, buildOrigin } from './geometry.js';
+import { buildDistance } from './geometry.js';
 import { buildScanCondition } from './nearby.js';
 import { runStatement } from './statement.js';
 

@@ -5,7 +5,7 @@ import { startTestApi } from '@askaround/test/helpers/api.js';
 import { bruteForce, findClosest, summarizeRow } from '@askaround/test/helpers/bruteForce.js';
 import { readMatchLevels } from '@askaround/test/helpers/matchLevels.js';
 import { searchPage } from '../../src/search/page.js';
-import { readPages, rowsOf } from './pages.js';
+import { readPages, listRows } from './pages.js';
 import { checkRandomMarkets } from './randomMarkets.js';
 
 const api = await startTestApi();
@@ -34,11 +34,11 @@ async function assertBruteForceAgrees(levels, shops, query) {
     (rows, level) => rows.length > 0 && (!matchLevels[level].isFallback || level === firstLevel),
   );
   assert.deepEqual(
-    levels.map((pages) => rowsOf(pages).map(summarize)),
+    levels.map((pages) => listRows(pages).map(summarize)),
     withRows.length > 0 ? withRows : [[]],
   );
   for (const pages of levels) {
-    assert.equal(pages.length, Math.max(1, Math.ceil(rowsOf(pages).length / query.limit)));
+    assert.equal(pages.length, Math.max(1, Math.ceil(listRows(pages).length / query.limit)));
   }
 
   const [matches] = expected;

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { CATEGORIES } from '@askaround/common/categories';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { product } from '@askaround/test/helpers/catalogue.js';
 import { assertApiError } from '@askaround/test/helpers/client.js';
 import fc from 'fast-check';
 import { writeCursor } from '../../src/core/paging.js';
 import { findSellersInRange } from '../../src/search/index.js';
-import { openTown, readPages, rowsOf, titlesOf } from './pages.js';
+import { openTown, readPages, listRows, listTitles } from './pages.js';
 
 const api = await startTestApi();
 after(api.close);
@@ -76,7 +75,7 @@ test('rows have the documented fields', async () => {
 });
 
 test('filters take any case, and blank ones are not set', async () => {
-  assert.deepEqual(titlesOf(await search({ category: 'FOOD', verified: 'True' })), [
+  assert.deepEqual(listTitles(await search({ category: 'FOOD', verified: 'True' })), [
     'Jollof',
     'Suya',
   ]);
@@ -123,7 +122,7 @@ test('a cursor that is cut short, or over a day old, is refused', async () => {
     limit: 1,
     cursor: writeCursor({ ...fields, boostClock: new Date(Date.now() - hours * 3_600_000) }),
   });
-  assert.deepEqual(titlesOf(await search(hoursOld(23))), ['Suya']);
+  assert.deepEqual(listTitles(await search(hoursOld(23))), ['Suya']);
   await assertApiError(search(hoursOld(25)), 'bad_cursor');
 });
 
@@ -147,7 +146,7 @@ test('any text can be searched and paged', async () => {
     }),
   );
   const findsCoins = fc.asyncProperty(noise, async (text) => {
-    const rows = rowsOf(
+    const rows = listRows(
       await readPages(search, { q: `coin for ${text}`, category: 'stuffs', limit: 10 }),
     );
     assert.equal(rows.length, PRICES.length);

@@ -5,7 +5,7 @@ import { startTestApi } from '@askaround/test/helpers/api.js';
 import { product } from '@askaround/test/helpers/catalogue.js';
 import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
 import { tasks } from '../../src/search/index.js';
-import { openTown, times, titlesOf } from './pages.js';
+import { openTown, times, listTitles } from './pages.js';
 
 const api = await startTestApi();
 after(api.close);
@@ -86,7 +86,7 @@ test('a new title is found by the very next search', async () => {
 
   await owner.patch(`/products/${shop.products[0].id}`, { title: 'Tuber' });
 
-  assert.deepEqual(titlesOf(await search({ q: 'tuber' })), ['Tuber']);
+  assert.deepEqual(listTitles(await search({ q: 'tuber' })), ['Tuber']);
 });
 
 test('a new business name is found by the very next search', async () => {
@@ -94,7 +94,7 @@ test('a new business name is found by the very next search', async () => {
 
   await owner.patch(`/businesses/${shop.id}`, { name: 'Zenith' });
 
-  assert.deepEqual(titlesOf(await search({ q: 'zenith', type: 'businesses' })), ['Zenith']);
+  assert.deepEqual(listTitles(await search({ q: 'zenith', type: 'businesses' })), ['Zenith']);
 });
 
 test('names, logos and addresses are returned whatever characters they hold', async () => {

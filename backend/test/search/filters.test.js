@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { branch, ORIGIN } from '@askaround/test/helpers/catalogue.js';
 import { searchPage } from '../../src/search/page.js';
-import { openTown, titlesOf } from './pages.js';
+import { openTown, listTitles } from './pages.js';
 
 const api = await startTestApi();
 after(api.close);
@@ -44,7 +44,7 @@ test('a branch that closes between two pages causes no repeat and no gap', async
   const first = await searchAt('19:59');
   const second = await searchAt('20:01', first.nextCursor);
 
-  assert.deepEqual([first, second].flatMap(titlesOf), [...'ABC']);
+  assert.deepEqual([first, second].flatMap(listTitles), [...'ABC']);
   assert.deepEqual(listDistances(await searchAt('20:01')), [900, 900]);
 });
 

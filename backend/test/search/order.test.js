@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { pointAt } from '@askaround/common/distance';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { branch, inDays, product } from '@askaround/test/helpers/catalogue.js';
-import { openTown, readPages, rowsOf, times, titlesOf } from './pages.js';
+import { openTown, readPages, listRows, times, listTitles } from './pages.js';
 
 const api = await startTestApi();
 after(api.close);
@@ -52,7 +52,7 @@ test('a boost leads its own band and no other', async () => {
     stall('Edge', 1999, boosted),
   ]);
   const page = await search();
-  assert.deepEqual(titlesOf(page), ['Edge', 'Plain', 'Next band']);
+  assert.deepEqual(listTitles(page), ['Edge', 'Plain', 'Next band']);
   assert.deepEqual(
     page.items.map((row) => row.band),
     [0, 0, 1],
@@ -65,7 +65,7 @@ test('thirty boosts at 3 km stay behind a plain item at 500 m', async () => {
     ...times(30, () => stall('Far', 3000, boosted)),
     stall('Near', 500),
   ]);
-  assert.equal(titlesOf(await search())[0], 'Near');
+  assert.equal(listTitles(await search())[0], 'Near');
 });
 
 test('a boost at 1,900 m passes 500 nearer plain items', async () => {
@@ -74,7 +74,7 @@ test('a boost at 1,900 m passes 500 nearer plain items', async () => {
     stall('Boost', 1900, boosted),
   ]);
   const page = await search({ limit: 1 });
-  assert.deepEqual([titlesOf(page), page.closest.distanceM], [['Boost'], 10]);
+  assert.deepEqual([listTitles(page), page.closest.distanceM], [['Boost'], 10]);
 });
 
 test('a boost counts only between its start and its end', async () => {
@@ -87,7 +87,7 @@ test('a boost counts only between its start and its end', async () => {
     inDays(1),
     shops[2].products[0].id,
   ]);
-  assert.deepEqual(titlesOf(await search()), ['Plain', 'Ended', 'Later']);
+  assert.deepEqual(listTitles(await search()), ['Plain', 'Ended', 'Later']);
 });
 
 test('the radius includes its last metre, and the end offers one that finds more', async () => {
@@ -97,7 +97,7 @@ test('the radius includes its last metre, and the end offers one that finds more
     stall('Too far', 100_001),
   ]);
   const page = await search({ radiusKm: 5 });
-  assert.deepEqual([titlesOf(page), page.wider], [['Inside'], { distanceM: 5001, radiusKm: 6 }]);
+  assert.deepEqual([listTitles(page), page.wider], [['Inside'], { distanceM: 5001, radiusKm: 6 }]);
   assert.deepEqual((await search({ radiusKm: 1 })).wider, { distanceM: 5000, radiusKm: 5 });
   assert.equal((await search({ radiusKm: 6 })).wider, null);
 });
@@ -131,7 +131,7 @@ test('a seller passes the words and the price with the same item', async () => {
   const products = [product('Laptop', { price: 310_000 }), product('Mouse', { price: 2000 })];
   const { search } = await town([['Laptop World', { products }]]);
   const findSellers = async (maxPrice) =>
-    titlesOf(await search({ type: 'businesses', q: 'laptop', maxPrice }).then(keepMatches));
+    listTitles(await search({ type: 'businesses', q: 'laptop', maxPrice }).then(keepMatches));
 
   assert.deepEqual(await findSellers(25_000), []);
   assert.deepEqual(await findSellers(400_000), ['Laptop World']);
@@ -141,7 +141,9 @@ test('a seller is in the category of each of its items', async () => {
   const products = [product('Chair', { category: 'stuffs' })];
   const { search } = await town([['Canteen', { categories: ['food'], products }]]);
 
-  assert.deepEqual(titlesOf(await search({ type: 'businesses', category: 'stuffs' })), ['Canteen']);
+  assert.deepEqual(listTitles(await search({ type: 'businesses', category: 'stuffs' })), [
+    'Canteen',
+  ]);
 });
 
 test('in the one list, a seller has a row only when it has no item there', async () => {
@@ -152,7 +154,7 @@ test('in the one list, a seller has a row only when it has no item there', async
 
   const page = await search({ type: 'all', category: 'food' });
 
-  assert.deepEqual(titlesOf(page), ['New Canteen', 'Suya']);
+  assert.deepEqual(listTitles(page), ['New Canteen', 'Suya']);
   assert.deepEqual(
     page.items.map((row) => row.kind),
     ['business', 'item'],
@@ -165,7 +167,7 @@ test('a boost never lifts a related row among the matches', async () => {
   const matches = await search({ q: 'sofa' });
   const related = await search({ q: 'sofa', cursor: matches.relatedCursor });
 
-  assert.deepEqual([matches, related].map(titlesOf), [['Sofa'], ['Cover for sofa']]);
+  assert.deepEqual([matches, related].map(listTitles), [['Sofa'], ['Cover for sofa']]);
   assert.equal(related.relatedCursor, null);
 });
 
@@ -183,15 +185,15 @@ test('with no match in range, page one has related rows and the distance to a ma
 
 test('items and shops on one pin each come once', async () => {
   const oneShop = await town([['Shop', { products: times(45, String) }]]);
-  assert.deepEqual(countIds(rowsOf(await readPages(oneShop.search))), [45, 45]);
+  assert.deepEqual(countIds(listRows(await readPages(oneShop.search))), [45, 45]);
   const mall = await town(times(250, () => stall('Stall', 100)));
-  assert.deepEqual(countIds(rowsOf(await readPages(mall.search))), [250, 250]);
+  assert.deepEqual(countIds(listRows(await readPages(mall.search))), [250, 250]);
 });
 
 test('300 chains of four branches are 300 sellers', async () => {
   const chain = (index) => ['Chain', { branches: times(4, (nth) => 10 * index + 1500 * nth) }];
   const { search } = await town(times(300, chain));
-  assert.deepEqual(countIds(rowsOf(await readPages(search, { type: 'businesses' }))), [300, 300]);
+  assert.deepEqual(countIds(listRows(await readPages(search, { type: 'businesses' }))), [300, 300]);
 });
 
 test('a search of one business finds an item sold only at its hundredth branch', async () => {
@@ -218,10 +220,10 @@ test('a buyer who moves 300 m while a boost ends sees no repeat and no gap', asy
     return pointAt(from, 300, 0);
   });
   assert.deepEqual(
-    pages.flatMap(titlesOf),
+    pages.flatMap(listTitles),
     shops.map(({ name }) => name),
   );
-  assert.equal(titlesOf(await search()).at(-1), 'Boost');
+  assert.equal(listTitles(await search()).at(-1), 'Boost');
 });
 
 test('a boost that is being bought while page one is read leaves no gap', async () => {
@@ -234,8 +236,8 @@ test('a boost that is being bought while page one is read leaves no gap', async 
     return search({ limit: 2 });
   });
   const second = await search({ limit: 2, cursor: first.nextCursor });
-  assert.deepEqual([first, second].flatMap(titlesOf), [...'ABC']);
-  assert.deepEqual(titlesOf(await search()), [...'CAB']);
+  assert.deepEqual([first, second].flatMap(listTitles), [...'ABC']);
+  assert.deepEqual(listTitles(await search()), [...'CAB']);
 });
 
 test('folding keeps three items and every boost, and counts the rest up to 100', async () => {
@@ -243,10 +245,10 @@ test('folding keeps three items and every boost, and counts the rest up to 100',
     ['Big', { products: [...times(150, String), product('Boost', boosted)] }],
     ['Small', { branches: [200], products: [...'ABCDE'] }],
   ]);
-  const rows = rowsOf(await readPages(search, { perSeller: 3, limit: 2 }));
+  const rows = listRows(await readPages(search, { perSeller: 3, limit: 2 }));
   assert.equal(
     rows.map((row) => `${row.title}+${row.moreFromSeller}`).join(' '),
     'Boost+0 0+0 1+0 2+100 A+0 B+0 C+2',
   );
-  assert.deepEqual(titlesOf(await search({ businessId: shops[1].id })), [...'ABCDE']);
+  assert.deepEqual(listTitles(await search({ businessId: shops[1].id })), [...'ABCDE']);
 });

@@ -10,8 +10,8 @@ export async function readPages(readPage, query, between = () => {}) {
   return pages;
 }
 
-export const rowsOf = (pages) => pages.flatMap((page) => page.items);
-export const titlesOf = (page) => page.items.map((row) => row.title ?? row.business.name);
+export const listRows = (pages) => pages.flatMap((page) => page.items);
+export const listTitles = (page) => page.items.map((row) => row.title ?? row.business.name);
 export const times = (length, make) => Array.from({ length }, (_, index) => make(index));
 
 let townsUsed = 0;

@@ -2,12 +2,12 @@
 // backslash, so quoting them is enough.
 import { SERVICE_LEXEME, toAbsenceLexeme } from '../../catalogue/terms/lexemes.js';
 
-const join = (queries, operator) =>
+const joinQueries = (queries, operator) =>
   queries.length > 1 ? `(${queries.join(operator)})` : queries[0];
 
-export const matchAll = (queries) => (queries.includes(null) ? null : join(queries, ' & '));
+export const matchAll = (queries) => (queries.includes(null) ? null : joinQueries(queries, ' & '));
 
-export const matchAny = (queries) => join(queries.filter(Boolean), ' | ') ?? null;
+export const matchAny = (queries) => joinQueries(queries.filter(Boolean), ' | ') ?? null;
 
 /** Splitting in halves keeps the text near n log n, where listing each choice would take n². */
 export function matchAllButOne(queries) {

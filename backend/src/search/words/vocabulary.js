@@ -18,7 +18,7 @@ const FIND_TERMS = prepared(`
     ORDER BY term LIMIT ${MAX_PREFIX_ROWS}
   ) AS completions`);
 
-function appendTo(map, key, value) {
+function appendValue(map, key, value) {
   if (!map.has(key)) map.set(key, []);
   map.get(key).push(value);
 }
@@ -57,7 +57,7 @@ export async function readVocabulary(db, { terms, prefixes }) {
   const keyLists = [terms, prefixes].map((keys) => [...new Set(keys)]);
   const rowsByKey = new Map();
   for (const row of await db.rows(FIND_TERMS, keyLists)) {
-    appendTo(rowsByKey, `${row.relation}/${row.key}`, row);
+    appendValue(rowsByKey, `${row.relation}/${row.key}`, row);
   }
   const getRows = (relation, key) => rowsByKey.get(`${relation}/${key}`) ?? [];
   return {
