@@ -9,7 +9,7 @@ const CAMERA = 'Askaround uses the camera to take photos and to scan handoff cod
 module.exports = {
   name: 'Askaround',
   slug: 'askaround',
-  version: '1.0.0',
+  version: '1.1.0',
   // Google sends people back to the app's id after they sign in.
   scheme: ['askaround', APP_ID],
   orientation: 'portrait',

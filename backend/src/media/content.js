@@ -33,7 +33,9 @@ export async function cleanContent(bytes, purpose, ownerId) {
   if (!contentType || (isPdf && purpose !== 'document')) throw new ApiError('file_type');
   if (isPdf) return { contentType, sizes: { full: bytes } };
 
-  const metadata = await sharp(bytes, { limitInputPixels: false, failOn: 'error' }).metadata().catch(throwDamaged);
+  const metadata = await sharp(bytes, { limitInputPixels: false, failOn: 'error' })
+    .metadata()
+    .catch(throwDamaged);
   const { width, height, format, hasAlpha } = metadata;
   const pixelCount = width * height;
   const maxPixels = getMaxPixels(metadata);

@@ -10,7 +10,10 @@ export const tasks = {
   cleanup_orphan_files: deleteOrphanFiles,
 };
 
-export const schedule = ['20 3 * * * cleanup_uploads ?max=3', '50 3 * * 0 cleanup_orphan_files ?max=3'];
+export const schedule = [
+  '20 3 * * * cleanup_uploads ?max=3',
+  '50 3 * * 0 cleanup_orphan_files ?max=3',
+];
 
 export async function erase({ db, settings, user }) {
   db.afterCommit(() => removeOwnerFiles(settings, user.id));

@@ -25,7 +25,9 @@ async function readForm(request, response) {
 /** A removed listing picture is `not_found`, where a private file would ask for a session. */
 const identifyReader = (ctx, file) =>
   ctx.identify().catch((error) => {
-    throw file.purpose === 'listing' && error.code === 'signed_out' ? new ApiError('not_found') : error;
+    throw file.purpose === 'listing' && error.code === 'signed_out'
+      ? new ApiError('not_found')
+      : error;
   });
 
 export const routes = [
