@@ -5,6 +5,9 @@ import { findNearestOutOfRange, findRows } from './ranking.js';
 import { createSearch } from './search.js';
 import { buildLevels, interpretQuery } from './words/index.js';
 
+// Checking whether a more frequent level has a row in range costs as much as reading its page.
+const MAX_CHECKED_FREQUENCY = 200;
+
 /** Adds the `filters` found in the words to those of `params`. The tighter price bound holds. */
 function mergeFilters(params, filters) {
   const getTighterBound = (name, choose) => {
@@ -34,6 +37,10 @@ function splitIntoLevels(search, interpretation) {
   }));
 }
 
+/** The searches that can follow the rows of a level. A fallback level is too loose for that. */
+const listSearchesAfter = (searches, levelIndex) =>
+  searches.slice(levelIndex + 1).filter(({ level }) => !level.isFallback);
+
 /** The first of `searches` that has a row, with its first `limit` rows. */
 async function findFirstLevelWithRows(db, searches, limit) {
   for (const search of searches) {
@@ -43,11 +50,14 @@ async function findFirstLevelWithRows(db, searches, limit) {
   return null;
 }
 
-// A fallback level is too loose to follow other rows: only an otherwise empty search shows it.
+/** The cursor of the first of `searches` that has rows, or that is too costly to check. */
 async function createRelatedCursor(db, searches) {
-  const closeSearches = searches.filter(({ level }) => !level.isFallback);
-  const next = await findFirstLevelWithRows(db, closeSearches, 1);
-  return next && writeSearchCursor(next.search);
+  for (const search of searches) {
+    if (search.level.frequency > MAX_CHECKED_FREQUENCY) return writeSearchCursor(search);
+    const { rows } = await findRows(db, search, { limit: 1 });
+    if (rows.length > 0) return writeSearchCursor(search);
+  }
+  return null;
 }
 
 async function suggestWiderRadius(db, search) {
@@ -68,19 +78,20 @@ export async function searchPage(db, { cursor, limit, ...params }) {
   if (levelIndex >= searches.length) throw new ApiError('bad_cursor');
 
   const requested = await findRows(db, searches[levelIndex], { after, limit: limit + 1 });
-  const hasNoMatch = !cursor && requested.rows.length === 0;
-  const fallback = hasNoMatch && (await findFirstLevelWithRows(db, searches.slice(1), limit + 1));
-  const { search, rows, closest } = fallback || { search: searches[levelIndex], ...requested };
+  const isEmptyLevel = !after && requested.rows.length === 0;
+  const laterSearches = cursor ? listSearchesAfter(searches, levelIndex) : searches.slice(1);
+  const nextLevel = isEmptyLevel && (await findFirstLevelWithRows(db, laterSearches, limit + 1));
+  const { search, rows, closest } = nextLevel || { search: searches[levelIndex], ...requested };
 
   const hasNextPage = rows.length > limit;
   const isEndOfMatches = levelIndex === 0 && requested.rows.length <= limit;
-  const isEndOfLevel = !hasNextPage && (rows.length > 0 || cursor);
+  const isEndOfLevel = !hasNextPage && (rows.length > 0 || after);
   const pageRows = rows.slice(0, limit);
   const closestRows = !cursor && closest ? [closest] : [];
   const [results, wider, relatedCursor] = await Promise.all([
     readResultRows(db, search, [...pageRows, ...closestRows]),
     isEndOfMatches ? suggestWiderRadius(db, searches[0]) : null,
-    isEndOfLevel ? createRelatedCursor(db, searches.slice(search.levelIndex + 1)) : null,
+    isEndOfLevel ? createRelatedCursor(db, listSearchesAfter(searches, search.levelIndex)) : null,
   ]);
 
   return {

@@ -12,14 +12,19 @@ const REACH_FACTORS = [1, 4, 25, 150, Infinity];
 const findClosestRow = (rows) =>
   rows.reduce((closest, row) => (row.metres < closest.metres ? row : closest), rows[0]);
 
+const getBusinessId = ({ businessId }) => businessId;
+
+const canHaveRows = ({ start, reachM, businessIds }) =>
+  start.metres <= reachM && businessIds?.length !== 0;
+
 /** Reads unboosted rows up to `reachM`, and boosted rows up to the end of its band. */
-async function selectRows(db, search, { starts, limit, reachM, businessIds }) {
+async function selectRows(db, search, { starts, limit, reachM, candidates }) {
   const { type, only, radiusM, perSeller = null } = search;
   const unboosted = {
     boosted: false,
     start: starts.unboosted,
     reachM,
-    businessIds,
+    businessIds: candidates?.map(getBusinessId),
     perSeller,
     limit,
   };
@@ -28,13 +33,14 @@ async function selectRows(db, search, { starts, limit, reachM, businessIds }) {
     boosted: true,
     start: starts.boosted,
     reachM: Math.min(getBandEnd(reachM), radiusM),
+    businessIds: candidates?.filter(({ hasBoost }) => hasBoost).map(getBusinessId),
     perSeller: only === 'boosted' ? perSeller : null,
   };
   const scans = only ? [{ boosted, unboosted }[only]] : [boosted, unboosted];
   const select = type === 'businesses' ? selectSellerRows : selectItemRows;
 
   const results = await Promise.all([
-    ...scans.map((scan) => (scan.start.metres <= scan.reachM ? select(db, search, scan) : [])),
+    ...scans.filter(canHaveRows).map((scan) => select(db, search, scan)),
     // In the one list a seller's own row has no matching item, so it is never boosted.
     type === 'all' && search.level.seller ? selectSellerRows(db, search, unboosted) : [],
   ]);
@@ -52,10 +58,10 @@ async function findRowsFrom(db, search, starts, limit) {
   const findReach = (await createTextPath(db, search)) ?? createLocationPath(db, search);
   const startM = starts[only ?? 'unboosted'].metres;
   for (const factor of REACH_FACTORS) {
-    const { reachM, businessIds } = await findReach(startM, limit * factor);
-    if (businessIds?.length === 0) return { rows: [] };
+    const { reachM, candidates } = await findReach(startM, limit * factor);
+    if (candidates?.length === 0) return { rows: [] };
 
-    const rows = await selectRows(db, search, { starts, limit, reachM, businessIds });
+    const rows = await selectRows(db, search, { starts, limit, reachM, candidates });
     const closest = findClosestRow(rows);
     if (reachM === radiusM || (rows.length >= limit && closest.metres <= reachM)) {
       return { rows: rows.slice(0, limit), closest };

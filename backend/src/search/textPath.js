@@ -44,12 +44,12 @@ async function findPriceListings(db, search, maxCount) {
   return excess.length === 0 ? listings : null;
 }
 
-/** The businesses of `listings` that are in range, nearest first: `{businessId, metres}`. */
+/** The businesses of `listings` that are in range, nearest first: `{businessId, metres, hasBoost}`. */
 const selectCandidates = (db, search, listings) =>
   runStatement(
     db,
     sql`
-      SELECT business_id, min(${buildDistance(search)}) AS metres
+      SELECT business_id, min(${buildDistance(search)}) AS metres, bool_or(has_boost) AS has_boost
       FROM branches
       WHERE business_id = ANY (ARRAY(${listings}))
         AND ${buildRangeCondition(search, search.radiusM)}
@@ -68,7 +68,7 @@ async function findRareListings(db, search) {
 
 /**
  * Returns `findReach(startM, rowCount)` as the location path does, which also gives the
- * `businessIds` to read. Returns null if the listings number more than `search.textPathLimit`.
+ * `candidates` to read. Returns null if the listings number more than `search.textPathLimit`.
  */
 export async function createTextPath(db, search) {
   const listings = await findRareListings(db, search);
@@ -79,6 +79,6 @@ export async function createTextPath(db, search) {
     const remaining = candidates.filter(({ metres }) => metres >= startM);
     const reachM = remaining[rowCount]?.metres ?? search.radiusM;
     const inReach = candidates.filter(({ metres }) => metres <= getBandEnd(reachM));
-    return { reachM, businessIds: inReach.map(({ businessId }) => businessId) };
+    return { reachM, candidates: inReach };
   };
 }

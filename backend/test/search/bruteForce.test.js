@@ -17,7 +17,8 @@ const readPage = (query) => searchPage(api.searchDb, { language: 'en', currency:
 async function readLevels(query, betweenPages) {
   const pages = await readPages(readPage, query, betweenPages);
   const cursor = pages.at(-1).relatedCursor;
-  return [pages, ...(cursor ? await readLevels({ ...query, cursor }) : [])];
+  const laterLevels = cursor ? await readLevels({ ...query, cursor }) : [];
+  return [pages, ...laterLevels.filter((levelPages) => listRows(levelPages).length > 0)];
 }
 
 async function assertBruteForceAgrees(levels, shops, query) {

@@ -171,6 +171,18 @@ test('a boost never lifts a related row among the matches', async () => {
   assert.equal(related.relatedCursor, null);
 });
 
+test('a related cursor skips a frequent level that has no row in range', async () => {
+  await town([['Warehouse', { products: times(250, () => 'Cover for piano') }]]);
+  const { search } = await town([
+    stall('Piano', 900),
+    stall('Lamp', 100, { description: 'Lights a piano' }),
+  ]);
+
+  const { relatedCursor } = await search({ q: 'piano' });
+
+  assert.deepEqual(listTitles(await search({ q: 'piano', cursor: relatedCursor })), ['Lamp']);
+});
+
 test('with no match in range, page one has related rows and the distance to a match', async () => {
   const { search } = await town([stall('Cover for sofa', 100), stall('Sofa', 7100)]);
 
