@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { DAYS } from '@askaround/common/schedule';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { branch, ORIGIN } from '@askaround/test/helpers/catalogue.js';
 import { searchPage } from '../../src/search/page.js';
@@ -9,7 +10,6 @@ const api = await startTestApi();
 after(api.close);
 const buyer = await api.signIn();
 
-const DAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 const createDailySchedule = (...hours) => Object.fromEntries(DAYS.map((day) => [day, hours]));
 const ALWAYS_OPEN = createDailySchedule(['00:00', '24:00']);
 

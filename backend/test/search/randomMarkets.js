@@ -1,3 +1,4 @@
+import { DAYS } from '@askaround/common/schedule';
 import { branch, inDays, loadShops, product, shop } from '@askaround/test/helpers/catalogue.js';
 import fc from 'fast-check';
 
@@ -11,7 +12,6 @@ const ORIGINS = [
 ];
 const CATEGORIES = ['food', 'stuffs', 'cash'];
 const WORDS = ['rice', 'lamp', 'drum', 'ricotta'];
-const DAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 
 const withDefault = (usual, other) => fc.oneof({ arbitrary: fc.constant(usual), weight: 3 }, other);
 const makeOptional = (value) => withDefault(undefined, value);
