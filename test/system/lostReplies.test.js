@@ -8,8 +8,9 @@ import { waitUntil } from '../helpers/waitUntil.js';
 const api = await startTestApi();
 after(api.close);
 
-const settle = (client, idempotencyKey) => client.post('/writes/settle', { idempotencyKey });
-const rename = (client, key) => client.patch('/me', { name: 'Ada' }, { 'Idempotency-Key': key });
+const settleWrite = (client, idempotencyKey) => client.post('/writes/settle', { idempotencyKey });
+const renameUser = (client, key) =>
+  client.patch('/me', { name: 'Ada' }, { 'Idempotency-Key': key });
 
 const waitForBlockedQueries = (expectedCount) =>
   waitUntil(async () => {
@@ -25,9 +26,9 @@ test('settling waits for the outcome of a write that is in progress', async () =
   const calls = [];
   await api.db.transaction(async (db) => {
     await db.rows('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [client.user.id]);
-    calls.push(rename(client, 'slow'));
+    calls.push(renameUser(client, 'slow'));
     await waitForBlockedQueries(1);
-    calls.push(settle(client, 'slow'));
+    calls.push(settleWrite(client, 'slow'));
     await waitForBlockedQueries(2);
   });
   const [reply, outcome] = await Promise.all(calls);
@@ -35,8 +36,11 @@ test('settling waits for the outcome of a write that is in progress', async () =
 });
 
 test('a user cannot read the outcome of another user’s key', async () => {
-  await rename(await api.signIn(), 'shared');
-  assert.deepEqual(await settle(await api.signIn(), 'shared'), { committed: false, reply: null });
+  await renameUser(await api.signIn(), 'shared');
+  assert.deepEqual(await settleWrite(await api.signIn(), 'shared'), {
+    committed: false,
+    reply: null,
+  });
 });
 
 test('a retried upload is stored once', async () => {
@@ -58,7 +62,7 @@ for (const [name, { actor, sample }] of Object.entries(CALLS)) {
     const send = (key) => makeCall(client, name, input, { 'Idempotency-Key': key });
 
     await t.test('is refused when it arrives after being settled', async () => {
-      assert.equal((await settle(client, 'late')).committed, false);
+      assert.equal((await settleWrite(client, 'late')).committed, false);
       assert.match((await send('late')).text, /key_reused/);
     });
 
@@ -69,7 +73,7 @@ for (const [name, { actor, sample }] of Object.entries(CALLS)) {
     });
 
     await t.test('settles as committed only if it succeeded', async () => {
-      assert.equal((await settle(client, 'lost')).committed, lostResponse.status === 200);
+      assert.equal((await settleWrite(client, 'lost')).committed, lostResponse.status === 200);
     });
   });
 }

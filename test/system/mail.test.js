@@ -32,7 +32,7 @@ function holdAcknowledgements(t) {
   return release;
 }
 
-const rejectWith = (responseCode) =>
+const rejectWithSmtpCode = (responseCode) =>
   Promise.reject(Object.assign(new Error('Rejected'), { responseCode }));
 
 const requestCode = (email) => api.stranger.post('/auth/email-code', { email });
@@ -71,7 +71,7 @@ test('a sign-in code works even if its mail is acknowledged after the call has t
 });
 
 test('a 550 is not retried', async (t) => {
-  const reject = t.mock.fn(() => rejectWith(550));
+  const reject = t.mock.fn(() => rejectWithSmtpCode(550));
   setHook(t, 'beforeRecipient', reject);
   await inviteCourier();
   await waitForEmptyMailQueue();
@@ -81,7 +81,7 @@ test('a 550 is not retried', async (t) => {
 test('a 451 is retried', async (t) => {
   const rejectOnce = t.mock.fn(
     () => {},
-    () => rejectWith(451),
+    () => rejectWithSmtpCode(451),
     { times: 1 },
   );
   setHook(t, 'beforeRecipient', rejectOnce);
@@ -91,7 +91,7 @@ test('a 451 is retried', async (t) => {
 });
 
 test('a 550 for a sign-in code is reported at the email field', async (t) => {
-  setHook(t, 'beforeRecipient', () => rejectWith(550));
+  setHook(t, 'beforeRecipient', () => rejectWithSmtpCode(550));
   const { fields } = await assertApiError(requestCode(newEmail()), 'mail_rejected');
   assert.match(fields.email, /rejected/);
 });

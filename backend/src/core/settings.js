@@ -4,7 +4,7 @@ import { SetupError } from './program.js';
 
 const text = z.string().trim();
 const list = text.transform((value) => value.split(/[\s,]+/).filter(Boolean));
-const integer = (min, max) => z.coerce.number().int().min(min).max(max);
+const createIntegerSchema = (min, max) => z.coerce.number().int().min(min).max(max);
 const origin = z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin);
 const network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
@@ -17,17 +17,17 @@ const schema = z.object({
   CURRENCY: text
     .toUpperCase()
     .pipe(z.enum(Intl.supportedValuesOf('currency'), 'must be an ISO 4217 code such as NGN')),
-  PORT: integer(0, 65_535).default(4000),
+  PORT: createIntegerSchema(0, 65_535).default(4000),
   HOST: text.optional(),
   ALLOWED_ORIGINS: list.pipe(z.array(origin)).default([]),
   // A client on another machine cannot connect from these addresses, so it cannot forge its own.
   TRUSTED_PROXIES: z
     .union(
-      [integer(0, 10), list.pipe(z.array(network))],
+      [createIntegerSchema(0, 10), list.pipe(z.array(network))],
       'must be IP addresses, CIDR ranges or a number of proxies',
     )
     .default(['127.0.0.1', '::1']),
-  DATABASE_POOL_SIZE: integer(2, 500).default(10),
+  DATABASE_POOL_SIZE: createIntegerSchema(2, 500).default(10),
   LOG_LEVEL: text
     .toLowerCase()
     .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))

@@ -7,7 +7,7 @@ import fc from 'fast-check';
 const api = await startTestApi({ env: { DEV_RATE_LIMITS: 'on' } });
 after(api.close);
 
-const verify = (email, code) => api.stranger.post('/auth/verify', { email, code });
+const verifyCode = (email, code) => api.stranger.post('/auth/verify', { email, code });
 
 function readLatestCodes(email) {
   const [{ text }] = api.mail.sentTo(email);
@@ -33,25 +33,28 @@ test('the owner signs in for the rest of the hour after five mails and five wron
   const { code, backupCode } = readLatestCodes(email);
   const wrongCode = code === '000000' ? '000001' : '000000';
   for (let count = 0; count < 5; count++)
-    await assertApiError(verify(email, wrongCode), 'wrong_code');
+    await assertApiError(verifyCode(email, wrongCode), 'wrong_code');
   await assertApiError(requestCodes(email), 'too_many_codes');
-  assert.match((await assertApiError(verify(email, code), 'code_expired')).message, /backup code/);
+  assert.match(
+    (await assertApiError(verifyCode(email, code), 'code_expired')).message,
+    /backup code/,
+  );
 
   await advanceMinutes(59);
-  assert.equal((await verify(email, backupCode)).user.email, email);
+  assert.equal((await verifyCode(email, backupCode)).user.email, email);
 });
 
 test('no sequence of calls by a stranger invalidates a backup code', async () => {
   const strangerCalls = [
     requestCodes,
-    (email) => verify(email, '0'.repeat(6)),
-    (email) => verify(email, '0'.repeat(16)),
+    (email) => verifyCode(email, '0'.repeat(6)),
+    (email) => verifyCode(email, '0'.repeat(16)),
   ];
   const sequence = fc.array(fc.constantFrom(...strangerCalls), { minLength: 10, maxLength: 25 });
   const property = fc.asyncProperty(sequence, async (calls) => {
     const { email, backupCode } = await requestCodes();
     for (const call of calls) await Promise.allSettled([call(email)]);
-    assert.equal((await verify(email, backupCode)).user.email, email);
+    assert.equal((await verifyCode(email, backupCode)).user.email, email);
   });
   await fc.assert(property, { seed: 1, numRuns: 10 });
 });
@@ -59,12 +62,12 @@ test('no sequence of calls by a stranger invalidates a backup code', async () =>
 test('a backup code expires after an hour', async () => {
   const { email, backupCode } = await requestCodes();
   await advanceMinutes(60);
-  await assertApiError(verify(email, backupCode), 'wrong_code');
+  await assertApiError(verifyCode(email, backupCode), 'wrong_code');
 });
 
 test('a backup code works only for its own address', async () => {
   const [own, other] = [await requestCodes(), await requestCodes()];
-  await assertApiError(verify(other.email, own.backupCode), 'wrong_code');
+  await assertApiError(verifyCode(other.email, own.backupCode), 'wrong_code');
 });
 
 for (const [first, second] of [
@@ -74,7 +77,7 @@ for (const [first, second] of [
 ]) {
   test(`a mail’s ${second} is refused after its ${first} has signed in`, async () => {
     const codes = await requestCodes();
-    await verify(codes.email, codes[first]);
-    await assert.rejects(verify(codes.email, codes[second]), { status: 400 });
+    await verifyCode(codes.email, codes[first]);
+    await assert.rejects(verifyCode(codes.email, codes[second]), { status: 400 });
   });
 }

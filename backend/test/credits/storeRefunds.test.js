@@ -16,12 +16,12 @@ const store = {
 const api = await startTestApi({ billing: new Map([['dev', store]]) });
 after(api.close);
 
-const notify = (transactionId, isRefunded, changedAt) =>
+const sendStoreNotification = (transactionId, isRefunded, changedAt) =>
   api.stranger.post('/credits/store-notifications', {
     refund: { transactionId, isRefunded, changedAt },
   });
-const sendRefund = (receipt) => notify(receipt, true, 1);
-const sendReversal = (receipt) => notify(receipt, false, 2);
+const sendRefund = (receipt) => sendStoreNotification(receipt, true, 1);
+const sendReversal = (receipt) => sendStoreNotification(receipt, false, 2);
 
 /** An owner who bought 50 credits with `receipt`, and then a boost of each of `boostDays`. */
 async function buyAndSpend(...boostDays) {
@@ -98,7 +98,9 @@ test('however notifications are repeated or reordered, the store’s latest one 
     const receipt = randomUUID();
     const { balance } = await topUp(buyer, { receipt });
     await Promise.all(
-      timestamps.map((changedAt) => notify(receipt, isRefundAt(changedAt), changedAt)),
+      timestamps.map((changedAt) =>
+        sendStoreNotification(receipt, isRefundAt(changedAt), changedAt),
+      ),
     );
     assert.equal(await getBalance(buyer), balance - (isRefundAt(Math.max(...timestamps)) ? 50 : 0));
   });

@@ -19,7 +19,7 @@ function notifyListeners() {
   for (const listener of listeners) listener();
 }
 
-function subscribe(listener) {
+function subscribeToMinute(listener) {
   if (listeners.size === 0) {
     scheduleTick();
     // Timers are suspended while the app is in the background.
@@ -35,4 +35,4 @@ function subscribe(listener) {
 }
 
 /** The timestamp of the current minute's start. All callers re-render from one shared timer. */
-export const useCurrentMinute = () => useSyncExternalStore(subscribe, getCurrentMinute);
+export const useCurrentMinute = () => useSyncExternalStore(subscribeToMinute, getCurrentMinute);

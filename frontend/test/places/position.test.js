@@ -57,7 +57,7 @@ function Buyer() {
   );
 }
 
-async function start() {
+async function startApp() {
   const store = await renderParts(<Buyer />, devicePosition);
   await waitForPlaceName();
   return store;
@@ -69,7 +69,7 @@ async function waitForPlaceName() {
 }
 
 const setAppState = (state) => settle(() => AppState.addEventListener.mock.lastCall[1](state));
-const restart = () => screen.unmountAsync().then(start);
+const restart = () => screen.unmountAsync().then(startApp);
 const getPosition = () => JSON.parse(screen.getByTestId('position').props.children);
 
 async function chooseTabua() {
@@ -87,21 +87,21 @@ beforeEach(() => {
 });
 
 test('a granted position is named by its nearest town', async () => {
-  await start();
+  await startApp();
   expect(screen.getByText('Near you, Ikeja')).toBeVisible();
   expect(getPosition()).toEqual({ origin: IKEJA, approximate: false, status: 'ready' });
 });
 
 test('zero is a position, and a distant town does not lend it a name', async () => {
   Location.getCurrentPositionAsync.mockResolvedValue(toLocation({ lat: 0, lng: 0 }));
-  await start();
+  await startApp();
   expect(screen.getByText('Near you')).toBeVisible();
   expect(getPosition().origin).toEqual({ lat: 0, lng: 0 });
 });
 
 test('a refusal asks for a town, and no restart prompts again', async () => {
   setPermission('denied');
-  await start();
+  await startApp();
   await restart();
   expect(screen.getByText('Askaround can’t see your position')).toBeVisible();
   await press('Choose a town');
@@ -116,7 +116,7 @@ test('a refusal asks for a town, and no restart prompts again', async () => {
 
 test('denied for good leads to the settings, and coming back finds the buyer', async () => {
   setPermission('denied', false);
-  await start();
+  await startApp();
   await press('Open settings');
   expect(Linking.openSettings).toHaveBeenCalled();
 
@@ -127,7 +127,7 @@ test('denied for good leads to the settings, and coming back finds the buyer', a
 
 test('location that is switched off says so, and can be tried again', async () => {
   Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
-  await start();
+  await startApp();
   expect(screen.getByText('Location is switched off')).toBeVisible();
   await press('Use my position');
   expect(getPosition().origin).toEqual(IKEJA);
@@ -135,13 +135,13 @@ test('location that is switched off says so, and can be tried again', async () =
 
 test('a position call that fails asks for a town', async () => {
   Location.getCurrentPositionAsync.mockRejectedValue(new Error('No provider'));
-  await start();
+  await startApp();
   expect(screen.getByText('Your device can’t tell where it is')).toBeVisible();
 });
 
 test('after 5 s with no answer a town is asked for, and a late answer still counts', async () => {
   const resolvePosition = deferPosition();
-  await start();
+  await startApp();
   await settle(null, 4000);
   expect(getPosition().status).toBe('locating');
   await settle(null, 500);
@@ -155,7 +155,7 @@ test('after 5 s the last known position is used, until the fresh one arrives', a
   Location.getLastKnownPositionAsync.mockImplementation(async (limits) =>
     limits ? null : toLocation(ABUJA),
   );
-  await start();
+  await startApp();
   await settle(null, 5000);
   await waitForPlaceName();
   expect(screen.getByText('Last position, Abuja')).toBeVisible();
@@ -166,14 +166,14 @@ test('after 5 s the last known position is used, until the fresh one arrives', a
 test('a start takes a fix from the last 30 s without waiting for a new one', async () => {
   deferPosition();
   Location.getLastKnownPositionAsync.mockResolvedValue(toLocation(IKEJA));
-  await start();
+  await startApp();
   expect(Location.getLastKnownPositionAsync.mock.lastCall[0].maxAge).toBe(30_000);
   expect(screen.getByText('Near you, Ikeja')).toBeVisible();
 });
 
 test('a late answer never replaces a town chosen meanwhile', async () => {
   const resolvePosition = deferPosition();
-  await start();
+  await startApp();
   await press(/Change where/);
   await press('Use my position');
   await chooseTabua();
@@ -182,7 +182,7 @@ test('a late answer never replaces a town chosen meanwhile', async () => {
 });
 
 test('moving more than 250 m offers a refresh, and only the tap moves the origin', async () => {
-  await start();
+  await startApp();
   await moveTo(pointAt(IKEJA, 250, 90));
   expect(screen.queryByText('Refresh')).toBeNull();
   await moveTo(pointAt(IKEJA, 251, 90));
@@ -194,7 +194,7 @@ test('moving more than 250 m offers a refresh, and only the tap moves the origin
 
 test('a position good to 3 km is approximate, and its wandering is not a move', async () => {
   Location.getCurrentPositionAsync.mockResolvedValue(toLocation(IKEJA, 3000));
-  await start();
+  await startApp();
   await moveTo(pointAt(IKEJA, 1500, 0), 3000);
   expect(screen.getByText('Approximate, Ikeja')).toBeVisible();
   expect(getPosition().approximate).toBe(true);
@@ -206,7 +206,7 @@ test('a position good to 3 km is approximate, and its wandering is not a move', 
 });
 
 test('a new search measures from where the buyer is now', async () => {
-  await start();
+  await startApp();
   await moveTo(ABUJA);
   await press(/New search/i);
   expect(getPosition().origin).toEqual(ABUJA);
@@ -214,7 +214,7 @@ test('a new search measures from where the buyer is now', async () => {
 });
 
 test('a restart elsewhere uses the fresh position', async () => {
-  await start();
+  await startApp();
   Location.getCurrentPositionAsync.mockResolvedValue(toLocation(ABUJA));
   await restart();
   expect(getPosition().origin).toEqual(ABUJA);
@@ -222,7 +222,7 @@ test('a restart elsewhere uses the fresh position', async () => {
 });
 
 test('a restart measures from the previous run’s position only once the device is slow', async () => {
-  await start();
+  await startApp();
   deferPosition();
   await restart();
   expect(getPosition().origin).toBeNull();
@@ -231,7 +231,7 @@ test('a restart measures from the previous run’s position only once the device
 });
 
 test('the origin’s name outlasts a restart, so the town list need not load', async () => {
-  await start();
+  await startApp();
   deferPosition();
   const store = await restart();
   expect(store.getState().position.namedPlace).toEqual({ point: IKEJA, name: 'Ikeja' });
@@ -241,7 +241,7 @@ test.each([
   [1, 'keeps its origin', IKEJA],
   [11, 'takes the fresh position', ABUJA],
 ])('after %i min in the background, a list %s', async (minutes, _, expected) => {
-  await start();
+  await startApp();
   await setAppState('background');
   await settle(null, minutes * 60_000);
   Location.getCurrentPositionAsync.mockResolvedValue(toLocation(ABUJA));
@@ -255,7 +255,7 @@ test.each([
 ])('from the storage of release 1.0.0, %s', async (_, town, expected) => {
   const stored = { origin: ABUJA, town, accuracyM: 0, problem: null, newerFix: null };
   await AsyncStorage.setItem('position', JSON.stringify(stored));
-  await start();
+  await startApp();
   expect(getPosition().origin).toEqual(expected);
 });
 
@@ -263,7 +263,7 @@ test.each([
   ['a dropped pin stays', pinChosen, ABUJA],
   ['a searched map area gives way to the device', mapAreaChosen, IKEJA],
 ])('after a restart, %s', async (_, createAction, expected) => {
-  const store = await start();
+  const store = await startApp();
   await settle(() => store.dispatch(createAction(ABUJA)));
   expect(getPosition().origin).toEqual(ABUJA);
   await restart();
@@ -271,7 +271,7 @@ test.each([
 });
 
 test('signing out forgets the position', async () => {
-  const store = await start();
+  const store = await startApp();
   await settle(() => store.dispatch(signedOut()));
   expect(await AsyncStorage.getItem('position')).not.toContain(String(IKEJA.lat));
 });
@@ -280,12 +280,12 @@ describe('with location switched off', () => {
   beforeEach(() => Location.hasServicesEnabledAsync.mockResolvedValue(false));
 
   test('starting opens no system dialog', async () => {
-    await start();
+    await startApp();
     expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
   });
 
   test('"Use my position" opens the turn-on dialog, which only Android has', async () => {
-    await start();
+    await startApp();
     await press('Use my position');
     const dialogCalls = Location.getCurrentPositionAsync.mock.calls.filter(
       ([options]) => options.mayShowUserSettingsDialog,
@@ -296,7 +296,7 @@ describe('with location switched off', () => {
 
   test('declining that dialog still says that location is off', async () => {
     Location.getCurrentPositionAsync.mockRejectedValue(new Error('Unsatisfied device settings'));
-    await start();
+    await startApp();
     await press('Use my position');
     expect(screen.getByText('Location is switched off')).toBeVisible();
   });
