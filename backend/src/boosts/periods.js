@@ -1,4 +1,5 @@
 import { BOOST_CREDITS_PER_DAY, boostCost } from '@askaround/common/credits';
+import { lockBusinessOf } from '../catalogue/owners.js';
 import { readProduct } from '../catalogue/productViews.js';
 import { ApiError } from '../core/apiError.js';
 import { spendCredits } from '../credits/ledger.js';
@@ -6,10 +7,10 @@ import { spendCredits } from '../credits/ledger.js';
 /** Charges the owner for a boost that starts now, or when the product's last one ends. */
 export async function buyBoost(ctx, { productId, days }) {
   const { db } = ctx;
-  // Serializes this with edits, deletion and other boosts of the product.
+  await lockBusinessOf(ctx, 'products', productId);
+  // An order locks only the product, and could take the last of its stock.
   await db.rows('SELECT FROM products WHERE id = $1 FOR NO KEY UPDATE', [productId]);
   const product = await readProduct(ctx, productId);
-  if (!product.isOwn) throw new ApiError('forbidden');
   if (!product.available) throw new ApiError('hidden_product_boost');
 
   const line = await spendCredits(ctx, 'boost', boostCost(days), productId, {

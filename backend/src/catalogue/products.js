@@ -42,7 +42,7 @@ export async function addProduct(ctx, businessId, { branchIds, soldOutBranchIds,
   return readProduct(ctx, productId);
 }
 
-// Orders and boosts lock only the product, so the business's lock does not exclude them.
+// Orders lock only the product, so the business's lock does not exclude them.
 async function lockProduct(ctx, productId) {
   const business = await lockBusinessOf(ctx, 'products', productId);
   const product = await ctx.db.row(

@@ -19,9 +19,17 @@ export async function rankItems(db, { limit, ...query }) {
 // product has a transaction of its own, so that no seller waits for the others.
 async function clearExpiredBoosts({ db }) {
   const products = await db.rows(
-    'SELECT id FROM products WHERE upper(boost_periods) <= boosts_kept_since()',
+    'SELECT id, business_id FROM products WHERE upper(boost_periods) <= boosts_kept_since()',
   );
-  for (const { id } of products) await db.rows('SELECT refresh_boost_columns($1)', [id]);
+  for (const { id, businessId } of products) {
+    await db.transaction(async (transaction) => {
+      // Edits lock the business before its product, so the opposite order could deadlock.
+      await transaction.rows('SELECT FROM businesses WHERE id = $1 FOR NO KEY UPDATE', [
+        businessId,
+      ]);
+      await transaction.rows('SELECT refresh_boost_columns($1)', [id]);
+    });
+  }
 }
 
 export const tasks = { cleanup_search: clearExpiredBoosts };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '@askaround/test/helpers/api.js';
 import { untilScored } from '@askaround/test/helpers/demand.js';
-import { waitUntil } from '@askaround/test/helpers/waitUntil.js';
+import { waitForLockWaiters } from '@askaround/test/helpers/locks.js';
 import {
   askFor,
   hire,
@@ -20,15 +20,6 @@ const api = await startTestApi();
 after(api.close);
 const buyer = await api.signIn();
 
-const untilWaiting = (expected) =>
-  waitUntil(async () => {
-    const { count } = await api.db.row(
-      `SELECT count(*) FROM pg_stat_activity
-       WHERE datname = current_database() AND wait_event IN ('transactionid', 'tuple')`,
-    );
-    assert.equal(count, expected);
-  });
-
 /**
  * Holds a row until every call has begun its own transaction and queued behind it, in the order
  * given, so that they always overlap. Resolves to "ok" or the refusal's code for each.
@@ -44,7 +35,7 @@ async function raceOver(table, { id }, calls, meanwhile) {
           ({ code }) => code,
         ),
       );
-      await untilWaiting(outcomes.length);
+      await waitForLockWaiters(api.db, outcomes.length);
     }
     if (meanwhile) await db.rows(meanwhile, [id]);
   });
