@@ -1,6 +1,5 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { space } from '../constants/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -44,28 +43,7 @@ export function MenuRow({ icon, title, detail, end, tone, arrow = true, ...rest 
   );
 }
 
-/** The whole row is the control, since the switch alone is too small for a thumb. */
-export function SwitchRow({ value, onChange, ...row }) {
-  const end = (
-    <View inert aria-hidden style={styles.inert}>
-      <Switch value={value} />
-    </View>
-  );
-  return (
-    <MenuRow
-      {...row}
-      role="switch"
-      label={row.title}
-      aria-checked={value}
-      arrow={false}
-      end={end}
-      onPress={() => onChange(!value)}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
-  inert: { pointerEvents: 'none' },
   menu: { paddingVertical: space.xs },
   row: {
     flexDirection: 'row',

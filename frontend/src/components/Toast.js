@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { radius, space } from '../constants/theme';
+import { PaperTheme } from './PaperTheme';
 
 const TOAST_MS = 5000;
 const ABOVE_TABS = 80;
@@ -10,16 +11,18 @@ const ABOVE_TABS = 80;
 export function Toast({ message, onDismiss }) {
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
-    <Snackbar
-      visible
-      duration={TOAST_MS}
-      onDismiss={onDismiss}
-      pointerEvents="none"
-      wrapperStyle={{ bottom: ABOVE_TABS + keyboardHeight }}
-      style={styles.toast}
-    >
-      {message}
-    </Snackbar>
+    <PaperTheme>
+      <Snackbar
+        visible
+        duration={TOAST_MS}
+        onDismiss={onDismiss}
+        pointerEvents="none"
+        wrapperStyle={{ bottom: ABOVE_TABS + keyboardHeight }}
+        style={styles.toast}
+      >
+        {message}
+      </Snackbar>
+    </PaperTheme>
   );
 }
 

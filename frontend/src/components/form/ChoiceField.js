@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { ChipGroup } from '../Chip';
-import { SwitchRow } from '../Menu';
+import { SwitchRow } from '../SwitchRow';
 import { Field } from './Field';
 import { PickerInput } from './PickerInput';
 

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../components/form/Field';
-import { Menu, MenuRow, SwitchRow } from '../../components/Menu';
+import { Menu, MenuRow } from '../../components/Menu';
+import { SwitchRow } from '../../components/SwitchRow';
 import { BranchChooser } from './BranchChooser';
 
 /** A product's `branchIds`: null for every branch, or the ones chosen. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { SwitchRow } from '../../components/Menu';
+import { SwitchRow } from '../../components/SwitchRow';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
