@@ -76,6 +76,12 @@ export function findTownsWithin(list, point, radiusM) {
   return towns.sort((a, b) => b.size - a.size);
 }
 
+/** The `count` largest towns within `radiusM` of `point`. */
+export const findLargestTowns = (list, point, { radiusM, count }) =>
+  findTownsWithin(list, point, radiusM)
+    .slice(0, count)
+    .map(({ offset }) => readTown(list, offset));
+
 /** The largest town in an IANA time zone, or undefined for a zone without towns, such as UTC. */
 export function findTimeZoneTown(list, timeZone) {
   const offset = list.timeZones[timeZone];

@@ -171,6 +171,15 @@ test('a start takes a fix from the last 30 s without waiting for a new one', asy
   expect(screen.getByText('Near you, Ikeja')).toBeVisible();
 });
 
+test('the largest towns nearby are suggested until something is typed', async () => {
+  await startApp();
+  await press(/Change where/);
+  expect(screen.getByRole('button', { name: /^Ikeja/ })).toBeVisible();
+  await type('Search for a town', 'tabua');
+  expect(screen.queryByRole('button', { name: /^Ikeja/ })).toBeNull();
+  expect(screen.queryByText('Suggested towns')).toBeNull();
+});
+
 test('a late answer never replaces a town chosen meanwhile', async () => {
   const resolvePosition = deferPosition();
   await startApp();

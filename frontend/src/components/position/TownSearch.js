@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { useHomeArea } from '../../hooks/useHomeArea';
 import { useTowns } from '../../hooks/useTowns';
-import { formatRegion } from '../../utils/towns';
+import { findLargestTowns, formatRegion } from '../../utils/towns';
 import { searchTowns } from '../../utils/townSearch';
 import { TextButton } from '../Button';
 import { Input } from '../form/TextField';
@@ -15,6 +15,7 @@ import { Text } from '../Text';
 const MAX_CHARS = 100;
 // As many as show above a keyboard. Drawing more slows every keystroke.
 const INITIAL_ROW_COUNT = 6;
+const SUGGESTIONS = { radiusM: 50_000, count: INITIAL_ROW_COUNT };
 
 // Its props are primitives, so a keystroke redraws only the rows whose town has changed.
 const TownRow = memo(function TownRow({ name, lat, lng, region, onPick }) {
@@ -43,18 +44,22 @@ const DropPinRow = memo(function DropPinRow({ onPress }) {
 });
 
 /**
- * A search box over the bundled towns, whose children show until something is typed. With
- * `onDropPin`, results also offer a pin, for a place that the list lacks.
+ * A search box over the bundled towns. Its children and the towns around the user show until
+ * something is typed. With `onDropPin`, results also offer a pin, for a place that the list lacks.
  */
 export function TownSearch({ autoFocus, onPick, onDropPin, children }) {
   const { t, i18n } = useTranslation();
   const { towns, failed, retry } = useTowns();
   const [text, setText] = useState('');
   const home = useHomeArea(towns);
-  const matches = useMemo(() => (towns ? searchTowns(towns, text, home) : []), [towns, text, home]);
+  const isSearching = text.trim() !== '';
+  const matches = useMemo(() => {
+    if (!towns) return [];
+    if (isSearching) return searchTowns(towns, text, home);
+    return home.point ? findLargestTowns(towns, home.point, SUGGESTIONS) : [];
+  }, [towns, isSearching, text, home]);
   const [expandedText, setExpandedText] = useState(null);
   const visibleMatches = text === expandedText ? matches : matches.slice(0, INITIAL_ROW_COUNT);
-  const isSearching = text.trim() !== '';
   const hasLocalMatch = matches.some((town) => town.isLocalMatch);
 
   // The key lets this row move above or below the matches without remounting.
@@ -67,7 +72,7 @@ export function TownSearch({ autoFocus, onPick, onDropPin, children }) {
         placeholder={t('places.towns.search')}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={() => matches.length === 1 && onPick(matches[0])}
+        onSubmitEditing={() => isSearching && matches.length === 1 && onPick(matches[0])}
         maxLength={MAX_CHARS}
         autoFocus={autoFocus}
         autoCorrect={false}
@@ -82,6 +87,11 @@ export function TownSearch({ autoFocus, onPick, onDropPin, children }) {
           />
         )}
         {!isSearching && children}
+        {!isSearching && matches.length > 0 && (
+          <Text variant="label" tone="muted" role="heading" aria-level={3}>
+            {t('places.towns.suggested')}
+          </Text>
+        )}
         {isSearching && !failed && matches.length === 0 && (
           <Notice
             role="status"

@@ -47,6 +47,7 @@ export default {
   },
   towns: {
     search: 'Search for a town',
+    suggested: 'Suggested towns',
     none: 'No town of that name. Check the spelling, or try a larger town nearby.',
     failed: 'The town list didn’t load. Check your connection.',
     notListed: 'Not in the list? Mark it on the map.',

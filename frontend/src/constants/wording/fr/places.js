@@ -47,6 +47,7 @@ export default {
   },
   towns: {
     search: 'Rechercher une ville',
+    suggested: 'Villes suggérées',
     none: 'Aucune ville de ce nom. Vérifiez l’orthographe ou essayez une ville voisine plus grande.',
     failed: 'La liste des villes n’a pas pu être chargée. Vérifiez votre connexion.',
     notListed: 'Absent de la liste\u00a0? Marquez-le sur la carte.',
