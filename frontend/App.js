@@ -1,8 +1,6 @@
-// Imports are evaluated on first use, and `useTranslation` needs the instance registered before that.
-import './src/services/i18n';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AppFrame } from './src/components/AppFrame';
 import { ServicesContext } from './src/hooks/useServices';
@@ -15,7 +13,7 @@ export default function App(services) {
   if (!store) return null;
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ServicesContext value={services}>
             <Provider store={store}>

@@ -36,6 +36,33 @@ test('acceptance 5: a business with branches at 2 km and 9 km is shown from the 
   await expectAccessible(page);
 });
 
+const waitForPreloadedResults = (page) =>
+  expect(page.getByRole('searchbox', { includeHidden: true })).toBeAttached();
+
+test('Home’s search bar opens the preloaded Results ready for typing', async ({ person }) => {
+  const { page } = await person();
+  await page.goto('/');
+  await waitForPreloadedResults(page);
+  await button(page, 'What do you need?').click();
+  await expect(searchBox(page)).toBeFocused();
+});
+
+test('each category tap shows its own rows in a preloaded Results', async ({ api, person }) => {
+  const products = [product('Rice'), product('Cement', { category: 'bulk' })];
+  await loadShops(api, shop('Ember', { categories: ['food', 'bulk'], products }));
+  const { page } = await person({ hasTouch: true });
+  await page.goto('/');
+  await waitForPreloadedResults(page);
+  await button(page, 'Food').tap();
+  await expectRows(page, [/^Rice/]);
+
+  await page.goBack();
+  await expectRows(page, [/^Ember/]);
+  await waitForPreloadedResults(page);
+  await button(page, 'Bulk').tap();
+  await expectRows(page, [/^Cement/]);
+});
+
 test('a buyer can tell why a row leads, reach the closest, and unfold a big shop', async ({
   api,
   person,

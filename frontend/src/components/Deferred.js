@@ -1,11 +1,7 @@
 import { useDeferredValue } from 'react';
-import { View } from 'react-native';
 
-/**
- * Mounts its children in a background render, which yields to the rest of the screen. Until then it
- * reserves `height`, so that nothing moves.
- */
-export function Deferred({ height, children }) {
+/** Shows `fallback` until its children mount in a background render, after the rest of the screen. */
+export function Deferred({ fallback = null, children }) {
   const isReady = useDeferredValue(true, false);
-  return isReady ? children : <View style={{ height }} />;
+  return isReady ? children : fallback;
 }

@@ -40,6 +40,7 @@ export function PagedList({ query, items, header, waiting, empty, end, style, ..
   function afterRows() {
     if (error) return isFetchNextPageError && <ErrorNotice error={error} retry={fetchNextPage} />;
     if (!hasNextPage) return end;
+    if (!isFetching) return null;
     return <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.accent} />;
   }
 

@@ -32,35 +32,52 @@ function OfflineBanner() {
 
 /**
  * The frame of every screen: a header, content that scrolls, and a `footer` that stays above the
- * keyboard. Lists scroll themselves, and pass `scroll={false}`.
+ * keyboard. Lists scroll themselves, and pass `scroll={false}`. One with no text input can also pass
+ * `avoidsKeyboard={false}`, which saves an animated view.
  */
-export function Screen({ header, footer, scroll = true, children, ...headerProps }) {
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  avoidsKeyboard = !scroll,
+  children,
+  ...headerProps
+}) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const isTab = useNavigation().getState().type === 'tab';
+  const content = (
+    <>
+      {header ?? <Header {...headerProps} />}
+      <OfflineBanner />
+      {scroll ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footer ? FOOTER_ROOM : space.xl}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView enabled={scroll} offset={{ opened: bottom }} style={styles.footer}>
+          {footer}
+        </KeyboardStickyView>
+      )}
+    </>
+  );
   return (
     <View style={[styles.screen, !isTab && { paddingBottom: bottom }]}>
-      <KeyboardAvoidingView enabled={!scroll} behavior="padding" style={styles.fill}>
-        {header ?? <Header {...headerProps} />}
-        <OfflineBanner />
-        {scroll ? (
-          <KeyboardAwareScrollView
-            bottomOffset={footer ? FOOTER_ROOM : space.xl}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {footer && (
-          <KeyboardStickyView enabled={scroll} offset={{ opened: bottom }} style={styles.footer}>
-            {footer}
-          </KeyboardStickyView>
-        )}
-      </KeyboardAvoidingView>
+      {avoidsKeyboard ? (
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          {content}
+        </KeyboardAvoidingView>
+      ) : (
+        content
+      )}
     </View>
   );
 }

@@ -44,7 +44,8 @@ export function useChatThread(id) {
   const history = useChatThreadQuery(id);
   const [fetchEarlier] = useEarlierMessagesMutation();
   // Also saves the list, so that a thread opened from a product can be reached offline.
-  const listed = itemsOf(useConversationList().currentData).find((row) => row.id === id);
+  const list = useConversationList({ refetchOnMountOrArgChange: false });
+  const listed = itemsOf(list.currentData).find((row) => row.id === id);
   const saved = useSavedThread(id, details.currentData, history);
   const queued = useSelector(
     (state) => selectOutbox(state).queue.filter(({ conversationId }) => conversationId === id),

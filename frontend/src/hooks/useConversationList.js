@@ -5,9 +5,9 @@ import { useOfflineCache } from './useOfflineCache';
 import { useBusinessId } from './useSession';
 
 /** The paged query of the current role's conversations. Its first page stays readable offline. */
-export function useConversationList() {
+export function useConversationList(queryOptions) {
   const businessId = useBusinessId();
-  const query = useConversationsInfiniteQuery(businessId);
+  const query = useConversationsInfiniteQuery(businessId, queryOptions);
   const firstPage = query.currentData?.pages[0];
   const data = useMemo(() => firstPage && { pages: [firstPage] }, [firstPage]);
   const key = businessId ? `list ${businessId}` : 'list';

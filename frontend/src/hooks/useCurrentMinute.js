@@ -8,6 +8,7 @@ let timer;
 let appStateSubscription;
 
 const getCurrentMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+const getCurrentDay = () => new Date().setHours(0, 0, 0, 0);
 
 function scheduleTick() {
   clearTimeout(timer);
@@ -36,3 +37,6 @@ function subscribeToMinute(listener) {
 
 /** The timestamp of the current minute's start. All callers re-render from one shared timer. */
 export const useCurrentMinute = () => useSyncExternalStore(subscribeToMinute, getCurrentMinute);
+
+/** The timestamp of the local day's start. Callers re-render only when the date changes. */
+export const useCurrentDay = () => useSyncExternalStore(subscribeToMinute, getCurrentDay);

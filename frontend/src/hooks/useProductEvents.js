@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import {
   clearProductEvents,
   flushProductEvents,
@@ -13,7 +14,9 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 2
 
 /** Records what the buyer sees and opens. A screen that another one covers records nothing. */
 export function useProductEvents() {
-  const { isFocused } = useNavigation();
+  const navigation = useNavigation();
+  // A preloaded screen gets a new `navigation` when it opens, and FlatList rejects a new callback.
+  const isFocused = useLatestCallback(navigation.isFocused);
   return useMemo(() => {
     const createRecorder = (kind) => (productId) => {
       if (isFocused()) queueProductEvent({ productId, kind });

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo } from 'react';
-import { useSearchInfiniteQuery } from '../services/searchApi';
-import { searchCacheSlice } from '../store/offlineCacheSlices';
+import { PREFETCH_TTL_SECONDS, useSearchInfiniteQuery } from '../services/searchApi';
+import { getSearchKey, searchCacheSlice } from '../store/offlineCacheSlices';
 import { itemsOf } from '../utils/pages';
 import { useOfflineCache } from './useOfflineCache';
 import { usePosition } from './usePosition';
@@ -10,8 +10,7 @@ const SAVED_PAGE_COUNT = 3;
 const MIN_SCROLLABLE_ROW_COUNT = 12;
 // Lets the rows that have just arrived be painted before the next request re-renders the list.
 const RELATED_FETCH_DELAY_MS = 50;
-
-export const getSearchKey = (params) => JSON.stringify(params, Object.keys(params).sort());
+const NO_POSITION = { origin: null, status: 'locating' };
 
 // These are equal just before and after a request starts, so the list doesn't render again for it.
 const selectListState = (result) => ({
@@ -48,13 +47,16 @@ function useRelatedAutoFetch({ currentData, hasNextPage, isFetching, error, fetc
  * - `listKey`: changes with the params or the origin, but not on a refetch.
  * - `latestData`: `currentData`, or the previous search's while this one loads.
  *
- * Results are cached only if `isCacheable`, and a `pinned` search is never evicted.
+ * Results are cached only if `isCacheable`, and a `pinned` search is never evicted. With
+ * `skip`, the search waits as it does for a position.
  */
-export function useSearch(params, { pinned, isCacheable = true } = {}) {
-  const key = getSearchKey(params);
-  const position = usePosition(key);
+export function useSearch(params, { pinned, isCacheable = true, skip = false } = {}) {
+  const key = skip ? null : getSearchKey(params);
+  const heldPosition = usePosition(key);
+  const position = skip ? NO_POSITION : heldPosition;
   const { origin } = position;
   const query = useSearchInfiniteQuery(origin ? { ...params, ...origin } : skipToken, {
+    refetchOnMountOrArgChange: PREFETCH_TTL_SECONDS,
     selectFromResult: origin ? selectListState : undefined,
   });
   const { currentData: liveData, fulfilledTimeStamp: at } = query;

@@ -8,8 +8,9 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { subscribeToConnectivity } from '../services/connectivity';
 import { openStore } from '../store';
-import { prefetchPosition } from '../store/prefetchPosition';
+import { prefetchHome } from '../store/prefetchHome';
 import { revokeQueuedTokens } from '../store/tokensToRevokeSlice';
+import { withTimeout } from '../utils/withTimeout';
 
 const FONTS = {
   Montserrat_500Medium,
@@ -17,6 +18,9 @@ const FONTS = {
   Montserrat_700Bold,
   ...Ionicons.font,
 };
+
+// Enough for a fix that the device already holds. A later one would wait behind the first render.
+const PREFETCH_TIMEOUT_MS = 150;
 
 preventAutoHideAsync();
 
@@ -30,6 +34,12 @@ function watchConnectivity(dispatch, { onOnline, onOffline }) {
   });
 }
 
+async function prepareStore(services) {
+  const store = await openStore(services);
+  await withTimeout(store.dispatch(prefetchHome()), PREFETCH_TIMEOUT_MS);
+  return store;
+}
+
 /** The store, once it and the fonts are loaded. The splash screen stays up until then. */
 export function useStartup({ server, position, billing }) {
   const [store, setStore] = useState(null);
@@ -37,12 +47,8 @@ export function useStartup({ server, position, billing }) {
   const isReady = Boolean(store && (fontsLoaded || fontsFailed));
 
   useEffect(() => {
-    openStore({ server, position, billing }).then(setStore);
+    prepareStore({ server, position, billing }).then(setStore);
   }, [server, position, billing]);
-
-  useEffect(() => {
-    store?.dispatch(prefetchPosition());
-  }, [store]);
 
   useEffect(() => (store ? setupListeners(store.dispatch, watchConnectivity) : undefined), [store]);
 

@@ -4,9 +4,6 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import mapValues from 'lodash/mapValues';
-import omit from 'lodash/omit';
-import pick from 'lodash/pick';
 import { useSelector } from 'react-redux';
 import { Deferred } from '../components/Deferred';
 import { useReturnAfterExpiry } from '../hooks/useReturnAfterExpiry';
@@ -19,7 +16,9 @@ import { SCREENS } from './screens';
 import { TAB_NAMES, Tabs } from './Tabs';
 import { whileFocused } from './whileFocused';
 
-const STACK_SCREENS = omit(SCREENS, TAB_NAMES);
+const STACK_NAMES = Object.keys(SCREENS).filter((name) => !TAB_NAMES.includes(name));
+
+const getPaths = (names) => Object.fromEntries(names.map((name) => [name, SCREENS[name].path]));
 
 const linking = {
   prefixes: ['askaround://'],
@@ -30,8 +29,8 @@ const linking = {
       SignIn: 'sign-in',
       Welcome: 'welcome',
       Suspended: 'suspended',
-      Tabs: { screens: mapValues(pick(SCREENS, TAB_NAMES), 'path') },
-      ...mapValues(STACK_SCREENS, 'path'),
+      Tabs: { screens: getPaths(TAB_NAMES) },
+      ...getPaths(STACK_NAMES),
     },
   },
 };
@@ -62,8 +61,8 @@ function renderScreens(authStage) {
   return (
     <>
       <Stack.Screen name="Tabs" component={Tabs} />
-      {Object.entries(STACK_SCREENS).map(([name, { getComponent }]) => (
-        <Stack.Screen key={name} name={name} getComponent={getComponent} />
+      {STACK_NAMES.map((name) => (
+        <Stack.Screen key={name} name={name} getComponent={SCREENS[name].getComponent} />
       ))}
     </>
   );

@@ -1,10 +1,7 @@
 import { TIMEOUT_MS } from '@askaround/common/limits';
+import { withTimeout } from '../utils/withTimeout';
 
 const LAST_KNOWN_TIMEOUT_MS = 250;
-
-/** Resolves to undefined if `promise` takes longer than `timeoutMs`. */
-const withTimeout = (promise, timeoutMs) =>
-  Promise.race([promise, new Promise((resolve) => setTimeout(resolve, timeoutMs))]);
 
 /**
  * Calls `service.locate(options)` and reports `{fix, problem}` within `TIMEOUT_MS.position`. A

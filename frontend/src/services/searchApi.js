@@ -1,6 +1,9 @@
 import { ITEMS_PER_SELLER } from '@askaround/common/searchConstants';
 import { api, pagedQuery } from './api';
 
+/** How long a prefetched search is kept for its screen, which then doesn't request it again. */
+export const PREFETCH_TTL_SECONDS = 5;
+
 const searchApi = api.injectEndpoints({
   endpoints: (build) => ({
     search: pagedQuery(build, {
@@ -39,6 +42,10 @@ export const {
   useBranchesNearInfiniteQuery,
 } = searchApi;
 
-/** Starts a search. A `useSearchInfiniteQuery(params)` that mounts before the reply shares it. */
-export const prefetchSearch = (params) =>
-  searchApi.endpoints.search.initiate(params, { subscribe: false });
+/** Starts a search from the current origin, if there is one, for a `useSearch` about to mount. */
+export const prefetchSearch = (params) => (dispatch, getState) => {
+  const { origin } = getState().position;
+  if (!origin) return;
+  const subscription = dispatch(searchApi.endpoints.search.initiate({ ...params, ...origin }));
+  setTimeout(subscription.unsubscribe, PREFETCH_TTL_SECONDS * 1000);
+};

@@ -1,7 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from '../services/api';
 import { getDeviceLanguage } from '../services/deviceLanguage';
-import { i18n } from '../services/i18n';
+import { setLanguage } from '../services/i18n';
 import { chatCacheSlice, searchCacheSlice } from './offlineCacheSlices';
 import { outboxPhotoCleanup } from './outboxPhotoCleanup';
 import { outboxSlice } from './outboxSlice';
@@ -34,8 +34,7 @@ const SLICES = [
 const MIGRATIONS = [];
 
 function applyLanguage(store) {
-  const language = store.getState().preferences.language ?? getDeviceLanguage();
-  if (language !== i18n.language) i18n.changeLanguage(language);
+  setLanguage(store.getState().preferences.language ?? getDeviceLanguage());
 }
 
 export async function openStore(services) {

@@ -38,5 +38,7 @@ const createOfflineCacheSlice = (name) =>
     extraReducers: (builder) => builder.addCase(signedOut, () => []),
   });
 
+export const getSearchKey = (params) => JSON.stringify(params, Object.keys(params).sort());
+
 export const searchCacheSlice = createOfflineCacheSlice('searchCache');
 export const chatCacheSlice = createOfflineCacheSlice('chatCache');

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@askaround/common/languages';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import isPlainObject from 'lodash/isPlainObject';
 
@@ -12,7 +13,7 @@ const isOfflineCache = isArrayOf((entry) => isString(entry.key) && Boolean(entry
 // What the app needs of each slice beyond its top-level type. A check that throws has failed.
 const SHAPE_CHECKS = {
   session: ({ token, user }) => (token ? isString(token) && isString(user.id) : !user),
-  preferences: ({ language }) => language === null || isString(language),
+  preferences: ({ language }) => language === null || LANGUAGES.includes(language),
   position: ({ origin }) => origin === null || [origin.lat, origin.lng].every(Number.isFinite),
   searchHistory: ({ recent }) => isArrayOf(isString)(recent),
   searchCache: isOfflineCache,

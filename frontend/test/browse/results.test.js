@@ -1,10 +1,10 @@
 import { createSchedule } from '@askaround/common/schedule';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SETTLE_DELAY_MS } from '../../src/screens/browse/results/useIsQuerySettled';
 import { press, settle, type } from '../helpers/gestures';
 import { setOnline } from '../helpers/network';
 import { page, refuse, renderApp } from '../helpers/renderApp';
+import { readStoredSlice } from '../helpers/storage';
 import { fish, sabo, tray, UTC_OFFSETS } from './samples';
 
 const SEARCH_BOX = 'What do you need?';
@@ -26,7 +26,7 @@ async function renderResults(path, searchReply, otherReplies) {
 }
 
 async function readCachedQueries() {
-  const entries = JSON.parse(await AsyncStorage.getItem('searchCache'));
+  const entries = await readStoredSlice('searchCache');
   return entries.map(({ key }) => JSON.parse(key).q).filter(Boolean);
 }
 

@@ -4,12 +4,14 @@ import { AppState, Linking, Platform, Share } from 'react-native';
 import { BranchActions } from '../../src/components/branch/BranchActions';
 import { OpenStatus } from '../../src/components/branch/OpenStatus';
 import { PromptsContext } from '../../src/hooks/usePrompts';
-import '../../src/services/i18n';
+import { setLanguage } from '../../src/services/i18n';
 import { press, settle } from '../helpers/gestures';
 import { EMBER, SABO } from './samples';
 
 const MINUTE_MS = 60_000;
 const DAYTIME_BRANCH = { ...SABO, schedule: createSchedule(() => [['08:00', '20:00']]) };
+
+beforeAll(() => setLanguage('en'));
 
 function renderStatusAt(time, branch = DAYTIME_BRANCH) {
   jest.setSystemTime(new Date(time));

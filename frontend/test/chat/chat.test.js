@@ -9,6 +9,7 @@ import { toBubbles, toThread, trimToLatestPage } from '../../src/utils/chatThrea
 import { press, settle, type } from '../helpers/gestures';
 import { createMemorySocket } from '../helpers/memorySocket';
 import { ME, page, refuse, renderApp } from '../helpers/renderApp';
+import { readStoredSlice } from '../helpers/storage';
 import {
   CONVERSATION,
   createHistory,
@@ -153,7 +154,7 @@ describe('a message that was waiting when the session expired', () => {
 
 describe('a thread that was opened before a restart', () => {
   const UNREACHABLE = { 'GET /conversations/c1': null, [HISTORY]: null };
-  const readChatCache = async () => JSON.parse(await AsyncStorage.getItem('chatCache'));
+  const readChatCache = () => readStoredSlice('chatCache');
   let storage;
 
   beforeEach(async () => {

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { settle } from '../helpers/gestures';
+import { press, settle } from '../helpers/gestures';
 import { createMemorySocket } from '../helpers/memorySocket';
 import { ME, page, renderApp } from '../helpers/renderApp';
+import { readStoredSlice } from '../helpers/storage';
 import {
   CONVERSATION,
   createMessage,
@@ -16,7 +16,7 @@ import {
 const UNREACHABLE = { 'GET /conversations/c1': null, [HISTORY]: null };
 
 async function closeApp(sliceName) {
-  const storage = { [sliceName]: JSON.parse(await AsyncStorage.getItem(sliceName)) };
+  const storage = { [sliceName]: await readStoredSlice(sliceName) };
   await screen.unmountAsync();
   return storage;
 }
@@ -37,6 +37,25 @@ test.each([
   await screen.findByText('No chats yet');
   expect(callsTo('GET /conversations')[0].params).toEqual(expected);
   expect(callsTo('GET /conversations/unread')[0].params).toEqual(expected);
+});
+
+test('opening a thread does not reload the list', async () => {
+  const { callsTo } = await openList(createMessage(1, 'Hello'));
+  await settle();
+  const callCount = callsTo('GET /conversations').length;
+  await press(/Ember Kitchen/);
+  await settle();
+  expect(callsTo(HISTORY)).toHaveLength(1);
+  expect(callsTo('GET /conversations')).toHaveLength(callCount);
+});
+
+test('a row’s time becomes “Yesterday” at midnight', async () => {
+  const sentAt = new Date(2027, 2, 1, 23, 59);
+  jest.setSystemTime(sentAt);
+  await openList(createMessage(1, 'Hello', { sentAt: sentAt.toISOString() }));
+  expect(screen.getByText('23:59')).toBeVisible();
+  await settle(undefined, 60_000);
+  expect(screen.getByText('Yesterday')).toBeVisible();
 });
 
 test('a message queued as a buyer is not listed under a business', async () => {

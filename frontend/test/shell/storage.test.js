@@ -44,6 +44,7 @@ test.each([
     ['{"cut', 'null', '7'].map((json) => [key, json]),
   ),
   ['session', '{"token":"token","user":null}'],
+  ['preferences', '{"language":"xx"}'],
   ['position', '{"origin":{"lat":"north"}}'],
   ['searchHistory', '{"recent":{}}'],
   ['searchCache', '[null]'],

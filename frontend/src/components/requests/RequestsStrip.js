@@ -6,22 +6,24 @@ import { useMyRequestsInfiniteQuery } from '../../services/requestsApi';
 import { itemsOf } from '../../utils/pages';
 import { TextButton } from '../Button';
 import { Card } from '../Card';
+import { Deferred } from '../Deferred';
 import { FailedSection } from '../Notice';
 import { Section } from '../Section';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
 import { RequestSummary } from './RequestSummary';
 
-const SHOWN = 5;
+const MAX_CARD_COUNT = 5;
+const SKELETON = <Skeleton rows={1} />;
 
 function Cards() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data, error, isFetching, refetch } = useMyRequestsInfiniteQuery();
   if (!data && error && !isFetching) return <FailedSection error={error} retry={refetch} />;
-  if (!data) return <Skeleton rows={1} />;
+  if (!data) return SKELETON;
 
-  const requests = itemsOf(data).slice(0, SHOWN);
+  const requests = itemsOf(data).slice(0, MAX_CARD_COUNT);
   if (requests.length === 0) {
     return (
       <Card gap="xs">
@@ -55,13 +57,15 @@ function Cards() {
 export function RequestsStrip() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const start = () => navigation.navigate('NewRequest');
+  const openForm = () => navigation.navigate('NewRequest');
   return (
     <Section
       title={t('requests.mine')}
-      action={<TextButton icon="add" label={t('requests.new')} onPress={start} />}
+      action={<TextButton icon="add" label={t('requests.new')} onPress={openForm} />}
     >
-      <Cards />
+      <Deferred fallback={SKELETON}>
+        <Cards />
+      </Deferred>
     </Section>
   );
 }

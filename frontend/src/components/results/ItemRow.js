@@ -12,7 +12,7 @@ import { CategoryTile } from '../Pictures';
 import { BoostedTag } from '../Tag';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
-import { BoostExplainer, Distance, SellerName } from './RowParts';
+import { BoostExplainer, DistanceLabel, SellerName } from './RowParts';
 import { useRowText } from './useRowText';
 
 function MoreFromSeller({ row: { business, moreFromSeller }, onPress }) {
@@ -31,7 +31,7 @@ function MoreFromSeller({ row: { business, moreFromSeller }, onPress }) {
 export function ItemRow({ row, onMore, style }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { price, openStatus, branchLine, accessibilityLabel } = useRowText(row);
+  const { price, distance, openStatus, branchLine, accessibilityLabel } = useRowText(row);
   const isNarrow = useIsNarrow();
   const title = (
     <Text variant="strong" lines={3}>
@@ -64,7 +64,7 @@ export function ItemRow({ row, onMore, style }) {
             <Text variant="price" tone="accent">
               {price}
             </Text>
-            <Distance metres={row.distanceM} />
+            <DistanceLabel text={distance} />
           </View>
         </View>
       </Tap>

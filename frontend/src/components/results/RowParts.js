@@ -1,21 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TOUCH_SIZE } from '../../constants/theme';
+import { space, TOUCH_SIZE } from '../../constants/theme';
 import { useToast } from '../../hooks/usePrompts';
 import { Icon } from '../Icon';
-import { Row } from '../Layout';
 import { VerifiedTag } from '../Tag';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { useDistanceText } from './useRowText';
 
-export function Distance({ metres }) {
+/** `text` is a result of `useDistanceText`. */
+export function DistanceLabel({ text }) {
   return (
-    <Row gap="xs">
+    <View style={styles.distance}>
       <Icon name="navigate" size={12} tone="accent" />
-      <Text variant="label">{useDistanceText(metres)}</Text>
-    </Row>
+      <Text variant="label">{text}</Text>
+    </View>
   );
+}
+
+export function Distance({ metres }) {
+  return <DistanceLabel text={useDistanceText(metres)} />;
 }
 
 export function SellerName({ business, variant = 'small' }) {
@@ -43,6 +47,7 @@ export function BoostExplainer({ name, style }) {
 }
 
 const styles = StyleSheet.create({
+  distance: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   seller: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -11,14 +11,14 @@ import { Avatar } from '../Pictures';
 import { BoostedTag } from '../Tag';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
-import { BoostExplainer, Distance, SellerName } from './RowParts';
+import { BoostExplainer, DistanceLabel, SellerName } from './RowParts';
 import { useRowText } from './useRowText';
 
 /** One business of a search, from its nearest branch. */
 export function SellerRow({ row, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { openStatus, accessibilityLabel } = useRowText(row);
+  const { distance, openStatus, accessibilityLabel } = useRowText(row);
   const { name, logoUrl, categories } = row.business;
   return (
     <Card style={[styles.card, style]}>
@@ -31,7 +31,7 @@ export function SellerRow({ row, style }) {
         <Stack gap="xs" grow>
           <Row spread style={styles.top}>
             <SellerName business={row.business} variant="strong" />
-            <Distance metres={row.distanceM} />
+            <DistanceLabel text={distance} />
           </Row>
           <Row spread style={styles.bottom}>
             <Stack gap="none" grow>

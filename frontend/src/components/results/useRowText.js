@@ -33,6 +33,7 @@ export function useRowText(row) {
   ];
   return {
     price,
+    distance,
     openStatus,
     branchLine: joinFacts(getBranchLabel(row), moreBranches),
     accessibilityLabel: `${labelParts.filter(Boolean).join(', ')}.`,

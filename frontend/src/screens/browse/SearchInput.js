@@ -5,6 +5,7 @@ import { TextInput } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { fonts, TOUCH_SIZE } from '../../constants/theme';
 import { useDebouncedChange } from '../../hooks/useDebouncedChange';
+import { useLatch } from '../../hooks/useLatch';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { SearchPill } from './SearchPill';
 
@@ -16,7 +17,7 @@ export function SearchInput({
   query,
   label,
   placeholder = label,
-  shouldFocus,
+  shouldFocus = false,
   emptyAction,
   onChange,
   onSubmit = onChange,
@@ -24,7 +25,6 @@ export function SearchInput({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const inputRef = useRef(null);
   const [text, setText] = useState(query ?? '');
   const typedQuery = text.trim() || undefined;
 
@@ -42,14 +42,15 @@ export function SearchInput({
   }
   useDebouncedChange(typedQuery, query, () => emitQuery(onChange));
 
-  useEffect(() => {
-    if (shouldFocus) inputRef.current.focus();
-  }, [shouldFocus]);
+  // On a phone, `focus()` is lost while a preloaded screen is still detached from the window. The
+  // input is mounted again with `autoFocus` instead, which waits until it is attached.
+  const hasAutoFocus = useLatch(shouldFocus);
 
   return (
     <SearchPill grow>
       <TextInput
-        ref={inputRef}
+        key={hasAutoFocus}
+        autoFocus={hasAutoFocus}
         role="searchbox"
         aria-label={label}
         placeholder={placeholder}

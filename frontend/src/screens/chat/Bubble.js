@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -53,7 +53,7 @@ function useLongPress(onHold) {
 }
 
 /** One message. The last of a run from one person gets the pointed corner. */
-export function Bubble({ message, otherName, endsRun, onHold, onOpenPhoto }) {
+export const Bubble = memo(function Bubble({ message, otherName, endsRun, onHold, onOpenPhoto }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime } = useChatWording();
@@ -113,7 +113,7 @@ export function Bubble({ message, otherName, endsRun, onHold, onOpenPhoto }) {
       <Reactions reactions={reactions} otherName={otherName} />
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, tints, shadows }) => ({
   mine: { alignItems: 'flex-end', marginBottom: space.xs },

@@ -39,7 +39,7 @@ export function ChatsScreen() {
   const emptyText = t(businessId ? 'chat.none.selling' : 'chat.none.buying');
 
   return (
-    <Screen title={t('common.tabs.Chats')} scroll={false}>
+    <Screen title={t('common.tabs.Chats')} scroll={false} avoidsKeyboard={false}>
       <PagedList
         query={query}
         items={items}

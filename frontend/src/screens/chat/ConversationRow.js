@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -30,7 +31,7 @@ function UnreadCount({ count }) {
   );
 }
 
-export function ConversationRow({ conversation }) {
+export const ConversationRow = memo(function ConversationRow({ conversation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -80,7 +81,7 @@ export function ConversationRow({ conversation }) {
       </Row>
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { padding: space.md },

@@ -61,7 +61,7 @@ export function Messages({ thread, name }) {
         {conversation.blocked ? (
           <BlockedNotice conversation={conversation} name={name} />
         ) : (
-          <Deferred height={MESSAGE_BOX_HEIGHT}>
+          <Deferred fallback={<View style={styles.messageBoxPlaceholder} />}>
             <MessageBox conversationId={conversation.id} onSend={onSend} />
           </Deferred>
         )}
@@ -157,5 +157,6 @@ const styles = StyleSheet.create({
   busy: { height: TOUCH_SIZE },
   notices: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
   footer: { gap: space.sm, padding: space.md, paddingTop: space.xs },
+  messageBoxPlaceholder: { height: MESSAGE_BOX_HEIGHT },
   photo: { flex: 1 },
 });

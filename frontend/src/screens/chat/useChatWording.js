@@ -1,18 +1,20 @@
-import { isThisYear } from 'date-fns/isThisYear';
-import { isToday } from 'date-fns/isToday';
-import { isYesterday } from 'date-fns/isYesterday';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
+import { subDays } from 'date-fns/subDays';
 import { useTranslation } from 'react-i18next';
+import { useCurrentDay } from '../../hooks/useCurrentMinute';
 import { useFormat } from '../../hooks/useFormat';
 
 export function useChatWording() {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useCurrentDay();
   const formatTime = (value) => format.date(value, 'p');
 
   function formatDay(value) {
-    if (isToday(value)) return t('chat.today');
-    if (isYesterday(value)) return t('chat.yesterday');
-    return format.date(value, isThisYear(value) ? 'd MMM' : 'PP');
+    if (isSameDay(value, today)) return t('chat.today');
+    if (isSameDay(value, subDays(today, 1))) return t('chat.yesterday');
+    return format.date(value, isSameYear(value, today) ? 'd MMM' : 'PP');
   }
 
   /** Who the thread is with. An owner is also told which of their businesses it is about. */
@@ -25,7 +27,7 @@ export function useChatWording() {
   return {
     formatTime,
     formatDay,
-    formatTimeOrDay: (value) => (isToday(value) ? formatTime : formatDay)(value),
+    formatTimeOrDay: (value) => (isSameDay(value, today) ? formatTime : formatDay)(value),
     getOtherParty,
   };
 }

@@ -14,6 +14,7 @@ import { DemandRow } from './DemandRow';
 import { SentOffers } from './SentOffers';
 
 const VIEWS = ['requests', 'offers'];
+const VISIBLE_ROW_COUNT = 6;
 
 function NoDemand({ business }) {
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ function RequestFeed({ businessId, business }) {
     <PagedList
       query={useDemandFeedInfiniteQuery(businessId)}
       renderItem={({ item }) => <DemandRow request={item} businessId={businessId} />}
+      initialNumToRender={VISIBLE_ROW_COUNT}
       empty={<NoDemand business={business} />}
     />
   );
@@ -64,6 +66,7 @@ function BusinessDemand({ businessId }) {
         <HeaderToggle label={t('demand.view')} options={options} value={view} onChange={setView} />
       }
       scroll={false}
+      avoidsKeyboard={false}
     >
       {view === 'requests' ? (
         <RequestFeed businessId={businessId} business={business} />

@@ -41,7 +41,7 @@ export function FlowScreen() {
     </HeaderBand>
   );
   return (
-    <Screen header={header} scroll={false}>
+    <Screen header={header} scroll={false} avoidsKeyboard={false}>
       <View style={styles.notice}>
         <MovedNotice position={position} />
       </View>

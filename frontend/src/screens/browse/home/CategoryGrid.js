@@ -1,25 +1,40 @@
-import { CATEGORIES } from '@askaround/common/categories';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { Row } from '../../../components/Layout';
 import { CategoryTile } from '../../../components/Pictures';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
 import { space } from '../../../constants/theme';
-import { useOpenResults } from './useOpenResults';
+import { prefetchSearch } from '../../../services/searchApi';
+import { categoryOptions } from '../../../utils/categories';
+import { parseSearch } from '../results/useResultParams';
+
+/** Sends the category's search as the finger lands, and opens Results as it lifts. */
+function CategoryButton({ category, label }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const sendSearch = () => dispatch(prefetchSearch(parseSearch({ category })));
+  // The timer lets a reply that has arrived be stored first, so that Results renders only once.
+  const openResults = () => setTimeout(() => navigation.navigate('Results', { category }));
+  return (
+    // `delayPressIn` is 0 on phones already, and 50 ms by default in a browser.
+    <Tap delayPressIn={0} onPressIn={sendSearch} onPress={openResults} style={styles.cell}>
+      <CategoryTile category={category} size={62} />
+      <Text variant="tag" center>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
 
 export function CategoryGrid() {
   const { t } = useTranslation();
-  const openResults = useOpenResults();
   return (
     <Row wrap gap="none" style={styles.grid}>
-      {CATEGORIES.map((category) => (
-        <Tap key={category} onPress={() => openResults({ category })} style={styles.cell}>
-          <CategoryTile category={category} size={62} />
-          <Text variant="tag" center>
-            {t(`common.categories.${category}`)}
-          </Text>
-        </Tap>
+      {categoryOptions(t).map(({ value, label }) => (
+        <CategoryButton key={value} category={value} label={label} />
       ))}
     </Row>
   );

@@ -13,10 +13,11 @@ import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { space } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
+import { NEARBY_SELLERS } from '../../../store/nearbySellers';
 import { getWiderMatch } from '../../../utils/searchPages';
 import { SavedNotice } from '../SavedNotice';
 import { NoResults } from '../SearchFallbackActions';
-import { NEARBY_SELLERS, useNearbySellers } from './useNearbySellers';
+import { useNearbySellers } from './useNearbySellers';
 
 const VISIBLE_ROW_COUNT = 3;
 

@@ -3,15 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { Sheet } from '../../../components/Sheet';
-import { space, TOUCH_SIZE } from '../../../constants/theme';
+import { space } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { ActiveFilterChips } from './ActiveFilterChips';
 import { FilterSheet } from './FilterSheet';
 import { RESULT_TYPES } from './useResultParams';
-
-/** With two lines of chips. More filters or larger text make the bar taller. */
-export const FILTER_BAR_HEIGHT = space.sm + 2 * TOUCH_SIZE;
 
 const RADII_KM = [1, 2, 5, 10, 25, 50, 100];
 
@@ -75,11 +72,22 @@ const RadiusChip = memo(function RadiusChip({ radiusKm, onChange }) {
   );
 });
 
-function FiltersChip({ search, onChange }) {
+const FiltersChip = memo(function FiltersChip({ onOpenChange }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
-  const [isOpen, setOpen] = useState(false);
   const label = t('browse.filters.title');
+  return (
+    <Chip
+      label={isNarrow ? undefined : label}
+      aria-label={label}
+      icon="options-outline"
+      onPress={() => onOpenChange(true)}
+    />
+  );
+});
+
+function Filters({ search, onChange }) {
+  const [isOpen, setOpen] = useState(false);
 
   function applyFilters(filters) {
     setOpen(false);
@@ -88,12 +96,7 @@ function FiltersChip({ search, onChange }) {
 
   return (
     <>
-      <Chip
-        label={isNarrow ? undefined : label}
-        aria-label={label}
-        icon="options-outline"
-        onPress={() => setOpen(true)}
-      />
+      <FiltersChip onOpenChange={setOpen} />
       {isOpen && (
         <FilterSheet search={search} onApply={applyFilters} onClose={() => setOpen(false)} />
       )}
@@ -109,7 +112,7 @@ export function FilterBar({ search, conditions, onChange }) {
     <View style={[styles.bar, isNarrow && styles.narrowBar]}>
       <View style={styles.line}>
         <TypeChips type={search.type} onChange={onChange} />
-        <FiltersChip search={search} onChange={onChange} />
+        <Filters search={search} onChange={onChange} />
       </View>
       <View style={styles.line}>
         <RadiusChip radiusKm={search.radiusKm} onChange={onChange} />

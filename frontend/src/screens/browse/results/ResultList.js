@@ -3,7 +3,6 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { TextButton } from '../../../components/Button';
-import { Deferred } from '../../../components/Deferred';
 import { PagedList } from '../../../components/PagedList';
 import { PositionNeeded } from '../../../components/position/PositionNeeded';
 import { ResultRow } from '../../../components/results/ResultRow';
@@ -15,6 +14,18 @@ import { makeStyles } from '../../../hooks/useTheme';
 import { itemsOf } from '../../../utils/pages';
 import { getRowRoute } from '../../../utils/results';
 import { BandHeading, RelatedHeading } from '../ResultHeadings';
+
+/**
+ * Counts how often one search's rows have replaced another's. Those rows get a new list, which starts
+ * at the top and renders one viewport first.
+ */
+function useListRevision({ currentData, listKey }) {
+  const [shown, setShown] = useState({ listKey: null, revision: 0 });
+  if (currentData && shown.listKey !== listKey) {
+    setShown({ listKey, revision: shown.listKey ? shown.revision + 1 : 0 });
+  }
+  return shown.revision;
+}
 
 /**
  * The matches of a `useSearch` query under their band headings, then `aboveRelated` and the related
@@ -33,9 +44,7 @@ export function ResultList({ query, aboveRelated, onMoreFromSeller, ...listProps
   const rows = useMemo(() => itemsOf(data), [data]);
   const closest = data?.pages[0].closest;
 
-  // A new search's rows get a new list, which starts at the top and renders one viewport first.
-  const [listKey, setListKey] = useState(query.listKey);
-  if (query.currentData && listKey !== query.listKey) setListKey(query.listKey);
+  const listRevision = useListRevision(query);
 
   // Behind many boosts, the row may be too far down to have been loaded or measured.
   const openClosest = () => navigation.navigate(...getRowRoute(closest));
@@ -84,21 +93,13 @@ export function ResultList({ query, aboveRelated, onMoreFromSeller, ...listProps
 
   return (
     <PagedList
-      key={listKey}
+      key={listRevision}
       ref={listRef}
       testID="results"
       query={query}
       items={rows}
       renderItem={renderItem}
-      waiting={
-        query.position.status === 'needed' ? (
-          <PositionNeeded />
-        ) : (
-          <Deferred>
-            <Skeleton />
-          </Deferred>
-        )
-      }
+      waiting={query.position.status === 'needed' ? <PositionNeeded /> : <Skeleton />}
       initialNumToRender={4}
       maxToRenderPerBatch={4}
       windowSize={5}

@@ -3,7 +3,6 @@ import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { TextButton } from '../../../components/Button';
-import { Deferred } from '../../../components/Deferred';
 import { Notice } from '../../../components/Notice';
 import { MovedNotice } from '../../../components/position/MovedNotice';
 import { useSearch } from '../../../hooks/useSearch';
@@ -11,7 +10,7 @@ import { searched } from '../../../store/searchHistorySlice';
 import { getMatches, getWiderMatch, hasRelatedRows } from '../../../utils/searchPages';
 import { SavedNotice } from '../SavedNotice';
 import { EndOfMatches, NoExactMatch, NoResults } from '../SearchFallbackActions';
-import { FILTER_BAR_HEIGHT, FilterBar } from './FilterBar';
+import { FilterBar } from './FilterBar';
 import { RecentSearches } from './RecentSearches';
 import { ResultList } from './ResultList';
 import { ResultMapView } from './ResultMapView';
@@ -27,13 +26,12 @@ function useSaveQueryOnBlur(query) {
 }
 
 /** The filters and the results, as a list or on a map. */
-export function ResultsBody() {
+export function ResultsBody({ isPreloaded }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { setParams } = navigation;
-  const { search, view, photoUrl } = useResultParams();
+  const { search, view, photoUrl, setParams } = useResultParams();
   const isSettled = useIsQuerySettled(search.q);
-  const query = useSearch(search, { isCacheable: isSettled });
+  const query = useSearch(search, { isCacheable: isSettled, skip: isPreloaded });
   const data = query.latestData;
   const firstPage = data?.pages[0];
   const hasMatches = getMatches(data).length > 0;
@@ -74,9 +72,8 @@ export function ResultsBody() {
 
   return (
     <>
-      <Deferred height={FILTER_BAR_HEIGHT}>
-        <FilterBar search={search} conditions={firstPage?.conditions} onChange={setParams} />
-      </Deferred>
+      <FilterBar search={search} conditions={firstPage?.conditions} onChange={setParams} />
+
       {showsMap ? (
         <ResultMapView query={query} notices={notices} />
       ) : (

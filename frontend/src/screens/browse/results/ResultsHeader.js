@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Deferred } from '../../../components/Deferred';
 import { BackButton, HeaderBand } from '../../../components/Header';
 import { HeaderToggle } from '../../../components/HeaderToggle';
 import { Row } from '../../../components/Layout';
 import { PositionBar } from '../../../components/position/PositionBar';
-import { space, TOUCH_SIZE } from '../../../constants/theme';
+import { space } from '../../../constants/theme';
 import { searched } from '../../../store/searchHistorySlice';
 import { SearchInput } from '../SearchInput';
 import { PhotoSearchButton } from '../SearchPill';
@@ -15,11 +14,25 @@ import { useResultParams } from './useResultParams';
 
 const VIEWS = ['list', 'map'];
 
-export function ResultsHeader() {
+const PositionAndView = memo(function PositionAndView({ view, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Row spread>
+      <PositionBar />
+      <HeaderToggle
+        label={t('browse.show')}
+        options={VIEWS.map((value) => ({ value, label: t(`browse.${value}`) }))}
+        value={view}
+        onChange={(value) => onChange({ view: value })}
+      />
+    </Row>
+  );
+});
+
+export function ResultsHeader({ isPreloaded }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { setParams } = useNavigation();
-  const { search, view, isBlank } = useResultParams();
+  const { search, view, isBlank, setParams } = useResultParams();
   const scope = search.category && t(`common.categories.${search.category}`);
 
   function submitQuery(q) {
@@ -35,23 +48,14 @@ export function ResultsHeader() {
           query={search.q}
           label={t('browse.search')}
           placeholder={scope && t('browse.searchIn', { scope })}
-          shouldFocus={isBlank}
+          shouldFocus={isBlank && !isPreloaded}
           emptyAction={<PhotoSearchButton />}
           onChange={(q) => setParams(q ? { q } : { q, photoUrl: undefined })}
           onSubmit={submitQuery}
         />
       </Row>
-      <Deferred height={TOUCH_SIZE}>
-        <Row spread>
-          <PositionBar />
-          <HeaderToggle
-            label={t('browse.show')}
-            options={VIEWS.map((value) => ({ value, label: t(`browse.${value}`) }))}
-            value={view}
-            onChange={(value) => setParams({ view: value })}
-          />
-        </Row>
-      </Deferred>
+
+      <PositionAndView view={view} onChange={setParams} />
     </HeaderBand>
   );
 }

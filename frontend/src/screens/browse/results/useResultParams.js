@@ -1,7 +1,8 @@
 import { CATEGORIES } from '@askaround/common/categories';
 import { SEARCH_DEFAULTS } from '@askaround/common/searchConstants';
-import { useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 export const RESULT_TYPES = ['all', 'items', 'businesses'];
 
@@ -41,5 +42,7 @@ export function useResultParams() {
     // The photo that a photo search started from.
     photoUrl: params?.photoUrl,
     isBlank: !params,
+    // Stays the same when a preloaded screen opens, so that memoized controls don't re-render.
+    setParams: useLatestCallback(useNavigation().setParams),
   };
 }
