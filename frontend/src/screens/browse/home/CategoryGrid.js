@@ -16,8 +16,7 @@ function CategoryButton({ category, label }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const sendSearch = () => dispatch(prefetchSearch(parseSearch({ category })));
-  // The timer lets a reply that has arrived be stored first, so that Results renders only once.
-  const openResults = () => setTimeout(() => navigation.navigate('Results', { category }));
+  const openResults = () => navigation.navigate('Results', { category });
   return (
     // `delayPressIn` is 0 on phones already, and 50 ms by default in a browser.
     <Tap delayPressIn={0} onPressIn={sendSearch} onPress={openResults} style={styles.cell}>
