@@ -27,7 +27,7 @@ export function useOutboxSender() {
   const message = useSelector(selectNextMessage);
 
   useEffect(() => {
-    if (!message) return undefined;
+    if (!socket || !message) return undefined;
     const { conversationId, clientId, body, photoId, photoUrl, product } = message;
     const updateMessage = (changes) => dispatch(queuedMessageUpdated({ message, changes }));
 

@@ -1,18 +1,17 @@
-import { createContext, useContext, useEffect, useEffectEvent, useMemo } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent } from 'react';
 import { useDispatch } from 'react-redux';
 import { api } from '../services/api';
 import { i18n } from '../services/i18n';
 import { refreshAfterDisconnection } from '../store/queryRefresh';
 import { endRejectedSession } from '../store/sessionSlice';
 import { revokeQueuedTokens } from '../store/tokensToRevokeSlice';
-import { useServices } from './useServices';
 import { useToken } from './useSession';
 
 const RECONNECT_DELAY_MS = 2000;
 
 export const SocketContext = createContext(null);
 
-/** The signed-in person's socket. */
+/** The signed-in person's socket. It is null until the first screen has been drawn. */
 export const useSocket = () => useContext(SocketContext);
 
 export function useSocketEvent(name, handler) {
@@ -23,16 +22,6 @@ export function useSocketEvent(name, handler) {
     socket?.on(name, listener);
     return () => void socket?.off(name, listener);
   }, [socket, name]);
-}
-
-/** Creates one socket for each session, for `SocketContext`. `useSocketConnection` opens it. */
-export function useSessionSocket() {
-  const { server } = useServices();
-  const token = useToken();
-  return useMemo(
-    () => token && server.connect((send) => send({ token, language: i18n.language })),
-    [server, token],
-  );
 }
 
 /** Keeps the socket open while someone is signed in, and their data fresh through it. */

@@ -7,12 +7,13 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useSelector } from 'react-redux';
 import { Deferred } from '../components/Deferred';
 import { useReturnAfterExpiry } from '../hooks/useReturnAfterExpiry';
-import { SocketContext, useSessionSocket, useSocketConnection } from '../hooks/useSocket';
+import { useSocketConnection } from '../hooks/useSocket';
 import { useTheme } from '../hooks/useTheme';
 import { endRetryWindow } from '../services/writes';
 import { BackgroundWork } from './BackgroundWork';
 import { keepTabsAtStackRoot } from './keepTabsAtStackRoot';
 import { SCREENS } from './screens';
+import { SocketProvider } from './SocketProvider';
 import { TAB_NAMES, Tabs } from './Tabs';
 import { whileFocused } from './whileFocused';
 
@@ -76,7 +77,6 @@ function SocketConnection() {
 export function AppNavigator() {
   const authStage = useSelector(selectAuthStage);
   const isSignedIn = authStage === 'signedIn';
-  const socket = useSessionSocket();
   const navigationRef = useNavigationContainerRef();
   useReturnAfterExpiry(navigationRef);
   const { dark, colors } = useTheme();
@@ -92,7 +92,7 @@ export function AppNavigator() {
   }
 
   return (
-    <SocketContext value={socket}>
+    <SocketProvider>
       <NavigationContainer
         ref={navigationRef}
         linking={linking}
@@ -116,6 +116,6 @@ export function AppNavigator() {
           <SocketConnection />
         </Deferred>
       </NavigationContainer>
-    </SocketContext>
+    </SocketProvider>
   );
 }

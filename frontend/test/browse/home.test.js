@@ -26,7 +26,7 @@ async function restartHome({ fix, searchReply }) {
 test('Home shows its saved sellers, marked, before the API replies', async () => {
   await restartHome({ fix: IKEJA, searchReply: neverReply });
   expect(screen.getByText('Ember Kitchen')).toBeOnTheScreen();
-  expect(screen.getByText('Saved just now. Updating…')).toBeOnTheScreen();
+  expect(screen.getByText('Saved results. Updating…')).toBeOnTheScreen();
 });
 
 test('the reply replaces the saved sellers and their mark', async () => {

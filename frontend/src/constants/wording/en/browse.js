@@ -6,7 +6,7 @@ export default {
   photoSearch: 'Search with a photo',
   sellersNear: 'Sellers near you',
   within: 'Within {{radius}}',
-  updating: 'Saved {{age}}. Updating…',
+  updating: 'Saved results. Updating…',
   listBusiness: 'Sell here? List your business',
   kind: 'Items or sellers',
   types: { all: 'All', items: 'Items', businesses: 'Sellers' },

@@ -6,7 +6,7 @@ export default {
   photoSearch: 'Chercher avec une photo',
   sellersNear: 'Vendeurs à proximité',
   within: 'Dans un rayon de {{radius}}',
-  updating: 'Enregistrés {{age}}. Mise à jour…',
+  updating: 'Résultats enregistrés. Mise à jour…',
   listBusiness: 'Inscrire mon commerce',
   kind: 'Articles ou vendeurs',
   types: { all: 'Tout', items: 'Articles', businesses: 'Vendeurs' },

@@ -19,18 +19,19 @@ import { SavedNotice } from '../SavedNotice';
 import { NoResults } from '../SearchFallbackActions';
 import { useNearbySellers } from './useNearbySellers';
 
-const VISIBLE_ROW_COUNT = 3;
+// What a phone shows between the categories and the tab bar.
+const VISIBLE_ROW_COUNT = 2;
 
 const renderSeller = ({ item }) => <ResultRow row={item} />;
 
 /** Marks a placeholder. It always takes one line, so that rows don't move when the reply arrives. */
-function Caption({ placeholder }) {
+function Caption({ isPlaceholder }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <Text variant="small" tone="muted" lines={1} style={styles.caption}>
-      {placeholder
-        ? t('browse.updating', { age: format.ago(placeholder.at) })
+      {isPlaceholder
+        ? t('browse.updating')
         : t('browse.within', { radius: format.distance(NEARBY_SELLERS.radiusKm * 1000) })}
     </Text>
   );
@@ -60,7 +61,7 @@ export function NearbySellers({ children }) {
             title={t('browse.sellersNear')}
             action={<TextButton label={t('common.seeAll')} onPress={openAllSellers} />}
           >
-            <Caption placeholder={sellers.placeholder} />
+            <Caption isPlaceholder={Boolean(sellers.placeholder)} />
             <MovedNotice position={sellers.position} />
             {sellers.saved && <SavedNotice saved={sellers.saved} />}
           </Section>
