@@ -36,7 +36,8 @@ function watchConnectivity(dispatch, { onOnline, onOffline }) {
 
 async function prepareStore(services) {
   const store = await openStore(services);
-  await withTimeout(store.dispatch(prefetchHome()), PREFETCH_TIMEOUT_MS);
+  // A failed prefetch must not leave the splash screen up.
+  await withTimeout(store.dispatch(prefetchHome()), PREFETCH_TIMEOUT_MS).catch(console.error);
   return store;
 }
 

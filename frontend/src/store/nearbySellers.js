@@ -10,7 +10,7 @@ const CACHE_KEY = getSearchKey(NEARBY_SELLERS);
 
 /** `saved`, if it was measured from within `maxMetres` of `origin`. */
 export const keepIfNear = (saved, origin, maxMetres) =>
-  saved && origin && metresBetween(saved.origin, origin) <= maxMetres ? saved : undefined;
+  saved?.origin && origin && metresBetween(saved.origin, origin) <= maxMetres ? saved : undefined;
 
 /** The sellers last saved for the spot at `origin`, which Home shows until its first reply. */
 export const selectPlaceholderSellers = (state, origin) =>

@@ -41,6 +41,14 @@ describe('a start', () => {
     expect(callsTo('GET /search')).toEqual([]);
   });
 
+  test('shows Home although its prefetch fails', async () => {
+    const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const locate = jest.fn(positionStandIn.locate).mockRejectedValueOnce(new Error('No service'));
+    await openHome({ position: { ...positionStandIn, locate } });
+    expect(logError).toHaveBeenCalledWith(new Error('No service'));
+    logError.mockRestore();
+  });
+
   test('shows Home although the position never arrives', async () => {
     await renderApp('/', { position: { ...positionStandIn, locate: () => new Promise(() => {}) } });
     expect(await screen.findByText('Sellers near you', {}, { timeout: 500 })).toBeOnTheScreen();
