@@ -14,6 +14,12 @@ const ACTIONS = {
   refer: (actor, other) => actor.post('/me/referral', { code: other.user.referralCode }),
   boost: (actor, _other, pick) => boost(actor, actor.products[pick].id, [1, 3, 7][pick]),
   removeProduct: (actor, _other, pick) => actor.delete(`/products/${actor.products[pick].id}`),
+  // In sequence, so that a refund does not depend on the order in which concurrent calls commit.
+  async removeBoostedProduct(actor, other, pick) {
+    await ACTIONS.topUp(actor, other, pick);
+    await boost(actor, actor.products[pick].id, 3);
+    await ACTIONS.removeProduct(actor, other, pick);
+  },
   async raise(actor) {
     const request = { category: 'stuffs', text: 'A second-hand bicycle', ...ORIGIN };
     const { id } = await actor.post('/requests', request);
