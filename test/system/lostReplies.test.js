@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApi } from '../helpers/api.js';
 import { ACTIONS, CALLS, makeCall } from '../helpers/callTable.js';
+import { waitForLockWaiters } from '../helpers/locks.js';
 import { openMarket } from '../helpers/market.js';
-import { waitUntil } from '../helpers/waitUntil.js';
 
 const api = await startTestApi();
 after(api.close);
@@ -12,24 +12,15 @@ const settleWrite = (client, idempotencyKey) => client.post('/writes/settle', { 
 const renameUser = (client, key) =>
   client.patch('/me', { name: 'Ada' }, { 'Idempotency-Key': key });
 
-const waitForBlockedQueries = (expectedCount) =>
-  waitUntil(async () => {
-    const { count } = await api.db.row(
-      `SELECT count(*) FROM pg_stat_activity
-       WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-    );
-    assert.equal(count, expectedCount);
-  });
-
 test('settling waits for the outcome of a write that is in progress', async () => {
   const client = await api.signIn();
   const calls = [];
   await api.db.transaction(async (db) => {
     await db.rows('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [client.user.id]);
     calls.push(renameUser(client, 'slow'));
-    await waitForBlockedQueries(1);
+    await waitForLockWaiters(api.db, 1);
     calls.push(settleWrite(client, 'slow'));
-    await waitForBlockedQueries(2);
+    await waitForLockWaiters(api.db, 2);
   });
   const [reply, outcome] = await Promise.all(calls);
   assert.deepEqual(outcome, { committed: true, reply });

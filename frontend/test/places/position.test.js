@@ -69,7 +69,7 @@ async function waitForPlaceName() {
 }
 
 const setAppState = (state) => settle(() => AppState.addEventListener.mock.lastCall[1](state));
-const restart = () => screen.unmountAsync().then(startApp);
+const restartApp = () => screen.unmountAsync().then(startApp);
 const getPosition = () => JSON.parse(screen.getByTestId('position').props.children);
 
 async function chooseTabua() {
@@ -102,12 +102,12 @@ test('zero is a position, and a distant town does not lend it a name', async () 
 test('a refusal asks for a town, and no restart prompts again', async () => {
   setPermission('denied');
   await startApp();
-  await restart();
+  await restartApp();
   expect(screen.getByText('Askaround can’t see your position')).toBeVisible();
   await press('Choose a town');
   await chooseTabua();
 
-  await restart();
+  await restartApp();
   expect(screen.getByText('Near Tábua')).toBeVisible();
   expect(getPosition().origin).toEqual(TABUA);
   expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
@@ -225,7 +225,7 @@ test('a new search measures from where the buyer is now', async () => {
 test('a restart elsewhere uses the fresh position', async () => {
   await startApp();
   Location.getCurrentPositionAsync.mockResolvedValue(toLocation(ABUJA));
-  await restart();
+  await restartApp();
   expect(getPosition().origin).toEqual(ABUJA);
   expect(screen.getByText('Near you, Abuja')).toBeVisible();
 });
@@ -233,7 +233,7 @@ test('a restart elsewhere uses the fresh position', async () => {
 test('a restart measures from the previous run’s position only once the device is slow', async () => {
   await startApp();
   deferPosition();
-  await restart();
+  await restartApp();
   expect(getPosition().origin).toBeNull();
   await settle(null, 5000);
   expect(screen.getByText('Last position, Ikeja')).toBeVisible();
@@ -242,7 +242,7 @@ test('a restart measures from the previous run’s position only once the device
 test('the origin’s name outlasts a restart, so the town list need not load', async () => {
   await startApp();
   deferPosition();
-  const store = await restart();
+  const store = await restartApp();
   expect(store.getState().position.namedPlace).toEqual({ point: IKEJA, name: 'Ikeja' });
 });
 
@@ -275,7 +275,7 @@ test.each([
   const store = await startApp();
   await settle(() => store.dispatch(createAction(ABUJA)));
   expect(getPosition().origin).toEqual(ABUJA);
-  await restart();
+  await restartApp();
   expect(getPosition().origin).toEqual(expected);
 });
 

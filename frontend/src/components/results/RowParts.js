@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space, TOUCH_SIZE } from '../../constants/theme';
+import { TOUCH_SIZE } from '../../constants/theme';
 import { useToast } from '../../hooks/usePrompts';
 import { Icon } from '../Icon';
+import { Row } from '../Layout';
 import { VerifiedTag } from '../Tag';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
@@ -11,10 +12,10 @@ import { useDistanceText } from './useRowText';
 /** `text` is a result of `useDistanceText`. */
 export function DistanceLabel({ text }) {
   return (
-    <View style={styles.distance}>
+    <Row gap="xs">
       <Icon name="navigate" size={12} tone="accent" />
       <Text variant="label">{text}</Text>
-    </View>
+    </Row>
   );
 }
 
@@ -47,7 +48,6 @@ export function BoostExplainer({ name, style }) {
 }
 
 const styles = StyleSheet.create({
-  distance: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   seller: {
     flexDirection: 'row',
     flexWrap: 'wrap',

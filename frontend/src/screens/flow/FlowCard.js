@@ -9,7 +9,7 @@ import { SaveButton } from '../../components/flow/SaveButton';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
 import { Picture } from '../../components/Pictures';
-import { BoostExplainer, Distance, SellerName } from '../../components/results/RowParts';
+import { BoostExplainer, DistanceLabel, SellerName } from '../../components/results/RowParts';
 import { useRowText } from '../../components/results/useRowText';
 import { BoostedTag } from '../../components/Tag';
 import { Tap } from '../../components/Tap';
@@ -45,7 +45,7 @@ export const FlowCard = memo(function FlowCard({ row, isOwn }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { navigate } = useNavigation();
-  const { price, openStatus, branchLine, accessibilityLabel } = useRowText(row);
+  const { price, distance, openStatus, branchLine, accessibilityLabel } = useRowText(row);
   const { id: businessId, name: seller } = row.business;
   return (
     <Card gap="none" style={styles.card}>
@@ -63,7 +63,7 @@ export const FlowCard = memo(function FlowCard({ row, isOwn }) {
             <Text variant="title" tone="accent">
               {price}
             </Text>
-            <Distance metres={row.distanceM} />
+            <DistanceLabel text={distance} />
           </Row>
           <SellerName business={row.business} variant="strong" />
           <Text variant="small" tone="muted" lines={2}>
