@@ -22,10 +22,21 @@ async function photographCode(holder) {
   return holder.page.getByRole('img', { name: 'QR code for this handoff' }).screenshot();
 }
 
+async function openScanner(api, buyer) {
+  const order = await orderFrom(await openShop(api), buyer.client);
+  await buyer.page.goto(`/order/${order.id}/scan`);
+}
+
+const breakCamera = ({ context }) =>
+  context.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Could not start video source', 'NotReadableError'));
+  });
+
 test('acceptance 8: a courier scans leg 1 and the buyer leg 2, and leg 1’s code is then refused', async ({
   api,
   person,
-  holdUp,
+  setCameraPicture,
 }) => {
   test.slow();
   const seller = await openShop(api);
@@ -51,12 +62,12 @@ test('acceptance 8: a courier scans leg 1 and the buyer leg 2, and leg 1’s cod
   await expectText(courier, '4 Palm Close');
 
   const firstCode = await photographCode(owner);
-  await holdUp(firstCode);
+  await setCameraPicture(firstCode);
   await press(courier, 'Scan to receive');
   await expectText(owner, 'Handed over to Tunde Bello');
   await expectText(courier, 'In transit');
 
-  await holdUp(await photographCode(courier));
+  await setCameraPicture(await photographCode(courier));
   await expectAccessible(courier.page);
   await press(buyer, 'Jollof tray');
   await press(buyer, 'Scan to receive');
@@ -64,7 +75,7 @@ test('acceptance 8: a courier scans leg 1 and the buyer leg 2, and leg 1’s cod
   await expectText(courier, 'Handed over to Chioma Eze');
   expect((await seller.owner.get(`/orders/${order.id}`)).status).toBe('delivered');
 
-  await holdUp(firstCode);
+  await setCameraPicture(firstCode);
   await courier.page.goto(`/order/${order.id}/scan`);
   await expectText(courier, 'This code is not for this order');
   await expectAccessible(courier.page);
@@ -107,12 +118,9 @@ test('a buyer orders from a product, meets a changed price, and cancels', async 
   expect(await stockOf(api, seller)).toBe(5);
 });
 
-test('an accepted loan shows its terms, and a refused camera says how to allow it', async ({
-  api,
-  person,
-}) => {
+test('an accepted loan shows its terms', async ({ api, person }) => {
   const lender = await openShop(api, {}, { categories: ['cash'], verification: 'verified' });
-  const buyer = await person({ permissions: [] });
+  const buyer = await person();
   const extras = { amount: 5_000_000, termMonths: 6 };
   const request = await askFor(buyer.client, { category: 'cash', extras });
   const terms = { price: 5_000_000, termMonths: 6, totalRepayable: 5_600_000 };
@@ -121,20 +129,51 @@ test('an accepted loan shows its terms, and a refused camera says how to allow i
   await buyer.page.goto(`/checkout?offerId=${offer.id}`);
   await press(buyer, 'Accept and order');
   for (const text of ['Placed', '6 months', '₦56,000']) await expectText(buyer, text);
-  await press(buyer, 'Scan to receive');
+});
+
+test('a refused camera says how to allow it', async ({ api, person }) => {
+  const buyer = await person({ permissions: [] });
+  await openScanner(api, buyer);
   await expectText(buyer, /Open this site’s settings from the address bar, and allow the camera/);
 });
 
 test('a broken camera is named as the problem, with the way out', async ({ api, person }) => {
   const buyer = await person(WITH_CAMERA);
-  const order = await orderFrom(await openShop(api), buyer.client);
-  await buyer.context.addInitScript(() => {
-    navigator.mediaDevices.getUserMedia = () =>
-      Promise.reject(new DOMException('Could not start video source', 'NotReadableError'));
-  });
-  await buyer.page.goto(`/order/${order.id}/scan`);
+  await breakCamera(buyer);
+  await openScanner(api, buyer);
   await expectText(buyer, 'The camera isn’t working');
   await expectText(buyer, /sign in on another phone/);
+});
+
+test('a broken camera is never shown as a refused one', async ({ api, person }) => {
+  const buyer = await person(WITH_CAMERA);
+  await breakCamera(buyer);
+  await buyer.context.addInitScript(() => {
+    globalThis.renderedText = '';
+    const observer = new MutationObserver(() => {
+      globalThis.renderedText += document.body?.textContent;
+    });
+    observer.observe(document, { subtree: true, childList: true, characterData: true });
+  });
+  await openScanner(api, buyer);
+  await expectText(buyer, 'The camera isn’t working');
+  const renderedText = await buyer.page.evaluate(() => globalThis.renderedText);
+  expect(renderedText).toContain('The camera isn’t working');
+  expect(renderedText).not.toContain('Camera access is off');
+});
+
+test('Retry on a camera that works again but is refused says how to allow it', async ({
+  api,
+  person,
+}) => {
+  const buyer = await person({ permissions: [] });
+  await breakCamera(buyer);
+  await openScanner(api, buyer);
+  await expectText(buyer, 'The camera isn’t working');
+
+  await buyer.page.evaluate(() => delete navigator.mediaDevices.getUserMedia);
+  await press(buyer, 'Retry');
+  await expectText(buyer, /^Camera access is off/);
 });
 
 test('an owner takes an order back, and its courier’s screen drops the address', async ({

@@ -6,7 +6,8 @@ import { launchOptions } from './chromium.js';
 import { test as base } from './fixtures.js';
 
 const [WIDTH, HEIGHT] = [640, 480];
-const NO_COLOUR = 128;
+const NEUTRAL_CHROMA = 128;
+const BLANK_PICTURE = { create: { width: WIDTH, height: HEIGHT, channels: 3, background: 'grey' } };
 
 /** A picture as a grey Y4M video of one frame, which Chromium plays in a loop. */
 async function toVideo(picture) {
@@ -18,11 +19,11 @@ async function toVideo(picture) {
   return Buffer.concat([
     Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`),
     brightness,
-    Buffer.alloc(brightness.length / 2, NO_COLOUR),
+    Buffer.alloc(brightness.length / 2, NEUTRAL_CHROMA),
   ]);
 }
 
-/** Tests whose browser has a camera. It sees the last picture given to `holdUp` before it starts. */
+/** Tests whose browser has a camera. It shows the last `setCameraPicture` before it starts. */
 export const test = base.extend({
   videoFile: [
     // eslint-disable-next-line no-empty-pattern
@@ -47,10 +48,17 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  holdUp: ({ videoFile }, provide) =>
-    provide(async (picture) => {
-      // Renamed into place, since a camera that is still closing may have the old file mapped.
-      await writeFile(`${videoFile}.next`, await toVideo(picture));
-      await rename(`${videoFile}.next`, videoFile);
-    }),
+  // Automatic, because Chromium reports no camera at all while `videoFile` is missing.
+  setCameraPicture: [
+    async ({ videoFile }, provide) => {
+      async function setCameraPicture(picture) {
+        // Replaced by a rename, since a camera that is still closing may have the old file mapped.
+        await writeFile(`${videoFile}.next`, await toVideo(picture));
+        await rename(`${videoFile}.next`, videoFile);
+      }
+      await setCameraPicture(BLANK_PICTURE);
+      await provide(setCameraPicture);
+    },
+    { auto: true },
+  ],
 });

@@ -11,7 +11,7 @@ import { radius } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useToast } from '../../hooks/usePrompts';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
-import { CameraView, detectCameraFault, useCameraPermissions } from '../../services/camera';
+import { CameraView, useCameraPermissions } from '../../services/camera';
 import { useScanHandoffCodeMutation } from '../../services/ordersApi';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };
@@ -44,12 +44,8 @@ function CameraFault({ onRetry }) {
   );
 }
 
-function CameraNeeded({ status, canAskAgain, requestPermission }) {
+function CameraNeeded({ status, canAskAgain, hasFault, requestPermission }) {
   const { t } = useTranslation();
-  const [hasFault, setFault] = useState(false);
-  useEffect(() => {
-    if (status === 'denied') detectCameraFault().then(setFault);
-  }, [status]);
   if (hasFault) return <CameraFault onRetry={requestPermission} />;
 
   const howToAllow = Platform.select({ web: 'allowInBrowser', default: 'allowInSettings' });
