@@ -65,6 +65,8 @@ export function PagedList({ query, items, header, waiting, empty, end, style, ..
         }
         refreshing={isPulled}
         onRefresh={pull}
+        // In viewports of mounted rows. The default is 21.
+        windowSize={5}
         onEndReachedThreshold={2}
         // Left unset while it can't be acted on, since FlatList reports each end only once.
         onEndReached={hasNextPage && !isFetching && !error ? () => fetchNextPage() : undefined}

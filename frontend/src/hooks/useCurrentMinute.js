@@ -20,7 +20,8 @@ function notifyListeners() {
   for (const listener of listeners) listener();
 }
 
-function subscribeToMinute(listener) {
+/** Calls `listener` at the start of each minute, until the returned function is called. */
+export function subscribeToMinute(listener) {
   if (listeners.size === 0) {
     scheduleTick();
     // Timers are suspended while the app is in the background.

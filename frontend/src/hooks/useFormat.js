@@ -4,8 +4,6 @@ import { useSelector } from 'react-redux';
 import { i18n } from '../services/i18n';
 import { formatDate, formatDistance, formatNumber, formatSpan } from '../utils/format';
 
-const MINUTE_MS = 60_000;
-
 const getFormatters = memoize(
   (language, localCurrency) => ({
     language,
@@ -16,10 +14,6 @@ const getFormatters = memoize(
     date: (value, pattern = 'PP') => formatDate(value, pattern, language),
     dateTime: (value) => formatDate(value, 'd MMM, p', language),
     left: (value) => i18n.t('common.timeLeft', { time: formatSpan(value, language) }),
-    ago: (value) =>
-      Date.now() - new Date(value) < MINUTE_MS
-        ? i18n.t('common.justNow')
-        : formatSpan(value, language, { addSuffix: true }),
   }),
   (...key) => key.join(),
 );

@@ -70,3 +70,11 @@ test('an empty Home invites listing a business', async () => {
   await press(/List your business/);
   expect(await screen.findByLabelText('Business name')).toBeOnTheScreen();
 });
+
+test('the greeting follows the time of day while Home stays open', async () => {
+  jest.setSystemTime(new Date(2027, 2, 1, 11, 59));
+  await renderApp('/', { replies: { 'GET /requests': page([]), 'GET /search': page([seller]) } });
+  await screen.findByText('Good morning');
+  await settle(undefined, 60_000);
+  expect(screen.getByText('Good afternoon')).toBeOnTheScreen();
+});

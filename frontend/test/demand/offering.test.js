@@ -43,6 +43,13 @@ test('the feed reloads when told to', async () => {
   expect(await screen.findByText('82% match')).toBeOnTheScreen();
 });
 
+test('a request’s age keeps counting while the feed is open', async () => {
+  await renderAsOwner('/demand', { 'GET /requests/feed': page([demand()]) });
+  await screen.findByText(/just now/i);
+  await settle(undefined, 5 * 60_000);
+  expect(screen.getByText('Food · 5 minutes ago')).toBeOnTheScreen();
+});
+
 test('a loan needs a verified business, and repays at least what it lends', async () => {
   const loan = demand({ category: 'cash', extras: { amount: 5_000_000, termMonths: 6 } });
   const { socket, script, callsTo } = await renderAsOwner('/demand/r1', {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlaceName } from '../../hooks/usePlaceName';
+import { useTimeAgo } from '../../hooks/useTimeAgo';
 import { Card } from '../Card';
 import { Divider, Row, Stack } from '../Layout';
 import { CategoryTile, Picture, Tile } from '../Pictures';
@@ -62,13 +63,14 @@ export function RequestCard({ request }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { category, status, photos, budget, currency, radiusKm, distanceM } = request;
+  const age = useTimeAgo(request.createdAt);
   return (
     <Card gap="md">
       <Row gap="md">
         <CategoryTile category={category} size={48} />
         <Stack gap="xs" grow>
           <Text variant="small" tone="muted">
-            {t(`common.categories.${category}`)} · {format.ago(request.createdAt)}
+            {t(`common.categories.${category}`)} · {age}
           </Text>
           <Row wrap gap="xs">
             <RequestTag request={{ status, orderCancelledBy: request.orderCancelledBy }} />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { useHasPassed } from '../../hooks/useDeadline';
 import { useRequestWithExpiry } from '../../hooks/useExpiry';
-import { useFormat } from '../../hooks/useFormat';
+import { useTimeAgo } from '../../hooks/useTimeAgo';
 import { api } from '../../services/api';
 import { Card } from '../Card';
 import { RaisedTag, RequestTag } from '../demand/Tags';
@@ -13,13 +13,17 @@ import { CategoryTile } from '../Pictures';
 import { Text } from '../Text';
 
 /** One of the buyer's requests in a list. A `compact` one has one line of text and no picture. */
-export function RequestSummary({ request: loadedRequest, compact, style }) {
-  const format = useFormat();
+export const RequestSummary = memo(function RequestSummary({
+  request: loadedRequest,
+  compact,
+  style,
+}) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const request = useRequestWithExpiry(loadedRequest);
   const { id, category, photos, status } = request;
   const isOfferCountStale = useHasPassed(request.offerCountValidUntil);
+  const age = useTimeAgo(request.createdAt);
 
   useEffect(() => {
     if (isOfferCountStale) dispatch(api.util.invalidateTags(['Request']));
@@ -42,7 +46,7 @@ export function RequestSummary({ request: loadedRequest, compact, style }) {
               <TimeLeft deadline={request.expiresAt} />
             ) : (
               <Text variant="small" tone="muted">
-                {format.ago(request.createdAt)}
+                {age}
               </Text>
             )}
           </Row>
@@ -50,4 +54,4 @@ export function RequestSummary({ request: loadedRequest, compact, style }) {
       </Row>
     </Card>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,8 +11,8 @@ import { Screen } from '../../components/Screen';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
-import { useFormat } from '../../hooks/useFormat';
 import { useOpenNotification } from '../../hooks/useOpenNotification';
+import { useTimeAgo } from '../../hooks/useTimeAgo';
 import { useUnreadNotifications } from '../../hooks/useUnreadNotifications';
 import {
   useMarkNotificationsReadMutation,
@@ -27,10 +28,10 @@ const ICONS_BY_SUBJECT = {
   moderation: 'flag',
 };
 
-function NotificationRow({ notification, onOpen }) {
+const NotificationRow = memo(function NotificationRow({ notification, onOpen }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { subject, title, body, isRead, createdAt } = notification;
+  const age = useTimeAgo(createdAt);
   return (
     <Card onPress={() => onOpen(notification)}>
       <Row gap="md">
@@ -48,7 +49,7 @@ function NotificationRow({ notification, onOpen }) {
           )}
           <Row spread>
             <Text variant="small" tone="muted">
-              {format.ago(createdAt)}
+              {age}
             </Text>
             {!isRead && <Tag label={t('notifications.unread')} />}
           </Row>
@@ -56,7 +57,7 @@ function NotificationRow({ notification, onOpen }) {
       </Row>
     </Card>
   );
-}
+});
 
 export function NotificationsScreen() {
   const { t } = useTranslation();

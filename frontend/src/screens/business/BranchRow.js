@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { OpenStatusText, useOpenStatus } from '../../components/branch/OpenStatus';
@@ -11,7 +12,7 @@ import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
 import { CardFooter } from './CardFooter';
 
-export function BranchRow({ branch, onEdit, onEditClosure, onRemove }) {
+export const BranchRow = memo(function BranchRow({ branch, onEdit, onEditClosure, onRemove }) {
   const { t } = useTranslation();
   const status = useOpenStatus(branch);
   const { name, address, phone, hours } = branch;
@@ -20,7 +21,7 @@ export function BranchRow({ branch, onEdit, onEditClosure, onRemove }) {
   const details = [address, phone, !status && (hours || t('business.branches.noHours'))];
   return (
     <Card gap="none" style={styles.card}>
-      <Tap onPress={onEdit} style={styles.main}>
+      <Tap onPress={() => onEdit(branch.id)} style={styles.main}>
         <Tile icon="location" tint={isClosed ? 'grey' : 'teal'} size={48} />
         <Stack gap="none" grow>
           <Text variant="strong">{name}</Text>
@@ -38,20 +39,20 @@ export function BranchRow({ branch, onEdit, onEditClosure, onRemove }) {
           icon="calendar-outline"
           label={closureAction}
           aria-label={`${closureAction}, ${name}`}
-          onPress={onEditClosure}
+          onPress={() => onEditClosure(branch)}
         />
         <IconButton
           icon="trash-outline"
           size={20}
           tone="muted"
           label={t('business.removal.open', { name })}
-          onPress={onRemove}
+          onPress={() => onRemove(branch)}
           style={styles.remove}
         />
       </CardFooter>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0 },

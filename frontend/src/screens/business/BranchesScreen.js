@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OwnerGate } from '../../components/business/OwnerGate';
 import { Button } from '../../components/Button';
@@ -21,8 +21,10 @@ function Branches({ business }) {
   const [branchToClose, setBranchToClose] = useState(null);
   const [branchToRemove, setBranchToRemove] = useState(null);
   const branches = useBranchesNearInfiniteQuery({ businessId, q });
-  const openForm = (branchId) =>
-    navigation.navigate('BranchForm', { businessId, ...(branchId && { branchId }) });
+  const openForm = useCallback(
+    (branchId) => navigation.navigate('BranchForm', { businessId, ...(branchId && { branchId }) }),
+    [navigation, businessId],
+  );
   return (
     <Screen
       title={t('business.branches.title')}
@@ -50,9 +52,9 @@ function Branches({ business }) {
         renderItem={({ item }) => (
           <BranchRow
             branch={item}
-            onEdit={() => openForm(item.id)}
-            onEditClosure={() => setBranchToClose(item)}
-            onRemove={() => setBranchToRemove(item)}
+            onEdit={openForm}
+            onEditClosure={setBranchToClose}
+            onRemove={setBranchToRemove}
           />
         )}
         empty={

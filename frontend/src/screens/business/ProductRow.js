@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TextButton } from '../../components/Button';
@@ -49,14 +50,14 @@ function ProductActions({ product, isBoosted, onEditSoldOut }) {
         <TextButton
           label={soldOutLabel}
           aria-label={`${soldOutLabel}, ${title}`}
-          onPress={onEditSoldOut}
+          onPress={() => onEditSoldOut(product)}
         />
       )}
     </CardFooter>
   );
 }
 
-export function ProductRow({ product, onEditSoldOut }) {
+export const ProductRow = memo(function ProductRow({ product, onEditSoldOut }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -93,7 +94,7 @@ export function ProductRow({ product, onEditSoldOut }) {
       <ProductActions product={product} isBoosted={isBoosted} onEditSoldOut={onEditSoldOut} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0 },

@@ -16,6 +16,8 @@ import { ProductRow } from './ProductRow';
 import { SoldOutSheet } from './SoldOutSheet';
 import { StaffNotice } from './StaffNotice';
 
+const VISIBLE_ROW_COUNT = 4;
+
 function Overview({ business, show, onShow, ...find }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -67,9 +69,8 @@ function ProductList({ businessId, onAdd, onEditSoldOut }) {
           <Overview business={business} show={show} onShow={setShow} words={q} onFind={setQ} />
         )
       }
-      renderItem={({ item }) => (
-        <ProductRow product={item} onEditSoldOut={() => onEditSoldOut(item)} />
-      )}
+      renderItem={({ item }) => <ProductRow product={item} onEditSoldOut={onEditSoldOut} />}
+      initialNumToRender={VISIBLE_ROW_COUNT}
       empty={
         q || show === 'boosted' ? (
           <EmptyState

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
@@ -22,7 +23,7 @@ function describeSubject(t, { kind, reason, note, title, refId, userId }) {
   return title ?? t('credits.subjects.deleted');
 }
 
-export function LedgerLine({ line }) {
+export const LedgerLine = memo(function LedgerLine({ line }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { kind, reason, amount, businessName, createdAt } = line;
@@ -53,6 +54,6 @@ export function LedgerLine({ line }) {
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ line: { padding: space.md, paddingRight: space.lg } });

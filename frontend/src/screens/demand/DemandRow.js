@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
 import { useRequestWithExpiry } from '../../hooks/useExpiry';
 import { useFormat } from '../../hooks/useFormat';
+import { useTimeAgo } from '../../hooks/useTimeAgo';
 
 function RelevanceTag({ request }) {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export const DemandRow = memo(function DemandRow({ request: loadedRequest, busin
   const navigation = useNavigation();
   const request = useRequestWithExpiry(loadedRequest);
   const { id: requestId, category, offer, budget } = request;
+  const age = useTimeAgo(request.createdAt);
   return (
     <Card
       onPress={() => navigation.navigate('MakeOffer', { requestId, businessId })}
@@ -50,7 +52,7 @@ export const DemandRow = memo(function DemandRow({ request: loadedRequest, busin
         )}
         <Row spread>
           <Text variant="small" tone="muted">
-            {t(`common.categories.${category}`)} · {format.ago(request.createdAt)}
+            {t(`common.categories.${category}`)} · {age}
           </Text>
           <Distance metres={request.distanceM} />
         </Row>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/Chip';
@@ -11,16 +11,18 @@ import { CategoryTile } from '../../components/Pictures';
 import { Text } from '../../components/Text';
 import { useOfferWithExpiry } from '../../hooks/useExpiry';
 import { useFormat } from '../../hooks/useFormat';
+import { useTimeAgo } from '../../hooks/useTimeAgo';
 import { useSentOffersInfiniteQuery } from '../../services/demandApi';
 
 const FILTERS = ['all', 'sent', 'accepted', 'declined'];
 
-function SentOfferRow({ offer: loadedOffer }) {
+const SentOfferRow = memo(function SentOfferRow({ offer: loadedOffer }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const offer = useOfferWithExpiry(loadedOffer);
   const { requestId, businessId } = offer;
+  const age = useTimeAgo(offer.createdAt);
   return (
     <Card onPress={() => navigation.navigate('MakeOffer', { requestId, businessId })}>
       <Row gap="md">
@@ -30,7 +32,7 @@ function SentOfferRow({ offer: loadedOffer }) {
             {offer.requestText ?? t('demand.sent.removedRequest')}
           </Text>
           <Text variant="small" tone="muted" lines={2}>
-            {[offer.title, format.ago(offer.createdAt)].filter(Boolean).join(' · ')}
+            {[offer.title, age].filter(Boolean).join(' · ')}
           </Text>
           <Row spread wrap gap="xs">
             <Text variant="price" tone="accent">
@@ -42,7 +44,7 @@ function SentOfferRow({ offer: loadedOffer }) {
       </Row>
     </Card>
   );
-}
+});
 
 /** The offers that a business has made, newest first. */
 export function SentOffers({ businessId }) {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -19,7 +20,7 @@ import { usePosition } from '../../hooks/usePosition';
 import { useImpressionTracking } from '../../hooks/useProductEvents';
 import { useSavedInfiniteQuery } from '../../services/flowApi';
 
-function SavedRow({ product }) {
+const SavedRow = memo(function SavedRow({ product }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -45,7 +46,7 @@ function SavedRow({ product }) {
       <SaveButton productId={productId} title={title} isSaved />
     </Card>
   );
-}
+});
 
 export function SavedScreen({ navigation }) {
   const { t } = useTranslation();

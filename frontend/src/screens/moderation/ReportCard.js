@@ -5,7 +5,7 @@ import { Row, Stack } from '../../components/Layout';
 import { Tile } from '../../components/Pictures';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { useFormat } from '../../hooks/useFormat';
+import { useTimeAgo } from '../../hooks/useTimeAgo';
 
 const ICON_BY_SUBJECT = {
   product: 'pricetag',
@@ -16,9 +16,9 @@ const ICON_BY_SUBJECT = {
 
 export function ReportCard({ report, onPress, children }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { subject, title, reason, hidden, suspended, createdAt } = report;
   const subjectName = t(`moderation.subjects.${subject}`);
+  const age = useTimeAgo(createdAt);
   return (
     <Card onPress={onPress}>
       <Row gap="md">
@@ -28,7 +28,7 @@ export function ReportCard({ report, onPress, children }) {
             {title || subjectName}
           </Text>
           <Text variant="small" tone="muted">
-            {subjectName} · {format.ago(createdAt)}
+            {subjectName} · {age}
           </Text>
           <Row wrap gap="xs">
             <Tag tint="gold" label={t(`moderation.reasons.${reason}`)} />

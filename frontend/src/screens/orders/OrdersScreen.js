@@ -1,5 +1,6 @@
 import { ORDER_STATUSES } from '@askaround/common/schemas/orders';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -35,6 +36,12 @@ function StatusFilter(choice) {
     </ScrollView>
   );
 }
+
+const OrderRow = memo(function OrderRow({ order }) {
+  const navigation = useNavigation();
+  const openOrder = () => navigation.navigate('Order', { orderId: order.id });
+  return <OrderCard order={order} onPress={openOrder} />;
+});
 
 export function OrdersScreen({ navigation }) {
   const { t } = useTranslation();
@@ -90,12 +97,7 @@ export function OrdersScreen({ navigation }) {
         query={query}
         header={header}
         empty={empty}
-        renderItem={({ item }) => (
-          <OrderCard
-            order={item}
-            onPress={() => navigation.navigate('Order', { orderId: item.id })}
-          />
-        )}
+        renderItem={({ item }) => <OrderRow order={item} />}
       />
     </Screen>
   );

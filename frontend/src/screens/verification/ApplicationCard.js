@@ -5,12 +5,12 @@ import { Row, Stack } from '../../components/Layout';
 import { Avatar } from '../../components/Pictures';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { useFormat } from '../../hooks/useFormat';
+import { useTimeAgo } from '../../hooks/useTimeAgo';
 
 export function ApplicationCard({ application, onPress, children }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { businessName, previousName, logoUrl, docUrls, createdAt } = application;
+  const age = useTimeAgo(createdAt);
   return (
     <Card onPress={onPress}>
       <Row gap="md">
@@ -21,7 +21,7 @@ export function ApplicationCard({ application, onPress, children }) {
             {Boolean(previousName) && <Tag tint="gold" label={t('verification.review.renamed')} />}
           </Row>
           <Text variant="small" tone="muted">
-            {t('verification.review.files', { count: docUrls.length })} · {format.ago(createdAt)}
+            {t('verification.review.files', { count: docUrls.length })} · {age}
           </Text>
         </Stack>
         {onPress && <Icon name="chevron-forward" size={16} tone="muted" />}

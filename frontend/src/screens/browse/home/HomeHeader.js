@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderBand } from '../../../components/Header';
 import { Icon } from '../../../components/Icon';
@@ -7,6 +8,7 @@ import { PositionBar } from '../../../components/position/PositionBar';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
 import { radius, space, TOUCH_SIZE } from '../../../constants/theme';
+import { subscribeToMinute } from '../../../hooks/useCurrentMinute';
 import { useMe } from '../../../hooks/useSession';
 import { makeStyles } from '../../../hooks/useTheme';
 import { PhotoSearchButton, SearchPill } from '../SearchPill';
@@ -21,13 +23,14 @@ export function HomeHeader() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const partOfDay = useSyncExternalStore(subscribeToMinute, getPartOfDay);
   const balance = t('common.credits', { count: useMe().creditBalance });
   return (
     <HeaderBand style={styles.band}>
       <Row>
         <Stack gap="none" grow>
           <Text variant="title" tone="onBrand" role="heading" style={styles.greeting}>
-            {t(`browse.greeting.${getPartOfDay()}`)}
+            {t(`browse.greeting.${partOfDay}`)}
           </Text>
           <Row>
             <PositionBar />

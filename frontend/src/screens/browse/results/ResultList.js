@@ -102,7 +102,6 @@ export function ResultList({ query, aboveRelated, onMoreFromSeller, ...listProps
       waiting={query.position.status === 'needed' ? <PositionNeeded /> : <Skeleton />}
       initialNumToRender={4}
       maxToRenderPerBatch={4}
-      windowSize={5}
       onScrollBeginDrag={Keyboard.dismiss}
       onScrollToIndexFailed={openClosest}
       style={data !== query.currentData && styles.outdated}

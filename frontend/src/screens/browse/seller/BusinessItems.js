@@ -87,7 +87,6 @@ export function BusinessItems({ search, query, children }) {
       empty={<NoItems search={search} />}
       initialNumToRender={4}
       maxToRenderPerBatch={4}
-      windowSize={5}
       onScrollBeginDrag={Keyboard.dismiss}
       {...impressionTracking}
     />
