@@ -5,6 +5,14 @@ import { BRANCH_COLUMNS, toBranchView } from '../catalogue/branchView.js';
 import { buildBoostFilter, buildItemFilter, buildSlotsInRange } from './filters.js';
 import { runStatement } from './statement.js';
 
+// The `slots` that may have the `item`. In a large chain, its `few_slots` spare checking them all.
+const CANDIDATE_SLOTS = sql`coalesce((
+  SELECT ARRAY(SELECT slot FROM unnest(few_slots) AS slot WHERE slot = ANY (slots))
+  FROM listings
+  WHERE cardinality(slots) > ${COUNT_CAP} AND few_slots IS NOT NULL
+    AND (listings.business_id, listings.seq) = (item.business_id, item.seq)
+), slots)`;
+
 function selectDetails(db, search, rows) {
   const isLastBeforeFold = (row) => !row.boosted && row.sellerRank === (search.perSeller ?? 0);
   return runStatement(
@@ -22,7 +30,7 @@ function selectDetails(db, search, rows) {
       SELECT branch.*, businesses.name AS business_name, verification = 'verified' AS verified,
              logo_url, categories, title, price, currency, category, photos[1] AS photo,
              (SELECT count(*) FROM (
-                SELECT FROM unnest(slots) AS other_slot
+                SELECT FROM unnest(${CANDIDATE_SLOTS}) AS other_slot
                 WHERE is_available_at(item.sold_at, item.sold_out_at, other_slot)
                 OFFSET 1 LIMIT ${COUNT_CAP}
               ) AS other_branches) AS other_branches,

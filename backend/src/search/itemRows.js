@@ -9,7 +9,8 @@ import { runStatement } from './statement.js';
  * `sellerRank` counts them from 1, and those up to `search.skipPerSeller` are left out.
  *
  * Items at a business's nearest branch come in index order, so a large shop costs only `perSeller`
- * rows. Its other branches are searched only if that branch has too few.
+ * rows. Its other branches are searched only if that branch has too few. There, the check of
+ * `few_slots` only saves calls to `find_branch_index`.
  */
 export function selectItemRows(db, search, scan) {
   const { boosted, start, perSeller, limit } = scan;
@@ -34,6 +35,7 @@ export function selectItemRows(db, search, scan) {
           WHERE cardinality(slots) > 1
             AND (SELECT count(*) FROM at_nearest_branch) IS DISTINCT FROM ${perSeller}
             AND ${itemFilter} AND NOT is_available_at(sold_at, sold_out_at, slots[1])
+            AND (few_slots IS NULL OR slots && few_slots)
         )
         SELECT *, row_number() OVER (ORDER BY branch_index, seq) AS seller_rank
         FROM (TABLE at_nearest_branch UNION ALL TABLE at_other_branches) AS items

@@ -116,6 +116,27 @@ test('acceptance 5: a seller shows its 2 km branch, and an item the 9 km one tha
   assert.deepEqual(summary(await search()), [[far.id, 9000, 0, true]]);
 });
 
+test('in a chain of 150, an item counts only its other branches in range that have it', async () => {
+  const { search } = await town((from) => {
+    const inRange = times(149, (index) => branch(100 + index, { from }));
+    const outOfRange = branch(9000, { from });
+    const [nearest, other, soldOut] = inRange.slice(-3);
+    const drum = product('Drum', {
+      at: [nearest, other, soldOut, outOfRange],
+      soldOutBranchIds: [soldOut.id],
+    });
+    return [['Chain', { branches: [...inRange, outOfRange], products: [drum, product('Lamp')] }]];
+  });
+  const { items } = await search({ radiusKm: 5 });
+  assert.deepEqual(
+    items.map((row) => [row.title, row.distanceM, row.otherBranches]),
+    [
+      ['Lamp', 100, 100],
+      ['Drum', 246, 1],
+    ],
+  );
+});
+
 test('of two equally near branches, a seller shows the one that sells its boosted item', async () => {
   const { search } = await town((from) => {
     const east = branch(700, { from, bearing: 90, name: 'East' });
