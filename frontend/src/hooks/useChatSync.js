@@ -1,12 +1,7 @@
 import throttle from 'lodash/throttle';
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
-import {
-  messageArrived,
-  receiptArrived,
-  refreshChats,
-  refreshSummaries,
-} from '../services/chatApi';
+import { messageArrived, receiptArrived, refreshSummaries } from '../services/chatApi';
 import { useOutboxSender } from './useOutboxSender';
 import { useMe } from './useSession';
 import { useSocketEvent } from './useSocket';
@@ -23,8 +18,6 @@ export function useChatSync() {
   );
 
   useOutboxSender();
-  // Even the first connection can open after a thread has loaded, with a message in between.
-  useSocketEvent('connect', () => dispatch(refreshChats()));
   useSocketEvent('message:react', ({ message }) => dispatch(messageArrived(message)));
   useSocketEvent('message:new', (message) => {
     dispatch(messageArrived(message));

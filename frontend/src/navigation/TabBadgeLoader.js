@@ -6,7 +6,7 @@ import { useWaitingOrders } from '../hooks/useWaitingOrders';
 
 /**
  * Calls `onChange` with the badge count of each tab, by route name. It is a component instead of a
- * hook so that its queries can be mounted after the first screen is drawn.
+ * hook so that its queries can start later than the tab bar.
  */
 export const TabBadgeLoader = memo(function TabBadgeLoader({ onChange }) {
   const notifications = useUnreadNotifications().total;

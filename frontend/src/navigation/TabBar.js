@@ -1,12 +1,12 @@
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Deferred } from '../components/Deferred';
 import { Icon } from '../components/Icon';
 import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
 import { radius, space, TOUCH_SIZE } from '../constants/theme';
 import { makeStyles } from '../hooks/useTheme';
+import { AfterStartup } from './AfterStartup';
 import { TabBadgeLoader } from './TabBadgeLoader';
 
 const ICONS = {
@@ -67,13 +67,13 @@ export function TabBar({ state, navigation, insets }) {
           key={route.key}
           route={route}
           isActive={index === state.index}
-          unread={unread[route.name]}
+          unread={unread[route.name] ?? 0}
           onPress={openTab}
         />
       ))}
-      <Deferred>
+      <AfterStartup>
         <TabBadgeLoader onChange={setUnread} />
-      </Deferred>
+      </AfterStartup>
     </View>
   );
 }

@@ -99,8 +99,6 @@ export const {
 
 const updateThread = (id, change) => api.util.updateQueryData('chatThread', id, change);
 
-export const refreshChats = () => api.util.invalidateTags(['Conversation']);
-
 export const refreshSummaries = () => api.util.invalidateTags([SUMMARIES_TAG]);
 
 /** Adds `message` to its thread's offline copy, also while that thread is not open. */

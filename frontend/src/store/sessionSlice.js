@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
 
 const initialState = {
   token: null,
@@ -25,7 +26,7 @@ export const sessionSlice = createSlice({
       expired: payload?.isExpired ? { userId: user.id, email: user.email, businessId } : null,
     }),
     profileLoaded(state, { payload }) {
-      if (state.user?.id === payload.id) state.user = payload;
+      if (state.user?.id === payload.id && !isEqual(state.user, payload)) state.user = payload;
     },
     switchedTo(state, { payload }) {
       state.businessId = payload;

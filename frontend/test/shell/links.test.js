@@ -84,7 +84,7 @@ describe('a link that starts the app with an expired session', () => {
     const { script } = await renderApp('/account/settings', {
       replies: { ...getSignInReplies(user), 'GET /me': refuse(401, { code: 'signed_out' }) },
     });
-    await screen.findByLabelText('Email');
+    await screen.findByRole('button', { name: 'Email me a code' });
     script['GET /me'] = user;
   }
 
