@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../constants/theme';
 import { makeStyles } from '../hooks/useTheme';
@@ -25,9 +26,9 @@ export function Row({ gap = 'sm', spread, wrap, grow, style, ...rest }) {
   );
 }
 
-export function Divider() {
+export const Divider = memo(function Divider() {
   return <View style={useLine().line} />;
-}
+});
 
 const gaps = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
 

@@ -2,7 +2,6 @@
 import { metresBetween } from '@askaround/common/distance';
 import { placeWords } from '@askaround/common/placeWords';
 import memoize from 'lodash/memoize';
-import sortBy from 'lodash/sortBy';
 import { readRegion, readTown, readTownLine } from './towns';
 
 const MAX_RESULTS = 30;
@@ -102,15 +101,19 @@ function findByTypo(list, { key, isInRegion }, entryStrings) {
       isPrefixMatch: match[1].length > key.length + 1,
     })),
   );
-  const townsInRegion = towns.filter((town) => isInRegion(town.regionIndex));
-  return sortBy(townsInRegion, ['isPrefixMatch', (town) => -town.size]);
+  return towns
+    .filter((town) => isInRegion(town.regionIndex))
+    .sort((a, b) => a.isPrefixMatch - b.isPrefixMatch || b.size - a.size);
 }
 
 const isInSurroundings = (town, home) =>
   Boolean(home.point) && metresBetween(home.point, town) <= SURROUNDINGS_M;
 
-const sortSurroundingsFirst = (towns, home) =>
-  sortBy([...towns], (town) => !isInSurroundings(town, home));
+function sortSurroundingsFirst(towns, home) {
+  const [nearTowns, farTowns] = [[], []];
+  for (const town of towns) (isInSurroundings(town, home) ? nearTowns : farTowns).push(town);
+  return [...nearTowns, ...farTowns];
+}
 
 /** Adds the offsets of `towns` to the `results` set, reading no further than `MAX_RESULTS`. */
 function addResults(results, towns) {

@@ -1,6 +1,6 @@
 import { pointAt } from '@askaround/common/distance';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { useState } from 'react';
 import { AppState, Button, Linking, Platform, Text } from 'react-native';
@@ -178,6 +178,21 @@ test('the largest towns nearby are suggested until something is typed', async ()
   await type('Search for a town', 'tabua');
   expect(screen.queryByRole('button', { name: /^Ikeja/ })).toBeNull();
   expect(screen.queryByText('Suggested towns')).toBeNull();
+});
+
+test('punctuation alone keeps the suggested towns', async () => {
+  await startApp();
+  await press(/Change where/);
+  await type('Search for a town', ' , ');
+  expect(screen.getByText('Suggested towns')).toBeVisible();
+});
+
+test('the keyboard’s search key picks the only matching town', async () => {
+  await startApp();
+  await press(/Change where/);
+  await type('Search for a town', 'ouagadougou');
+  await settle(() => fireEvent(screen.getByLabelText('Search for a town'), 'submitEditing'));
+  expect(screen.getByText('Near Ouagadougou')).toBeVisible();
 });
 
 test('a late answer never replaces a town chosen meanwhile', async () => {

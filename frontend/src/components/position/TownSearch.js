@@ -1,47 +1,21 @@
-import { memo, useMemo, useState } from 'react';
+import { placeWords } from '@askaround/common/placeWords';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { space } from '../../constants/theme';
 import { useHomeArea } from '../../hooks/useHomeArea';
 import { useTowns } from '../../hooks/useTowns';
 import { findLargestTowns, formatRegion } from '../../utils/towns';
 import { searchTowns } from '../../utils/townSearch';
-import { TextButton } from '../Button';
-import { Input } from '../form/TextField';
-import { Menu, MenuRow } from '../Menu';
+import { Menu } from '../Menu';
 import { ErrorNotice, Notice } from '../Notice';
 import { Text } from '../Text';
+import { DropPinRow, ShowMoreButton, TownInput, TownRow, TownsCredit } from './TownSearchParts';
 
-const MAX_CHARS = 100;
 // As many as show above a keyboard. Drawing more slows every keystroke.
-const INITIAL_ROW_COUNT = 6;
+const INITIAL_ROW_COUNT = 5;
 const SUGGESTIONS = { radiusM: 50_000, count: INITIAL_ROW_COUNT };
-
-// Its props are primitives, so a keystroke redraws only the rows whose town has changed.
-const TownRow = memo(function TownRow({ name, lat, lng, region, onPick }) {
-  return (
-    <MenuRow
-      title={name}
-      detail={region}
-      arrow={false}
-      onPress={() => onPick({ name, lat, lng })}
-    />
-  );
-});
-
-const DropPinRow = memo(function DropPinRow({ onPress }) {
-  const { t } = useTranslation();
-  return (
-    <Menu>
-      <MenuRow
-        icon="pin"
-        title={t('places.dropPin')}
-        detail={t('places.towns.notListed')}
-        onPress={onPress}
-      />
-    </Menu>
-  );
-});
 
 /**
  * A search box over the bundled towns. Its children and the towns around the user show until
@@ -52,7 +26,7 @@ export function TownSearch({ autoFocus, onPick, onDropPin, children }) {
   const { towns, failed, retry } = useTowns();
   const [text, setText] = useState('');
   const home = useHomeArea(towns);
-  const isSearching = text.trim() !== '';
+  const isSearching = placeWords(text).length > 0;
   const matches = useMemo(() => {
     if (!towns) return [];
     if (isSearching) return searchTowns(towns, text, home);
@@ -62,23 +36,17 @@ export function TownSearch({ autoFocus, onPick, onDropPin, children }) {
   const visibleMatches = text === expandedText ? matches : matches.slice(0, INITIAL_ROW_COUNT);
   const hasLocalMatch = matches.some((town) => town.isLocalMatch);
 
+  const showAllMatches = useLatestCallback(() => setExpandedText(text));
+  const pickOnlyMatch = useLatestCallback(() => {
+    if (isSearching && matches.length === 1) onPick(matches[0]);
+  });
+
   // The key lets this row move above or below the matches without remounting.
   const dropPinRow = isSearching && onDropPin && <DropPinRow key="pin" onPress={onDropPin} />;
 
   return (
     <>
-      <Input
-        label={t('places.towns.search')}
-        placeholder={t('places.towns.search')}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={() => isSearching && matches.length === 1 && onPick(matches[0])}
-        maxLength={MAX_CHARS}
-        autoFocus={autoFocus}
-        autoCorrect={false}
-        autoComplete="off"
-        enterKeyHint="search"
-      />
+      <TownInput autoFocus={autoFocus} onChangeText={setText} onSubmitEditing={pickOnlyMatch} />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {failed && (
           <ErrorNotice
@@ -115,13 +83,9 @@ export function TownSearch({ autoFocus, onPick, onDropPin, children }) {
             ))}
           </Menu>
         )}
-        {visibleMatches.length < matches.length && (
-          <TextButton label={t('common.showMore')} onPress={() => setExpandedText(text)} />
-        )}
+        {visibleMatches.length < matches.length && <ShowMoreButton onPress={showAllMatches} />}
         {hasLocalMatch && dropPinRow}
-        <Text variant="small" tone="muted" center>
-          {t('places.towns.credit')}
-        </Text>
+        <TownsCredit />
       </ScrollView>
     </>
   );
