@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../constants/theme';
@@ -9,7 +9,13 @@ import { Stack } from './Layout';
 import { ErrorNotice } from './Notice';
 import { Skeleton } from './Skeleton';
 
-const Gap = () => <View style={styles.gap} />;
+// FlatList passes it new props at each render, and it uses none of them.
+const Gap = memo(
+  function Gap() {
+    return <View style={styles.gap} />;
+  },
+  () => true,
+);
 
 /**
  * A list over a paged query, with its loading, `empty`, error and next-page states. `header` stays

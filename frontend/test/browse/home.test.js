@@ -36,6 +36,16 @@ test('the reply replaces the saved sellers and their mark', async () => {
   expect(screen.queryByText(/Updating/)).toBeNull();
 });
 
+test('a saved seller that the reply repeats is not re-rendered', async () => {
+  let resolveSearch;
+  const searchReply = () => new Promise((resolve) => (resolveSearch = resolve));
+  await restartHome({ fix: IKEJA, searchReply });
+  const { props: savedRowProps } = screen.getByText('Ember Kitchen');
+  await settle(() => resolveSearch(page([seller])));
+  expect(screen.queryByText(/Updating/)).toBeNull();
+  expect(screen.getByText('Ember Kitchen').props).toBe(savedRowProps);
+});
+
 test.each([
   ['hangs', neverReply],
   ['is unreachable', undefined],

@@ -42,6 +42,16 @@ test('the Open now chip filters the search', async () => {
   expect(getLastParams().openNow).toBe(true);
 });
 
+test('the previous search’s rows are not called complete while the next one loads', async () => {
+  await renderResults('/search?q=rice', ({ openNow }) =>
+    openNow ? new Promise(() => {}) : page([tray]),
+  );
+  await screen.findByText(/That’s every match/);
+  await press('Open now', 'checkbox');
+  expect(screen.getByText(tray.title)).toBeOnTheScreen();
+  expect(screen.queryByText(/That’s every match/)).toBeNull();
+});
+
 test('a row’s open status changes while it is on screen', async () => {
   jest.setSystemTime(new Date('2027-03-01T17:00:00Z'));
   const schedule = { ...createSchedule(() => []), mon: [['08:00', '20:00']] };

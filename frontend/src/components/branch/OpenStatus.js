@@ -21,13 +21,15 @@ function formatStatus({ state, date, day, time }, { t, i18n }) {
   return t(`hours.status.${key}`, { time: time === '00:00' ? t('hours.midnight') : time });
 }
 
-/** `getOpenStatus(branch)` with its `label`, kept current. Null when the hours are unknown. */
-export function useOpenStatus(branch) {
-  const translation = useTranslation();
-  const now = useCurrentMinute();
+/** `getOpenStatus(branch, now)` with its `label`. Null when the hours are unknown. */
+export function describeOpenStatus(branch, now, translation) {
   const status = branch && getOpenStatus(branch, now);
   return status ? { ...status, label: formatStatus(status, translation) } : null;
 }
+
+/** `describeOpenStatus`, kept current. */
+export const useOpenStatus = (branch) =>
+  describeOpenStatus(branch, useCurrentMinute(), useTranslation());
 
 /** Renders a result of `useOpenStatus`, or nothing for null. Other props go to the Text. */
 export function OpenStatusText({ status, ...textProps }) {

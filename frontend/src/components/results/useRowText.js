@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useFormat } from '../../hooks/useFormat';
 import { useCurrentPosition } from '../../hooks/usePosition';
 import { formatCappedCount, joinFacts, getBranchLabel, isItem } from '../../utils/results';
-import { useOpenStatus } from '../branch/OpenStatus';
+import { describeOpenStatus } from '../branch/OpenStatus';
 
 /** A distance from the buyer, marked when their position is only approximate. */
 export function useDistanceText(metres) {
@@ -12,11 +13,12 @@ export function useDistanceText(metres) {
 
 /** The formatted texts of a search row. `accessibilityLabel` is the whole row as one sentence. */
 export function useRowText(row) {
-  const { t } = useTranslation();
+  const translation = useTranslation();
+  const { t } = translation;
   const format = useFormat();
   const { business, branch, otherBranches: count } = row;
   const distance = useDistanceText(row.distanceM);
-  const openStatus = useOpenStatus(branch);
+  const openStatus = describeOpenStatus(branch, useCurrentMinute(), translation);
   const price = isItem(row) ? format.price(row) : undefined;
   const moreBranches =
     count > 0 && t('browse.moreBranches', { count, number: formatCappedCount(count) });

@@ -1,4 +1,5 @@
 import { BAND_M } from '@askaround/common/distance';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -22,7 +23,7 @@ function ListHeading({ icon, title, children }) {
   );
 }
 
-export function BandHeading({ band, children }) {
+export const BandHeading = memo(function BandHeading({ band, children }) {
   const { t } = useTranslation();
   const range = { from: band * BAND_KM, to: (band + 1) * BAND_KM };
   const title = t(band === 0 ? 'browse.firstBand' : 'browse.band', range);
@@ -31,7 +32,7 @@ export function BandHeading({ band, children }) {
       {children}
     </ListHeading>
   );
-}
+});
 
 export function RelatedHeading() {
   const { t } = useTranslation();

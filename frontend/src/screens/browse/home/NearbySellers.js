@@ -54,6 +54,8 @@ export function NearbySellers({ children }) {
       query={sellers}
       renderItem={renderSeller}
       initialNumToRender={VISIBLE_ROW_COUNT}
+      // Most visits never scroll, so rows are mounted only half a viewport ahead.
+      windowSize={2}
       header={
         <Stack gap="lg">
           {children}

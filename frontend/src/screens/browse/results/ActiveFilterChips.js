@@ -43,7 +43,7 @@ function SellerChip({ businessId, onRemove }) {
 }
 
 /** A removable chip for each filter of `search`, and for the `conditions` parsed from its text. */
-export function ActiveFilterChips({ search, conditions = [], onChange }) {
+export function ActiveFilterChips({ search, conditions, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { businessId } = search;

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -105,9 +106,9 @@ function Filters({ search, onChange }) {
 }
 
 /** `conditions` are the filters that the server parsed from `search.q`. `onChange` takes params. */
-export function FilterBar({ search, conditions, onChange }) {
+export const FilterBar = memo(function FilterBar({ search, conditions, onChange }) {
   const isNarrow = useIsNarrow();
-  const hasOpenNowCondition = conditions?.some(({ kind }) => kind === 'openNow');
+  const hasOpenNowCondition = conditions.some(({ kind }) => kind === 'openNow');
   return (
     <View style={[styles.bar, isNarrow && styles.narrowBar]}>
       <View style={styles.line}>
@@ -123,7 +124,7 @@ export function FilterBar({ search, conditions, onChange }) {
       </View>
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   bar: { paddingTop: space.sm, paddingHorizontal: space.lg },

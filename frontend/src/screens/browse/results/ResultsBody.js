@@ -69,10 +69,12 @@ export function ResultsBody({ isPreloaded }) {
   };
   const AboveRelated = hasMatches ? EndOfMatches : NoExactMatch;
   const showsMap = view === 'map' && hasMatches;
+  // Saved rows, and the previous search's while this one loads, may have had more pages.
+  const isLive = Boolean(query.currentData) && !query.saved;
 
   return (
     <>
-      <FilterBar search={search} conditions={firstPage?.conditions} onChange={setParams} />
+      <FilterBar search={search} conditions={firstPage?.conditions ?? []} onChange={setParams} />
 
       {showsMap ? (
         <ResultMapView query={query} notices={notices} />
@@ -98,7 +100,7 @@ export function ResultsBody({ isPreloaded }) {
               )}
             </NoResults>
           }
-          end={!query.saved && !hasRelatedRows(data) && <EndOfMatches {...fallbackProps} />}
+          end={isLive && !hasRelatedRows(data) && <EndOfMatches {...fallbackProps} />}
           onMoreFromSeller={openSellerResults}
         />
       )}
