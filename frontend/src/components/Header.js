@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, TOUCH_SIZE } from '../constants/theme';
+import { useIsTab } from '../hooks/useIsTab';
 import { makeStyles } from '../hooks/useTheme';
 import { IconButton } from './Button';
 import { Row, Stack } from './Layout';
@@ -32,7 +33,7 @@ export function BackButton() {
 /** A tab's title sits on the left; any other is centred after the back button. */
 export function Header({ title, subtitle, action, searchBox, children }) {
   const styles = useStyles();
-  const isTab = useNavigation().getState().type === 'tab';
+  const isTab = useIsTab();
   return (
     <HeaderBand>
       <Row gap="xs" style={styles.line}>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -8,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../constants/theme';
+import { useIsTab } from '../hooks/useIsTab';
 import { useOnline } from '../hooks/useOnline';
 import { makeStyles } from '../hooks/useTheme';
 import { Header } from './Header';
@@ -45,7 +45,7 @@ export function Screen({
 }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const isTab = useNavigation().getState().type === 'tab';
+  const isTab = useIsTab();
   const content = (
     <>
       {header ?? <Header {...headerProps} />}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useCallback, useContext, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { TextButton } from '../../../components/Button';
@@ -11,6 +11,7 @@ import { getMatches, getWiderMatch, hasRelatedRows } from '../../../utils/search
 import { SavedNotice } from '../SavedNotice';
 import { EndOfMatches, NoExactMatch, NoResults } from '../SearchFallbackActions';
 import { FilterBar } from './FilterBar';
+import { IsPreloadedContext } from './IsPreloadedContext';
 import { RecentSearches } from './RecentSearches';
 import { ResultList } from './ResultList';
 import { ResultMapView } from './ResultMapView';
@@ -26,9 +27,10 @@ function useSaveQueryOnBlur(query) {
 }
 
 /** The filters and the results, as a list or on a map. */
-export function ResultsBody({ isPreloaded }) {
+export function ResultsBody() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isPreloaded = useContext(IsPreloadedContext);
   const { search, view, photoUrl, setParams } = useResultParams();
   const isSettled = useIsQuerySettled(search.q);
   const query = useSearch(search, { isCacheable: isSettled, skip: isPreloaded });
