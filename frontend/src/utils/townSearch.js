@@ -109,6 +109,7 @@ function findByTypo(list, { key, isInRegion }, entryStrings) {
 const isInSurroundings = (town, home) =>
   Boolean(home.point) && metresBetween(home.point, town) <= SURROUNDINGS_M;
 
+// Lodash's `partition` or `sortBy` would evaluate its modules during the first keystroke.
 function sortSurroundingsFirst(towns, home) {
   const [nearTowns, farTowns] = [[], []];
   for (const town of towns) (isInSurroundings(town, home) ? nearTowns : farTowns).push(town);

@@ -18,6 +18,7 @@ export function useRowText(row) {
   const format = useFormat();
   const { business, branch, otherBranches: count } = row;
   const distance = useDistanceText(row.distanceM);
+  // `useOpenStatus` would add a second `useTranslation` to every row.
   const openStatus = describeOpenStatus(branch, useCurrentMinute(), translation);
   const price = isItem(row) ? format.price(row) : undefined;
   const moreBranches =

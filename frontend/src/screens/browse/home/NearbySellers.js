@@ -54,7 +54,7 @@ export function NearbySellers({ children }) {
       query={sellers}
       renderItem={renderSeller}
       initialNumToRender={VISIBLE_ROW_COUNT}
-      // Most visits never scroll, so rows are mounted only half a viewport ahead.
+      // Rows are mounted only half a viewport ahead, which shortens the work after a start.
       windowSize={2}
       header={
         <Stack gap="lg">
